@@ -1,0 +1,9 @@
+import { IMAGE_COLLECTIONS } from '../images';
+
+/** Resolves an `imageAsset` of the form `<collection>/<name>` to its bundled asset. Throws for an unknown one. */
+export function getImageSource(imageAsset: string): number {
+  const [collection = '', name = ''] = imageAsset.split('/');
+  const loadImage = IMAGE_COLLECTIONS[collection]?.[name];
+  if (!loadImage) throw new Error(`Unknown imageAsset "${imageAsset}"`);
+  return loadImage();
+}
