@@ -1,0 +1,16 @@
+export const LIVERY = {
+  white: '#F8F8FF',
+  gray: '#B3BAD6',
+  steel: '#CBD3EC',
+  carbon: '#484D7A',
+  nozzle: '#7479AD',
+  foam: '#E8853A',
+  darkFoam: '#CC6A2C',
+  copper: '#D99258',
+  brick: '#B5523F',
+  sand: '#F0D9A8',
+  red: '#EE4552',
+  blue: '#2F62E0',
+  gold: '#E5B455',
+  olive: '#93A396',
+} as const;
