@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Person } from '../../parts/characters/Person';
+import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
+import { PALETTE } from '../../parts/core/palette';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { StationInterior } from '../../parts/spacecraft/StationInterior';
+import { EarthWindow } from './parts/EarthWindow';
+
+function Apple(props: TransformProps): ReactElement {
+  return (
+    <Group {...props}>
+      <ShadedShape path="M0-12C22-24 26 14 6 18H-6C-26 14-22-24 0-12Z" color="#FF4F5E" />
+      <path d="M0-13Q0-28 14-26 12-15 0-13Z" fill={PALETTE.green} />
+      <path d="M-12-4q1-5 5-6" stroke={PALETTE.white} strokeWidth={2.5} fill="none" />
+    </Group>
+  );
+}
+
+function Pencil(props: TransformProps): ReactElement {
+  return (
+    <Group {...props}>
+      <rect x={-26} y={-4.5} width={12} height={9} rx={3} fill={PALETTE.pink} />
+      <rect x={-18} y={-4.5} width={36} height={9} fill={PALETTE.gold} />
+      <path d="M18-4.5 30 0 18 4.5Z" fill={PALETTE.cream} />
+      <path d="M26-1.6 31 0 26 1.6Z" fill={PALETTE.navy} />
+    </Group>
+  );
+}
+
+function Sock(props: TransformProps): ReactElement {
+  return (
+    <Group {...props}>
+      <ShadedShape path="M-9-24H9V4L20 10Q26 22 12 22L-9 12Z" color={PALETTE.white} depth={3}>
+        <path d="M-9-17H9M-9-8H9" stroke={PALETTE.coral} strokeWidth={4} />
+      </ShadedShape>
+    </Group>
+  );
+}
+
+export function Floating(): ReactElement {
+  return (
+    <SceneFrame>
+      <StationInterior colors={['#2450C0', '#58B8F0']} />
+      <EarthWindow x={206} y={170} radius={54} />
+      <Person
+        x={62}
+        y={366}
+        rotation={16}
+        scale={1.5}
+        age="adult"
+        pose="jump"
+        skinTone="dark"
+        hairStyle="puffs"
+        clothingColor={PALETTE.gold}
+        pantsColor={PALETTE.indigo}
+      />
+      <Person
+        x={346}
+        y={158}
+        rotation={196}
+        scale={1.45}
+        age="adult"
+        pose="jump"
+        skinTone="light"
+        hairStyle="spiky"
+        hairColor="#E0702F"
+        clothingColor={PALETTE.green}
+        pantsColor={PALETTE.indigo}
+      />
+      <Apple x={198} y={280} rotation={18} scale={1.15} />
+      <Pencil x={176} y={358} rotation={-32} />
+      <Sock x={44} y={140} rotation={-30} />
+    </SceneFrame>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Sun } from '../../parts/bodies/Sun';
+import { SceneFrame } from '../../parts/core/frames';
+import { Space } from '../../parts/core/sky';
+import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
+import { InternationalSpaceStation } from '../../parts/spacecraft/InternationalSpaceStation';
+
+export function HomeInOrbit(): ReactElement {
+  return (
+    <SceneFrame>
+      <Space seed={20} tone="blue" />
+      <Sun x={44} y={346} radius={22} coronaScale={7} />
+      <EarthHorizon x={220} y={332} rotation={-3} />
+      <InternationalSpaceStation x={202} y={246} rotation={-12} scale={1.8} />
+    </SceneFrame>
+  );
+}
