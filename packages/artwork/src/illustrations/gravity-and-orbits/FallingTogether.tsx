@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { Earth } from '../../parts/bodies/Earth';
+import { Person } from '../../parts/characters/Person';
+import { SceneFrame } from '../../parts/core/frames';
+import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
+import { Clip } from '../../parts/core/paint';
+import { PALETTE } from '../../parts/core/palette';
+import { Sky, Sparkle } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
+import { LIVERY } from '../../parts/rockets/livery';
+import { Book } from '../../parts/scenery/Book';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
+
+function Locker(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <rect width={72} height={62} rx={9} fill={PALETTE.lightMetal} />
+      <rect x={9} y={10} width={34} height={22} rx={4} fill={PALETTE.indigo} />
+      <path d="M13 24l7-7 6 9 6-8 7 3" fill="none" stroke={PALETTE.green} strokeWidth={2} />
+      <circle cx={57} cy={15} r={4} fill={PALETTE.coral} />
+      <circle cx={57} cy={28} r={4} fill={PALETTE.gold} />
+      <path d="M14 48H58" stroke={PALETTE.blue} strokeWidth={5} />
+    </Group>
+  );
+}
+
+function Porthole(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <circle r={88} fill={PALETTE.white} />
+      <circle r={77} fill={PALETTE.darkMetal} />
+      <circle r={82.5} fill="none" stroke={PALETTE.darkMetal} strokeWidth={4} strokeDasharray="0.1 32.3" />
+      <Clip shape={<circle r={71} />}>
+        <circle r={71} fill={PALETTE.night} />
+        <Sparkle x={-30} y={-46} />
+        <Sparkle x={26} y={-54} radius={3} />
+        <Earth x={26} y={62} radius={96} />
+      </Clip>
+    </Group>
+  );
+}
+
+function Apple(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <ShadedShape path="M0-12C22-26 28 16 6 19H-6C-28 16-22-26 0-12Z" color={LIVERY.red} />
+      <path d="M0-13Q0-28 14-26 12-14 0-13Z" fill="#1FA463" />
+    </Group>
+  );
+}
+
+export function FallingTogether(): ReactElement {
+  return (
+    <SceneFrame>
+      <Sky colors={['#6F72C9', '#BFC3F2', '#9A9CE0']} />
+      <path d="M0 0H400V104H0ZM0 384H400V440H0Z" fill={PALETTE.indigo} fillOpacity={0.45} />
+      <path
+        d="M70 104V384M200 104V384M330 104V384M0 244H400"
+        stroke={PALETTE.indigo}
+        strokeOpacity={0.12}
+        strokeWidth={3}
+      />
+      {createRange(5).map((index) => (
+        <Group key={index} x={4 + index * 80}>
+          <Locker y={30} opacity={0.35} />
+          <Locker y={394} />
+        </Group>
+      ))}
+      <path d="M0 104Q50 140 100 104 140 130 180 104" fill="none" stroke={PALETTE.gold} strokeWidth={4} />
+      <path d="M4 190H18V290H4" fill="none" stroke={PALETTE.blue} strokeWidth={6} />
+      <Porthole x={298} y={212} />
+      <Person
+        x={178}
+        y={346}
+        rotation={-26}
+        scale={1.55}
+        age="adult"
+        pose="jump"
+        skinTone="dark"
+        hairStyle="curly"
+        clothingColor={PALETTE.coral}
+      />
+      <Apple x={62} y={336} rotation={-20} />
+      <Book x={318} y={340} rotation={18} scale={0.75} color={PALETTE.purple} />
+      <Sphere x={196} y={150} radius={12} color={PALETTE.sky} />
+      <Sphere x={218} y={130} radius={6} color={PALETTE.sky} />
+      <Sphere x={250} y={324} radius={8} color={PALETTE.sky} />
+    </SceneFrame>
+  );
+}

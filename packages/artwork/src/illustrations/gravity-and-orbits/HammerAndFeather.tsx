@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Astronaut } from '../../parts/characters/Astronaut';
+import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
+import { Glow } from '../../parts/core/paint';
+import { PALETTE } from '../../parts/core/palette';
+import { Sky } from '../../parts/core/sky';
+import { Arrow } from '../../parts/diagram/Arrow';
+import { ApolloLander } from '../../parts/landers/ApolloLander';
+import { LIVERY } from '../../parts/rockets/livery';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { CrateredGround, Hills } from '../../parts/scenery/terrain';
+
+function Hammer(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <ShadedShape path="M-5-24H5V42Q0 47-5 42Z" color={PALETTE.orange} depth={3} />
+      <ShadedShape path="M-24-40H8Q24-38 32-22L10-24H-24Z" color={PALETTE.lightMetal} depth={3} />
+    </Group>
+  );
+}
+
+function Feather(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <ShadedShape
+        path="M0 30C-22 16-20-4-16-14L-8-8-14-21Q-8-38 4-46 20-26 18-6L10 0 17 2Q14 22 0 30Z"
+        color={PALETTE.cream}
+        depth={3}
+      >
+        <path
+          d="M-20-32 2-20 22-32M-20-10 1 2 22-10M-20 8 0 18 22 8"
+          fill="none"
+          stroke={LIVERY.copper}
+          strokeWidth={5}
+        />
+      </ShadedShape>
+      <path d="M3-36Q0 10-1 45" fill="none" stroke={PALETTE.white} strokeWidth={2.5} />
+    </Group>
+  );
+}
+
+export function HammerAndFeather(): ReactElement {
+  return (
+    <SceneFrame>
+      <Sky colors={['#090B2B', '#241A66']} />
+      <Glow x={0} y={110} radius={200} color={PALETTE.blue} opacity={0.4} />
+      <Hills y={335} height={60} seed={2} color={PALETTE.darkMetal} />
+      <CrateredGround y={335} depth={105} seed={5} craterCount={6} />
+      <ApolloLander x={196} y={346} scale={0.42} />
+      <Glow x={296} y={250} radius={110} color={PALETTE.violet} opacity={0.5} />
+      {[116, 270, 340].map((x) => (
+        <ellipse key={x} cx={x} cy={412} rx={26} ry={5} fill={PALETTE.shadow} fillOpacity={0.25} />
+      ))}
+      <Astronaut x={112} y={412} scale={2.05} pose="wave" />
+      <path
+        d="M262 196V224M280 184V224M332 196V222M350 184V218"
+        stroke={PALETTE.cyan}
+        strokeWidth={3}
+        strokeOpacity={0.6}
+      />
+      <Hammer x={270} y={278} />
+      <Feather x={340} y={278} />
+      {[270, 340].map((x) => (
+        <Arrow key={x} from={{ x, y: 340 }} to={{ x, y: 398 }} color={PALETTE.gold} width={6} />
+      ))}
+    </SceneFrame>
+  );
+}
