@@ -36,10 +36,10 @@ export function Sputnik(): ReactElement {
       <Glow x={150} y={400} radius={90} color={PALETTE.gold} opacity={0.35} />
       <Radio x={176} y={424} scale={0.85} />
       <Person
-        x={72}
-        y={426}
-        scale={1.55}
-        pose="sit"
+        x={68}
+        y={428}
+        scale={1.35}
+        pose="point"
         hairStyle="ponytail"
         skinTone="light"
         expression="wonder"

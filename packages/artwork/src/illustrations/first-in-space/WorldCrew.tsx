@@ -11,10 +11,10 @@ import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
 import { DottedTrail } from '../../parts/spacecraft/effects';
 
 const CREW = [
-  { angle: -27, color: PALETTE.orange, skinTone: 'dark', hairStyle: 'short' },
-  { angle: 27, color: PALETTE.pink, skinTone: 'light', hairStyle: 'ponytail' },
-  { angle: -14, color: PALETTE.sky, skinTone: 'brown', hairStyle: 'bun' },
-  { angle: 13, color: PALETTE.green, skinTone: 'tan', hairStyle: 'spiky' },
+  { angle: -14.5, color: PALETTE.orange, skinTone: 'dark', hairStyle: 'short' },
+  { angle: 14.2, color: PALETTE.pink, skinTone: 'light', hairStyle: 'ponytail' },
+  { angle: -8, color: PALETTE.sky, skinTone: 'brown', hairStyle: 'bun' },
+  { angle: 8, color: PALETTE.green, skinTone: 'tan', hairStyle: 'spiky' },
 ] as const;
 
 export function WorldCrew(): ReactElement {
@@ -26,14 +26,14 @@ export function WorldCrew(): ReactElement {
       <ToyRocket x={318} y={146} rotation={102} scale={0.42} />
       <EarthHorizon x={200} y={356} />
       {CREW.map(({ angle, color, ...head }) => (
-        <Group key={angle} x={200} y={876} rotation={angle * 0.52}>
+        <Group key={angle} x={200} y={876} rotation={angle}>
           <Person
             {...head}
             y={-514}
             scale={1.12}
             age="adult"
             pose="wave"
-            isMirrored={angle < 0}
+            isMirrored={angle > 0}
             outfit="winter-coat"
             clothingColor={color}
             pantsColor={color}
@@ -41,7 +41,7 @@ export function WorldCrew(): ReactElement {
           />
         </Group>
       ))}
-      <Astronaut x={200} y={384} scale={1.02} pose="jump" visor="clear" skinTone="brown" hairStyle="curly" />
+      <Astronaut x={200} y={394} scale={1.02} pose="jump" visor="clear" skinTone="brown" hairStyle="curly" />
     </SceneFrame>
   );
 }

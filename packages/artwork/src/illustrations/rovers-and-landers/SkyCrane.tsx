@@ -30,10 +30,10 @@ function DescentStage(props: TransformProps): ReactElement {
 export function SkyCrane(): ReactElement {
   return (
     <SceneFrame>
-      <MarsDesert horizonY={350} seed={6} />
-      <ellipse cx={200} cy={408} rx={90} ry={9} fill={PALETTE.shadow} opacity={0.25} />
-      <Cloud x={50} y={412} scale={1.2} color="#F8BE90" />
-      <Cloud x={352} y={414} scale={1.2} isMirrored color="#F8BE90" />
+      <MarsDesert horizonY={380} seed={6} />
+      <ellipse cx={200} cy={418} rx={90} ry={9} fill={PALETTE.shadow} opacity={0.25} />
+      <Cloud x={50} y={442} scale={1.2} color="#F8BE90" />
+      <Cloud x={352} y={442} scale={1.2} isMirrored color="#F8BE90" />
       <path d="M200 170 156 304M200 170V304M200 170 244 304" stroke={PALETTE.white} strokeWidth={1.8} />
       <DescentStage x={200} y={160} scale={1.2} />
       <MarsRover x={200} y={370} scale={1.15} />

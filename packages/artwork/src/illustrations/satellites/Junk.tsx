@@ -22,10 +22,12 @@ function Screw(props: TransformProps): ReactElement {
 function SpentStage(props: TransformProps): ReactElement {
   return (
     <Group {...props}>
-      <path d="M-50-8-78-20V20L-50 8Z" fill={PALETTE.darkMetal} />
-      <ShadedShape path="M-56-24H54L44-12 58-4 46 8 54 24H-56Z" color={PALETTE.lightMetal} depth={8}>
-        <path d="M-30-24V24M20-24V24" stroke={PALETTE.coral} strokeWidth={10} />
+      <path d="M-50-4H-62Q-68-14-86-16V16Q-68 14-62 4H-50Z" fill={PALETTE.darkMetal} />
+      <ShadedShape path="M-44-24H54V24H-44Q-58 20-58 0T-44-24Z" color={PALETTE.lightMetal} depth={8}>
+        <path d="M-38-24V24M-38-10H30M-6-24V24" stroke={PALETTE.darkMetal} strokeWidth={1.6} />
+        <path d="M26-24H40V0H26ZM12 0H26V24H12Z" fill={PALETTE.indigo} />
       </ShadedShape>
+      <ellipse cx={54} rx={9} ry={23} fill={PALETTE.navy} stroke={PALETTE.metal} strokeWidth={2.5} />
     </Group>
   );
 }

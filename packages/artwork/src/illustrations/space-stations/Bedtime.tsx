@@ -35,6 +35,8 @@ function SleepingBag(props: TransformProps): ReactElement {
       <circle r={41} fill={PALETTE.cream} />
       <SleepingFace rotation={8} />
       <path d="M-50 58-78 44-74 16M50 58 80 48 84 22" fill="none" stroke={SKIN_COLORS.brown} strokeWidth={15} />
+      <path d="M-74 14v-3M84 20v-3" stroke={SKIN_COLORS.brown} strokeWidth={18} />
+      <path d="M-70 18l9-5M80 24l-9-7" stroke={SKIN_COLORS.brown} strokeWidth={7} />
       <path d="M-48 59-66 50M48 59 66 53" stroke={PALETTE.pink} strokeWidth={21} />
     </Group>
   );

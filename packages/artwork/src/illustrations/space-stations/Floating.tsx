@@ -42,12 +42,12 @@ export function Floating(): ReactElement {
   return (
     <SceneFrame>
       <StationInterior colors={['#2450C0', '#58B8F0']} />
-      <EarthWindow x={206} y={170} radius={54} />
+      <EarthWindow x={192} y={158} radius={48} />
       <Person
-        x={62}
-        y={366}
-        rotation={16}
-        scale={1.5}
+        x={90}
+        y={388}
+        rotation={10}
+        scale={1.38}
         age="adult"
         pose="jump"
         skinTone="dark"
@@ -56,10 +56,10 @@ export function Floating(): ReactElement {
         pantsColor={PALETTE.indigo}
       />
       <Person
-        x={346}
-        y={158}
-        rotation={196}
-        scale={1.45}
+        x={314}
+        y={178}
+        rotation={182}
+        scale={1.32}
         age="adult"
         pose="jump"
         skinTone="light"
@@ -68,8 +68,8 @@ export function Floating(): ReactElement {
         clothingColor={PALETTE.green}
         pantsColor={PALETTE.indigo}
       />
-      <Apple x={198} y={280} rotation={18} scale={1.15} />
-      <Pencil x={176} y={358} rotation={-32} />
+      <Apple x={204} y={276} rotation={18} scale={1.15} />
+      <Pencil x={206} y={362} rotation={-32} />
       <Sock x={44} y={140} rotation={-30} />
     </SceneFrame>
   );

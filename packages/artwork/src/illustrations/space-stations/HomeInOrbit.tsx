@@ -9,9 +9,9 @@ export function HomeInOrbit(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={20} tone="blue" />
-      <Sun x={44} y={346} radius={22} coronaScale={7} />
-      <EarthHorizon x={220} y={332} rotation={-3} />
-      <InternationalSpaceStation x={202} y={246} rotation={-12} scale={1.8} />
+      <Sun x={290} y={368} radius={20} coronaScale={7} />
+      <EarthHorizon x={220} y={370} rotation={-3} />
+      <InternationalSpaceStation x={202} y={236} rotation={-10} scale={1.72} />
     </SceneFrame>
   );
 }

@@ -5,7 +5,6 @@ import { createRange } from '../../parts/core/geometry';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
-import { Truss } from '../../parts/spacecraft/hardware';
 import { JwstMirror } from '../../parts/spacecraft/Jwst';
 
 export function GoldenMirror(): ReactElement {
@@ -26,9 +25,12 @@ export function GoldenMirror(): ReactElement {
       ))}
       <rect y={384} width={400} height={56} fill={PALETTE.metal} />
       <Glow x={244} y={244} radius={200} color={PALETTE.cream} opacity={0.5} />
-      <Truss x={204} y={396} rotation={-80} length={70} width={14} />
-      <Truss x={284} y={396} rotation={-100} length={70} width={14} />
-      <path d="M176 396H312M56 340V396M34 396H78" stroke={PALETTE.indigo} strokeWidth={9} />
+
+      <path
+        d="M176 396H312M200 396 214 330M288 396 274 330M60 340V396M38 396H82"
+        stroke={PALETTE.indigo}
+        strokeWidth={9}
+      />
       <circle cx={244} cy={244} r={108} fill={PALETTE.navy} />
       <JwstMirror x={244} y={244} scale={2.75} />
       <circle cx={60} cy={318} r={48} fill={PALETTE.indigo} />

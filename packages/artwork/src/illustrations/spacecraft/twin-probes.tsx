@@ -27,7 +27,7 @@ export function Voyager2(): ReactElement {
 export function Pioneer10(): ReactElement {
   return (
     <TileFrame>
-      <Jupiter x={160} y={158} radius={29} />
+      <Jupiter x={164} y={160} radius={26} />
       <Pioneer x={92} y={86} rotation={-20} />
     </TileFrame>
   );
@@ -36,7 +36,7 @@ export function Pioneer10(): ReactElement {
 export function Pioneer11(): ReactElement {
   return (
     <TileFrame>
-      <Saturn x={150} y={36} radius={20} />
+      <Saturn x={50} y={34} radius={20} />
       <Pioneer x={101} y={112} rotation={12} />
     </TileFrame>
   );

@@ -68,7 +68,7 @@ export function Pool(): ReactElement {
       <Gradient colors={['#FFFFFF55', '#FFFFFF00']}>
         <path d="M20 40H70L170 400H70ZM150 40H180L300 400H230ZM270 40H320L440 400H350Z" />
       </Gradient>
-      <path d={`M0 0V48${'q25 16 50 0'.repeat(8)}V0Z`} fill="#B5F6FF" />
+      <path d={`M0 0V48${'q25 16 50 0'.repeat(8)}V0Z`} fill="#1C6FD0" />
       <Truss y={428} length={400} width={22} />
       <StationModule x={330} y={392} width={170} height={62} />
       <StationModule x={140} y={390} width={230} height={84} />

@@ -7,7 +7,7 @@ import { AntennaDish, FOIL_SHADE, FoilBox, StationModule, Truss } from './hardwa
 export function Voyager(props: TransformProps): ReactElement {
   return (
     <Group {...props}>
-      <Truss x={-8} y={10} rotation={128} length={92} width={4} />
+      <Truss x={-8} y={10} rotation={128} length={82} width={4} />
       <Truss x={16} y={8} rotation={6} length={60} />
       <Truss x={-16} y={10} rotation={172} length={34} />
       <path d="M4 20 12 86M8 20 58 74" stroke={PALETTE.midMetal} strokeWidth={1.2} />

@@ -19,12 +19,13 @@ export function MarsDesert({
   skyColors?: string[];
 }): ReactElement {
   const random = createRandom(seed);
+  const sunY = 126 + seed * 2;
   const depth = 440 - horizonY;
   return (
     <g>
       <Sky colors={skyColors} height={horizonY + 10} />
-      <Glow x={64} y={horizonY - 130} radius={90} color={PALETTE.cream} />
-      <circle cx={64} cy={horizonY - 130} r={11} fill={PALETTE.white} />
+      <Glow x={64} y={sunY} radius={90} color={PALETTE.cream} />
+      <circle cx={64} cy={sunY} r={11} fill={PALETTE.white} />
       <Group x={200} y={horizonY} isMirrored={seed % 2 === 0}>
         <ShadedShape path="M-210 10-176-44H-128L-96-8H40L76-66H140L160-34H184L214 10Z" color="#DE8468" depth={14} />
       </Group>
