@@ -2,7 +2,6 @@ import { geoCircle, geoOrthographic, geoPath } from 'd3-geo';
 import { feature } from 'topojson-client';
 import type { ReactElement } from 'react';
 import { Group } from '../core/Group';
-import { Clip } from '../core/paint';
 import { PALETTE } from '../core/palette';
 import { Sphere, type BodyProps } from '../core/Sphere';
 import { SurfacePatch } from './surface';
@@ -80,15 +79,14 @@ export function Earth({ longitude = -45, latitude = 15, hasClouds = true, ...bod
   const getRegionsPath = (regions: Region[]): string =>
     regions.map(([east, north, radius]) => getPath(geoCircle().center([east, north]).radius(radius)())).join('');
   return (
-    <Sphere {...body} color="#2B86F0" haloColor={PALETTE.sky}>
-      <path d={landPath} fill="none" stroke="#45A8FA" strokeWidth={5} />
-      <Clip shape={<path d={landPath} />}>
-        <circle r={100} fill="#52D986" />
-        <path d={getRegionsPath(FORESTS)} fill="#2FBC78" stroke="#2FBC78" strokeWidth={3} />
-        <path d={getRegionsPath(DESERTS)} fill="none" stroke="#A8DE7C" strokeWidth={8} />
-        <path d={getRegionsPath(DESERTS)} fill="#F5D483" />
-        <path d={getRegionsPath(ICE_SHEETS)} fill="#F4FAFF" />
-      </Clip>
+    <Sphere {...body} color="#52D986" haloColor={PALETTE.sky}>
+      <path d={getRegionsPath(FORESTS)} fill="#2FBC78" stroke="#2FBC78" strokeWidth={3} />
+      <path d={getRegionsPath(DESERTS)} fill="none" stroke="#A8DE7C" strokeWidth={8} />
+      <path d={getRegionsPath(DESERTS)} fill="#F5D483" />
+      <path d={getRegionsPath(ICE_SHEETS)} fill="#F4FAFF" />
+      {/* The ocean covers the land colors, because resvg drops a nested clip when the sphere is larger than the frame. */}
+      <path d={`M-101-101H101V101H-101Z${landPath}`} fillRule="evenodd" fill="#2B86F0" />
+      <path d={landPath} fill="none" stroke={PALETTE.cyan} strokeOpacity={0.2} strokeWidth={3} />
       <path
         d={getRegionsPath([
           [0, 90, 9],
