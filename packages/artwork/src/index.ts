@@ -1,5 +1,7 @@
 import { IMAGE_COLLECTIONS } from '../images';
 
+export { getTextureSource, type TextureName } from './textures';
+
 /** Resolves an `imageAsset` of the form `<collection>/<name>` to its bundled asset. Throws for an unknown one. */
 export function getImageSource(imageAsset: string): number {
   const [collection = '', name = ''] = imageAsset.split('/');
