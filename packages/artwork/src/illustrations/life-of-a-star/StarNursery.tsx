@@ -70,7 +70,7 @@ export function StarNursery(): ReactElement {
       <Star x={176} y={232} radius={24} color="#FFE08A" hasSpikes glowScale={2.8} />
       <Star x={300} y={330} radius={7} color={PALETTE.cream} hasSpikes glowScale={3.4} />
       <Star x={64} y={350} radius={6} color={PALETTE.cyan} hasSpikes glowScale={3.4} />
-      <Tycho x={326} y={186} scale={0.42} pose="cheer" rotation={-10} />
+      <Tycho x={318} y={176} scale={0.46} pose="cheer" rotation={-10} />
     </SceneFrame>
   );
 }

@@ -59,8 +59,8 @@ export function StretchedLight(): ReactElement {
       <Space seed={35} />
       <SpiralGalaxy x={54} y={186} radius={58} inclination={40} tilt={-50} color={PALETTE.sky} />
       <LightWave />
-      <Earth x={366} y={256} radius={40} hasClouds={false} />
-      <Observatory x={362} y={228} scale={0.5} isMirrored />
+      <Earth x={358} y={236} radius={32} hasClouds={false} />
+      <Observatory x={358} y={214} scale={0.42} isMirrored />
       <Hills y={404} height={20} color="#2A8F94" />
       <ToySpring />
       <Person x={52} y={420} scale={1.3} pose="hold" hairStyle="curly" skinTone="dark" clothingColor={PALETTE.sky} />
