@@ -26,10 +26,10 @@ function Terrella(props: TransformProps): ReactElement {
         strokeDasharray="0.1 8"
       />
       <path d="M10-92V-40" fill="none" stroke={PALETTE.darkMetal} strokeWidth={3} />
-      <Sphere x={10} radius={46} color="#C9955A" lightAngle={180} />
+      <Sphere x={10} radius={46} color="#E0A040" lightAngle={180} />
       {[-36, 36].map((y) => (
         <g key={y}>
-          <Glow x={10} y={y} radius={46} color={PALETTE.pink} opacity={0.9} />
+          <Glow x={10} y={y} radius={36} color={PALETTE.pink} opacity={0.7} />
           <OrbitPath x={10} y={y} radius={29} radiusY={8} color="#FFE6FA" width={4.5} opacity={1} />
         </g>
       ))}

@@ -19,7 +19,7 @@ export function GlowingAir(): ReactElement {
       <Mountains y={436} height={40} peakCount={8} color="#5560B4" depth={4} />
       <Cloud x={60} y={416} scale={0.45} color="#B4BAE8" />
       <Cloud x={340} y={414} scale={0.4} color="#B4BAE8" />
-      <Airplane x={200} y={392} scale={0.42} />
+      <Airplane x={200} y={380} scale={0.42} />
     </SceneFrame>
   );
 }

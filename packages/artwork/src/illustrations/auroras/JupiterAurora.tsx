@@ -3,12 +3,14 @@ import { Io } from '../../parts/bodies/Io';
 import { Jupiter } from '../../parts/bodies/Jupiter';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
+import { ParticleSpray } from '../solar-storms/parts/ParticleSpray';
 
-const PARTICLE_PATH = 'M334 208C330 110 190 90 166 214';
+const PARTICLE_PATH = 'M314 166C270 110 196 130 186 216';
 
 export function JupiterAurora(): ReactElement {
   return (
@@ -27,10 +29,20 @@ export function JupiterAurora(): ReactElement {
       <OrbitPath x={160} y={220} radius={70} radiusY={20} color="#DDFBFF" width={4.5} opacity={1} />
       <path d={PARTICLE_PATH} fill="none" stroke="#FFC83D30" strokeWidth={14} />
       <path d={PARTICLE_PATH} fill="none" stroke="#FFEE94" strokeWidth={5} strokeDasharray="0.1 12" />
-      <Io x={336} y={250} radius={31} />
-      <Glow x={334} y={210} radius={28} color={PALETTE.orange} opacity={1} />
-      <path d="M322 223 330 209H338L347 223Z" fill="#D8642F" />
-      <path d="M333 208q-6-18-16-4M335 208q6-18 16-4" fill="none" stroke={PALETTE.cream} strokeWidth={2.4} />
+      <Group x={342} y={200} rotation={-40}>
+        <Glow y={-42} radius={30} color={PALETTE.orange} opacity={1} />
+        <path d="M-18-26-4-39H4L18-26Z" fill="#E8903A" />
+        <ParticleSpray
+          y={-36}
+          rotation={-90}
+          scale={0.6}
+          innerRadius={6}
+          outerRadius={34}
+          spreadDegrees={90}
+          count={30}
+        />
+      </Group>
+      <Io x={342} y={200} radius={32} />
     </SceneFrame>
   );
 }

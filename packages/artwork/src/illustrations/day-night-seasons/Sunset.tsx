@@ -46,11 +46,11 @@ export function Sunset(): ReactElement {
       </Gradient>
       <Pine x={22} y={362} scale={1.25} color="#3C2A92" trunkColor="#2A1670" />
       <Pine x={378} y={430} scale={0.75} color="#3C2A92" trunkColor="#2A1670" />
-      <Person {...AMARA} x={92} y={366} pose="wave" scale={1.15} />
-      <Tycho x={166} y={322} scale={0.3} pose="sleep" rotation={8} />
+      <Person {...AMARA} x={92} y={384} pose="wave" scale={1.3} />
+      <Tycho x={176} y={366} scale={0.42} pose="sleep" rotation={8} />
       {[
         { x: 60, y: 400 },
-        { x: 150, y: 406 },
+        { x: 130, y: 416 },
         { x: 214, y: 420 },
       ].map((firefly) => (
         <Glow key={firefly.x} {...firefly} radius={9} color="#FFF08A" opacity={1} />

@@ -9,7 +9,7 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 export function Ball(): ReactElement {
   return (
     <TileFrame>
-      <Sphere x={100} y={100} radius={72} color={PALETTE.cream} tilt={24}>
+      <Sphere x={100} y={100} radius={76} color={PALETTE.cream} haloColor="none" tilt={24}>
         <path d="M0-100C-130-90-130 90 0 100-60 60-60-60 0-100Z" fill={PALETTE.coral} />
         <path d="M0-100C130-90 130 90 0 100 60 60 60-60 0-100Z" fill={PALETTE.violet} />
         <ellipse rx={18} ry={100} fill={PALETTE.gold} />

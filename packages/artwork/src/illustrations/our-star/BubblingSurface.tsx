@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { getBlobPath } from '../../parts/bodies/shapes';
+import { getSmoothPath } from '../../parts/bodies/shapes';
 import { SceneFrame } from '../../parts/core/frames';
-import { createRange } from '../../parts/core/geometry';
+import { createRandom, createRange, type Point } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { Clip, Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
@@ -10,26 +10,47 @@ import { Arrow } from '../../parts/diagram/Arrow';
 import { PlasmaLoop } from './parts/PlasmaLoop';
 
 const SURFACE_PATH = 'M0 250Q200 200 400 250V440H0Z';
+/** Corners of a hexagon, in grid steps from its center. */
+const CELL_CORNERS = [
+  { x: 0, y: -2 },
+  { x: 1, y: -1 },
+  { x: 1, y: 1 },
+  { x: 0, y: 2 },
+  { x: -1, y: 1 },
+  { x: -1, y: -1 },
+];
+const CELL_CENTERS = createRange(9).flatMap((row) =>
+  createRange(17).map((column) => ({ x: (column - 8) * 2 + (row % 2), y: row * 3 })),
+);
+
+/** Jitters a grid point and projects it in perspective. Neighboring cells get the same result for a shared corner. */
+function projectGridPoint({ x, y }: Point): Point {
+  const random = createRandom(x * 37 + y * 101);
+  const magnification = Math.exp((y + (random() - 0.5) * 1.1) * 0.078);
+  const offset = (x + (random() - 0.5) * 0.6) * 14 * magnification;
+  return { x: 200 + offset, y: 180 + 42 * magnification + offset ** 2 / 1700 };
+}
 
 function Granules(): ReactElement {
   return (
-    <Gradient colors={['#FFFBD0', '#FFDD55', '#FF9F2B']} direction="radial">
-      {createRange(8).flatMap((row) => {
-        const radius = 13 + row * 6.4;
-        const columnCount = Math.ceil(200 / radius) + 1;
-        return createRange(columnCount).map((column) => {
-          const x = (column * 2 + (row % 2)) * radius * 1.02 - 6;
-          const y = 229 + row * 10.5 + row ** 2 * 2.75 + (x - 200) ** 2 / 1700;
+    <g>
+      <Gradient colors={['#FFFBD0', '#FFE870', '#FFC83D', '#FF942B']} direction="radial">
+        {CELL_CENTERS.map((center) => {
+          const corners = CELL_CORNERS.map(({ x, y }) => projectGridPoint({ x: center.x + x, y: center.y + y }));
           return (
-            <path
-              key={`${row}-${column}`}
-              transform={`translate(${x} ${y}) scale(1 0.48)`}
-              d={getBlobPath({ seed: row * 20 + column, radius: radius * 1.06, roughness: 0.3, pointCount: 7 })}
-            />
+            <g key={`${center.x},${center.y}`}>
+              <polygon
+                points={corners.map(({ x, y }) => `${x},${y}`).join(' ')}
+                fill="#F5802B"
+                stroke="#E0582B"
+                strokeWidth={3}
+              />
+              <path d={getSmoothPath(corners)} stroke="#F5802B" strokeWidth={2} />
+            </g>
           );
-        });
-      })}
-    </Gradient>
+        })}
+      </Gradient>
+    </g>
   );
 }
 
@@ -42,16 +63,16 @@ export function BubblingSurface(): ReactElement {
       <PlasmaLoop path="M44 250C14 170 112 160 92 240" />
       <path d="M0 250Q200 200 400 250" fill="none" stroke="#FFD87390" strokeWidth={12} />
       <Clip shape={<path d={SURFACE_PATH} />}>
-        <path d={SURFACE_PATH} fill="#E8592B" />
+        <path d={SURFACE_PATH} fill="#F5802B" />
         <Granules />
       </Clip>
-      <Group x={152} y={344}>
-        <Arrow from={{ x: 0, y: 46 }} to={{ x: 0, y: -8 }} color="#D42F4B" width={7} />
+      <Group x={200} y={310}>
+        <Arrow from={{ x: 0, y: 44 }} to={{ x: 0, y: -8 }} color="#D42F4B" width={7} />
         {[-1, 1].map((side) => (
           <Arrow
             key={side}
             from={{ x: side * 18, y: -16 }}
-            to={{ x: side * 53, y: 38 }}
+            to={{ x: side * 57, y: 38 }}
             bend={side * 16}
             color={PALETTE.purple}
             width={5.5}

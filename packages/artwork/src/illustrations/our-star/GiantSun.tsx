@@ -44,16 +44,7 @@ export function GiantSun(): ReactElement {
         <path d="M-8 138 8 130" fill="none" stroke={PALETTE.darkMetal} strokeWidth={5} />
         <EarthGumball y={188} scale={1.2} />
       </Group>
-      <Person
-        {...LUCAS}
-        x={330}
-        y={424}
-        scale={1.25}
-        pose="hold"
-        isMirrored
-        expression="wonder"
-        clothingColor={PALETTE.green}
-      >
+      <Person {...LUCAS} x={330} y={424} scale={1.25} pose="hold" isMirrored clothingColor={PALETTE.green}>
         <Glow x={4} y={-8} radius={18} color={PALETTE.white} />
         <EarthGumball x={4} y={-8} />
       </Person>

@@ -44,7 +44,7 @@ export function BlanketOfAir(): ReactElement {
         <circle key={top} cx={200} cy={860} r={860 - top} fill={color} />
       ))}
       <OrbitPath x={200} y={860} radius={684} color={PALETTE.cyan} width={2.5} opacity={0.9} isDashed half="far" />
-      <Tycho x={306} y={142} scale={0.4} rotation={10} pose="cheer" />
+      <Tycho x={306} y={140} scale={0.4} rotation={10} pose="cheer" />
       <Meteor x={232} y={222} radius={4.5} />
       <path d="M150 318Q190 310 222 304" fill="none" stroke="#FFFFFF90" strokeWidth={4} />
       <Airplane x={272} y={298} scale={0.66} rotation={-7} />

@@ -46,14 +46,14 @@ export function OverTheHorizon(): ReactElement {
       <ellipse cx={204} cy={306} rx={56} ry={6} fill={PALETTE.white} opacity={0.5} />
       <Sailboat x={204} y={304} scale={0.98} />
       <Arrow from={{ x: 268, y: 296 }} to={{ x: 362, y: 304 }} bend={12} width={3} isDashed />
-      <ShadedShape path="M0 350H110Q150 360 168 396L206 410 226 440H0Z" color="#B9806A" depth={12} />
+      <path d="M-9 350H110Q180 362 200 396T290 446H-9Z" fill="#FFE2A0" stroke="#FFFFFFB0" strokeWidth={9} />
       <Gradient colors={['#6FE08F', '#25A67A']}>
-        <path d="M0 326Q70 318 112 346T176 402Q120 440 0 440Z" />
+        <path d="M0 326Q70 318 112 346T190 440H0Z" />
       </Gradient>
       <Lighthouse x={48} y={340} scale={1.15} />
       <Person {...HANA} x={112} y={404} pose="point" scale={1.08} />
       <Bush x={30} y={432} />
-      <Rock x={244} y={440} scale={0.8} />
+      <Rock x={214} y={432} scale={0.6} />
     </SceneFrame>
   );
 }

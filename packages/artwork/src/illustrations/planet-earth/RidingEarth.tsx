@@ -10,6 +10,7 @@ import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { CitySkyline, House } from '../../parts/scenery/buildings';
+import { Cloud } from '../../parts/scenery/Cloud';
 import { Palm, Pine, Tree } from '../../parts/scenery/plants';
 import { AMARA, FINN } from './parts/cast';
 import { OnGlobe } from './parts/OnGlobe';
@@ -19,10 +20,14 @@ export function RidingEarth(): ReactElement {
     <SceneFrame>
       <Space seed={11} />
       <Sun x={14} y={96} radius={58} coronaScale={3.4} />
-      <Moon x={352} y={74} radius={15} />
+      <Moon x={236} y={124} radius={14} lightAngle={185} />
       <Group x={200} y={478}>
         <Glow radius={330} color={PALETTE.sky} opacity={1} />
         <circle r={262} fill={PALETTE.cyan} opacity={0.08} />
+        <Earth radius={206} longitude={8} latitude={-8} shading="none" hasClouds={false} />
+        <path d="M70-194A206 206 0 0 1 206 0H166Q160-130 70-194Z" fill={PALETTE.shadow} opacity={0.28} />
+        <Cloud x={-132} y={-78} scale={0.5} rotation={-14} />
+        <Cloud x={128} y={-58} scale={0.56} rotation={12} />
         <OnGlobe radius={204} angle={-52}>
           <Pine scale={0.5} />
         </OnGlobe>
@@ -35,13 +40,12 @@ export function RidingEarth(): ReactElement {
         <OnGlobe radius={204} angle={29}>
           <Tree scale={0.66} color="#FF9BCB" />
         </OnGlobe>
-        <OnGlobe radius={200} angle={44}>
+        <OnGlobe radius={203} angle={44}>
           <CitySkyline x={-28} width={93} scale={0.6} color="#8F86F2" seed={4} />
         </OnGlobe>
         <OnGlobe radius={204} angle={57}>
           <Palm scale={0.45} />
         </OnGlobe>
-        <Earth radius={206} longitude={-32} latitude={-8} lightAngle={245} />
         <OnGlobe radius={205} angle={-7}>
           <Person {...AMARA} pose="cheer" scale={1.05} />
         </OnGlobe>
@@ -49,7 +53,7 @@ export function RidingEarth(): ReactElement {
           <Person {...FINN} clothingColor={PALETTE.coral} pose="wave" />
         </OnGlobe>
       </Group>
-      <Tycho x={336} y={182} scale={0.42} rotation={12} />
+      <Tycho x={338} y={164} scale={0.42} rotation={12} />
     </SceneFrame>
   );
 }

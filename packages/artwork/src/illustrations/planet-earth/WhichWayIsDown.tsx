@@ -32,6 +32,7 @@ export function WhichWayIsDown(): ReactElement {
         {[128, 168].map((radius) => (
           <circle key={radius} r={radius} fill={PALETTE.cyan} opacity={0.09} />
         ))}
+        <Earth radius={GLOBE_RADIUS} longitude={-20} latitude={0} hasClouds={false} />
         <OnGlobe radius={84} angle={36}>
           <Pine scale={0.4} />
         </OnGlobe>
@@ -47,7 +48,6 @@ export function WhichWayIsDown(): ReactElement {
         <OnGlobe radius={84} angle={324}>
           <House scale={0.4} />
         </OnGlobe>
-        <Earth radius={GLOBE_RADIUS} longitude={-20} latitude={0} hasClouds={false} />
         {CHILDREN.map(({ angle, look }) => (
           <OnGlobe key={angle} radius={GLOBE_RADIUS} angle={angle}>
             <Person {...look} pose="cheer" scale={0.74} />

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
 import { SceneFrame } from '../../parts/core/frames';
+import { createRange } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
-import { Space, Sparkle } from '../../parts/core/sky';
+import { Space } from '../../parts/core/sky';
 import { PlasmaLoop } from '../our-star/parts/PlasmaLoop';
 import { ParticleSpray } from './parts/ParticleSpray';
 
@@ -19,10 +20,13 @@ export function SolarFlare(): ReactElement {
       <Sun x={200} y={700} radius={356} coronaScale={1.08} />
       <Glow x={300} y={220} radius={140} color="#FFF3B0" opacity={1} />
       <ParticleSpray x={300} y={220} innerRadius={44} outerRadius={92} spreadDegrees={360} count={50} />
-      <Sparkle x={300} y={220} radius={84} />
-      <Group x={300} y={220} rotation={45}>
-        <Sparkle x={0} y={0} radius={52} />
-      </Group>
+      {createRange(12).map((index) => (
+        <Group key={index} x={300} y={220} rotation={index * 30 + 8} scale={index % 2 === 0 ? 1 : 0.62}>
+          <path d="M0-9 88 0 0 9Z" fill="#FFF8D0" />
+        </Group>
+      ))}
+      <Glow x={300} y={220} radius={70} color={PALETTE.white} opacity={1} />
+      <circle cx={300} cy={220} r={20} fill={PALETTE.white} />
     </SceneFrame>
   );
 }

@@ -68,9 +68,9 @@ export function SunspotArtist(): ReactElement {
         scale={1.45}
         isMirrored
         skinTone="light"
-        hairStyle="bun"
+        hairStyle="bob"
         hairColor="#33254C"
-        outfit="dress"
+        outfit="lab-coat"
         clothingColor={PALETTE.coral}
       >
         <path d="M0-6 16 8" fill="none" stroke={PALETTE.gold} strokeWidth={3.5} />

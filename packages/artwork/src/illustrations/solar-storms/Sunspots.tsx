@@ -38,8 +38,8 @@ export function Sunspots(): ReactElement {
       <Sunspot seed={6} x={268} y={368} scale={0.45} />
       <Sunspot seed={9} x={44} y={196} scale={0.28} />
       <Sunspot seed={2} x={204} y={404} scale={0.18} />
-      <circle cx={292} cy={262} r={39} fill={PALETTE.navy} stroke={PALETTE.white} strokeWidth={3} />
-      <Earth x={292} y={262} radius={29} />
+      <circle cx={292} cy={262} r={33} fill={PALETTE.navy} stroke={PALETTE.white} strokeWidth={3} />
+      <Earth x={292} y={262} radius={24} />
     </SceneFrame>
   );
 }

@@ -18,14 +18,14 @@ import { OrbitPath } from '../../parts/diagram/OrbitPath';
 
 const ORBIT_ASPECT_RATIO = 0.72;
 const PLANETS = [
-  { Planet: Mercury, orbitRadius: 62, angle: 20, radius: 8 },
-  { Planet: Venus, orbitRadius: 82, angle: 150, radius: 13 },
-  { Planet: Earth, orbitRadius: 104, angle: 72, radius: 17 },
-  { Planet: Mars, orbitRadius: 124, angle: 200, radius: 11 },
-  { Planet: Jupiter, orbitRadius: 150, angle: 318, radius: 36 },
-  { Planet: Saturn, orbitRadius: 174, angle: 128, radius: 28 },
-  { Planet: Uranus, orbitRadius: 196, angle: 230, radius: 19 },
-  { Planet: Neptune, orbitRadius: 216, angle: 46, radius: 21 },
+  { Planet: Mercury, orbitRadius: 62, angle: 8, radius: 10 },
+  { Planet: Venus, orbitRadius: 82, angle: 150, radius: 17 },
+  { Planet: Earth, orbitRadius: 104, angle: 72, radius: 22 },
+  { Planet: Mars, orbitRadius: 124, angle: 200, radius: 15 },
+  { Planet: Jupiter, orbitRadius: 150, angle: 318, radius: 43 },
+  { Planet: Saturn, orbitRadius: 174, angle: 128, radius: 34 },
+  { Planet: Uranus, orbitRadius: 196, angle: 232, radius: 26 },
+  { Planet: Neptune, orbitRadius: 216, angle: 46, radius: 26 },
 ];
 
 export function SunFamily(): ReactElement {

@@ -44,7 +44,7 @@ export function AuroraCurtain({
         {createRange(width).map((index) => {
           const progress = index / width;
           const ripple = progress * 11 + phase;
-          const x = index + Math.cos(ripple) * Math.sin(progress * Math.PI) * width * 0.075;
+          const x = index + Math.cos(ripple) * Math.sin(progress * Math.PI) * width * 0.045;
           const y = (Math.sin(ripple) + Math.sin(progress * 4 + phase) * 0.6) * amplitude;
           const rayHeight = height * (0.86 + Math.sin(index / 7) * 0.06 + random() * 0.1);
           return (
