@@ -24,6 +24,7 @@ export function RidingEarth(): ReactElement {
       <Group x={200} y={478}>
         <Glow radius={330} color={PALETTE.sky} opacity={1} />
         <circle r={262} fill={PALETTE.cyan} opacity={0.08} />
+        {/* At this radius, resvg truncates the continents when `shading` is "crescent". */}
         <Earth radius={206} longitude={8} latitude={-8} shading="none" hasClouds={false} />
         <path d="M70-194A206 206 0 0 1 206 0H166Q160-130 70-194Z" fill={PALETTE.shadow} opacity={0.28} />
         <Cloud x={-132} y={-78} scale={0.5} rotation={-14} />
