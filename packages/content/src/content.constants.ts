@@ -78,3 +78,17 @@ export const PROGRESS_METRICS = [
   'games-joined',
   'games-won',
 ] as const;
+
+export const CATEGORY_TITLES: Record<(typeof CATEGORIES)[number] | 'mixed', string> = {
+  mixed: 'A bit of everything',
+  'earth-moon': 'Earth and Moon',
+  sun: 'The Sun',
+  planets: 'Planets',
+  'small-worlds': 'Small worlds',
+  rockets: 'Rockets',
+  missions: 'Missions',
+  satellites: 'Satellites',
+  probes: 'Probes',
+  stars: 'Stars',
+  'deep-space': 'Deep space',
+};

@@ -25,7 +25,7 @@ type SphereProps = BodyProps & {
 };
 
 function getOutsideCirclePath(x: number, y: number, radius: number): string {
-  return `M-300-300H300V300H-300ZM${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
+  return `M-160-160H160V160H-160ZM${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
 }
 
 export function Sphere(props: SphereProps): ReactElement {
@@ -39,15 +39,15 @@ export function Sphere(props: SphereProps): ReactElement {
         <Group rotation={tilt}>{props.children}</Group>
         {shading === 'crescent' && (
           <g transform={`rotate(${lightAngle - UPPER_LEFT_DEGREES})`} fillRule="evenodd">
-            <path d={getOutsideCirclePath(-36, -27, 112)} fill={PALETTE.shadow} opacity={0.2} />
-            <path d={getOutsideCirclePath(-20, -15, 108)} fill={PALETTE.deepShadow} opacity={0.3} />
-            <path d={getOutsideCirclePath(5, 3.75, 101)} fill={PALETTE.white} opacity={0.38} />
+            <path d={getOutsideCirclePath(-36, -27, 112)} fill={PALETTE.shadow} fillOpacity={0.2} />
+            <path d={getOutsideCirclePath(-20, -15, 108)} fill={PALETTE.deepShadow} fillOpacity={0.3} />
+            <path d={getOutsideCirclePath(5, 3.75, 101)} fill={PALETTE.white} fillOpacity={0.38} />
           </g>
         )}
         {shading === 'half' && (
           <g transform={`rotate(${lightAngle - 180})`}>
-            <rect x={-7} y={-101} width={110} height={202} fill={PALETTE.shadow} opacity={0.3} />
-            <rect x={2} y={-101} width={101} height={202} fill={PALETTE.deepShadow} opacity={0.68} />
+            <rect x={-7} y={-101} width={110} height={202} fill={PALETTE.shadow} fillOpacity={0.3} />
+            <rect x={2} y={-101} width={101} height={202} fill={PALETTE.deepShadow} fillOpacity={0.68} />
           </g>
         )}
       </Clip>

@@ -1,0 +1,62 @@
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../src/platform/key-value-storage.types';
+import type { Services } from '../src/platform/services.types';
+import { createFakeAudioPlayer, type FakeAudioPlayer } from './audio-player.fake';
+import { createFakeClock, type FakeClock } from './clock.fake';
+import type { FakeContext } from './fake-context.types';
+import { createFakeHaptics, type FakeHaptics } from './haptics.fake';
+import { createFakeImageCapture } from './image-capture.fake';
+import { addWriteFailure } from './key-value-storage.fake';
+import { createFakeNetworkInfo } from './network-info.fake';
+import { optionsSchema, type FakeOptions } from './options';
+import { createFakePhotoLibrary, type FakePhotoLibrary } from './photo-library.fake';
+import { createFakePrinter, type FakePrinter } from './printer.fake';
+import { createFakeRandomSource } from './random-source.fake';
+import { createFakeShareSheet, type FakeShareSheet } from './share-sheet.fake';
+import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './speech-synthesizer.fake';
+import { createFakeSystemLinks, type FakeSystemLinks } from './system-links.fake';
+
+export type FakeServices = Services & {
+  options: FakeContext['options'];
+  clock: FakeClock;
+  audioPlayer: FakeAudioPlayer;
+  haptics: FakeHaptics;
+  photoLibrary: FakePhotoLibrary;
+  printer: FakePrinter;
+  shareSheet: FakeShareSheet;
+  systemLinks: FakeSystemLinks;
+  speechSynthesizer: FakeSpeechSynthesizer;
+};
+
+type FakeSetup = {
+  storage: KeyValueStorage;
+  /** Defaults to the real time. */
+  startTime?: Date;
+  /** Makes questions, choices and ids repeatable. */
+  seed?: string;
+  options?: Partial<FakeOptions>;
+};
+
+export function createFakeServices({
+  storage,
+  startTime,
+  seed,
+  options: initialOptions = {},
+}: FakeSetup): FakeServices {
+  const clock = createFakeClock(startTime);
+  const options = createStore(() => optionsSchema.parse(initialOptions));
+  const context = { options, clock, storage, networkInfo: createFakeNetworkInfo(options) };
+  return {
+    ...context,
+    storage: addWriteFailure(context),
+    randomSource: createFakeRandomSource(seed),
+    audioPlayer: createFakeAudioPlayer(),
+    haptics: createFakeHaptics(),
+    imageCapture: createFakeImageCapture(context),
+    photoLibrary: createFakePhotoLibrary(context),
+    printer: createFakePrinter(context),
+    shareSheet: createFakeShareSheet(context),
+    systemLinks: createFakeSystemLinks(),
+    speechSynthesizer: createFakeSpeechSynthesizer(context),
+  };
+}

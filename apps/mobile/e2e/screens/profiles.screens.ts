@@ -1,0 +1,31 @@
+import { passParentGate, pressButton } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture-screen';
+
+captureScreen('profile-discard', { scenario: 'empty' }, async (page) => {
+  await saveScreenshot(page, 'profile-welcome');
+  await pressButton(page, 'Create a profile');
+  await saveScreenshot(page, 'profile-new');
+  await pressButton(page, "Let's go");
+  await saveScreenshot(page, 'profile-name-error');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Mia');
+  await pressButton(page, 'Back');
+});
+
+captureScreen('profile-delete', { scenario: 'week', route: 'Profiles' }, async (page) => {
+  await saveScreenshot(page, 'profile-list');
+  await pressButton(page, 'Edit Mia');
+  await saveScreenshot(page, 'profile-edit');
+  await pressButton(page, 'Delete profile');
+  await saveScreenshot(page, 'parent-gate');
+  await passParentGate(page);
+});
+
+captureScreen('parent-gate-delay', { route: 'ProfileEditor', params: { profileId: 'mia' } }, async (page) => {
+  await pressButton(page, 'Delete profile');
+  for (const answer of ['1', '2', '3']) {
+    await page.getByRole('textbox', { name: 'Answer' }).fill(answer);
+    await pressButton(page, 'Continue');
+  }
+});
+
+captureScreen('profile-list-names', { scenario: 'names', route: 'Profiles' });

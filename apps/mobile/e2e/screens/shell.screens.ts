@@ -1,0 +1,10 @@
+import { pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+
+captureScreen('explore', { route: 'Tabs', params: { screen: 'Explore' } });
+captureScreen('crash', { view: 'crash' });
+captureScreen('storage-full', { storage: 'full', route: 'Lesson', params: { lessonId: 'mars' } }, (page) =>
+  pressButton(page, 'Next'),
+);
+captureScreen('dev-menu', { view: 'menu' });
+captureScreen('dev-gallery', { view: 'gallery' }, (page) => page.getByRole('slider').scrollIntoViewIfNeeded());

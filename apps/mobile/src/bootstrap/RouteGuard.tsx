@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useOptionalActiveProfile } from '../features/profiles/useActiveProfile';
+import { SCREENS } from './screens';
+
+/** Wraps every screen. A screen that needs a profile is empty from the profile's deletion until it has closed. */
+export function RouteGuard({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
+  const hasProfile = useOptionalActiveProfile() !== null;
+  const isProfileOptional = SCREENS.some((screen) => screen.name === routeName && screen.isProfileOptional);
+  return hasProfile || isProfileOptional ? children : null;
+}

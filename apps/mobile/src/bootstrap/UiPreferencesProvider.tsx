@@ -1,0 +1,35 @@
+import { UiPreferencesContext, type FeedbackKind } from '@orbitling/ui';
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePreferences } from '../features/settings/usePreferences';
+import { useServices } from '../platform/useServices';
+import { FEEDBACK_EFFECTS } from './feedback.constants';
+
+function useIsSystemMotionReduced(): boolean {
+  // Reanimated's hook reports the setting at launch only.
+  const [isReduced, setIsReduced] = useState(useReducedMotion());
+  useEffect(() => {
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
+
+export function UiPreferencesProvider({ children }: { children: ReactNode }): ReactElement {
+  const { audioPlayer, haptics } = useServices();
+  const settings = usePreferences();
+  const isReducedMotion = useIsSystemMotionReduced() || settings.isReducedMotion;
+
+  const playFeedback = useCallback(
+    (kind: FeedbackKind) => {
+      const { sound, haptic } = FEEDBACK_EFFECTS[kind];
+      if (sound !== undefined && settings.isSoundEnabled) audioPlayer.playSound(sound);
+      if (haptic) haptics.playHaptic(haptic);
+    },
+    [audioPlayer, haptics, settings.isSoundEnabled],
+  );
+
+  const preferences = useMemo(() => ({ isReducedMotion, playFeedback }), [isReducedMotion, playFeedback]);
+  return <UiPreferencesContext value={preferences}>{children}</UiPreferencesContext>;
+}

@@ -1,0 +1,29 @@
+import { createAudioPlayer } from '../platform/audio-player.adapter';
+import { createClock } from '../platform/clock.adapter';
+import { createHaptics } from '../platform/haptics.adapter';
+import { createImageCapture } from '../platform/image-capture.adapter';
+import { createKeyValueStorage } from '../platform/key-value-storage.adapter';
+import { createNetworkInfo } from '../platform/network-info.adapter';
+import { createPhotoLibrary } from '../platform/photo-library.adapter';
+import { createPrinter } from '../platform/printer.adapter';
+import { createRandomSource } from '../platform/random-source.adapter';
+import type { Services } from '../platform/services.types';
+import { createShareSheet } from '../platform/share-sheet.adapter';
+import { createSpeechSynthesizer } from '../platform/speech-synthesizer.adapter';
+import { createSystemLinks } from '../platform/system-links.adapter';
+
+export function createNativeServices(): Services {
+  const device = { storage: createKeyValueStorage(), clock: createClock(), networkInfo: createNetworkInfo() };
+  return {
+    ...device,
+    randomSource: createRandomSource(),
+    audioPlayer: createAudioPlayer(),
+    haptics: createHaptics(),
+    imageCapture: createImageCapture(),
+    photoLibrary: createPhotoLibrary(),
+    printer: createPrinter(),
+    shareSheet: createShareSheet(),
+    systemLinks: createSystemLinks(),
+    speechSynthesizer: createSpeechSynthesizer(),
+  };
+}

@@ -1,0 +1,108 @@
+import {
+  colors,
+  radii,
+  Row,
+  Screen,
+  sizes,
+  spacing,
+  Stack,
+  useBottomPadding,
+  useIsOverlayOpen,
+  useLayout,
+  type Size,
+} from '@orbitling/ui';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fitScene, getTopCrop } from './picture-layout.rules';
+
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.x2;
+const LANDSCAPE_CHROME_HEIGHT = 220;
+const PORTRAIT_PICTURE_FRACTION = 0.52;
+const HEADER_SHADE = [`${colors.background.page}B3`, `${colors.background.page}00`] as const;
+
+type PictureScreenProps = {
+  /** Draws a scene picture at the given size. */
+  renderPicture: (size: Size) => ReactNode;
+  header?: ReactNode;
+  footer: ReactNode;
+  /** A new value starts the content again from the top. */
+  contentKey?: string | number;
+  children: ReactNode;
+};
+
+/** A large picture with text: edge to edge under a floating header on a phone, and a card above or beside the text on a tablet. */
+export function PictureScreen(props: PictureScreenProps): ReactElement {
+  return useLayout().isWide ? <TabletLayout {...props} /> : <PhoneLayout {...props} />;
+}
+
+function PhoneLayout({ renderPicture, header, footer, contentKey, children }: PictureScreenProps): ReactElement {
+  const { width } = useLayout();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const isOverlayOpen = useIsOverlayOpen();
+  const pictureSize = fitScene({ width, height: Infinity });
+  const topCrop = getTopCrop(pictureSize, insets.top + HEADER_HEIGHT);
+  return (
+    <View aria-hidden={isOverlayOpen} style={styles.phone}>
+      {header && (
+        <LinearGradient colors={HEADER_SHADE} style={[styles.floatingHeader, { paddingTop: insets.top + spacing.x2 }]}>
+          {header}
+        </LinearGradient>
+      )}
+      <ScrollView key={contentKey} bounces={false}>
+        <View style={[styles.phonePicture, { marginTop: -topCrop }]}>{renderPicture(pictureSize)}</View>
+        <Stack style={styles.phoneText}>{children}</Stack>
+      </ScrollView>
+      <Stack gap="x2" style={[styles.phoneFooter, { paddingBottom }]}>
+        {footer}
+      </Stack>
+    </View>
+  );
+}
+
+function TabletLayout({ renderPicture, header, footer, contentKey, children }: PictureScreenProps): ReactElement {
+  const { width, height, isLandscape } = useLayout();
+  const bounds = isLandscape
+    ? { width: Math.min(width, sizes.page) / 2, height: height - LANDSCAPE_CHROME_HEIGHT }
+    : { width: sizes.column, height: height * PORTRAIT_PICTURE_FRACTION };
+  const picture = <View style={styles.tabletPicture}>{renderPicture(fitScene(bounds))}</View>;
+  return (
+    <Screen width="page" header={header} footer={footer} isScrollable={false}>
+      <Row key={contentKey} gap="x10" align="stretch" isFlexible style={styles.tabletColumns}>
+        {isLandscape && picture}
+        <ScrollView style={styles.tabletScroll} contentContainerStyle={styles.tabletText}>
+          {!isLandscape && picture}
+          {children}
+        </ScrollView>
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, zIndex: 0, backgroundColor: colors.background.page },
+  floatingHeader: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    paddingHorizontal: spacing.screenEdge,
+    paddingBottom: spacing.x2,
+  },
+  phonePicture: { overflow: 'hidden', borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
+  phoneText: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x4, paddingBottom: spacing.x2 },
+  phoneFooter: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x2 },
+  tabletColumns: { alignSelf: 'center', width: '100%', maxWidth: sizes.page, paddingHorizontal: spacing.screenEdge },
+  tabletPicture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.sheet },
+  tabletScroll: { flex: 1 },
+  tabletText: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.x4,
+    width: '100%',
+    maxWidth: sizes.column,
+  },
+});

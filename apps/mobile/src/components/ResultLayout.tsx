@@ -1,0 +1,19 @@
+import { sizes, Stack, useLayout } from '@orbitling/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+/** Puts `heading` above the content, or beside it in landscape, where there is no height for both. */
+export function ResultLayout({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactElement {
+  const { isLandscape } = useLayout();
+  return (
+    <Stack gap="x5" align="center" style={isLandscape && styles.landscape}>
+      <Stack isFlexible={isLandscape}>{heading}</Stack>
+      <Stack style={styles.content}>{children}</Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flexGrow: 1, flexDirection: 'row' },
+  content: { width: '100%', maxWidth: sizes.column },
+});

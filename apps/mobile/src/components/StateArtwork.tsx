@@ -1,0 +1,25 @@
+import { useLayout } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { Illustration } from './Illustration';
+
+const ASPECT_RATIO = 1.4;
+
+type StateArtworkName =
+  | 'offline'
+  | 'locked'
+  | 'grown-ups'
+  | 'no-camera'
+  | 'no-wifi'
+  | 'certificate'
+  | 'reminder'
+  | 'privacy'
+  | 'backup'
+  | 'calm-sky'
+  | 'play-together'
+  | 'family';
+
+/** The picture of a `StateView` or a `Dialog`. */
+export function StateArtwork({ name }: { name: StateArtworkName }): ReactElement {
+  const width = useLayout().isCompact ? 180 : 240;
+  return <Illustration asset={`states/${name}`} style={{ width, height: width / ASPECT_RATIO, alignSelf: 'center' }} />;
+}

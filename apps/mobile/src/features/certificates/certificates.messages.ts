@@ -1,0 +1,35 @@
+import { RANK_TITLES } from '@orbitling/content';
+import { formatXpEarned } from '../../components/common.messages';
+import { EXAM_QUESTION_COUNT } from '../progress/progress.constants';
+
+export const certificateMessages = {
+  listTitle: 'Certificates',
+  passed: 'Passed',
+  passDetail: (score: number, xpEarned: number): string =>
+    `${score} of ${EXAM_QUESTION_COUNT} correct${xpEarned > 0 ? ` · ${formatXpEarned(xpEarned)}` : ''}`,
+  earnedOn: (date: string): string => `Earned on ${date}`,
+  academy: 'ORBITLING SPACE ACADEMY',
+  heading: 'Certificate of Discovery',
+  passedCourse: 'passed the course ',
+  earnedRank: 'and earned the rank of ',
+  dateCaption: (rankIndex: number): string => `Rank ${rankIndex + 1} of ${RANK_TITLES.length}`,
+  qrCaption: 'Get Orbitling',
+  actions: { save: 'Save', print: 'Print', share: 'Share' },
+  failures: {
+    save: "Saving didn't work. Free up some space and try again.",
+    print: "Printing didn't work. Check the printer and try again.",
+    share: "Sharing didn't work. Try again.",
+  },
+  saved: 'Saved to your photos',
+  printCancelled: 'Printing cancelled',
+  deniedTitle: 'Photos are switched off',
+  deniedText:
+    'To save certificates, a grown-up can let Orbitling add photos in the device settings. It never looks at them.',
+  emptyTitle: 'No certificates yet',
+  emptyText: 'Pass the final exam of any course to earn one.',
+  browseCourses: 'See the courses',
+  pendingTitle: 'Your certificate needs a name',
+  pendingText: 'Add a name to your profile and it will be ready right away.',
+  fixName: 'Add a name',
+  pendingDetail: 'Needs a name',
+};

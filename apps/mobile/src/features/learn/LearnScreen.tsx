@@ -1,0 +1,50 @@
+import { COURSES, getGlossary } from '@orbitling/content';
+import { Chip, ListGroup, ListRow, Screen, SectionTitle } from '@orbitling/ui';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
+import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
+import type { ReactElement } from 'react';
+import { Columns } from '../../components/Columns';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { CourseRow } from './components/CourseRow';
+import { learnMessages as messages } from './learn.messages';
+import { NextStepCard } from './NextStepCard';
+import { useLearn } from './useLearn';
+
+export function LearnScreen(): ReactElement {
+  const model = useLearn();
+  return (
+    <Screen
+      width="page"
+      header={
+        <ScreenHeader kind="tab" title={messages.title}>
+          <Chip
+            icon={CertificateIcon}
+            label={messages.passedCount(model.passedCount, COURSES.length)}
+            onPress={model.onOpenCertificates}
+          />
+        </ScreenHeader>
+      }
+    >
+      <Columns leading={<NextStepCard />}>
+        <SectionTitle>{messages.courses}</SectionTitle>
+        {model.courses.map(({ course, progress }) => (
+          <CourseRow
+            key={course.id}
+            course={course}
+            progress={progress}
+            onPress={() => model.onOpenCourse(course.id)}
+          />
+        ))}
+        <ListGroup>
+          <ListRow
+            icon={BookOpenTextIcon}
+            iconColor="cyan"
+            title={messages.glossary}
+            detail={messages.glossaryDetail(getGlossary().length)}
+            onPress={model.onOpenGlossary}
+          />
+        </ListGroup>
+      </Columns>
+    </Screen>
+  );
+}

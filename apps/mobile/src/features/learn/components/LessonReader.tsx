@@ -1,0 +1,90 @@
+import { Button, Entrance, IconButton, ListGroup, ListRow, Row, Stack, Text } from '@orbitling/ui';
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
+import { useState, type ReactElement } from 'react';
+import { PictureScreen } from '../../../components/PictureScreen';
+import { StepHeader } from '../../../components/StepHeader';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { learnMessages as messages } from '../learn.messages';
+import type { LessonModel } from '../useLesson';
+import { GlossarySheet } from './GlossarySheet';
+import { GoDeeperSheet } from './GoDeeperSheet';
+import { PageAside } from './PageAside';
+import { PagePicture } from './PagePicture';
+import { PageSwipe } from './PageSwipe';
+import { PageText } from './PageText';
+
+const TEXT_PART_INDEX = 1;
+
+export function LessonReader({ model }: { model: LessonModel }): ReactElement {
+  const { lesson, page, pageIndex, isLastPage, onTurnPage } = model;
+  const [openTerm, setOpenTerm] = useState<string | null>(null);
+  const [isGoDeeperOpen, setIsGoDeeperOpen] = useState(false);
+  const readAloud = useReadAloud(page.aside ? [page.title, page.text, page.aside.text] : [page.title, page.text]);
+  const spokenIndex = readAloud.position?.partIndex === TEXT_PART_INDEX ? readAloud.position.characterIndex : null;
+
+  const header = (
+    <StepHeader
+      fraction={(pageIndex + 1) / lesson.pages.length}
+      label={messages.pageProgress(pageIndex + 1, lesson.pages.length)}
+    >
+      <ReadAloudButton readAloud={readAloud} />
+    </StepHeader>
+  );
+  const footer = (
+    <Row>
+      <IconButton
+        shape="square"
+        icon={ArrowLeftIcon}
+        label={messages.previousPage}
+        isDisabled={pageIndex === 0}
+        onPress={() => onTurnPage(-1)}
+      />
+      <Stack isFlexible>
+        {isLastPage ? (
+          <Button icon={CheckCircleIcon} label={messages.markRead} onPress={model.onMarkRead} />
+        ) : (
+          <Button label={messages.nextPage} onPress={() => onTurnPage(1)} />
+        )}
+      </Stack>
+    </Row>
+  );
+
+  return (
+    <>
+      <PageSwipe isEnabled={!page.handsOnId} onTurnPage={onTurnPage}>
+        <PictureScreen
+          contentKey={pageIndex}
+          header={header}
+          footer={footer}
+          renderPicture={(size) => <PagePicture page={page} size={size} />}
+        >
+          <Entrance>
+            <Stack gap="x2">
+              <Text variant="title" role="heading">
+                {page.title}
+              </Text>
+              <PageText page={page} spokenIndex={spokenIndex} onOpenTerm={setOpenTerm} />
+            </Stack>
+          </Entrance>
+          {page.aside && <PageAside {...page.aside} />}
+          {isLastPage && (
+            <ListGroup>
+              <ListRow
+                icon={MagnifyingGlassPlusIcon}
+                iconColor="cyan"
+                title={messages.goDeeper}
+                detail={messages.goDeeperDetail}
+                onPress={() => setIsGoDeeperOpen(true)}
+              />
+            </ListGroup>
+          )}
+        </PictureScreen>
+      </PageSwipe>
+      {openTerm !== null && <GlossarySheet phrase={openTerm} onClose={() => setOpenTerm(null)} />}
+      {isGoDeeperOpen && <GoDeeperSheet lesson={lesson} onClose={() => setIsGoDeeperOpen(false)} />}
+    </>
+  );
+}

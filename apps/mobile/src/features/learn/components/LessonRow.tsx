@@ -1,0 +1,38 @@
+import type { LessonSummary } from '@orbitling/content';
+import { colors, PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Illustration } from '../../../components/Illustration';
+import { learnMessages as messages } from '../learn.messages';
+
+type LessonRowProps = { lesson: LessonSummary; isRead: boolean; onPress: () => void };
+
+export function LessonRow({ lesson, isRead, onPress }: LessonRowProps): ReactElement {
+  const status = messages.lessonStatus(lesson.order, isRead, lesson.pageCount);
+  return (
+    <PressableSurface onPress={onPress} style={styles.row}>
+      <Illustration asset={lesson.coverAsset} size={80} fit="cover" style={styles.cover} />
+      <Stack gap="x0_5" isFlexible>
+        <Text variant="captionStrong" color={isRead ? 'success' : 'primary'}>
+          {status}
+        </Text>
+        <Text variant="heading">{lesson.title}</Text>
+        <Text variant="caption" color="muted">
+          {lesson.summary}
+        </Text>
+      </Stack>
+      {isRead ? (
+        <CheckCircleIcon size={28} weight="fill" color={colors.foreground.success} />
+      ) : (
+        <CaretRightIcon size={20} weight="bold" color={colors.foreground.muted} />
+      )}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.x3, padding: spacing.x3, borderRadius: radii.card },
+  cover: { borderRadius: radii.button },
+});

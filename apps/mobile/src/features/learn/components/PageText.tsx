@@ -1,0 +1,38 @@
+import type { LessonPage } from '@orbitling/content';
+import { colors, fontFamilies, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { splitPageText } from '../page-text.rules';
+
+type PageTextProps = { page: LessonPage; spokenIndex: number | null; onOpenTerm: (term: string) => void };
+
+export function PageText({ page, spokenIndex, onOpenTerm }: PageTextProps): ReactElement {
+  return (
+    <Text variant="reading" color="reading">
+      {splitPageText(page.text, page.glossaryTerms ?? [], spokenIndex).map(({ text, term, isSpoken }, index) => {
+        const linkProps = term === undefined ? {} : { role: 'link' as const, onPress: () => onOpenTerm(term) };
+        return (
+          <Text
+            key={index}
+            variant="reading"
+            color="reading"
+            {...linkProps}
+            style={[term !== undefined && styles.term, isSpoken && styles.spoken]}
+          >
+            {text}
+          </Text>
+        );
+      })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: {
+    color: colors.foreground.cyan,
+    fontFamily: fontFamilies.strong,
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+  },
+  spoken: { color: colors.foreground.onPrimary, backgroundColor: colors.background.primary },
+});

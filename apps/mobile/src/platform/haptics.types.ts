@@ -1,0 +1,5 @@
+export type HapticKind = 'selection' | 'success' | 'warning' | 'impact';
+
+export type Haptics = {
+  playHaptic: (kind: HapticKind) => void;
+};

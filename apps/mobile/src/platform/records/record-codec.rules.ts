@@ -1,0 +1,24 @@
+import { z } from 'zod/v3';
+import type { DecodeResult, RecordDefinition } from './record.types';
+
+const envelopeSchema = z.object({ version: z.number().int().min(1), data: z.unknown() });
+
+function getCurrentVersion<Value>({ migrations = [] }: RecordDefinition<Value>): number {
+  return migrations.length + 1;
+}
+
+export function encodeRecord<Value>(definition: RecordDefinition<Value>, value: Value): string {
+  return JSON.stringify({ version: getCurrentVersion(definition), data: value });
+}
+
+export function decodeRecord<Value>(definition: RecordDefinition<Value>, text: string): DecodeResult<Value> {
+  try {
+    const { version, data } = envelopeSchema.parse(JSON.parse(text));
+    if (version > getCurrentVersion(definition)) return { status: 'newer' };
+    const pendingMigrations = definition.migrations?.slice(version - 1) ?? [];
+    const migratedData = pendingMigrations.reduce((olderData, migrate) => migrate(olderData), data);
+    return { status: 'valid', value: definition.schema.parse(migratedData) };
+  } catch {
+    return { status: 'unreadable' };
+  }
+}

@@ -1,0 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { RootParamList } from './navigation.types';
+
+export function useAppNavigation(): NativeStackNavigationProp<RootParamList> {
+  return useNavigation<NativeStackNavigationProp<RootParamList>>();
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
+import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
+import { colors, type ForegroundColor } from '../tokens/colors';
+import { textStyles, type TextVariant } from '../tokens/typography';
+import { MAX_FONT_SCALE } from './Text';
+
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+type AnimatedTextProps = {
+  text: DerivedValue<string>;
+  /** What the value is, for screen readers. */
+  label: string;
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  align?: 'left' | 'center' | 'right';
+  style?: StyleProp<TextStyle>;
+};
+
+/**
+ * One line of text that changes without a React commit. It fills its parent's width. A read-only TextInput is the only
+ * core view whose text the UI thread can set.
+ */
+export function AnimatedText(props: AnimatedTextProps): ReactElement {
+  const { text, label, variant = 'bodyStrong', color = 'default', align, style } = props;
+  const [initialText] = useState(() => text.get());
+  const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
+  return (
+    <AnimatedTextInput
+      aria-label={label}
+      readOnly
+      tabIndex={-1}
+      defaultValue={initialText}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      animatedProps={animatedProps}
+      style={[textStyles[variant], styles.input, { color: colors.foreground[color], textAlign: align }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { width: '100%', padding: 0, pointerEvents: 'none' },
+});

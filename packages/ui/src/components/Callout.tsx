@@ -1,0 +1,34 @@
+import type { Icon } from 'phosphor-react-native';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, type ForegroundColor } from '../tokens/colors';
+import { radii, spacing } from '../tokens/metrics';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+type CalloutProps = { title?: string; text: string; icon?: Icon; color?: ForegroundColor };
+
+/** A notice inside a screen's content. */
+export function Callout({
+  title,
+  text,
+  icon: CalloutIcon = InfoIcon,
+  color = 'information',
+}: CalloutProps): ReactElement {
+  return (
+    <Row accessible style={styles.callout}>
+      <CalloutIcon size={26} weight="fill" color={colors.foreground[color]} />
+      <Stack gap="x0_5" isFlexible>
+        {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+        <Text variant="caption" color="reading">
+          {text}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: spacing.x3, borderRadius: radii.button, backgroundColor: colors.background.raised },
+});

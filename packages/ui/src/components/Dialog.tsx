@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { colors } from '../tokens/colors';
+import { radii, spacing } from '../tokens/metrics';
+import { Button, type ButtonProps } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+type DialogProps = {
+  title: string;
+  description: string;
+  artwork?: ReactNode;
+  confirmAction?: ButtonProps;
+  /** Android's back button runs it too. */
+  cancelAction: ButtonProps;
+};
+
+/** A question that closes only by a button. It is open while it is mounted; render it after `Screen`, as its sibling. */
+export function Dialog({ title, description, artwork, confirmAction, cancelAction }: DialogProps): ReactElement {
+  useAnnouncement(title);
+  return (
+    <Overlay position="center" onBackPress={cancelAction.onPress}>
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          {artwork && <View style={styles.artwork}>{artwork}</View>}
+          <Text variant="title" role="heading" align="center">
+            {title}
+          </Text>
+          <Text color="reading" align="center" style={styles.description}>
+            {description}
+          </Text>
+          {confirmAction && <Button {...confirmAction} />}
+          <Button variant="secondary" {...cancelAction} />
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    width: '90%',
+    maxWidth: 340,
+    marginBottom: spacing.x8,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.background.card,
+  },
+  content: { gap: spacing.x2, padding: spacing.x5 },
+  artwork: { alignItems: 'center' },
+  description: { marginBottom: spacing.x2 },
+});

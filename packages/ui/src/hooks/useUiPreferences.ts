@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+
+/** An event that the app answers with a sound, a haptic or both. */
+export type FeedbackKind =
+  'tap' | 'select' | 'page' | 'correct' | 'wrong' | 'complete' | 'reward' | 'tick' | 'launch' | 'impact';
+
+export type UiPreferences = {
+  isReducedMotion: boolean;
+  playFeedback: (kind: FeedbackKind) => void;
+};
+
+export const UiPreferencesContext = createContext<UiPreferences>({ isReducedMotion: true, playFeedback: () => {} });
+
+/** True when the app's setting or the system's asks for reduced motion. */
+export function useIsReducedMotion(): boolean {
+  return useContext(UiPreferencesContext).isReducedMotion;
+}
+
+export function useFeedback(): UiPreferences['playFeedback'] {
+  return useContext(UiPreferencesContext).playFeedback;
+}
