@@ -1,0 +1,68 @@
+import { ListGroup, ListRow, Screen, Stack, StateView, Text, TextField, useScreenContentStyle } from '@orbitling/ui';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Mascot } from '../../components/Mascot';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { getCityKey } from './cities.rules';
+import { observerLocationMessages as messages } from './observer-location.messages';
+import { useCityPicker } from './useCityPicker';
+
+export function ObserverLocationScreen(): ReactElement {
+  const { query, setQuery, cities, defaultLocation, chosenLocation, chooseLocation } = useCityPicker();
+  const contentStyle = useScreenContentStyle();
+
+  const header = (
+    <Stack gap="x1">
+      <ScreenHeader title={messages.title} />
+      <TextField label={messages.search} value={query} maxLength={60} returnKeyType="search" onChangeText={setQuery} />
+    </Stack>
+  );
+  const selectedLabel = (
+    <Text variant="captionStrong" color="success">
+      {messages.selected}
+    </Text>
+  );
+  const currentChoice = (
+    <Stack>
+      <Text color="muted">{messages.explanation}</Text>
+      <ListGroup>
+        {chosenLocation && <ListRow icon={MapPinIcon} title={chosenLocation.cityName} trailing={selectedLabel} />}
+        <ListRow
+          icon={ClockIcon}
+          title={messages.automatic}
+          detail={defaultLocation.cityName}
+          trailing={chosenLocation ? null : selectedLabel}
+          onPress={() => chooseLocation(null)}
+        />
+      </ListGroup>
+    </Stack>
+  );
+
+  return (
+    <Screen isScrollable={false} header={header}>
+      <FlatList
+        data={cities}
+        keyExtractor={getCityKey}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={query === '' ? currentChoice : null}
+        ListEmptyComponent={
+          <StateView
+            artwork={<Mascot pose="puzzled" size={140} />}
+            title={messages.noMatchTitle}
+            description={messages.noMatchText}
+            action={{ label: messages.showAll, onPress: () => setQuery('') }}
+          />
+        }
+        renderItem={({ item: city }) => (
+          <ListGroup>
+            <ListRow title={city.cityName} detail={city.country} trailing={null} onPress={() => chooseLocation(city)} />
+          </ListGroup>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { matchesQuery } from '../../platform/text-search.rules';
+import CITIES from './data/cities.json';
+import timeZoneAliases from './data/time-zone-aliases.json';
+import type { City, ObserverLocation } from './observer-location.types';
+
+const TIME_ZONE_ALIASES: Partial<Record<string, string>> = timeZoneAliases;
+
+/** For zones that name no city, such as `UTC`. */
+const FALLBACK_LOCATION: ObserverLocation = {
+  cityName: 'London',
+  latitude: 51.51,
+  longitude: -0.13,
+  timeZone: 'Europe/London',
+};
+
+/** The city that `timeZone` is named after, which precedes the zone's other cities in the table. */
+export function getDefaultLocation(timeZone: string): ObserverLocation {
+  const canonicalZone = TIME_ZONE_ALIASES[timeZone] ?? timeZone;
+  return CITIES.find((city) => city.timeZone === canonicalZone) ?? FALLBACK_LOCATION;
+}
+
+export function getCityKey({ cityName, timeZone }: ObserverLocation): string {
+  return `${timeZone}:${cityName}`;
+}
+
+/** Unicode normalization does not decompose ø. */
+function toUnaccentedName({ cityName }: City): string {
+  return cityName.normalize('NFD').replace(/\p{M}/gu, '').replace(/ø/g, 'o');
+}
+
+/** Matches by city or country, in alphabetical order, with the names that start with `query` first. */
+export function searchCities(query: string): City[] {
+  const prefix = query.trim().toLowerCase();
+  return CITIES.map((city) => ({ city, name: toUnaccentedName(city).toLowerCase() }))
+    .filter(({ city, name }) => matchesQuery(`${name} ${city.country}`, query))
+    .sort(
+      (first, second) =>
+        Number(second.name.startsWith(prefix)) - Number(first.name.startsWith(prefix)) ||
+        (first.name < second.name ? -1 : 1),
+    )
+    .map(({ city }) => city);
+}

@@ -1,0 +1,10 @@
+export const observerLocationMessages = {
+  title: 'Your city',
+  search: 'Search for a city or country',
+  explanation: 'The sky looks different from place to place. Pick a city near you. It stays on this device.',
+  automatic: 'Match my time zone',
+  selected: 'Selected',
+  noMatchTitle: 'No city with that name',
+  noMatchText: 'Try a big city near you, or the name of your country. Its sky looks almost the same as yours.',
+  showAll: 'Show all cities',
+};

@@ -1,0 +1,16 @@
+import { Equator, Horizon, Observer, type Body } from 'astronomy-engine';
+import type { Coordinates } from './observer-location.types';
+
+/** Degrees. `altitude` is geometric, without refraction; `azimuth` runs from north through east. */
+export type SkyPosition = { altitude: number; azimuth: number };
+
+export function toObserver({ latitude, longitude }: Coordinates): Observer {
+  return new Observer(latitude, longitude, 0);
+}
+
+export function getSkyPosition(body: Body, instant: Date, coordinates: Coordinates): SkyPosition {
+  const observer = toObserver(coordinates);
+  const { ra, dec } = Equator(body, instant, observer, true, true);
+  const { altitude, azimuth } = Horizon(instant, observer, ra, dec);
+  return { altitude, azimuth };
+}
