@@ -1,0 +1,69 @@
+import { getTextureSource, type TextureName } from '@orbitling/artwork';
+import { colors } from '@orbitling/ui';
+import { Circle, ImageShader, Shader, Skia, useImage, type SkImage } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { getViewAxes, toGlobeVector, type GlobeView, type SurfacePoint } from './globe-projection.rules';
+import { GLOBE_SHADER_SOURCE } from './globe-shader.constants';
+
+const GLOBE_SHADER = Skia.RuntimeEffect.Make(GLOBE_SHADER_SOURCE);
+const MAP_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
+/** The height of an elevation map's white above its black, in radii: about twice the Moon's true relief. */
+const RELIEF = 0.024;
+/** Without a night texture, the night side is the day texture multiplied by this color. */
+const SHADOW_TINT = [0.17, 0.18, 0.33];
+const NO_TINT = [1, 1, 1];
+
+type TexturedGlobeProps = {
+  view: DerivedValue<GlobeView>;
+  /** Where the Sun is overhead. */
+  subsolarPoint: DerivedValue<SurfacePoint>;
+  texture: TextureName;
+  nightTexture?: TextureName;
+  /** Shades the slopes of a globe without an atmosphere. */
+  elevationTexture?: TextureName;
+  /** Adds twilight and a blue haze at the edge. */
+  hasAtmosphere?: boolean;
+};
+
+function useTextureImage(name: TextureName | undefined): SkImage | null {
+  return useImage(name ? getTextureSource(name) : null);
+}
+
+function MapShader({ image }: { image: SkImage }): ReactElement {
+  return <ImageShader image={image} rect={MAP_BOUNDS} fit="fill" tx="repeat" ty="clamp" />;
+}
+
+/** A sunlit sphere, for a `SceneCanvas`. It is a plain disc until `texture` has loaded. */
+export function TexturedGlobe(props: TexturedGlobeProps): ReactElement {
+  const { view, subsolarPoint, texture, nightTexture, elevationTexture, hasAtmosphere } = props;
+  const dayImage = useTextureImage(texture);
+  const nightImage = useTextureImage(nightTexture);
+  const elevationImage = useTextureImage(elevationTexture);
+  const nightTint = nightImage ? NO_TINT : SHADOW_TINT;
+  const relief = elevationImage ? RELIEF : 0;
+
+  const center = useDerivedValue(() => ({ x: view.get().centerX, y: view.get().centerY }));
+  const radius = useDerivedValue(() => view.get().radius);
+  const uniforms = useDerivedValue(() => ({
+    ...getViewAxes(view.get()),
+    center: [view.get().centerX, view.get().centerY],
+    radius: view.get().radius,
+    sun: toGlobeVector(subsolarPoint.get()),
+    nightTint,
+    relief,
+    atmosphere: hasAtmosphere ? 1 : 0,
+  }));
+
+  return (
+    <Circle c={center} r={radius} color={colors.background.raised}>
+      {GLOBE_SHADER && dayImage && (
+        <Shader source={GLOBE_SHADER} uniforms={uniforms}>
+          <MapShader image={dayImage} />
+          <MapShader image={nightImage ?? dayImage} />
+          <MapShader image={elevationImage ?? dayImage} />
+        </Shader>
+      )}
+    </Circle>
+  );
+}

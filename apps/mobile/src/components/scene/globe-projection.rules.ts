@@ -1,0 +1,89 @@
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Degrees north and east. */
+export type SurfacePoint = { latitude: number; longitude: number };
+
+/** An orthographic view. `latitude` and `longitude` name the surface point at the center of the disc. */
+export type GlobeView = SurfacePoint & {
+  /** Degrees by which the north pole is turned clockwise from straight up. */
+  roll: number;
+  centerX: number;
+  centerY: number;
+  radius: number;
+};
+
+/** In the globe's frame: x points to latitude 0 and longitude 0, y to 90° east, z to the north pole. */
+type GlobeVector = [x: number, y: number, z: number];
+
+/** The screen's directions in the globe's frame. `front` points at the viewer. */
+type ViewAxes = { right: GlobeVector; up: GlobeVector; front: GlobeVector };
+
+type ScreenPoint = { x: number; y: number };
+
+export function toGlobeVector({ latitude, longitude }: SurfacePoint): GlobeVector {
+  'worklet';
+  const axisDistance = Math.cos(latitude * RADIANS_PER_DEGREE);
+  return [
+    axisDistance * Math.cos(longitude * RADIANS_PER_DEGREE),
+    axisDistance * Math.sin(longitude * RADIANS_PER_DEGREE),
+    Math.sin(latitude * RADIANS_PER_DEGREE),
+  ];
+}
+
+/** The vector may have any length. */
+export function toSurfacePoint([x, y, z]: GlobeVector): SurfacePoint {
+  'worklet';
+  return {
+    latitude: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
+    longitude: Math.atan2(y, x) / RADIANS_PER_DEGREE,
+  };
+}
+
+function getDotProduct(first: GlobeVector, second: GlobeVector): number {
+  'worklet';
+  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
+}
+
+/** Rotates `axis` by `degrees` toward `perpendicularAxis`. */
+function rotateAxis(axis: GlobeVector, perpendicularAxis: GlobeVector, degrees: number): GlobeVector {
+  'worklet';
+  const cosine = Math.cos(degrees * RADIANS_PER_DEGREE);
+  const sine = Math.sin(degrees * RADIANS_PER_DEGREE);
+  return [
+    axis[0] * cosine + perpendicularAxis[0] * sine,
+    axis[1] * cosine + perpendicularAxis[1] * sine,
+    axis[2] * cosine + perpendicularAxis[2] * sine,
+  ];
+}
+
+export function getViewAxes(view: GlobeView): ViewAxes {
+  'worklet';
+  const east = toGlobeVector({ latitude: 0, longitude: view.longitude + 90 });
+  const north = toGlobeVector({ latitude: view.latitude + 90, longitude: view.longitude });
+  return {
+    right: rotateAxis(east, north, view.roll),
+    up: rotateAxis(east, north, view.roll + 90),
+    front: toGlobeVector(view),
+  };
+}
+
+/**
+ * `distanceRatio` is the point's distance from the globe's center, in radii: above 1 for an orbit. `isVisible` is false
+ * when the globe hides the point.
+ */
+export function projectSurfacePoint(
+  point: SurfacePoint,
+  view: GlobeView,
+  distanceRatio: number = 1,
+): ScreenPoint & { isVisible: boolean } {
+  'worklet';
+  const { right, up, front } = getViewAxes(view);
+  const vector = toGlobeVector(point);
+  const discX = getDotProduct(vector, right) * distanceRatio;
+  const discY = getDotProduct(vector, up) * distanceRatio;
+  return {
+    x: view.centerX + discX * view.radius,
+    y: view.centerY - discY * view.radius,
+    isVisible: getDotProduct(vector, front) >= 0 || Math.hypot(discX, discY) > 1,
+  };
+}
