@@ -3,7 +3,7 @@ import { findChromium } from './support/find-chromium';
 
 const EXPORT_PORT = 8391;
 /** Set PREVIEW_URL to the address of a running `npm run dev` to skip the export. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 const screens = { testDir: 'screens', testMatch: '*.screens.ts' };
 

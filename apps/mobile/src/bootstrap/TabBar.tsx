@@ -12,6 +12,7 @@ import {
   useMeasuredSize,
 } from '@orbitling/ui';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { PlanetIcon } from 'phosphor-react-native/src/icons/Planet';
@@ -24,11 +25,12 @@ import { TAB_SCREENS } from './screens';
 
 export const TAB_BAR_HEIGHT = 66;
 
+const CONTENT_FADE = [`${colors.background.page}00`, `${colors.background.page}E6`, colors.background.page] as const;
 const ICONS = { Home: HouseIcon, Learn: GraduationCapIcon, Explore: PlanetIcon, Rewards: TrophyIcon };
 
 /** A floating capsule with a highlight that slides to the selected tab. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
-  const bottom = useBottomPadding();
+  const paddingBottom = useBottomPadding();
   const { width, onLayout } = useMeasuredSize();
   const tabWidth = width / TAB_SCREENS.length;
   const position = useEasedValue(state.index, { durationMs: useIsReducedMotion() ? 0 : durationsMs.transition });
@@ -36,7 +38,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
   if (useIsOverlayOpen()) return null;
 
   return (
-    <View style={[styles.position, { bottom }]}>
+    <View style={[styles.position, { paddingBottom }]}>
+      <LinearGradient colors={CONTENT_FADE} style={[StyleSheet.absoluteFill, styles.fade]} />
       <View style={styles.capsule}>
         <View role="tablist" onLayout={onLayout} style={styles.tabs}>
           <Animated.View style={[styles.highlight, { width: tabWidth }, highlightStyle]} />
@@ -70,11 +73,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
 const styles = StyleSheet.create({
   position: {
     position: 'absolute',
-    left: spacing.x4,
-    right: spacing.x4,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.x4,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   capsule: {
     width: '100%',
     maxWidth: 460,

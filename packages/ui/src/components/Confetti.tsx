@@ -9,15 +9,15 @@ import { getScatterPoint } from './scatter.rules';
 
 const { primary, success, information, pink, violet, streak } = colors.foreground;
 const PIECE_COLORS = [primary, success, information, pink, violet, streak, information];
-const PIECE_COUNT = 40;
+const PIECE_COUNT = 32;
 const BURST_DURATION_MS = 1400;
-const FIELD_HEIGHT = 360;
+const FIELD_HEIGHT = 280;
 
 function Piece({ index, progress }: { index: number; progress: SharedValue<number> }): ReactElement {
   const { width } = useLayout();
   const point = getScatterPoint(index);
   const side = index % 2 === 0 ? -1 : 1;
-  const finalX = side * width * (0.28 + point.x * 0.22);
+  const finalX = side * width * (0.3 + point.x * 0.2);
   const finalY = (point.y - 0.45) * FIELD_HEIGHT;
   const flightStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 4),

@@ -1,5 +1,13 @@
 import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { colors } from '../tokens/colors';
@@ -31,6 +39,7 @@ type ScreenProps = {
   /** False when the child is a virtualized list or lays itself out. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 };
 
@@ -61,6 +70,7 @@ export function Screen(props: ScreenProps): ReactElement {
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            refreshControl={props.refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentStyle, Boolean(footer) && styles.contentAboveFooter]}
           >

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useRecords } from '../../platform/records/useRecords';
 import { useServices } from '../../platform/useServices';
 import { useActiveProfile } from '../profiles/useActiveProfile';
+import { useAchievementToast } from '../rewards/useAchievementToast';
 import { isNewDiscovery } from './activity.rules';
 import { readProgress, recordActivity } from './progress.service';
 import type { Activity, ActivityResult } from './progress.types';
@@ -23,11 +24,13 @@ export function useRecordDiscovery(topic: DiscoveryTopic): (itemId: string) => v
   const records = useRecords();
   const profileId = useActiveProfile().id;
   const onActivity = useRecordActivity();
+  const announceAchievements = useAchievementToast();
   return useCallback(
     (itemId) => {
       if (!isNewDiscovery(readProgress(records, profileId), topic, itemId)) return;
-      onActivity({ kind: 'discovery', id: `${topic}/${itemId}`, topic, itemId });
+      const { rewards } = onActivity({ kind: 'discovery', id: `${topic}/${itemId}`, topic, itemId });
+      announceAchievements(rewards);
     },
-    [onActivity, profileId, records, topic],
+    [announceAchievements, onActivity, profileId, records, topic],
   );
 }

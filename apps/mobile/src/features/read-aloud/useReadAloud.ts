@@ -14,12 +14,15 @@ type Playback = { script: string; isRequested: boolean; scriptIndex: number | nu
  * Speaks `parts` on request, or as soon as they change when the profile reads automatically. Speech stops when they
  * change again and when the screen is left. Never pass a learner's name: a voice may not be local.
  */
-export function useReadAloud(parts: readonly string[]): ReadAloud {
+export function useReadAloud(
+  parts: readonly string[],
+  { isRequestOnly = false }: { isRequestOnly?: boolean } = {},
+): ReadAloud {
   const { speechSynthesizer } = useServices();
   const showToast = useToast();
   const isScreenActive = useIsScreenActive();
   const [hasVoice, setHasVoice] = useState(true);
-  const isAutomatic = Boolean(useOptionalActiveProfile()?.isAutoReadEnabled) && hasVoice;
+  const isAutomatic = Boolean(useOptionalActiveProfile()?.isAutoReadEnabled) && hasVoice && !isRequestOnly;
   const script = createScript(parts);
   const [playback, setPlayback] = useState<Playback>({ script, isRequested: isAutomatic, scriptIndex: null });
 
