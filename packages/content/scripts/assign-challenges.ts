@@ -13,20 +13,22 @@ const DAY_COUNT = 366;
 /** In days of a leap year. Without 02-29 it is 61, which still leaves 60 days free of the question. */
 const MIN_REPEAT_DISTANCE = 62;
 
-/** The zero-based days of the year on which each question is asked. */
-type Schedule = { question: Question; dayIndexes: number[] }[];
+/** The zero-based days of the year on which a question is asked. */
+type QuestionUsage = { question: Question; dayIndexes: number[] };
 
 function getCyclicDistance(firstDayIndex: number, secondDayIndex: number): number {
   const distance = Math.abs(firstDayIndex - secondDayIndex);
   return Math.min(distance, DAY_COUNT - distance);
 }
 
-function getShuffleKey({ id }: Question): number {
-  return createHash('sha256').update(id).digest().readUInt32BE();
+/** Orders by use count. A hash fraction breaks ties and changes with each use, so that questions regroup. */
+function getSortKey({ question, dayIndexes }: QuestionUsage): number {
+  const hash = createHash('sha256').update(`${question.id}:${dayIndexes.length}`).digest();
+  return dayIndexes.length + hash.readUInt32BE() / 2 ** 32;
 }
 
 /** Picks the least used eligible question of each difficulty and records the picks in `schedule`. */
-function assignChallenge(schedule: Schedule, dayIndex: number): string[] {
+function assignChallenge(schedule: QuestionUsage[], dayIndex: number): string[] {
   const challenge: Question[] = [];
   for (const difficulty of DIFFICULTIES) {
     const [selection] = schedule
@@ -35,7 +37,7 @@ function assignChallenge(schedule: Schedule, dayIndex: number): string[] {
       .filter(({ dayIndexes }) =>
         dayIndexes.every((usedIndex) => getCyclicDistance(usedIndex, dayIndex) >= MIN_REPEAT_DISTANCE),
       )
-      .sort((first, second) => first.dayIndexes.length - second.dayIndexes.length);
+      .sort((first, second) => getSortKey(first) - getSortKey(second));
     if (!selection) throw new Error(`No eligible question of difficulty ${difficulty} for dayIndex ${dayIndex}`);
     selection.dayIndexes.push(dayIndex);
     challenge.push(selection.question);
@@ -44,9 +46,7 @@ function assignChallenge(schedule: Schedule, dayIndex: number): string[] {
 }
 
 function main(): void {
-  const schedule: Schedule = getQuestions('mixed')
-    .map((question) => ({ question, dayIndexes: [] }))
-    .sort((first, second) => getShuffleKey(first.question) - getShuffleKey(second.question));
+  const schedule: QuestionUsage[] = getQuestions('mixed').map((question) => ({ question, dayIndexes: [] }));
   const entries = Object.values(DAILY_FILES)
     .flatMap((loadFile) => loadFile())
     .sort((first, second) => first.date.localeCompare(second.date))
