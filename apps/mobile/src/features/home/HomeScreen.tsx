@@ -1,24 +1,38 @@
-import { Button, Screen } from '@orbitling/ui';
-import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+import { Screen } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../platform/useAppNavigation';
+import { Columns } from '../../components/Columns';
+import { DailyChallengeCard } from '../daily-content/DailyChallengeCard';
+import { DailyPictureCard } from '../daily-content/DailyPictureCard';
+import { TodayInSpaceCard } from '../daily-content/TodayInSpaceCard';
+import { useChallengeState } from '../daily-content/useChallengeState';
 import { NextStepCard } from '../learn/NextStepCard';
+import { useProgress } from '../progress/useProgress';
+import { PendingRewardsBanner } from '../rewards/PendingRewardsBanner';
+import { RankCard } from '../rewards/RankCard';
 import { HomeHeader } from './components/HomeHeader';
-import { RankCard } from './components/RankCard';
-import { homeMessages as messages } from './home.messages';
+import { Shortcuts } from './components/Shortcuts';
 
 export function HomeScreen(): ReactElement {
-  const navigation = useAppNavigation();
+  const hasReadLesson = Object.keys(useProgress().readLessons).length > 0;
+  const isChallengeFirst = useChallengeState().status !== 'done' && hasReadLesson;
+  const challengeCard = <DailyChallengeCard isPrimary={isChallengeFirst} />;
   return (
-    <Screen header={<HomeHeader />}>
-      <RankCard />
-      <NextStepCard />
-      <Button
-        variant="secondary"
-        icon={LightningIcon}
-        label={messages.quickQuiz}
-        onPress={() => navigation.navigate('QuizCategories')}
-      />
+    <Screen width="page">
+      <HomeHeader />
+      <PendingRewardsBanner />
+      <Columns
+        leading={
+          <>
+            <RankCard />
+            {isChallengeFirst ? challengeCard : <NextStepCard />}
+            <Shortcuts />
+            {isChallengeFirst ? <NextStepCard /> : challengeCard}
+          </>
+        }
+      >
+        <DailyPictureCard />
+        <TodayInSpaceCard />
+      </Columns>
     </Screen>
   );
 }

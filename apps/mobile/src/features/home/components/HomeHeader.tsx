@@ -1,44 +1,55 @@
-import { Pill, PressableSurface, radii, Row, Stack, Text } from '@orbitling/ui';
-import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
+import { IconButton, PressableSurface, radii, Row, spacing, Stack, Text, useLayout } from '@orbitling/ui';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
-import { useToday } from '../../../platform/useNow';
 import { Avatar } from '../../profiles/Avatar';
 import { getDisplayName } from '../../profiles/profiles.messages';
 import { useActiveProfile } from '../../profiles/useActiveProfile';
-import { getCurrentStreakDays } from '../../progress/streak.rules';
-import { useProgress } from '../../progress/useProgress';
+import { StreakPill } from '../../rewards/StreakPill';
 import { homeMessages as messages } from '../home.messages';
 
-const LONG_NAME_LENGTH = 7;
+/** On a phone, in UTF-16 code units: a longer name takes smaller text, and then a row of its own. */
+const MAX_NAME_LENGTHS = { large: 6, inline: 12 };
 
 export function HomeHeader(): ReactElement {
   const navigation = useAppNavigation();
+  const { isWide, isCompact, isLargeText } = useLayout();
   const { name, avatarId } = useActiveProfile();
-  const streakDays = getCurrentStreakDays(useProgress(), useToday());
+  const displayName = getDisplayName(name);
+  const isLarge = isWide || (!isCompact && displayName.length <= MAX_NAME_LENGTHS.large);
+  const isInline = isWide || (!isLargeText && displayName.length <= MAX_NAME_LENGTHS.inline);
+  const greeting = (
+    <Text variant={isLarge ? 'name' : 'bodyStrong'} role="heading">
+      {messages.greeting(displayName)}
+    </Text>
+  );
   return (
-    <Row gap="x2">
-      <PressableSurface
-        aria-label={messages.switchProfile}
-        surface="clear"
-        onPress={() => navigation.navigate('Profiles')}
-        style={styles.avatar}
-      >
-        <Avatar avatarId={avatarId} size={52} />
-      </PressableSurface>
-      <Stack isFlexible>
-        <Text variant={name.length < LONG_NAME_LENGTH ? 'name' : 'bodyStrong'} role="heading">
-          {messages.greeting(getDisplayName(name))}
-        </Text>
-      </Stack>
-      <View accessible role="img" aria-label={messages.streak(streakDays)}>
-        <Pill icon={FireIcon} iconColor={streakDays > 0 ? 'streak' : 'muted'} text={String(streakDays)} />
-      </View>
-    </Row>
+    <Stack gap="x2" style={styles.header}>
+      <Row gap="x2">
+        <PressableSurface
+          aria-label={messages.switchProfile}
+          surface="clear"
+          onPress={() => navigation.navigate('Profiles')}
+          style={styles.avatar}
+        >
+          <Avatar avatarId={avatarId} size={52} />
+        </PressableSurface>
+        <Stack isFlexible>{isInline && greeting}</Stack>
+        <StreakPill />
+        <IconButton
+          icon={GearSixIcon}
+          weight="fill"
+          label={messages.settings}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Row>
+      {!isInline && greeting}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: spacing.x1 },
   avatar: { borderRadius: radii.pill },
 });

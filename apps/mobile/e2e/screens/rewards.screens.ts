@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import { getButton, getControl, pressButton } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture-screen';
+
+const REWARDS = { route: 'Tabs', params: { screen: 'Rewards' } };
+
+async function openSection(page: Page, name: string): Promise<void> {
+  const segment = getControl(page, 'radio', name);
+  await segment.click();
+  await segment.evaluate((element) => element.scrollIntoView());
+}
+
+captureScreen('rewards-new-certificates', REWARDS, async (page) => {
+  await saveScreenshot(page, 'rewards-new');
+  await pressButton(page, 'Mystery card 1');
+  await saveScreenshot(page, 'rewards-missing-card');
+  await pressButton(page, 'Close');
+  await openSection(page, 'Certificates');
+});
+
+captureScreen('rewards-ranks', { ...REWARDS, scenario: 'week' }, async (page) => {
+  await saveScreenshot(page, 'rewards-week');
+  await openSection(page, 'Achievements');
+  await saveScreenshot(page, 'rewards-achievements');
+  await pressButton(page, 'Week in Orbit');
+  await saveScreenshot(page, 'rewards-achievement-sheet');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Rank 4 of 11');
+});
+
+captureScreen('rewards-complete-certificates', { ...REWARDS, scenario: 'complete' }, async (page) => {
+  await saveScreenshot(page, 'rewards-complete');
+  await openSection(page, 'Star cards');
+  await saveScreenshot(page, 'rewards-complete-cards');
+  await pressButton(page, 'The Sun');
+  await saveScreenshot(page, 'rewards-card-picture');
+  await pressButton(page, 'The Sun');
+  await saveScreenshot(page, 'rewards-card-fact');
+  await pressButton(page, 'Back');
+  await openSection(page, 'Certificates');
+});
+
+captureScreen('reveal-achievement', { ...REWARDS, scenario: 'rewards-waiting' }, async (page) => {
+  await saveScreenshot(page, 'reveal-banner');
+  await pressButton(page, 'Open your star card');
+  await saveScreenshot(page, 'reveal-sealed');
+  await pressButton(page, 'Flip it over');
+  await getButton(page, 'Next reward').waitFor();
+  await getButton(page, 'Black Hole').hover();
+  await page.mouse.down();
+  await saveScreenshot(page, 'reveal-legendary');
+  await page.mouse.up();
+  await pressButton(page, 'Next reward');
+  await saveScreenshot(page, 'reveal-rank');
+  await pressButton(page, 'Next reward');
+});
+
+captureScreen('reveal-empty', { route: 'RewardReveal' });

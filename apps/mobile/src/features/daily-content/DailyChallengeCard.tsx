@@ -1,0 +1,63 @@
+import { Button, colors, Pill, ProgressBar, radii, Row, spacing, Stack, Text, useLayout } from '@orbitling/ui';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Illustration } from '../../components/Illustration';
+import { useAppNavigation } from '../../platform/useAppNavigation';
+import { CHALLENGE_QUESTION_COUNT } from './daily-content.constants';
+import { challengeMessages as messages } from './daily-content.messages';
+import { useChallengeState } from './useChallengeState';
+
+// Not `Mascot`, whose animation would keep running while Home is mounted behind other screens.
+const MASCOT_ASSETS = { ready: 'mascot/wave', 'in-progress': 'mascot/think', done: 'mascot/cheer' };
+
+/** `isPrimary` gives the card its screen's solid button. */
+export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const { isCompact, isLargeText } = useLayout();
+  const { status, answerCount } = useChallengeState();
+  return (
+    <Row gap="x1" style={styles.card}>
+      {!isLargeText && <Illustration asset="rewards/challenge-sky" fit="cover" style={StyleSheet.absoluteFill} />}
+      <Stack align="flex-start" isFlexible>
+        <Stack gap="x1" style={styles.summary}>
+          <Text variant="captionStrong" color="primary" role="heading">
+            {messages.title}
+          </Text>
+          <Text variant="title">{messages.headlines[status]}</Text>
+          {status === 'in-progress' && (
+            <>
+              <Text variant="caption">{messages.progress(answerCount)}</Text>
+              <ProgressBar color="success" fraction={answerCount / CHALLENGE_QUESTION_COUNT} label={messages.title} />
+            </>
+          )}
+          {status === 'done' && <Text variant="caption">{messages.comeBack}</Text>}
+        </Stack>
+        {status === 'done' ? (
+          <Pill icon={CheckCircleIcon} iconColor="success" text={messages.earned} />
+        ) : (
+          <Button
+            variant={isPrimary ? 'primary' : 'secondary'}
+            size="medium"
+            icon={PlayIcon}
+            label={messages.actions[status]}
+            onPress={() => navigation.navigate('DailyChallenge')}
+          />
+        )}
+      </Stack>
+      {!isLargeText && <Illustration asset={MASCOT_ASSETS[status]} size={isCompact ? 96 : 146} style={styles.mascot} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: spacing.x4,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.background.feature,
+  },
+  summary: { alignSelf: 'stretch' },
+  mascot: { marginTop: -spacing.x3, marginRight: -spacing.x2 },
+});

@@ -1,0 +1,48 @@
+import { Card, colors, radii, Row, spacing, Stack, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../platform/useNow';
+import { ReadAloudButton } from '../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../read-aloud/useReadAloud';
+import { eventMessages as messages } from './daily-content.messages';
+import { countYearsSince, findDailyEntry, formatEntryDate } from './daily-entry.rules';
+
+export function TodayInSpaceCard(): ReactElement {
+  const today = useToday();
+  const entry = findDailyEntry(today);
+  const readAloud = useReadAloud([messages.spokenDate(formatEntryDate(entry), entry.year), entry.todayInSpace], {
+    isRequestOnly: true,
+  });
+  return (
+    <Card>
+      <Row>
+        <View accessible role="img" aria-label={formatEntryDate(entry)} style={styles.date}>
+          <Text variant="captionStrong" color="onPrimary">
+            {formatEntryDate(entry, 'MMM').toUpperCase()}
+          </Text>
+          <Text variant="title" color="onPrimary">
+            {formatEntryDate(entry, 'd')}
+          </Text>
+        </View>
+        <Stack gap="x0_5" isFlexible>
+          <Text variant="captionStrong" color="primary" role="heading">
+            {messages.eyebrow(entry.year)}
+          </Text>
+          <Text variant="heading">{messages.yearsAgo(countYearsSince(entry, today))}</Text>
+        </Stack>
+        <ReadAloudButton readAloud={readAloud} />
+      </Row>
+      <Text color="reading">{entry.todayInSpace}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: {
+    alignItems: 'center',
+    minWidth: 54,
+    padding: spacing.x1,
+    borderRadius: radii.medium,
+    backgroundColor: colors.background.danger,
+  },
+});

@@ -1,0 +1,1 @@
+export const CHALLENGE_QUESTION_COUNT = 5;

@@ -1,0 +1,98 @@
+import type { StarCard } from '@orbitling/content';
+import {
+  radii,
+  spacing,
+  Stack,
+  Text,
+  useAnnouncement,
+  useEasedValue,
+  useIsReducedMotion,
+  useLayout,
+} from '@orbitling/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Illustration } from '../../../components/Illustration';
+import { CARD_ASPECT_RATIO, CARD_FLIP_DURATION_MS, CARD_SIDES, type CardSide } from '../rewards.constants';
+import { cardMessages as messages } from '../rewards.messages';
+import { CardFact } from './CardFact';
+import { CardPicture } from './CardPicture';
+import { CardShimmer } from './CardShimmer';
+
+const MIN_WIDTH = 210;
+const MAX_WIDTH = 340;
+/** What the screen needs beside the card, and above and below it. */
+const RESERVED_SIZE = { width: 88, height: 350 };
+
+type FaceProps = {
+  side: CardSide;
+  shownSide: CardSide;
+  /** An index into `CARD_SIDES`, fractional during a flip. */
+  position: SharedValue<number>;
+  children: ReactNode;
+};
+
+/** Only the shown face takes part in layout, so that the card grows with a fact in large text. */
+function Face({ side, shownSide, position, children }: FaceProps): ReactElement {
+  const isReducedMotion = useIsReducedMotion();
+  const sideIndex = CARD_SIDES.indexOf(side);
+  const isShown = side === shownSide;
+  const flipStyle = useAnimatedStyle(() => {
+    const halfTurns = position.get() - sideIndex;
+    if (isReducedMotion) return { opacity: Math.max(0, 1 - Math.abs(halfTurns)) };
+    return {
+      opacity: Math.abs(halfTurns) < 0.5 ? 1 : 0,
+      transform: [{ perspective: 1200 }, { rotateY: `${halfTurns * 180}deg` }],
+    };
+  });
+  return (
+    <Animated.View
+      aria-hidden={!isShown}
+      style={[isShown ? styles.shownFace : [StyleSheet.absoluteFill, styles.hiddenFace], flipStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+type FlipCardProps = { card: StarCard; side: CardSide; onPress: () => void };
+
+/** A full-size card that turns to `side`, with a hint under it. Under reduced motion its sides cross-fade. */
+export function FlipCard({ card, side, onPress }: FlipCardProps): ReactElement {
+  const layout = useLayout();
+  const position = useEasedValue(CARD_SIDES.indexOf(side), { durationMs: CARD_FLIP_DURATION_MS });
+  const width = clamp(
+    Math.min(layout.width - RESERVED_SIZE.width, (layout.height - RESERVED_SIZE.height) * CARD_ASPECT_RATIO),
+    MIN_WIDTH,
+    MAX_WIDTH,
+  );
+  const isLegendary = card.rarity === 'legendary';
+  const picture = <CardPicture card={card} size="large" />;
+  useAnnouncement(side === 'fact' ? card.fact : null);
+
+  return (
+    <Stack align="center" style={styles.container}>
+      <Pressable role="button" onPress={onPress} style={{ width, minHeight: width / CARD_ASPECT_RATIO }}>
+        <Face side="sealed" shownSide={side} position={position}>
+          <Illustration asset="rewards/card-back" description={messages.sealed} fit="cover" style={styles.back} />
+        </Face>
+        <Face side="picture" shownSide={side} position={position}>
+          {isLegendary ? <CardShimmer width={width}>{picture}</CardShimmer> : picture}
+        </Face>
+        <Face side="fact" shownSide={side} position={position}>
+          <CardFact card={card} width={width} />
+        </Face>
+      </Pressable>
+      <Text variant="caption" color="muted" align="center">
+        {isLegendary && side === 'picture' ? messages.shimmerHint : messages.sideHints[side]}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.x2 },
+  shownFace: { flexGrow: 1, zIndex: 1 },
+  hiddenFace: { overflow: 'hidden', pointerEvents: 'none' },
+  back: { flexGrow: 1, borderRadius: radii.card },
+});
