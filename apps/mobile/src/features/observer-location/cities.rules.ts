@@ -24,18 +24,18 @@ export function getCityKey({ cityName, timeZone }: ObserverLocation): string {
 }
 
 /** Unicode normalization does not decompose ø. */
-function toUnaccentedName({ cityName }: City): string {
-  return cityName.normalize('NFD').replace(/\p{M}/gu, '').replace(/ø/g, 'o');
+function toUnaccentedLowerCase(text: string): string {
+  return text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replace(/ø/g, 'o');
 }
 
 /** Matches by city or country, in alphabetical order, with the names that start with `query` first. */
 export function searchCities(query: string): City[] {
-  const prefix = query.trim().toLowerCase();
-  return CITIES.map((city) => ({ city, name: toUnaccentedName(city).toLowerCase() }))
-    .filter(({ city, name }) => matchesQuery(`${name} ${city.country}`, query))
+  const searchText = toUnaccentedLowerCase(query.trim());
+  return CITIES.map((city) => ({ city, name: toUnaccentedLowerCase(city.cityName) }))
+    .filter(({ city, name }) => matchesQuery(`${name} ${city.country}`, searchText))
     .sort(
       (first, second) =>
-        Number(second.name.startsWith(prefix)) - Number(first.name.startsWith(prefix)) ||
+        Number(second.name.startsWith(searchText)) - Number(first.name.startsWith(searchText)) ||
         (first.name < second.name ? -1 : 1),
     )
     .map(({ city }) => city);

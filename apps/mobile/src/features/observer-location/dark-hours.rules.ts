@@ -3,7 +3,7 @@ import type { Coordinates } from './observer-location.types';
 import { getSkyPosition, toObserver } from './sky-position.rules';
 
 /** The Sun's altitude at the end of nautical twilight, in degrees. */
-const DARK_SUN_ALTITUDE = -12;
+export const DARK_SUN_ALTITUDE = -12;
 const MIDNIGHT_HOUR_ANGLE = 12;
 const HALF_DAY = 0.5;
 

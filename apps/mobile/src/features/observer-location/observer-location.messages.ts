@@ -7,4 +7,13 @@ export const observerLocationMessages = {
   noMatchTitle: 'No city with that name',
   noMatchText: 'Try a big city near you, or the name of your country. Its sky looks almost the same as yours.',
   showAll: 'Show all cities',
+  noDarkSkyTitle: 'No dark sky',
+  noDarkSkyText: (cityName: string): string => `At this time of year, the sky over ${cityName} stays bright all night.`,
 };
+
+const DIRECTION_NAMES = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
+
+/** `azimuth` is 0 to 360 degrees, from north through east. */
+export function formatDirection(azimuth: number): string {
+  return DIRECTION_NAMES[Math.round(azimuth / 45)] ?? 'north';
+}

@@ -1,7 +1,5 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import type { LocalDate } from '../../platform/local-date.rules';
+import { formatLocalDate, type LocalDate } from '../../platform/local-date.rules';
 import type { ObserverLocation } from './observer-location.types';
 
 const DEGREES_PER_HOUR = 15;
@@ -63,6 +61,11 @@ export function formatObserverTime(instant: Date, location: ObserverLocation): s
 }
 
 /** The calendar date at `location`. `pattern` is a date-fns pattern without time fields. */
-export function formatObserverDate(instant: Date, location: ObserverLocation, pattern: string = 'MMM d'): string {
-  return format(parseISO(toObserverDate(instant, location)), pattern);
+export function formatObserverDate(instant: Date, location: ObserverLocation, pattern: string = 'd MMM'): string {
+  return formatLocalDate(toObserverDate(instant, location), pattern);
+}
+
+/** "15 Jan, 8:34 PM". */
+export function formatObserverDateTime(instant: Date, location: ObserverLocation, datePattern?: string): string {
+  return `${formatObserverDate(instant, location, datePattern)}, ${formatObserverTime(instant, location)}`;
 }

@@ -1,0 +1,62 @@
+import { AnimatedText, colors, radii, Row, sizes, Slider, spacing, Stack } from '@orbitling/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+
+const READOUT_TEXT_WIDTH = 64;
+
+type StepScrubberProps = {
+  label: string;
+  /** One short text for each step. */
+  stepLabels: readonly string[];
+  /** Follows the thumb on the UI thread. */
+  index: SharedValue<number>;
+  /** The step that the screen has settled on. */
+  settledIndex: number;
+  onSlideStart?: () => void;
+  onSlideEnd: (index: number) => void;
+  /** A control before the slider. */
+  leading?: ReactNode;
+};
+
+/** A slider through named steps, with the current step's name beside it. */
+export function StepScrubber(props: StepScrubberProps): ReactElement {
+  const { label, stepLabels, index, settledIndex, onSlideStart, onSlideEnd, leading } = props;
+  const { fontScale } = useWindowDimensions();
+  const stepLabel = useDerivedValue(() => stepLabels[index.get()] ?? '');
+  return (
+    <Row>
+      {leading}
+      <Stack isFlexible>
+        <Slider
+          label={label}
+          value={index}
+          minimum={0}
+          maximum={stepLabels.length - 1}
+          step={1}
+          formatValue={() => stepLabels[settledIndex] ?? ''}
+          onSlideStart={onSlideStart}
+          onSlideEnd={onSlideEnd}
+        />
+      </Stack>
+      <Stack justify="center" style={styles.readout}>
+        <AnimatedText
+          text={stepLabel}
+          label={label}
+          variant="captionStrong"
+          align="center"
+          style={{ width: READOUT_TEXT_WIDTH * Math.min(fontScale, 2) }}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.x2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background.raised,
+  },
+});

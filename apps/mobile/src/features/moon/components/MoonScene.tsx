@@ -1,0 +1,45 @@
+import type { Size } from '@orbitling/ui';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { StarBackdrop } from '../../../components/scene/StarBackdrop';
+import { useSmoothedValue } from '../../../components/scene/useSmoothedValue';
+import { interpolatePose } from '../moon-scene.rules';
+import type { MoonDay } from '../moon.types';
+import { MoonGlobe } from '../MoonGlobe';
+import { useMoonDisc } from '../useMoonDisc';
+
+type MoonSceneProps = {
+  size: Size;
+  days: readonly MoonDay[];
+  dayIndex: SharedValue<number>;
+  description: string;
+  onPressMoon: () => void;
+};
+
+export function MoonScene({ size, days, dayIndex, description, onPressMoon }: MoonSceneProps): ReactElement {
+  const { centerX, centerY, radius } = useMoonDisc(size);
+  const poses = useMemo(() => days.map(({ pose }) => pose), [days]);
+  const position = useSmoothedValue(dayIndex);
+  const pose = useDerivedValue(() => interpolatePose(poses, position.get()));
+  const view = useDerivedValue(() => ({ ...pose.get().facingPoint, roll: pose.get().roll, centerX, centerY, radius }));
+  const subsolarPoint = useDerivedValue(() => pose.get().subsolarPoint);
+
+  const tap = Gesture.Tap().onEnd(({ x, y }) => {
+    if (Math.hypot(x - centerX, y - centerY) <= radius) scheduleOnRN(onPressMoon);
+  });
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <SceneCanvas description={description}>
+          <StarBackdrop {...size} />
+          <MoonGlobe view={view} subsolarPoint={subsolarPoint} />
+        </SceneCanvas>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,32 @@
+import { ListGroup, ListRow } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { RowThumbnail } from '../../../../components/LessonLink';
+import { PanelHeading } from '../../../../components/scene/PanelHeading';
+import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind } from '../moon-features.repository';
+import { KIND_APPEARANCES } from '../moon-map.constants';
+import { moonMapMessages as messages } from '../moon-map.messages';
+
+type MapOverviewProps = { visitedIds: readonly string[]; onOpenKind: (kind: FeatureKind) => void };
+
+export function MapOverview({ visitedIds, onOpenKind }: MapOverviewProps): ReactElement {
+  return (
+    <>
+      <PanelHeading title={messages.title} detail={messages.hint} />
+      <ListGroup>
+        {FEATURE_KINDS.map((kind) => {
+          const features = getFeaturesOfKind(kind);
+          const visitedCount = features.filter(({ id }) => visitedIds.includes(id)).length;
+          return (
+            <ListRow
+              key={kind}
+              leading={<RowThumbnail asset={KIND_APPEARANCES[kind].imageAsset} />}
+              title={messages.kinds[kind]}
+              detail={messages.visitedCount(visitedCount, features.length)}
+              onPress={() => onOpenKind(kind)}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export const moonMapMessages = {
+  title: 'Moon map',
+  hint: 'Drag to spin, pinch to zoom, tap a marker',
+  scene: 'A globe of the Moon with markers on its seas, craters and landing sites',
+  nearSide: 'Near side',
+  farSide: 'Far side',
+  places: 'Places on the Moon',
+  placeKind: 'Kind of place',
+  nextPlace: 'Next place',
+  visited: 'Visited',
+  kinds: { sea: 'Seas', crater: 'Craters', 'landing-site': 'Landing sites' },
+  visitedCount: (count: number, total: number): string => `${count} of ${total} visited`,
+};

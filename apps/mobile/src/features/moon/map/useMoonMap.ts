@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useProgress } from '../../progress/useProgress';
+import { useRecordDiscovery } from '../../progress/useRecordActivity';
+import { MOON_FEATURES, type MoonFeature } from './moon-features.repository';
+import { useGlobeCamera, type GlobeCamera } from './useGlobeCamera';
+
+const FEATURE_ZOOM = 2.2;
+const SIDE_LONGITUDES = { near: 0, far: 180 };
+
+type MoonMap = {
+  camera: GlobeCamera;
+  selectedFeature: MoonFeature | null;
+  visitedIds: readonly string[];
+  onSelectFeature: (feature: MoonFeature) => void;
+  onSelectNext: () => void;
+  /** Clears the selection and shows the whole of `side`. */
+  onShowSide: (side: keyof typeof SIDE_LONGITUDES) => void;
+};
+
+export function useMoonMap(): MoonMap {
+  const camera = useGlobeCamera();
+  const recordDiscovery = useRecordDiscovery('moon-features');
+  const visitedIds = useProgress().discoveries['moon-features'] ?? [];
+  const [selectedFeature, setSelectedFeature] = useState<MoonFeature | null>(null);
+
+  function onSelectFeature(feature: MoonFeature): void {
+    setSelectedFeature(feature);
+    camera.moveCamera(feature, FEATURE_ZOOM);
+    recordDiscovery(feature.id);
+  }
+
+  return {
+    camera,
+    selectedFeature,
+    visitedIds,
+    onSelectFeature,
+    onSelectNext: () => {
+      const selectedIndex = MOON_FEATURES.findIndex((feature) => feature === selectedFeature);
+      onSelectFeature(MOON_FEATURES[selectedIndex + 1] ?? MOON_FEATURES[0]);
+    },
+    onShowSide: (side) => {
+      setSelectedFeature(null);
+      camera.moveCamera({ latitude: 0, longitude: SIDE_LONGITUDES[side] }, 1);
+    },
+  };
+}

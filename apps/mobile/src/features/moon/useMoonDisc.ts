@@ -1,0 +1,16 @@
+import { radii, sizes, spacing, type Size } from '@orbitling/ui';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { GlobeView } from '../../components/scene/globe-projection.rules';
+
+const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.x4;
+
+/** The largest disc that fits between a `SceneScreen`'s floating controls. */
+export function useMoonDisc({ width, height }: Size): Pick<GlobeView, 'centerX' | 'centerY' | 'radius'> {
+  const top = useSafeAreaInsets().top + CONTROL_ROW_HEIGHT;
+  const bottom = height - radii.sheet - CONTROL_ROW_HEIGHT;
+  return {
+    centerX: width / 2,
+    centerY: (top + bottom) / 2,
+    radius: Math.min(width - 2 * spacing.x8, (bottom - top) * 0.96) / 2,
+  };
+}
