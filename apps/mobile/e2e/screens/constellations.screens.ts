@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import { getButton, pressButton } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture-screen';
+
+const CHART = { route: 'Constellations' };
+
+/** The canvas loads its images itself, so the page's own images say nothing about them. */
+async function saveChartScreenshot(page: Page, name: string): Promise<void> {
+  await page.waitForLoadState('networkidle');
+  await saveScreenshot(page, name);
+}
+
+async function chooseCity(page: Page, cityName: string): Promise<void> {
+  await pressButton(page, /^(London|Sydney)$/);
+  await page.getByRole('textbox', { name: /city/ }).fill(cityName);
+  await getButton(page, cityName).first().click();
+}
+
+async function showTarget(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Search the sky');
+  await page.getByRole('textbox', { name: /Search/ }).fill(name);
+  await pressButton(page, name);
+}
+
+captureScreen('constellations-no-match', CHART, async (page) => {
+  await saveChartScreenshot(page, 'constellations-chart');
+  await pressButton(page, 'Turn on red night mode');
+  await saveScreenshot(page, 'constellations-night-mode');
+  await pressButton(page, 'Turn off red night mode');
+  await pressButton(page, 'Up tonight');
+  await saveScreenshot(page, 'constellations-tonight');
+  await pressButton(page, 'Orion');
+  await saveScreenshot(page, 'constellations-orion');
+  await pressButton(page, 'Search the sky');
+  await page.getByRole('textbox', { name: /Search/ }).fill('zebra');
+});
+
+captureScreen('constellations-no-dark-sky-list', { ...CHART, date: '2027-06-11T10:00' }, async (page) => {
+  await chooseCity(page, 'Sydney');
+  await showTarget(page, 'Crux');
+  await saveChartScreenshot(page, 'constellations-crux');
+  await showTarget(page, 'Moon');
+  await saveScreenshot(page, 'constellations-moon');
+  await showTarget(page, 'Scorpius');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Zoom out');
+  await saveScreenshot(page, 'constellations-milky-way');
+  await chooseCity(page, 'Tromsø');
+  await saveScreenshot(page, 'constellations-no-dark-sky');
+  await pressButton(page, 'Up tonight');
+});
+
+captureScreen('constellations-puzzles', { route: 'StarPuzzles' }, async (page) => {
+  await pressButton(page, 'Delphinus');
+  await pressButton(page, 'Join the next star');
+  await pressButton(page, 'Join the next star');
+  await saveChartScreenshot(page, 'constellations-puzzle');
+  for (let lineIndex = 2; lineIndex < 5; lineIndex += 1) await pressButton(page, 'Join the next star');
+  await saveScreenshot(page, 'constellations-puzzle-solved');
+  await pressButton(page, 'Back');
+});

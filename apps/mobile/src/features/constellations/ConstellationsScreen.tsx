@@ -1,0 +1,92 @@
+import { Button, IconButton } from '@orbitling/ui';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import type { ReactElement } from 'react';
+import { SceneScreen } from '../../components/scene/SceneScreen';
+import { useAppNavigation } from '../../platform/useAppNavigation';
+import { getCityKey } from '../observer-location/cities.rules';
+import { ObserverLocationChip } from '../observer-location/ObserverLocationChip';
+import { SkyChart } from './chart/SkyChart';
+import { useChartCamera } from './chart/useChartCamera';
+import { ChartControls } from './components/ChartControls';
+import { NightModeButton, NightModeFilter } from './components/NightMode';
+import { TargetDetails } from './components/TargetDetails';
+import { constellationMessages as messages, puzzleMessages } from './constellations.messages';
+import { useConstellations } from './useConstellations';
+import { useTonight, type Tonight } from './useTonight';
+
+const PANEL_HEIGHT_FRACTION = 0.46;
+
+function TonightSky({ night, location, describeEntry }: Tonight): ReactElement {
+  const navigation = useAppNavigation();
+  const { selection, onSelect, onSettleTime, onOpenList, onOpenPuzzles } = useConstellations(night);
+  const camera = useChartCamera(night);
+  const target = selection?.target;
+
+  const actions = (
+    <>
+      <ObserverLocationChip />
+      <NightModeButton />
+      <IconButton
+        icon={MagnifyingGlassIcon}
+        label={messages.search}
+        onPress={() => onOpenList({ isSearching: true })}
+      />
+    </>
+  );
+  const controls = !selection && (
+    <ChartControls
+      night={night}
+      location={location}
+      camera={camera}
+      onSettleTime={onSettleTime}
+      onOpenList={() => onOpenList({ isSearching: false })}
+      onOpenPuzzles={onOpenPuzzles}
+    />
+  );
+  const puzzleButton = target?.kind === 'constellation' && target.hasFigure && (
+    <Button
+      icon={StarIcon}
+      size="medium"
+      label={puzzleMessages.title}
+      onPress={() => navigation.navigate('StarPuzzle', { constellationId: target.id })}
+    />
+  );
+
+  return (
+    <SceneScreen
+      renderScene={(size) => (
+        <SkyChart
+          {...size}
+          description={messages.chartDescription(location.cityName)}
+          night={night}
+          camera={camera}
+          selection={selection}
+          onSelect={onSelect}
+        />
+      )}
+      actions={actions}
+      controls={controls}
+      panelFooter={puzzleButton}
+      panelHeightFraction={PANEL_HEIGHT_FRACTION}
+    >
+      {selection && (
+        <TargetDetails
+          target={selection.target}
+          position={describeEntry(selection)}
+          onClose={() => onSelect(undefined)}
+        />
+      )}
+    </SceneScreen>
+  );
+}
+
+export function ConstellationsScreen(): ReactElement {
+  const tonight = useTonight();
+  // The key resets the camera and the time for another city or another night.
+  return (
+    <NightModeFilter>
+      <TonightSky key={`${getCityKey(tonight.location)}:${tonight.night.startMs}`} {...tonight} />
+    </NightModeFilter>
+  );
+}

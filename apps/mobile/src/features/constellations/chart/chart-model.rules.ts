@@ -1,0 +1,85 @@
+import { getFigureAsset, getStar, STAR_NAMES } from '../catalog.rules';
+import type { Constellation, Direction, Point } from '../constellations.types';
+import { createFrameView, RADIANS_PER_DEGREE, unprojectPoint } from '../projection.rules';
+import { FIGURE_IMAGE_SIZE } from './chart.constants';
+
+const MESH_CELL_COUNT = 4;
+const MESH_SIDE = MESH_CELL_COUNT + 1;
+const STAR_LABEL_OFFSET = 18;
+
+/** The vertices of the grid on which a figure is warped, in pixels of its image. */
+export const MESH_IMAGE_POINTS: Point[] = Array.from({ length: MESH_SIDE ** 2 }, (_, index) => ({
+  x: ((index % MESH_SIDE) / MESH_CELL_COUNT) * FIGURE_IMAGE_SIZE,
+  y: (Math.floor(index / MESH_SIDE) / MESH_CELL_COUNT) * FIGURE_IMAGE_SIZE,
+}));
+
+/** Two triangles per cell, as indexes into `MESH_IMAGE_POINTS`. */
+export const MESH_TRIANGLES: number[] = Array.from({ length: MESH_CELL_COUNT ** 2 }, (_, cellIndex) => {
+  const topLeft = cellIndex + Math.floor(cellIndex / MESH_CELL_COUNT);
+  const bottomLeft = topLeft + MESH_SIDE;
+  return [topLeft, topLeft + 1, bottomLeft, topLeft + 1, bottomLeft + 1, bottomLeft];
+}).flat();
+
+/** The geometry of a constellation, without the text that the UI thread does not need. */
+export type Pattern = {
+  id: string;
+  center: Direction;
+  /** The angle from `center` to the corners of its frame, in radians. */
+  radius: number;
+  lines: { start: Direction; end: Direction }[];
+  figure: { imageAsset: string; mesh: Direction[] } | null;
+};
+
+export type LabelKind = 'constellation' | 'star' | 'body' | 'compass';
+
+export type LabelSource = {
+  text: string;
+  kind: LabelKind;
+  direction: Direction;
+  /** From the projected `direction` down to the baseline, in points. */
+  offsetY: number;
+  /** The label is hidden below this `SkyView.scale`. */
+  minimumScale: number;
+};
+
+export type ChartModel = {
+  patterns: Pattern[];
+  /** Where two overlap, the earlier one is shown. */
+  labels: LabelSource[];
+};
+
+function createPattern(constellation: Constellation): Pattern {
+  const { id, center, frame, lines, hasFigure } = constellation;
+  const imageView = createFrameView(frame, FIGURE_IMAGE_SIZE);
+  return {
+    id,
+    center,
+    radius: frame.width * Math.SQRT1_2 * RADIANS_PER_DEGREE,
+    lines: lines.map(([start, end]) => ({ start: getStar(start).direction, end: getStar(end).direction })),
+    figure: hasFigure
+      ? {
+          imageAsset: getFigureAsset(constellation),
+          mesh: MESH_IMAGE_POINTS.map((point) => unprojectPoint(point, imageView)),
+        }
+      : null,
+  };
+}
+
+/** The names of faint constellations appear as the view zooms in. */
+function createConstellationLabel({ name, labelDirection, hasFigure, brightestStarIndex }: Constellation): LabelSource {
+  const minimumScale = hasFigure ? 0 : 170 * getStar(brightestStarIndex).magnitude;
+  return { text: name, kind: 'constellation', direction: labelDirection, offsetY: -10, minimumScale };
+}
+
+function createStarLabel([starIndex, name]: [number, string]): LabelSource {
+  const { direction, magnitude } = getStar(starIndex);
+  return { text: name, kind: 'star', direction, offsetY: STAR_LABEL_OFFSET, minimumScale: 330 * 1.75 ** magnitude };
+}
+
+export function createChartModel(constellations: Constellation[]): ChartModel {
+  const labels = [...constellations.map(createConstellationLabel), ...[...STAR_NAMES].map(createStarLabel)];
+  return {
+    patterns: constellations.map(createPattern),
+    labels: labels.sort((first, second) => first.minimumScale - second.minimumScale),
+  };
+}

@@ -1,0 +1,35 @@
+import type { Point, SkyView } from '../constellations.types';
+import { projectDirection } from '../projection.rules';
+import type { LabelKind, LabelSource } from './chart-model.rules';
+
+const LINE_HEIGHT = 16;
+const LABEL_GAP = 8;
+
+/** Points, by text. */
+export type TextWidths = Partial<Record<string, number>>;
+
+/** `x` is the middle of the text and `y` its baseline. */
+export type ChartLabel = Point & { text: string; kind: LabelKind; width: number };
+
+type LabelArea = { width: number; height: number; topInset: number; textWidths: TextWidths };
+
+/** Keeps the labels that are on screen and that overlap no earlier one. */
+export function layOutLabels(sources: LabelSource[], view: SkyView, area: LabelArea): ChartLabel[] {
+  'worklet';
+  const labels: ChartLabel[] = [];
+  sources.forEach(({ text, kind, direction, offsetY, minimumScale }) => {
+    if (view.scale < minimumScale) return;
+    const anchor = projectDirection(direction, view);
+    const { x } = anchor;
+    const y = anchor.y + offsetY;
+    const width = area.textWidths[text] ?? 0;
+    const isOnScreen =
+      x > -width / 2 && x < area.width + width / 2 && y > area.topInset + LINE_HEIGHT && y < area.height;
+    if (!isOnScreen) return;
+    const isCovered = labels.some(
+      (label) => Math.abs(label.y - y) < LINE_HEIGHT && Math.abs(label.x - x) < (label.width + width) / 2 + LABEL_GAP,
+    );
+    if (!isCovered) labels.push({ text, kind, x, y, width });
+  });
+  return labels;
+}

@@ -1,0 +1,109 @@
+import {
+  AnimatedText,
+  Button,
+  Callout,
+  colors,
+  IconButton,
+  radii,
+  Row,
+  sizes,
+  Slider,
+  spacing,
+  Stack,
+  useLayout,
+} from '@orbitling/ui';
+import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
+import { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassMinus';
+import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { observerLocationMessages } from '../../observer-location/observer-location.messages';
+import type { ObserverLocation } from '../../observer-location/observer-location.types';
+import type { ChartCamera } from '../chart/useChartCamera';
+import { constellationMessages as messages, puzzleMessages } from '../constellations.messages';
+import type { Night } from '../constellations.types';
+import { formatNightTime, getStepMinutes, TIME_STEP_MINUTES } from '../night.rules';
+
+const ZOOM_FACTOR = 1.6;
+
+type ChartControlsProps = {
+  night: Night;
+  location: ObserverLocation;
+  camera: ChartCamera;
+  onSettleTime: (minute: number) => void;
+  onOpenList: () => void;
+  onOpenPuzzles: () => void;
+};
+
+export function ChartControls(props: ChartControlsProps): ReactElement {
+  const { night, location, camera, onSettleTime, onOpenList, onOpenPuzzles } = props;
+  const { minute, zoomBy } = camera;
+  const { isCompact, isLargeText } = useLayout();
+  // The UI thread cannot format a time in a time zone.
+  const stepTimes = useMemo(
+    () => getStepMinutes(night).map((stepMinute) => formatNightTime(night, stepMinute, location)),
+    [location, night],
+  );
+  const time = useDerivedValue(() => stepTimes[Math.round(minute.get() / TIME_STEP_MINUTES)] ?? '');
+
+  return (
+    <Stack gap="x2" style={styles.controls}>
+      {!night.isDark && (
+        <Callout
+          title={observerLocationMessages.noDarkSkyTitle}
+          text={observerLocationMessages.noDarkSkyText(location.cityName)}
+        />
+      )}
+      <Row gap="x2" style={styles.zoom}>
+        <IconButton icon={MagnifyingGlassMinusIcon} label={messages.zoomOut} onPress={() => zoomBy(1 / ZOOM_FACTOR)} />
+        <IconButton icon={MagnifyingGlassPlusIcon} label={messages.zoomIn} onPress={() => zoomBy(ZOOM_FACTOR)} />
+      </Row>
+      <Row gap="x2" style={styles.timeBar}>
+        <AnimatedText text={time} label={messages.shownTime} style={isLargeText ? styles.largeTime : styles.time} />
+        <Stack isFlexible>
+          <Slider
+            label={messages.time}
+            value={minute}
+            minimum={0}
+            maximum={night.durationMinutes}
+            formatValue={(value) => formatNightTime(night, value, location)}
+            onSlideEnd={onSettleTime}
+          />
+        </Stack>
+      </Row>
+      <Row gap="x2" isWrapping>
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={ListBulletsIcon}
+          label={messages.upTonight}
+          onPress={onOpenList}
+          style={styles.button}
+        />
+        <Button
+          size="medium"
+          icon={StarIcon}
+          label={isCompact ? puzzleMessages.shortTitle : puzzleMessages.title}
+          onPress={onOpenPuzzles}
+          style={styles.button}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { alignSelf: 'center', width: '100%', maxWidth: sizes.column, pointerEvents: 'box-none' },
+  zoom: { alignSelf: 'flex-end' },
+  timeBar: {
+    paddingLeft: spacing.x4,
+    paddingRight: spacing.x3,
+    borderRadius: radii.button,
+    backgroundColor: colors.background.card,
+  },
+  time: { width: 84 },
+  largeTime: { width: 160 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,55 @@
+import { colors, PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from '../../../components/Illustration';
+import type { SkyTarget } from '../constellations.types';
+import { ConstellationPicture } from './ConstellationPicture';
+
+const PICTURE_SIZE = 80;
+const BODY_SIZE = 60;
+
+type TargetRowProps = { target: SkyTarget; position: string; isUp: boolean; onPress: () => void };
+
+export function TargetRow({ target, position, isUp, onPress }: TargetRowProps): ReactElement {
+  return (
+    <PressableSurface onPress={onPress} style={styles.row}>
+      <View style={styles.picture}>
+        {target.kind === 'body' ? (
+          <Illustration asset={target.imageAsset} size={BODY_SIZE} />
+        ) : (
+          <ConstellationPicture constellation={target} size={PICTURE_SIZE} isFigureShown={target.hasFigure} />
+        )}
+      </View>
+      <Stack gap="x0_5" isFlexible>
+        <Text variant="heading" align="left">
+          {target.name}
+        </Text>
+        <Text variant="caption" color="reading" align="left">
+          {target.meaning}
+        </Text>
+        <Text variant="caption" color={isUp ? 'success' : 'muted'} align="left">
+          {position}
+        </Text>
+      </Stack>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.x3,
+    padding: spacing.x2,
+    borderRadius: radii.card,
+  },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    borderRadius: radii.button,
+    backgroundColor: colors.background.page,
+  },
+});

@@ -1,0 +1,107 @@
+import { getViewAxes, toGlobeVector, toSurfacePoint } from '../../components/scene/globe-projection.rules';
+import type { SkyPosition } from '../observer-location/sky-position.rules';
+import type { Axes, Direction, Point, SkyFrame, SkyView } from './constellations.types';
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function getDotProduct(first: Direction, second: Direction): number {
+  'worklet';
+  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
+}
+
+/** The direction of the weighted sum of `directions`. A missing weight is 1. */
+export function blendDirections(directions: Direction[], weights: number[] = []): Direction {
+  'worklet';
+  const sum: Direction = [0, 0, 0];
+  directions.forEach((direction, index) => {
+    const weight = weights[index] ?? 1;
+    sum[0] += direction[0] * weight;
+    sum[1] += direction[1] * weight;
+    sum[2] += direction[2] * weight;
+  });
+  const length = Math.hypot(sum[0], sum[1], sum[2]);
+  return [sum[0] / length, sum[1] / length, sum[2] / length];
+}
+
+/** The direction at a longitude and latitude of the coordinate system `axes`, in degrees. */
+export function getDirection(axes: Axes, longitude: number, latitude: number): Direction {
+  'worklet';
+  return blendDirections(axes, toGlobeVector({ longitude, latitude }));
+}
+
+export function toSkyPosition(direction: Direction, [north, east, zenith]: Axes): SkyPosition {
+  const { latitude, longitude } = toSurfacePoint([
+    getDotProduct(direction, north),
+    getDotProduct(direction, east),
+    getDotProduct(direction, zenith),
+  ]);
+  return { altitude: latitude, azimuth: (longitude + 360) % 360 };
+}
+
+/** The `SkyView.scale` at which `angleDegrees` of sky, centered in the view, spans `length` points. */
+export function getViewScale(angleDegrees: number, length: number): number {
+  return length / 2 / Math.tan((angleDegrees * RADIANS_PER_DEGREE) / 4);
+}
+
+/** What an observer sees who faces `position`, with the horizon level. */
+export function createHorizonView(
+  horizon: Axes,
+  { azimuth, altitude }: SkyPosition,
+  scale: number,
+  center: Point,
+): SkyView {
+  'worklet';
+  return {
+    right: getDirection(horizon, azimuth + 90, 0),
+    up: getDirection(horizon, azimuth, altitude + 90),
+    forward: getDirection(horizon, azimuth, altitude),
+    scale,
+    center,
+  };
+}
+
+/** Fits `frame` into a square of `size` points. */
+export function createFrameView(frame: SkyFrame, size: number, center: Point = { x: size / 2, y: size / 2 }): SkyView {
+  // The celestial sphere is seen from inside, which mirrors the axes and the roll of a globe.
+  const { right, up, front } = getViewAxes({
+    longitude: frame.rightAscension,
+    latitude: frame.declination,
+    roll: -frame.rotation,
+    centerX: center.x,
+    centerY: center.y,
+    radius: size / 2,
+  });
+  return { right: blendDirections([right], [-1]), up, forward: front, scale: getViewScale(frame.width, size), center };
+}
+
+export function projectDirection(direction: Direction, view: SkyView): Point {
+  'worklet';
+  const factor = view.scale / (1 + getDotProduct(direction, view.forward));
+  return {
+    x: view.center.x + getDotProduct(direction, view.right) * factor,
+    y: view.center.y - getDotProduct(direction, view.up) * factor,
+  };
+}
+
+export function unprojectPoint(point: Point, view: SkyView): Direction {
+  const x = (point.x - view.center.x) / view.scale;
+  const y = (view.center.y - point.y) / view.scale;
+  return blendDirections([view.right, view.up, view.forward], [2 * x, 2 * y, 1 - x * x - y * y]);
+}
+
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** The candidate nearest to `point`, if one is within `maximumDistance`. */
+export function findNearest<Candidate extends Point>(
+  candidates: Candidate[],
+  point: Point,
+  maximumDistance: number,
+): Candidate | undefined {
+  'worklet';
+  return candidates
+    .filter((candidate) => getDistance(candidate, point) <= maximumDistance)
+    .sort((first, second) => getDistance(first, point) - getDistance(second, point))[0];
+}

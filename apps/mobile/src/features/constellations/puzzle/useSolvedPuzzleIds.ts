@@ -1,0 +1,5 @@
+import { useProgress } from '../../progress/useProgress';
+
+export function useSolvedPuzzleIds(): string[] {
+  return useProgress().discoveries['constellations-traced'] ?? [];
+}
