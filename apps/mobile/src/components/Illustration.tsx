@@ -6,7 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 // Scenes keep their subject below the center, clear of the reader's controls.
 const CROP_POSITION = { top: '66%', left: '50%' } as const;
 
-type IllustrationProps = Pick<ImageProps, 'tintColor' | 'onDisplay'> & {
+type IllustrationProps = Pick<ImageProps, 'tintColor' | 'onDisplay' | 'allowDownscaling'> & {
   /** `<collection>/<name>` in packages/artwork. */
   asset: string;
   /** For screen readers. Without it the picture is decoration. */

@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { Mascot, type MascotPose } from './Mascot';
 import { XpCounter } from './XpCounter';
 
+const MASCOT_HEIGHT_FRACTION = 0.18;
+
 type ResultHeadingProps = { pose: MascotPose; title: string; detail: string; xpEarned?: number };
 
 /** The top of a screen that ends an activity. */
 export function ResultHeading({ pose, title, detail, xpEarned = 0 }: ResultHeadingProps): ReactElement {
-  const { isCompact } = useLayout();
+  const { height } = useLayout();
   useAnnouncement(`${title}. ${detail}`);
   return (
     <Stack align="center" gap="x2">
-      <Mascot pose={pose} size={isCompact ? 100 : 150} />
+      <Mascot pose={pose} size={Math.round(height * MASCOT_HEIGHT_FRACTION)} />
       <Stack align="center" gap="x0_5">
         <Text variant="display" role="heading" align="center">
           {title}

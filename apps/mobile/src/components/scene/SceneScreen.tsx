@@ -28,6 +28,8 @@ type SceneScreenProps = {
   panelFooter?: ReactNode;
   /** A fixed share of the screen's height keeps the scene still when the panel's content changes. */
   panelHeightFraction?: number;
+  /** The panel scrolls back to its top when this changes. */
+  panelKey?: string;
   refreshControl?: ScrollViewProps['refreshControl'];
   /** The content of the detail panel: under the scene in portrait, beside it in landscape. */
   children?: ReactNode;
@@ -65,7 +67,7 @@ export function SceneScreen(props: SceneScreenProps): ReactElement {
       </View>
       {children && (
         <View style={[styles.panel, panelStyle, { paddingBottom }]}>
-          <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.panelContent}>
+          <ScrollView key={props.panelKey} refreshControl={refreshControl} contentContainerStyle={styles.panelContent}>
             {children}
           </ScrollView>
           {panelFooter && <Stack style={styles.panelFooter}>{panelFooter}</Stack>}

@@ -1,5 +1,5 @@
 import { getRankTitle } from '@orbitling/content';
-import { Button, Card, ProgressRing, Row, Screen, SectionTitle, Stack, Text } from '@orbitling/ui';
+import { Button, Card, ProgressRing, Row, Screen, SectionTitle, Stack, Text, useLayout } from '@orbitling/ui';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
@@ -16,6 +16,7 @@ import { useCourse } from './useCourse';
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   const model = useCourse(route.params.courseId);
+  const { isWide } = useLayout();
   const { course, bestScore } = model;
   const nextLesson = model.lessons.find(({ isRead }) => !isRead);
   const examButton = (
@@ -27,7 +28,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
     />
   );
   const overview = (
-    <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={2.1} />}>
+    <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isWide ? 1.1 : 2.1} />}>
       <Row>
         <Illustration asset={`patches/${course.id}`} size={56} />
         <Stack gap="x0_5" isFlexible>

@@ -1,5 +1,5 @@
 import { COURSES, getGlossary } from '@orbitling/content';
-import { Chip, ListGroup, ListRow, Screen, SectionTitle } from '@orbitling/ui';
+import { Chip, ListGroup, ListRow, Screen, SectionTitle, useLayout } from '@orbitling/ui';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import type { ReactElement } from 'react';
@@ -12,6 +12,7 @@ import { useLearn } from './useLearn';
 
 export function LearnScreen(): ReactElement {
   const model = useLearn();
+  const { isWide } = useLayout();
   return (
     <Screen
       width="page"
@@ -25,7 +26,7 @@ export function LearnScreen(): ReactElement {
         </ScreenHeader>
       }
     >
-      <Columns leading={<NextStepCard />}>
+      <Columns leading={<NextStepCard aspectRatio={isWide ? 1 : undefined} />}>
         <SectionTitle>{messages.courses}</SectionTitle>
         {model.courses.map(({ course, progress }) => (
           <CourseRow

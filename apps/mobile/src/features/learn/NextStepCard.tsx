@@ -11,7 +11,7 @@ import { useOpenStep } from './useOpenStep';
 
 function describeStep(step: NextStep, isFirst: boolean): { eyebrow: string; title: string; asset: string } {
   if (step.kind === 'quiz')
-    return { eyebrow: messages.nextStep.done, title: messages.nextStep.quiz, asset: 'backdrops/welcome' };
+    return { eyebrow: messages.nextStep.done, title: messages.nextStep.quiz, asset: 'posters/earthrise' };
   const eyebrow = `${isFirst ? messages.nextStep.first : messages.nextStep.later} · ${step.course.title}`;
   if (step.kind === 'exam') return { eyebrow, title: messages.finalExam, asset: getCourseCover(step.course) };
   const { title, coverAsset } = getLessonSummary(step.lessonId);
@@ -19,13 +19,19 @@ function describeStep(step: NextStep, isFirst: boolean): { eyebrow: string; titl
 }
 
 /** The one thing to do next: a lesson, an exam or, when all are done, a quiz. */
-export function NextStepCard({ method }: { method?: 'replace' }): ReactElement {
+export function NextStepCard({
+  method,
+  aspectRatio = 1.9,
+}: {
+  method?: 'replace';
+  aspectRatio?: number;
+}): ReactElement {
   const progress = useProgress();
   const openStep = useOpenStep(method);
   const step = getNextStep(progress);
   const { eyebrow, title, asset } = describeStep(step, Object.keys(progress.readLessons).length === 0);
   return (
-    <Card media={<Illustration asset={asset} aspectRatio={1.9} />} onPress={() => openStep(step)}>
+    <Card media={<Illustration asset={asset} aspectRatio={aspectRatio} />} onPress={() => openStep(step)}>
       <Row>
         <Stack gap="x0_5" isFlexible>
           <Text variant="captionStrong" color="primary">
