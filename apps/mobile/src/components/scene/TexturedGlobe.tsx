@@ -11,7 +11,7 @@ const MAP_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
 /** The height of an elevation map's white above its black, in radii: about twice the Moon's true relief. */
 const RELIEF = 0.024;
 /** Without a night texture, the night side is the day texture multiplied by this color. */
-const SHADOW_TINT = [0.17, 0.18, 0.33];
+const SHADOW_TINT = [0.19, 0.2, 0.42];
 const NO_TINT = [1, 1, 1];
 
 type TexturedGlobeProps = {
@@ -19,6 +19,7 @@ type TexturedGlobeProps = {
   /** Where the Sun is overhead. */
   subsolarPoint: DerivedValue<SurfacePoint>;
   texture: TextureName;
+  /** Lights the night side of a globe with an atmosphere. */
   nightTexture?: TextureName;
   /** Shades the slopes of a globe without an atmosphere. */
   elevationTexture?: TextureName;

@@ -13,12 +13,12 @@ export type GlobeView = SurfacePoint & {
 };
 
 /** In the globe's frame: x points to latitude 0 and longitude 0, y to 90° east, z to the north pole. */
-type GlobeVector = [x: number, y: number, z: number];
+export type GlobeVector = [x: number, y: number, z: number];
 
 /** The screen's directions in the globe's frame. `front` points at the viewer. */
-type ViewAxes = { right: GlobeVector; up: GlobeVector; front: GlobeVector };
+export type ViewAxes = { right: GlobeVector; up: GlobeVector; front: GlobeVector };
 
-type ScreenPoint = { x: number; y: number };
+export type ScreenPoint = { x: number; y: number };
 
 export function toGlobeVector({ latitude, longitude }: SurfacePoint): GlobeVector {
   'worklet';
@@ -39,7 +39,7 @@ export function toSurfacePoint([x, y, z]: GlobeVector): SurfacePoint {
   };
 }
 
-function getDotProduct(first: GlobeVector, second: GlobeVector): number {
+export function getDotProduct(first: GlobeVector, second: GlobeVector): number {
   'worklet';
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 }
@@ -56,7 +56,7 @@ function rotateAxis(axis: GlobeVector, perpendicularAxis: GlobeVector, degrees: 
   ];
 }
 
-export function getViewAxes(view: GlobeView): ViewAxes {
+export function getViewAxes(view: SurfacePoint & { roll: number }): ViewAxes {
   'worklet';
   const east = toGlobeVector({ latitude: 0, longitude: view.longitude + 90 });
   const north = toGlobeVector({ latitude: view.latitude + 90, longitude: view.longitude });

@@ -15,6 +15,7 @@ uniform float atmosphere;
 
 const float PI = 3.14159265;
 const float2 ELEVATION_TEXEL = float2(1.0 / 1024.0, 1.0 / 512.0);
+const float3 DUST_EXPOSURE = float3(1.16, 1.16, 1.2);
 const float3 AIR_COLOR = float3(0.35, 0.68, 1.0);
 
 float2 toMapPoint(float3 point) {
@@ -36,7 +37,9 @@ float3 getTerrainNormal(float3 point, float2 mapPoint) {
 
 // Mostly Lommel-Seeliger: dust scatters light back to the Sun, so a full disc is bright to its edge.
 float getDustBrightness(float3 point, float2 mapPoint, float viewCosine) {
-  float sunCosine = max(dot(getTerrainNormal(point, mapPoint), sun), 0.0);
+  // Slopes fade out at the edge, where the map is too foreshortened to sample.
+  float3 normal = mix(point, getTerrainNormal(point, mapPoint), smoothstep(0.05, 0.45, viewCosine));
+  float sunCosine = max(dot(normal, sun), 0.0);
   float reflectance = mix(2.0 * sunCosine / (sunCosine + max(viewCosine, 0.05)), sunCosine, 0.2);
   return pow(min(reflectance, 1.25), 0.55) * smoothstep(-0.05, 0.03, dot(point, sun));
 }
@@ -50,14 +53,15 @@ half4 main(float2 position) {
   float3 point = right * disc.x - up * disc.y + front * viewCosine;
   float2 mapPoint = toMapPoint(point);
   float3 dayColor = dayMap.eval(mapPoint).rgb;
-  float3 nightColor = nightMap.eval(mapPoint).rgb * nightTint;
 
   float3 color;
   if (atmosphere > 0.0) {
+    float3 nightColor = nightMap.eval(mapPoint).rgb * nightTint;
     float3 hazyColor = mix(pow(dayColor, float3(0.7)), AIR_COLOR, 0.08 + 0.7 * pow(1.0 - viewCosine, 2.5));
     color = mix(nightColor + hazyColor * 0.12, hazyColor, smoothstep(-0.12, 0.18, dot(point, sun)));
   } else {
-    color = mix(nightColor, dayColor, getDustBrightness(point, mapPoint, viewCosine));
+    float3 dustColor = pow(dayColor, float3(0.75)) * DUST_EXPOSURE;
+    color = dustColor * mix(nightTint, float3(1.0), getDustBrightness(point, mapPoint, viewCosine));
   }
   return half4(saturate(color) * coverage, coverage);
 }

@@ -19,3 +19,7 @@ export function getNextSolarEclipse(start: Date, coordinates: Coordinates): Ecli
   const { kind, peak } = SearchLocalSolarEclipse(start, toObserver(coordinates));
   return { body: 'sun', kind, instant: peak.time.date, isVisible: true };
 }
+
+export function getEclipseAsset({ kind, body }: Eclipse): string {
+  return `sky-events/${kind}-${body}`;
+}

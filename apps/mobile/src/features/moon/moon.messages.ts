@@ -1,4 +1,5 @@
 import { formatLocalDate, type LocalDate } from '../../platform/local-date.rules';
+import { formatNumber } from '../../platform/number-format.rules';
 import { formatDirection } from '../observer-location/observer-location.messages';
 import type { ObserverLocation } from '../observer-location/observer-location.types';
 import { formatObserverDate, formatObserverTime } from '../observer-location/observer-time.rules';
@@ -49,7 +50,8 @@ const ECLIPSE_STORIES: Record<Eclipse['body'], Partial<Record<Eclipse['kind'], s
 };
 
 function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  const percent = fraction * 100;
+  return `${formatNumber(percent, percent < 1 ? 1 : 0)}%`;
 }
 
 function formatViewing(

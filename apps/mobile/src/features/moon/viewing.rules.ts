@@ -1,6 +1,6 @@
 import { Body } from 'astronomy-engine';
 import type { LocalDate } from '../../platform/local-date.rules';
-import { sampleNight, type NightSample } from '../observer-location/night-samples.rules';
+import { findMaximumSample, sampleNight, type NightSample } from '../observer-location/night-samples.rules';
 import type { ObserverLocation } from '../observer-location/observer-location.types';
 import { getSkyPosition } from '../observer-location/sky-position.rules';
 import type { Viewing } from './moon.types';
@@ -18,7 +18,7 @@ const EVENING_END_HOUR = 22;
 const MIDNIGHT_HOUR = 24;
 
 function getHighestSample(samples: NightSample[]): NightSample {
-  return samples.reduce((highest, sample) => (sample.moon.altitude > highest.moon.altitude ? sample : highest));
+  return findMaximumSample(samples, ({ moon }) => moon.altitude);
 }
 
 /** Prefers the hours when children are awake: the earliest of the evening, then the latest of the morning. */

@@ -28,14 +28,15 @@ function toUnaccentedLowerCase(text: string): string {
   return text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replace(/ø/g, 'o');
 }
 
-/** Matches by city or country, in alphabetical order, with the names that start with `query` first. */
-export function searchCities(query: string): City[] {
+/** Matches by city or country. Names that start with `query` come first, then the cities of `deviceTimeZone`. */
+export function searchCities(query: string, deviceTimeZone: string): City[] {
   const searchText = toUnaccentedLowerCase(query.trim());
   return CITIES.map((city) => ({ city, name: toUnaccentedLowerCase(city.cityName) }))
     .filter(({ city, name }) => matchesQuery(`${name} ${city.country}`, searchText))
     .sort(
       (first, second) =>
         Number(second.name.startsWith(searchText)) - Number(first.name.startsWith(searchText)) ||
+        Number(second.city.timeZone === deviceTimeZone) - Number(first.city.timeZone === deviceTimeZone) ||
         (first.name < second.name ? -1 : 1),
     )
     .map(({ city }) => city);

@@ -20,6 +20,7 @@ export type NightSample = {
   siderealAngle: number;
   sunAltitude: number;
   moon: SkyPosition;
+  moonPoint: EquatorialPoint;
 };
 
 /** The position of `body` at a fraction of the day after `start`. For the Moon it is within a few degrees. */
@@ -42,12 +43,19 @@ export function sampleNight(date: LocalDate, location: ObserverLocation): NightS
   return Array.from({ length: minutesInDay / SAMPLE_MINUTES }, (_, index) => {
     const fraction = (index * SAMPLE_MINUTES) / minutesInDay;
     const siderealAngle = startAngle + fraction * SIDEREAL_DEGREES_PER_DAY;
+    const moonPoint = getMoonPoint(fraction);
     return {
       instant: addMinutes(start, index * SAMPLE_MINUTES),
       hour: NOON_HOUR + (index * SAMPLE_MINUTES) / 60,
       siderealAngle,
       sunAltitude: toSkyPosition(getSunPoint(fraction), siderealAngle, location.latitude).altitude,
-      moon: toSkyPosition(getMoonPoint(fraction), siderealAngle, location.latitude),
+      moon: toSkyPosition(moonPoint, siderealAngle, location.latitude),
+      moonPoint,
     };
   });
+}
+
+/** The first sample with the greatest `getValue`. `samples` must not be empty. */
+export function findMaximumSample<Sample>(samples: readonly Sample[], getValue: (sample: Sample) => number): Sample {
+  return samples.reduce((maximum, sample) => (getValue(sample) > getValue(maximum) ? sample : maximum));
 }

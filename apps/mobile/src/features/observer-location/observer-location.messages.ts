@@ -15,5 +15,6 @@ const DIRECTION_NAMES = ['north', 'northeast', 'east', 'southeast', 'south', 'so
 
 /** `azimuth` is 0 to 360 degrees, from north through east. */
 export function formatDirection(azimuth: number): string {
+  'worklet';
   return DIRECTION_NAMES[Math.round(azimuth / 45)] ?? 'north';
 }

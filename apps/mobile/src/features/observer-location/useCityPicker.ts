@@ -23,8 +23,8 @@ export function useCityPicker(): CityPicker {
   const chosenLocation = useRecord(CHOSEN_LOCATION_RECORD);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const cities = useMemo(() => searchCities(deferredQuery), [deferredQuery]);
   const defaultLocation = useMemo(() => getDefaultLocation(clock.getTimeZone()), [clock]);
+  const cities = useMemo(() => searchCities(deferredQuery, defaultLocation.timeZone), [defaultLocation, deferredQuery]);
 
   function chooseLocation(location: ObserverLocation | null): void {
     records.write(CHOSEN_LOCATION_RECORD, location);

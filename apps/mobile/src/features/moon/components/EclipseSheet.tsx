@@ -10,11 +10,9 @@ import type { ObserverLocation } from '../../observer-location/observer-location
 import { formatObserverDateTime } from '../../observer-location/observer-time.rules';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
-import { getNextLunarEclipse, getNextSolarEclipse } from '../eclipses.rules';
+import { getEclipseAsset, getNextLunarEclipse, getNextSolarEclipse } from '../eclipses.rules';
 import { moonMessages as messages } from '../moon.messages';
 import type { Eclipse } from '../moon.types';
-
-export const ECLIPSE_ASSETS = { moon: 'cards/lunar-eclipse', sun: 'cards/solar-eclipse' };
 
 type EclipseSheetProps = { body: Eclipse['body']; now: Date; location: ObserverLocation; onClose: () => void };
 
@@ -36,7 +34,7 @@ export function EclipseSheet({ body, now, location, onClose }: EclipseSheetProps
       closeLabel={commonMessages.close}
       onClose={onClose}
     >
-      <Illustration asset={ECLIPSE_ASSETS[body]} aspectRatio={1.7} style={styles.picture} />
+      <Illustration asset={getEclipseAsset(eclipse)} aspectRatio={2} style={styles.picture} />
       <PanelHeading title={title} detail={dateText}>
         <ReadAloudButton readAloud={readAloud} />
       </PanelHeading>

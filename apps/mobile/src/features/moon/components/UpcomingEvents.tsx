@@ -20,12 +20,11 @@ import {
   formatObserverDateTime,
   toObserverDate,
 } from '../../observer-location/observer-time.rules';
-import { getNextLunarEclipse } from '../eclipses.rules';
+import { getEclipseAsset, getNextLunarEclipse } from '../eclipses.rules';
 import { moonMessages as messages, PHASE_MESSAGES } from '../moon.messages';
 import { getNextPhases } from '../moon.rules';
 import type { Eclipse } from '../moon.types';
 import { PhaseIcon } from '../PhaseIcon';
-import { ECLIPSE_ASSETS } from './EclipseSheet';
 
 const PHASE_COUNT = 4;
 
@@ -65,13 +64,13 @@ export function UpcomingEvents({ now, location, onChooseDate, onOpenEclipse }: U
       </Grid>
       <ListGroup>
         <ListRow
-          leading={<RowThumbnail asset={ECLIPSE_ASSETS.moon} />}
+          leading={<RowThumbnail asset={getEclipseAsset(lunarEclipse)} />}
           title={messages.nextLunarEclipse}
           detail={formatObserverDate(lunarEclipse.instant, location, 'd MMMM yyyy')}
           onPress={() => onOpenEclipse('moon')}
         />
         <ListRow
-          leading={<RowThumbnail asset={ECLIPSE_ASSETS.sun} />}
+          leading={<RowThumbnail asset="sky-events/partial-sun" />}
           title={messages.nextSolarEclipse}
           detail={messages.solarEclipseHint(location.cityName)}
           onPress={() => onOpenEclipse('sun')}

@@ -8,6 +8,7 @@ export const LABEL_HEIGHT = 20;
 /** From a marker's center down to the top of its label. */
 export const LABEL_OFFSET = 11;
 const MARKER_SIZE = 12;
+const MAX_LABEL_COUNT = 18;
 const TAP_RADIUS = 28;
 
 export type Marker = SurfacePoint & { labelWidth: number };
@@ -28,23 +29,30 @@ function getLabelBox({ x, y, labelWidth }: { x: number; y: number; labelWidth: n
   return { centerX: x, centerY: y + LABEL_OFFSET + LABEL_HEIGHT / 2, width: labelWidth, height: LABEL_HEIGHT };
 }
 
-/** The marker at `selectedIndex` always has its label. Any other has one where it covers no marker or label. */
+/** The marker at `selectedIndex` always has its label. Those nearest the center have one where it covers nothing. */
 export function layOutMarkers(markers: readonly Marker[], view: GlobeView, selectedIndex: number): MarkerLayout[] {
   'worklet';
-  const points = markers.map((marker) => ({ ...projectSurfacePoint(marker, view), labelWidth: marker.labelWidth }));
-  const occupiedBoxes = points
-    .filter(({ isVisible }) => isVisible)
-    .map(({ x, y }) => ({ centerX: x, centerY: y, width: MARKER_SIZE, height: MARKER_SIZE }));
-  const selectedPoint = points[selectedIndex];
-  if (selectedPoint?.isVisible) occupiedBoxes.push(getLabelBox(selectedPoint));
-
-  return points.map((point, index) => {
-    const labelBox = getLabelBox(point);
-    const hasLabel =
-      point.isVisible && (index === selectedIndex || !occupiedBoxes.some((box) => isOverlapping(box, labelBox)));
-    if (hasLabel) occupiedBoxes.push(labelBox);
-    return { x: point.x, y: point.y, isVisible: point.isVisible, hasLabel };
+  const layouts = markers.map((marker, index) => {
+    const { x, y, isVisible } = projectSurfacePoint(marker, view);
+    const labelOrder = index === selectedIndex ? -1 : Math.hypot(x - view.centerX, y - view.centerY);
+    return { x, y, isVisible, hasLabel: index === selectedIndex, labelWidth: marker.labelWidth, labelOrder };
   });
+  const visibleLayouts = layouts
+    .filter(({ isVisible }) => isVisible)
+    .sort((first, second) => first.labelOrder - second.labelOrder);
+  const occupiedBoxes = visibleLayouts.map(({ x, y }) => ({
+    centerX: x,
+    centerY: y,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+  }));
+
+  for (const layout of visibleLayouts.slice(0, MAX_LABEL_COUNT)) {
+    const labelBox = getLabelBox(layout);
+    layout.hasLabel = layout.hasLabel || !occupiedBoxes.some((box) => isOverlapping(box, labelBox));
+    if (layout.hasLabel) occupiedBoxes.push(labelBox);
+  }
+  return layouts;
 }
 
 /** The index of the visible marker nearest to the tap, or −1 when none is within reach. */

@@ -1,5 +1,5 @@
-import { fontSources, useFeedback, useIsReducedMotion, type Size } from '@orbitling/ui';
-import { useFont } from '@shopify/react-native-skia';
+import { colors, fontSources, useFeedback, useIsReducedMotion, type Size } from '@orbitling/ui';
+import { LinearGradient, Rect, useFont } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -20,6 +20,9 @@ const MAX_LATITUDE = 85;
 const LABEL_FONT_SIZE = 11;
 /** The light follows the camera at this angle to its left, so that the relief shows on every side. */
 const LIGHT_OFFSET_DEGREES = 38;
+/** Keeps the status bar readable over the zoomed surface. */
+const SCRIM_HEIGHT = 130;
+const SCRIM_COLORS = [colors.background.label, `${colors.background.page}00`];
 
 type MapSceneProps = {
   size: Size;
@@ -93,6 +96,9 @@ export function MapScene({ size, camera, selectedFeature, onSelectFeature }: Map
               isSelected={index === selectedIndex}
             />
           ))}
+          <Rect width={size.width} height={SCRIM_HEIGHT}>
+            <LinearGradient start={{ x: 0, y: 0 }} end={{ x: 0, y: SCRIM_HEIGHT }} colors={SCRIM_COLORS} />
+          </Rect>
         </SceneCanvas>
       </View>
     </GestureDetector>

@@ -1,0 +1,59 @@
+import { expect, type Page } from '@playwright/test';
+import { openApp, test } from '../support/app';
+import { chooseCity, dragAcross } from '../support/sky-steps';
+
+/** A strip across the middle of the Moon at the flows' viewport size. */
+const MOON_STRIP = { x: 70, y: 240, width: 250, height: 50 };
+const MIN_CONTRAST = 1.5;
+
+async function getLitSide(page: Page): Promise<string> {
+  const screenshot = await page.screenshot({ clip: MOON_STRIP });
+  const [leftRed = 0, , , , rightRed = 0] = await page.evaluate(
+    async (bytes) => {
+      const options = { resizeWidth: 2, resizeHeight: 1, resizeQuality: 'high' } as const;
+      const context = new OffscreenCanvas(2, 1).getContext('2d');
+      context?.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)]), options), 0, 0);
+      return [...(context?.getImageData(0, 0, 2, 1).data ?? [])];
+    },
+    [...screenshot],
+  );
+  if (rightRed > leftRed * MIN_CONTRAST) return 'right';
+  return leftRed > rightRed * MIN_CONTRAST ? 'left' : 'neither';
+}
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('the drawn first quarter is lit on the right in London and on the left in Sydney', async ({ page }) => {
+  await openApp(page, { route: 'Moon', date: '2027-01-15T20:35' });
+  await expect.poll(() => getLitSide(page)).toBe('right');
+
+  await chooseCity(page, 'Sydney');
+
+  await expect.poll(() => getLitSide(page)).toBe('left');
+});
+
+test('dragging the day scrubber to its end shows the Moon 15 days later', async ({ page }) => {
+  await openApp(page, { route: 'Moon', date: '2027-01-07T12:00' });
+
+  await dragAcross(page.getByRole('slider', { name: 'Day' }), 0.5, 0.99);
+
+  await expect(page.getByText('100% lit · Friday 22 January')).toBeVisible();
+});
+
+test('a marker can be tapped after the globe is spun', async ({ page }) => {
+  await openApp(page, { route: 'MoonMap' });
+  const globe = page.getByRole('img', { name: /globe of the Moon/ });
+  await dragAcross(globe, 0.9, 0.1);
+
+  await globe.click({ position: { x: 235, y: 335 } });
+
+  await expect(page.getByRole('heading', { name: 'Tsiolkovskiy' })).toBeVisible();
+});
+
+test('scrubbing a shower back to dusk says that the sky is too bright', async ({ page }) => {
+  await openApp(page, { route: 'MeteorShowers' });
+
+  await dragAcross(page.getByRole('slider', { name: 'Time of night' }), 0.8, 0.01);
+
+  await expect(page.getByLabel('Meteors at this time')).toHaveValue(/^Too bright/);
+});

@@ -1,0 +1,89 @@
+import { colors, fontSources } from '@orbitling/ui';
+import {
+  Circle,
+  DashPathEffect,
+  Group,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Text,
+  useFont,
+} from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import { projectDirection } from '../../constellations/projection.rules';
+import { meteorShowersMessages as messages } from '../meteor-showers.messages';
+import type { Shower } from '../meteor-showers.types';
+import { getAnimatedStreak, getStreak, MAX_STREAK_COUNT } from '../meteor-streaks.rules';
+import { toDirection, type ShowerView } from '../shower-sky.rules';
+import { ORIGIN, SkyAnchor } from './SkyAnchor';
+
+const RING_RADIUS = 15;
+const GLOW_RADIUS = 70;
+const GLOW_COLORS = ['#9B7BFF66', '#9B7BFF00'];
+const LABEL_FONT_SIZE = 12;
+
+/** A streak is drawn with its head at the origin and its tail at x = −100. */
+const STREAK_TAIL = { x: -100, y: 0 };
+const STREAK_CORE_PATH = 'M-100 0L-3 -1.7Q2 0 -3 1.7Z';
+const STREAK_GLOW_PATH = 'M-100 0L-5 -5Q9 0 -5 5Z';
+const STREAK_TINTS = [colors.foreground.cyan, colors.foreground.primary, colors.foreground.pink];
+const STILL_PROGRESS = 0.6;
+
+type RadiantProps = {
+  view: DerivedValue<ShowerView>;
+  shower: Shower;
+  streakCount: DerivedValue<number>;
+  /** `null` holds every streak still, as in a long exposure. */
+  seconds: SharedValue<number> | null;
+};
+
+function MeteorStreak({ view, shower, streakCount, seconds, index }: RadiantProps & { index: number }): ReactElement {
+  const { speedKmPerSecond } = shower;
+  const tint = STREAK_TINTS[index % STREAK_TINTS.length];
+  const streak = useDerivedValue(() =>
+    seconds ? getAnimatedStreak(index, seconds.get(), speedKmPerSecond) : getStreak(index + 1, STILL_PROGRESS),
+  );
+  const opacity = useDerivedValue(() => (index < streakCount.get() ? streak.get().opacity : 0));
+  const transform = useDerivedValue(() => {
+    const { angle, headDistance, length } = streak.get();
+    const reach = Math.min(view.get().center.x * 1.1, view.get().center.y);
+    return [{ rotate: angle }, { translateX: headDistance * reach }, { scaleX: (length * reach) / -STREAK_TAIL.x }];
+  });
+
+  return (
+    <Group transform={transform} opacity={opacity}>
+      <LinearGradient start={STREAK_TAIL} end={ORIGIN} colors={[`${tint}00`, `${tint}CC`, colors.foreground.default]} />
+      <Path path={STREAK_GLOW_PATH} opacity={0.2} />
+      <Path path={STREAK_CORE_PATH} />
+    </Group>
+  );
+}
+
+export function Radiant(props: RadiantProps): ReactElement {
+  const { view, shower } = props;
+  const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
+  const direction = toDirection(shower);
+  const point = useDerivedValue(() => projectDirection(direction, view.get()));
+  return (
+    <SkyAnchor point={point}>
+      <Circle c={ORIGIN} r={GLOW_RADIUS}>
+        <RadialGradient c={ORIGIN} r={GLOW_RADIUS} colors={GLOW_COLORS} />
+      </Circle>
+      {Array.from({ length: MAX_STREAK_COUNT }, (_, index) => (
+        <MeteorStreak key={index} {...props} index={index} />
+      ))}
+      <Circle
+        c={ORIGIN}
+        r={RING_RADIUS}
+        style="stroke"
+        strokeWidth={2}
+        strokeCap="round"
+        color={colors.foreground.primary}
+      >
+        <DashPathEffect intervals={[3, 4.85]} />
+      </Circle>
+      <Text x={RING_RADIUS + 7} y={4} text={messages.radiant} font={font} color={colors.foreground.primary} />
+    </SkyAnchor>
+  );
+}

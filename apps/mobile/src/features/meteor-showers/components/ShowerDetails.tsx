@@ -1,0 +1,75 @@
+import { Callout, ListGroup, ListRow, StatRow, Text, useAnnouncement, type ForegroundColor } from '@orbitling/ui';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import type { ReactElement } from 'react';
+import { Countdown } from '../../../components/Countdown';
+import { Illustration } from '../../../components/Illustration';
+import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { PhaseIcon } from '../../moon/PhaseIcon';
+import type { ObserverLocation } from '../../observer-location/observer-location.types';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { formatSpeed } from '../../settings/units.rules';
+import { usePreferences } from '../../settings/usePreferences';
+import { meteorShowersMessages as messages } from '../meteor-showers.messages';
+import type { ShowerForecast, Visibility } from '../meteor-showers.types';
+import { isWatchable } from '../shower-forecast.rules';
+import { getActivePeriod } from '../shower-peaks.rules';
+
+const PICTURE_SIZE = 48;
+
+const VERDICT_COLORS: Record<Visibility, ForegroundColor> = {
+  good: 'success',
+  'low-radiant': 'primary',
+  'below-horizon': 'information',
+  'no-dark-sky': 'information',
+};
+
+type ShowerDetailsProps = { forecast: ShowerForecast; now: Date; location: ObserverLocation };
+
+export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): ReactElement {
+  const { shower, instant, visibility, moonPhase, moonlight } = forecast;
+  const { unitSystem } = usePreferences();
+  const peakNight = messages.peakNight(forecast);
+  const verdict = messages.verdict(forecast, location);
+  const readAloud = useReadAloud([shower.name, shower.story, peakNight, verdict.title, verdict.text]);
+  useAnnouncement(`${shower.name}. ${verdict.title}`);
+
+  return (
+    <>
+      <PanelHeading title={shower.name} detail={peakNight}>
+        <ReadAloudButton readAloud={readAloud} />
+      </PanelHeading>
+      {now < instant ? (
+        <Countdown target={instant} />
+      ) : (
+        <Callout icon={StarIcon} color="primary" title={messages.peakingTitle} text={messages.peakingText} />
+      )}
+      <Callout icon={isWatchable(visibility) ? EyeIcon : undefined} color={VERDICT_COLORS[visibility]} {...verdict} />
+      <Text color="reading">{shower.story}</Text>
+      <StatRow
+        stats={[
+          { value: messages.hourlyRate(shower.zenithalHourlyRate), label: messages.perfectRate },
+          { value: formatSpeed(shower.speedKmPerSecond, unitSystem), label: messages.speed },
+        ]}
+      />
+      <ListGroup>
+        <ListRow
+          leading={<PhaseIcon cycleAngle={moonPhase.cycleAngle} latitude={location.latitude} size={PICTURE_SIZE} />}
+          title={messages.moonTitle(moonPhase.illuminatedFraction)}
+          detail={isWatchable(visibility) ? messages.moonlight[moonlight] : undefined}
+        />
+        <ListRow
+          leading={<Illustration asset={`objects/${shower.parentKind}`} size={PICTURE_SIZE} />}
+          title={shower.parentBody}
+          detail={messages.parentBody}
+        />
+        <ListRow
+          leading={<Illustration asset="objects/meteor" size={PICTURE_SIZE} />}
+          title={messages.activePeriod(getActivePeriod(forecast), location)}
+          detail={messages.peakTime(instant, location)}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { AnimatedText, radii, sizes, spacing, useIsReducedMotion, type Size } from '@orbitling/ui';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Illustration } from '../../../components/Illustration';
+import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { useSceneFrame } from '../../../components/scene/useSceneFrame';
+import { useSmoothedValue } from '../../../components/scene/useSmoothedValue';
+import type { ObserverLocation } from '../../observer-location/observer-location.types';
+import { getStreakCount } from '../meteor-streaks.rules';
+import { formatSceneReadout, meteorShowersMessages as messages } from '../meteor-showers.messages';
+import type { ShowerForecast } from '../meteor-showers.types';
+import { getMeteorCount } from '../shower-forecast.rules';
+import { createSkyNight, getShowerView } from '../shower-sky.rules';
+import { NightSky } from './NightSky';
+import { Radiant } from './Radiant';
+import { SkyMoon } from './SkyMoon';
+
+/** The size of the campsite picture, and the height of its horizon. */
+const GROUND = { width: 1100, height: 200, horizonHeight: 136 };
+const MAX_AZIMUTH_OFFSET = 40;
+const DEGREES_PER_POINT = 0.25;
+
+type ShowerSceneProps = {
+  size: Size;
+  forecast: ShowerForecast;
+  location: ObserverLocation;
+  sampleIndex: SharedValue<number>;
+};
+
+export function ShowerScene({
+  size: { width, height },
+  forecast,
+  location,
+  sampleIndex,
+}: ShowerSceneProps): ReactElement {
+  const { shower, samples, moonPhase } = forecast;
+  const isReducedMotion = useIsReducedMotion();
+  const skyTop = useSafeAreaInsets().top + sizes.touchTarget;
+  const horizonY = height - GROUND.horizonHeight;
+  const night = useMemo(
+    () => createSkyNight(forecast, location.latitude, { width, skyTop, horizonY }),
+    [forecast, horizonY, location.latitude, skyTop, width],
+  );
+  const rateTexts = samples.map(messages.sampleRate);
+  const streakCounts = samples.map(getMeteorCount).map(getStreakCount);
+
+  const seconds = useSharedValue(0);
+  const azimuthOffset = useSharedValue(0);
+  const position = useSmoothedValue(sampleIndex);
+  const view = useDerivedValue(() => getShowerView(night, position.get(), azimuthOffset.get()));
+  const streakCount = useDerivedValue(() => streakCounts[sampleIndex.get()] ?? 0);
+  const readout = useDerivedValue(() => formatSceneReadout(rateTexts[sampleIndex.get()] ?? '', view.get().azimuth));
+
+  useSceneFrame((elapsedSeconds) => {
+    'worklet';
+    if (streakCount.get() > 0) seconds.set(seconds.get() + elapsedSeconds);
+  }, !isReducedMotion);
+
+  const pan = Gesture.Pan().onChange(({ changeX }) => {
+    azimuthOffset.set(
+      clamp(azimuthOffset.get() - changeX * DEGREES_PER_POINT, -MAX_AZIMUTH_OFFSET, MAX_AZIMUTH_OFFSET),
+    );
+  });
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <SceneCanvas description={messages.scene(shower.name, location.cityName)}>
+          <NightSky view={view} horizonY={horizonY} constellationId={shower.constellationId} />
+          <SkyMoon view={view} phase={moonPhase} latitude={location.latitude} />
+          <Radiant view={view} shower={shower} streakCount={streakCount} seconds={isReducedMotion ? null : seconds} />
+        </SceneCanvas>
+        <Illustration asset="sky-events/campsite" style={[styles.ground, { left: (width - GROUND.width) / 2 }]} />
+        <AnimatedText
+          text={readout}
+          label={messages.sceneReadout}
+          variant="captionStrong"
+          align="center"
+          style={styles.readout}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', bottom: 0, width: GROUND.width, height: GROUND.height },
+  readout: { position: 'absolute', bottom: radii.sheet + sizes.touchTarget + spacing.x4 },
+});

@@ -1,0 +1,43 @@
+import { LONDON, SYDNEY, TROMSO } from '../../../test/support/observer-locations';
+import { getMeteorCount, getShowerForecast } from './shower-forecast.rules';
+import { getUpcomingPeaks } from './shower-peaks.rules';
+
+function getForecast(showerId, location, year = '2027') {
+  return getShowerForecast(
+    getUpcomingPeaks(new Date(year)).find(({ shower }) => shower.id === showerId),
+    location,
+  );
+}
+
+test.each([
+  { showerId: 'perseids', location: LONDON, expected: 'good' },
+  { showerId: 'perseids', location: SYDNEY, expected: 'below-horizon' },
+  { showerId: 'perseids', location: TROMSO, expected: 'no-dark-sky' },
+  { showerId: 'eta-aquariids', location: LONDON, expected: 'low-radiant' },
+  { showerId: 'eta-aquariids', location: SYDNEY, expected: 'good' },
+])('the visibility of the $showerId from $location.cityName is $expected', ({ showerId, location, expected }) => {
+  expect(getForecast(showerId, location).visibility).toBe(expected);
+});
+
+test.each([
+  ['perseids', '2026', 'faint'],
+  ['perseids', '2027', 'moon-down'],
+  ['geminids', '2027', 'bright'],
+])('the moonlight at the %s of %s in London is %s', (showerId, year, expected) => {
+  expect(getForecast(showerId, LONDON, year).moonlight).toBe(expected);
+});
+
+test('a full Moon more than halves the expected rate', () => {
+  const [darkRate, moonlitRate] = ['2026', '2027'].map(
+    (year) => getForecast('geminids', LONDON, year).bestSample.hourlyRate,
+  );
+  expect(moonlitRate).toBeLessThan(darkRate / 2);
+});
+
+test('a peak before dawn belongs to the night that starts the day before', () => {
+  expect(getForecast('quadrantids', LONDON).nightDate).toBe('2027-01-03');
+});
+
+test('no meteors are promised while the radiant is down', () => {
+  expect(getMeteorCount({ sunAltitude: -30, radiant: { altitude: -5 }, hourlyRate: 0 })).toBe(0);
+});

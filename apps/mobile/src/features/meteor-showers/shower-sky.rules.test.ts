@@ -1,0 +1,31 @@
+import { LONDON } from '../../../test/support/observer-locations';
+import { projectDirection } from '../constellations/projection.rules';
+import { getShowerForecast } from './shower-forecast.rules';
+import { getUpcomingPeaks } from './shower-peaks.rules';
+import { createSkyNight, getShowerView, toDirection } from './shower-sky.rules';
+import { getConstellationSegments } from './shower-stars.repository';
+
+const PEAKS = getUpcomingPeaks(new Date('2027-08-10'));
+const PERSEIDS = getShowerForecast(PEAKS[0], LONDON);
+const NIGHT = createSkyNight(PERSEIDS, LONDON.latitude, { width: 400, skyTop: 100, horizonY: 400 });
+
+function projectRadiant(position) {
+  return projectDirection(toDirection(PERSEIDS.shower), getShowerView(NIGHT, position, 0));
+}
+
+test('the view faces the radiant', () => {
+  expect(projectRadiant(3.5).x).toBeCloseTo(200);
+});
+
+test('the Perseid radiant climbs through the night', () => {
+  expect(projectRadiant(10).y).toBeLessThan(projectRadiant(0).y);
+});
+
+test('facing northeast, the celestial pole is on the left', () => {
+  expect(projectDirection([0, 0, 1], getShowerView(NIGHT, 6, 0)).x).toBeLessThan(200);
+});
+
+test('every shower has a constellation to draw', () => {
+  const lengths = PEAKS.map(({ shower }) => getConstellationSegments(shower.constellationId).length);
+  expect(Math.min(...lengths)).toBeGreaterThan(0);
+});
