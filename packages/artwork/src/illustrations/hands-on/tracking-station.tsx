@@ -36,7 +36,7 @@ export function StationByDay(): ReactElement {
   return (
     <SceneFrame>
       <Sky colors={['#1F55C8', '#3D8BF0', '#BFE8FF']} />
-      <Sun x={214} y={140} radius={20} />
+      <Sun x={344} y={266} radius={20} />
       <Station isNight={false} />
     </SceneFrame>
   );

@@ -20,7 +20,7 @@ function WeighingScale(): ReactElement {
   return (
     <g>
       <ellipse cx={236} cy={408} rx={116} ry={8} fill={PALETTE.shadow} opacity={0.25} />
-      <path d="M240 399H302Q314 399 314 387V320" fill="none" stroke={PALETTE.midMetal} strokeWidth={12} />
+      <path d="M240 399H302Q314 399 314 387V320" fill="none" stroke={PALETTE.violet} strokeWidth={12} />
       <ShadedShape path="M146 386H234Q246 386 246 398V408H134V398Q134 386 146 386Z" color={PALETTE.purple} depth={5} />
       <rect x={142} y={383} width={96} height={7} rx={3.5} fill={PALETTE.lightMetal} />
       <Group x={314} y={276}>
@@ -56,7 +56,7 @@ export function ScaleOnMoon(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={12} tone="midnight" />
-      <Earth x={330} y={156} radius={26} />
+      <Earth x={340} y={156} radius={18} shading="half" />
       <CrateredGround y={340} seed={4} />
       <WeighingScale />
     </SceneFrame>

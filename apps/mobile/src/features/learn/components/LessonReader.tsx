@@ -5,6 +5,9 @@ import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/Magnify
 import { useState, type ReactElement } from 'react';
 import { PictureScreen } from '../../../components/PictureScreen';
 import { StepHeader } from '../../../components/StepHeader';
+import { HandsOnCanvas } from '../../hands-on/HandsOnCanvas';
+import { HandsOnControls } from '../../hands-on/HandsOnControls';
+import { useHandsOn } from '../../hands-on/useHandsOn';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { learnMessages as messages } from '../learn.messages';
@@ -22,6 +25,7 @@ export function LessonReader({ model }: { model: LessonModel }): ReactElement {
   const { lesson, page, pageIndex, isLastPage, onTurnPage } = model;
   const [openTerm, setOpenTerm] = useState<string | null>(null);
   const [isGoDeeperOpen, setIsGoDeeperOpen] = useState(false);
+  const handsOn = useHandsOn(page.handsOnId);
   const readAloud = useReadAloud(page.aside ? [page.title, page.text, page.aside.text] : [page.title, page.text]);
   const spokenIndex = readAloud.position?.partIndex === TEXT_PART_INDEX ? readAloud.position.characterIndex : null;
 
@@ -54,13 +58,16 @@ export function LessonReader({ model }: { model: LessonModel }): ReactElement {
 
   return (
     <>
-      <PageSwipe isEnabled={!page.handsOnId} onTurnPage={onTurnPage}>
+      <PageSwipe isEnabled={!handsOn} onTurnPage={onTurnPage}>
         <PictureScreen
           contentKey={pageIndex}
           header={header}
           footer={footer}
-          renderPicture={(size) => <PagePicture page={page} size={size} />}
+          renderPicture={(size) =>
+            handsOn ? <HandsOnCanvas model={handsOn} size={size} /> : <PagePicture page={page} size={size} />
+          }
         >
+          {handsOn && <HandsOnControls model={handsOn} isPageSpeaking={readAloud.isSpeaking} />}
           <Entrance>
             <Stack gap="x2">
               <Text variant="title" role="heading">

@@ -1,0 +1,59 @@
+import { Button, colors, radii, Row, spacing, Stack, useLayout } from '@orbitling/ui';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChoiceRow } from './components/ChoiceRow';
+import { SceneCaption } from './components/SceneCaption';
+import { SliderRow } from './components/SliderRow';
+import type { SceneState } from './hands-on.types';
+import { readSceneState, writeSceneState } from './scene-state.store';
+import type { HandsOnModel } from './useHandsOn';
+
+type HandsOnControlsProps = {
+  model: HandsOnModel;
+  /** The caption is not spoken over the page's own text. */
+  isPageSpeaking: boolean;
+};
+
+/** The live caption, and controls that do what a touch in the scene does. */
+export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps): ReactElement {
+  const { values } = model;
+  const { sliders, button, choice } = model.scene;
+  const { isCompact, isLargeText } = useLayout();
+  const Container = isLargeText ? Stack : Row;
+
+  function applyChanges(changes: Partial<SceneState>): void {
+    model.onInteractionStart();
+    writeSceneState(values, changes);
+    model.onInteractionEnd();
+  }
+
+  return (
+    <Stack gap="x1_5" style={styles.panel}>
+      <SceneCaption model={model} isPageSpeaking={isPageSpeaking} />
+      {choice && <ChoiceRow choice={choice} values={values} onChange={applyChanges} />}
+      {sliders && (
+        <Container>
+          <Stack gap="x0_5" isFlexible={!isLargeText}>
+            {sliders.map((slider) => (
+              <SliderRow key={slider.field} model={model} slider={slider} />
+            ))}
+          </Stack>
+          {button && (
+            <Button
+              variant="secondary"
+              size="medium"
+              icon={isCompact ? undefined : PlayIcon}
+              label={button.label}
+              onPress={() => applyChanges(button.onPress(readSceneState(values)))}
+            />
+          )}
+        </Container>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.x3, borderRadius: radii.card, backgroundColor: colors.background.card },
+});

@@ -1,0 +1,39 @@
+import { AnimatedText, Text, useAnnouncement, useFeedback } from '@orbitling/ui';
+import { useEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { handsOnMessages as messages } from '../hands-on.messages';
+import { readSceneState } from '../scene-state.store';
+import type { HandsOnModel } from '../useHandsOn';
+import { useSettledValue } from '../useSettledValue';
+
+type SceneCaptionProps = { model: HandsOnModel; isPageSpeaking: boolean };
+
+/** Says what the scene shows now. Once it settles it is announced, and spoken to a profile that reads automatically. */
+export function SceneCaption({ model, isPageSpeaking }: SceneCaptionProps): ReactElement {
+  const { values, isUsed } = model;
+  const { initialState, getCaption, isGoalReached } = model.scene;
+  const { fontScale } = useWindowDimensions();
+  const playFeedback = useFeedback();
+  const caption = useDerivedValue(() => getCaption(readSceneState(values)));
+  const isAtGoal = useDerivedValue(() => isGoalReached?.(readSceneState(values)) ?? false);
+  const settledCaption = useSettledValue(caption, getCaption(initialState));
+  const isSettledAtGoal = useSettledValue(isAtGoal, false);
+  const color = isSettledAtGoal ? 'success' : 'primary';
+
+  useAnnouncement(isUsed ? settledCaption : null);
+  useReadAloud(isUsed && !isPageSpeaking ? [settledCaption] : []);
+  useEffect(() => {
+    if (isSettledAtGoal) playFeedback('correct');
+  }, [isSettledAtGoal, playFeedback]);
+
+  // AnimatedText cannot wrap, and enlarged text needs more than one line.
+  return fontScale > 1 ? (
+    <Text variant="heading" color={color} align="center">
+      {settledCaption}
+    </Text>
+  ) : (
+    <AnimatedText text={caption} label={messages.caption} variant="heading" color={color} align="center" />
+  );
+}

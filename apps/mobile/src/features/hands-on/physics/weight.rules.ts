@@ -1,0 +1,23 @@
+/** m/s², from NASA's planetary fact sheets. Jupiter's is at its cloud tops. */
+const SURFACE_GRAVITY = { moon: 1.62, mars: 3.71, earth: 9.8, jupiter: 24.79 };
+/** m/s. It lifts a jumper 30 cm on Earth. */
+const TAKEOFF_SPEED = 2.425;
+
+export type WorldId = keyof typeof SURFACE_GRAVITY;
+
+/** What a scale that was made for Earth shows, in kilograms. */
+export function getScaleReading(massKilograms: number, worldId: WorldId): number {
+  'worklet';
+  return (massKilograms * SURFACE_GRAVITY[worldId]) / SURFACE_GRAVITY.earth;
+}
+
+export function getJumpSeconds(worldId: WorldId): number {
+  'worklet';
+  return (2 * TAKEOFF_SPEED) / SURFACE_GRAVITY[worldId];
+}
+
+/** 0 before the takeoff and after the landing. */
+export function getJumpHeightMeters(worldId: WorldId, secondsSinceTakeoff: number): number {
+  'worklet';
+  return Math.max(0, secondsSinceTakeoff * (TAKEOFF_SPEED - (SURFACE_GRAVITY[worldId] * secondsSinceTakeoff) / 2));
+}
