@@ -8,6 +8,7 @@ import { setUrlParameter } from '../browser/launch-parameters';
 import { optionsSchema } from '../options';
 import { SCENARIOS } from '../scenarios/scenarios';
 import type { FakeServices } from '../services.fake';
+import { MultiplayerSection } from './MultiplayerSection';
 
 type DevMenuProps = { services: FakeServices; onOpenGallery: () => void; onClose: () => void };
 
@@ -45,6 +46,7 @@ export function DevMenu({ services, onOpenGallery, onClose }: DevMenuProps): Rea
           <Chip key={name} label={name} onPress={() => reloadWith('scenario', name)} />
         ))}
       </Row>
+      <MultiplayerSection qrScanner={services.qrScanner} onClose={onClose} />
       <SectionTitle>Clock</SectionTitle>
       <TextField
         label="Local date and time"

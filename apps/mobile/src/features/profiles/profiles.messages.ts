@@ -17,6 +17,7 @@ export const profileMessages = {
   noProfiles: 'No profiles yet',
   promises: { offline: 'Works offline', noAds: 'No ads', noAccount: 'No account' },
   createFirst: 'Create a profile',
+  joinGame: 'Join a game',
   listTitle: "Who's exploring?",
   add: 'Add a profile',
   playingNow: 'Playing now',

@@ -1,15 +1,25 @@
-import { Button, Pill, Row, Text } from '@orbitling/ui';
+import { Button, Pill, Row, spacing, Text } from '@orbitling/ui';
 import { AirplaneTiltIcon } from 'phosphor-react-native/src/icons/AirplaneTilt';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { PictureScreen } from '../../../components/PictureScreen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useAppNavigation } from '../../../platform/useAppNavigation';
+import { SettingsButton } from '../../settings/SettingsButton';
 import { profileMessages as messages } from '../profiles.messages';
 
 export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
+  const navigation = useAppNavigation();
   return (
     <PictureScreen
+      header={
+        <ScreenHeader>
+          <SettingsButton />
+        </ScreenHeader>
+      }
       renderPicture={(size) => (
         <Illustration asset="backdrops/welcome" description={messages.welcomeImage} style={size} />
       )}
@@ -19,6 +29,12 @@ export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
             {messages.noProfiles}
           </Text>
           <Button label={messages.createFirst} onPress={onCreate} />
+          <Button
+            variant="secondary"
+            size="medium"
+            label={messages.joinGame}
+            onPress={() => navigation.navigate('JoinGame')}
+          />
         </>
       }
     >
@@ -28,7 +44,7 @@ export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
       <Text variant="reading" color="reading" align="center">
         {messages.welcomeText}
       </Text>
-      <Row gap="x1_5" justify="center" isWrapping>
+      <Row gap="x1" justify="center" isWrapping style={styles.promises}>
         <Pill size="small" icon={AirplaneTiltIcon} iconColor="information" text={messages.promises.offline} />
         <Pill size="small" icon={HeartIcon} iconColor="pink" text={messages.promises.noAds} />
         <Pill size="small" icon={ShieldCheckIcon} iconColor="success" text={messages.promises.noAccount} />
@@ -36,3 +52,7 @@ export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
     </PictureScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  promises: { marginHorizontal: -spacing.x3 },
+});

@@ -1,0 +1,41 @@
+import { Card, Row, Stack } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { Illustration } from '../../../components/Illustration';
+import { quizMessages } from '../../quiz/quiz.messages';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { multiplayerMessages as messages } from '../multiplayer.messages';
+import type { RevealedQuestion } from '../multiplayer.types';
+import { useStageScale } from '../useStageScale';
+import { getChoiceSymbol } from './choice-symbols';
+import { IconBadge } from './IconBadge';
+import { StageText } from './StageText';
+
+export function ExplanationCard({ question }: { question: RevealedQuestion }): ReactElement {
+  const { choices, choiceImageAssets, correctIndex, explanation } = question;
+  const size = 48 * useStageScale();
+  const answer = choices[correctIndex] ?? '';
+  const imageAsset = choiceImageAssets?.[correctIndex];
+  const readAloud = useReadAloud([quizMessages.answerIs(answer), explanation]);
+  return (
+    <Card surface="success">
+      <Row>
+        {imageAsset === undefined ? (
+          <IconBadge {...getChoiceSymbol(correctIndex)} size={size} />
+        ) : (
+          <Illustration asset={imageAsset} size={size} />
+        )}
+        <Stack accessible gap="x0_5" isFlexible>
+          <StageText variant="captionStrong" size={13} color="success">
+            {messages.correctAnswer}
+          </StageText>
+          <StageText size={22}>{answer}</StageText>
+        </Stack>
+        <ReadAloudButton readAloud={readAloud} />
+      </Row>
+      <StageText variant="body" size={18} color="reading">
+        {explanation}
+      </StageText>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { colors, durationsMs, radii, spacing, Stack, useIsReducedMotion } from '@orbitling/ui';
+import { LinearGradient } from 'expo-linear-gradient';
+import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { formatNumber } from '../../../platform/number-format.rules';
+import { multiplayerMessages as messages } from '../multiplayer.messages';
+import type { Standing } from '../protocol/game-message.schema';
+import { isWinner } from '../scoring.rules';
+import { useStageScale } from '../useStageScale';
+import { PlayerAvatar } from './PlayerAvatar';
+import { PlayerStatus } from './PlayerStatus';
+import { StageText } from './StageText';
+
+const RISE_DISTANCE = 80;
+const THIRD_STEP = { color: colors.foreground.streak, height: 76, avatarSize: 70, delayMs: 0 };
+const STEPS = [
+  { color: colors.foreground.primary, height: 140, avatarSize: 88, delayMs: 1000 },
+  { color: colors.foreground.muted, height: 104, avatarSize: 70, delayMs: 450 },
+  THIRD_STEP,
+];
+
+export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: boolean }): ReactElement {
+  const { name, score, position, isAway } = standing;
+  const { color, height, avatarSize, delayMs } = STEPS[position - 1] ?? THIRD_STEP;
+  const scale = useStageScale();
+  const progress = useSharedValue(useIsReducedMotion() ? 1 : 0);
+  const riseStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, progress.get()),
+    transform: [{ translateY: (1 - progress.get()) * RISE_DISTANCE }],
+  }));
+  useEffect(() => {
+    progress.set(
+      withDelay(delayMs, withTiming(1, { duration: durationsMs.emphasis, easing: Easing.out(Easing.back(1.5)) })),
+    );
+  }, [delayMs, progress]);
+
+  return (
+    <Animated.View
+      accessible
+      role="group"
+      aria-label={`${messages.position(position)}, ${name}, ${messages.points(score)}`}
+      style={[styles.column, riseStyle]}
+    >
+      <Stack align="center" gap="x0_5">
+        {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
+        <PlayerAvatar player={standing} size={avatarSize * scale} />
+        <StageText variant="bodyStrong" size={16} align="center" maxFontSizeMultiplier={1.5} style={styles.name}>
+          {name}
+        </StageText>
+        <PlayerStatus isAway={isAway} isOwn={isOwn} />
+        <StageText variant="caption" size={14} color="reading">
+          {formatNumber(score)}
+        </StageText>
+      </Stack>
+      <LinearGradient
+        colors={[color, color, `${color}00`]}
+        locations={[0, 0.5, 1]}
+        style={[styles.step, { height: height * scale }]}
+      >
+        <StageText size={36} color="onPrimary" allowFontScaling={false}>
+          {position}
+        </StageText>
+      </LinearGradient>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, maxWidth: '36%', gap: spacing.x1_5 },
+  name: { alignSelf: 'stretch' },
+  step: {
+    alignItems: 'center',
+    paddingTop: spacing.x1,
+    borderTopLeftRadius: radii.button,
+    borderTopRightRadius: radii.button,
+  },
+});

@@ -1,0 +1,62 @@
+import { Button, Screen, StateView, useLayout, type ButtonProps } from '@orbitling/ui';
+import type { ComponentProps, ReactElement } from 'react';
+import { Mascot, type MascotPose } from '../../../components/Mascot';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { StateArtwork } from '../../../components/StateArtwork';
+import { useAppNavigation } from '../../../platform/useAppNavigation';
+import { multiplayerMessages as messages, PROBLEM_MESSAGES, type GameProblem } from '../multiplayer.messages';
+
+const ARTWORK: Record<GameProblem, ComponentProps<typeof StateArtwork> | { pose: MascotPose }> = {
+  'not-found': { pose: 'puzzled' },
+  unreachable: { name: 'no-wifi' },
+  'lobby-full': { name: 'play-together' },
+  'already-started': { name: 'play-together' },
+  removed: { pose: 'think' },
+  'version-mismatch': { pose: 'puzzled' },
+  'host-left': { pose: 'wave' },
+  'host-silent': { name: 'offline' },
+  'no-wifi': { name: 'no-wifi' },
+  'network-denied': { name: 'locked' },
+  'hosting-failed': { name: 'offline' },
+};
+
+/** The problems that the one-device game avoids. */
+const NETWORK_PROBLEMS: GameProblem[] = [
+  'unreachable',
+  'host-silent',
+  'version-mismatch',
+  'no-wifi',
+  'network-denied',
+  'hosting-failed',
+];
+
+type ProblemViewProps = { problem: GameProblem; action: ButtonProps; secondaryAction?: ButtonProps };
+
+export function ProblemView({ problem, ...actions }: ProblemViewProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { isCompact } = useLayout();
+  const artwork = ARTWORK[problem];
+  return (
+    <Screen
+      header={<ScreenHeader kind="close" />}
+      footer={
+        NETWORK_PROBLEMS.includes(problem) && (
+          <Button
+            variant="text"
+            size="medium"
+            label={messages.modes.oneDevice.title}
+            onPress={() => navigation.replace('OneDeviceSetup')}
+          />
+        )
+      }
+    >
+      <StateView
+        artwork={
+          'pose' in artwork ? <Mascot {...artwork} size={isCompact ? 130 : 170} /> : <StateArtwork {...artwork} />
+        }
+        {...PROBLEM_MESSAGES[problem]}
+        {...actions}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { Text } from '@orbitling/ui';
+import type { ComponentProps, ReactElement } from 'react';
+import { useStageScale } from '../useStageScale';
+
+const LINE_HEIGHT_RATIO = 1.25;
+const MIN_FONT_SIZE = 13;
+
+type StageTextProps = ComponentProps<typeof Text> & {
+  /** The font size on a regular phone. */
+  size: number;
+};
+
+/** Text that grows with `useStageScale`. */
+export function StageText({ size, style, ...props }: StageTextProps): ReactElement {
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * useStageScale()));
+  return (
+    <Text
+      variant="title"
+      {...props}
+      style={[{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }, style]}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+export const oneDeviceMessages = {
+  questionsEach: 'Questions each',
+  needPlayers: (count: number): string => `Add at least ${count} players`,
+  addTitle: 'Add a player or team',
+  profilesLabel: 'On this device',
+  nameLabel: 'Player or team name',
+  add: 'Add to the game',
+  round: (roundNumber: number, roundCount: number): string => `Round ${roundNumber} of ${roundCount}`,
+  handover: 'Pass the device to',
+  ready: 'Ready',
+  nextTurn: 'Next player',
+  nextRound: 'Next round',
+  discard: {
+    title: 'Leave without playing?',
+    description: 'The names you typed will be lost.',
+    leaveLabel: 'Leave',
+    stayLabel: 'Stay',
+  },
+  leave: {
+    title: 'End this game?',
+    description: 'The scores will be lost.',
+    leaveLabel: 'End the game',
+    stayLabel: 'Keep playing',
+  },
+};

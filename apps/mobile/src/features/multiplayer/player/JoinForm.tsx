@@ -1,0 +1,77 @@
+import { Button, fontFamilies, Screen, TextField } from '@orbitling/ui';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ActionCard } from '../components/ActionCard';
+import { IdentityFields } from '../components/IdentityFields';
+import { multiplayerMessages } from '../multiplayer.messages';
+import { formatJoinCode } from '../protocol/join-code.rules';
+import { playerMessages as messages } from './player.messages';
+import { ScannerSheet } from './ScannerSheet';
+import type { JoinFormModel } from './useJoinForm';
+
+/** Seven characters, with room for spaces and hyphens between them. */
+const MAX_CODE_TEXT_LENGTH = 16;
+
+export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
+  const [isScanning, setIsScanning] = useState(false);
+
+  function openScanner(): void {
+    Keyboard.dismiss();
+    setIsScanning(true);
+  }
+
+  return (
+    <>
+      <Screen
+        header={<ScreenHeader title={multiplayerMessages.modes.join.title} />}
+        footer={<Button label={messages.join} onPress={form.onSubmit} />}
+      >
+        {form.savedTicket && (
+          <ActionCard
+            surface="feature"
+            icon={PlayIcon}
+            color="primary"
+            title={messages.rejoinTitle}
+            detail={messages.rejoinDetail(formatJoinCode(form.savedTicket.code))}
+            onPress={form.onRejoin}
+          />
+        )}
+        <ActionCard
+          icon={QrCodeIcon}
+          color="information"
+          title={messages.scan}
+          detail={messages.scanDetail}
+          onPress={openScanner}
+        />
+        <TextField
+          label={messages.codeLabel}
+          placeholder={messages.codePlaceholder}
+          value={form.codeText}
+          error={form.isSubmitted && form.isCodeMissing ? messages.codeMissing : null}
+          maxLength={MAX_CODE_TEXT_LENGTH}
+          autoCapitalize="characters"
+          keyboardType="ascii-capable"
+          returnKeyType="go"
+          maxFontSizeMultiplier={1.4}
+          onChangeText={form.onChangeCode}
+          onSubmitEditing={form.onSubmit}
+          style={styles.code}
+        />
+        <IdentityFields
+          nameLabel={messages.nicknameLabel}
+          identity={form.identity}
+          isSubmitted={form.isSubmitted}
+          onChange={form.onChangeIdentity}
+        />
+      </Screen>
+      {isScanning && <ScannerSheet onInvitation={form.onScan} onClose={() => setIsScanning(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 68, fontFamily: fontFamilies.strong, fontSize: 28, letterSpacing: 3, textAlign: 'center' },
+});

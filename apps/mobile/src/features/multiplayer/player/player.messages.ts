@@ -1,0 +1,41 @@
+import { formatCount } from '../../../platform/number-format.rules';
+
+export const playerMessages = {
+  rejoinTitle: 'Back to your game',
+  rejoinDetail: (code: string): string => `Your seat in ${code} is saved`,
+  scan: 'Scan the QR code',
+  scanDetail: 'Or type the join code below',
+  scanHint: "Point the camera at the QR code on the host's screen.",
+  otherQrCode: "That QR code isn't for an Orbitling game.",
+  typeCode: 'Type the code',
+  cameraProblems: {
+    denied: {
+      title: 'The camera is switched off',
+      description: 'Orbitling uses it only to read the QR code. A grown-up can switch it on in the device settings.',
+    },
+    failed: { title: "The camera didn't start", description: "You can type the code from the host's screen instead." },
+  },
+  codeLabel: 'Join code',
+  codePlaceholder: '···-····',
+  codeMissing: "Type the code from the host's screen.",
+  nicknameLabel: 'Nickname',
+  join: 'Join',
+  searching: 'Looking for the game',
+  cancel: 'Cancel',
+  checkCode: 'Check the code',
+  joinAnother: 'Join another game',
+  lobbyTitle: "You're in",
+  lobbyText: 'The host will start the game soon.',
+  answerLocked: 'Answer locked in',
+  waitingForOthers: 'Waiting for the other players',
+  reconnectingTitle: 'Reconnecting',
+  reconnectingText: 'Your seat and your points are safe.',
+  gap: (points: number, name: string): string => `${formatCount(points, 'point')} behind ${name}`,
+  leading: 'Nobody is ahead of you',
+  leave: {
+    title: 'Leave this game?',
+    description: 'You keep your points if you come back before it ends.',
+    leaveLabel: 'Leave the game',
+    stayLabel: 'Keep playing',
+  },
+};
