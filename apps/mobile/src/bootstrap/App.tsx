@@ -7,7 +7,9 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ImageExportProvider } from '../components/image-export/ImageExportProvider';
+import { EntitlementProvider } from '../features/access/EntitlementProvider';
 import { ParentGateProvider } from '../features/parent-gate/ParentGateProvider';
+import { ReminderSync } from '../features/reminders/ReminderSync';
 import { RecordStore } from '../platform/records/record.store';
 import { RecordsContext } from '../platform/records/useRecords';
 import type { Services } from '../platform/services.types';
@@ -45,7 +47,10 @@ function AppContent(): ReactElement {
       <ToastProvider>
         <ParentGateProvider>
           <ImageExportProvider>
-            <RootNavigator />
+            <EntitlementProvider>
+              <RootNavigator />
+              <ReminderSync />
+            </EntitlementProvider>
           </ImageExportProvider>
         </ParentGateProvider>
         <StorageProblemDialog />

@@ -2,6 +2,7 @@ import { colors, useIsReducedMotion } from '@orbitling/ui';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useIsLocked } from '../features/access/useEntitlement';
 import { useOptionalActiveProfile } from '../features/profiles/useActiveProfile';
 import type { RootParamList } from '../platform/navigation.types';
 import { navigationRef } from './navigation-ref';
@@ -14,11 +15,12 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 
 export function RootNavigator(): ReactElement {
   const hasProfile = useOptionalActiveProfile() !== null;
+  const isLocked = useIsLocked();
   const animation = useIsReducedMotion() ? 'fade' : 'default';
   return (
     <NavigationContainer ref={navigationRef} theme={THEME}>
       <Stack.Navigator
-        initialRouteName={hasProfile ? 'Tabs' : 'Profiles'}
+        initialRouteName={hasProfile && !isLocked ? 'Tabs' : 'Profiles'}
         screenOptions={{ headerShown: false, animation }}
         screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
       >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccessGuard } from '../features/access/AccessGuard';
 import { useOptionalActiveProfile } from '../features/profiles/useActiveProfile';
 import { SCREENS } from './screens';
 
@@ -6,5 +7,5 @@ import { SCREENS } from './screens';
 export function RouteGuard({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
   const hasProfile = useOptionalActiveProfile() !== null;
   const isProfileOptional = SCREENS.some((screen) => screen.name === routeName && screen.isProfileOptional);
-  return hasProfile || isProfileOptional ? children : null;
+  return hasProfile || isProfileOptional ? <AccessGuard routeName={routeName}>{children}</AccessGuard> : null;
 }

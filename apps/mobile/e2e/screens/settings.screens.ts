@@ -1,0 +1,42 @@
+import { getControl, passParentGate, pressButton, setFakeOption } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture-screen';
+
+captureScreen('settings-restored', { route: 'Settings' }, async (page) => {
+  await saveScreenshot(page, 'settings-trial');
+  for (const state of ['expired', 'lapsed', 'subscribed', 'lifetime'] as const) {
+    await setFakeOption(page, 'billing', state);
+    await saveScreenshot(page, `settings-${state}`);
+  }
+  await pressButton(page, 'Restore purchases');
+});
+
+captureScreen('settings-deleted', { route: 'Settings' }, async (page) => {
+  for (const [name, title] of Object.entries({ privacy: 'Privacy', credits: 'Credits', terms: 'Terms of use' })) {
+    await pressButton(page, title);
+    await saveScreenshot(page, `settings-${name}`);
+    await pressButton(page, 'Back');
+  }
+  await page.getByText(/^Orbitling \d/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'settings-end');
+  await pressButton(page, 'Delete all data');
+  await passParentGate(page);
+  await saveScreenshot(page, 'settings-delete');
+  await pressButton(page, 'Delete everything');
+});
+
+captureScreen('reminders-denied', { scenario: 'week', route: 'Reminders', notifications: 'denied' }, async (page) => {
+  await saveScreenshot(page, 'reminders-off');
+  await getControl(page, 'switch', 'Mia').click();
+  await passParentGate(page);
+});
+
+captureScreen('reminders-paused', { scenario: 'week', route: 'Reminders', notifications: 'granted' }, async (page) => {
+  await getControl(page, 'switch', 'Mia').click();
+  await saveScreenshot(page, 'reminders-on');
+  await pressButton(page, 'Change the time for Mia');
+  await saveScreenshot(page, 'reminders-time');
+  await pressButton(page, 'Done');
+  await setFakeOption(page, 'billing', 'expired');
+});
+
+captureScreen('reminders-empty', { scenario: 'empty', route: 'Reminders' });

@@ -1,0 +1,40 @@
+import { IconButton, Screen, useAnnouncement, useLayout } from '@orbitling/ui';
+import { useIsFocused } from '@react-navigation/native';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import type { ReactElement } from 'react';
+import { commonMessages } from '../../../components/common.messages';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useAppNavigation } from '../../../platform/useAppNavigation';
+import { useOptionalActiveProfile } from '../../profiles/useActiveProfile';
+import { SettingsButton } from '../../settings/SettingsButton';
+import { accessMessages as messages } from '../access.messages';
+import { LockedNotice } from '../LockedNotice';
+
+export function LockedScreen({ isTab }: { isTab: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const profileId = useOptionalActiveProfile()?.id;
+  const { isCompact } = useLayout();
+  useAnnouncement(useIsFocused() ? messages.lockedTitle : null);
+  return (
+    <Screen
+      width="page"
+      glow="violet"
+      header={
+        <ScreenHeader kind={isTab ? 'tab' : 'back'} title={isTab ? commonMessages.appName : undefined}>
+          <IconButton
+            icon={UsersThreeIcon}
+            weight="fill"
+            label={messages.switchProfile}
+            onPress={() => navigation.navigate('Profiles')}
+          />
+          <SettingsButton />
+        </ScreenHeader>
+      }
+    >
+      <LockedNotice
+        mascotSize={isCompact ? 120 : 240}
+        onOpenCertificates={profileId ? () => navigation.navigate('Certificates', { profileId }) : undefined}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { ListGroup, ListRow, SectionTitle, SegmentedControl, spacing, SwitchRow } from '@orbitling/ui';
+import { FeatherIcon } from 'phosphor-react-native/src/icons/Feather';
+import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecords } from '../../../platform/records/useRecords';
+import { settingsMessages as messages, UNIT_OPTIONS } from '../settings.messages';
+import { updateSettings } from '../settings.service';
+import { usePreferences } from '../usePreferences';
+
+export function PreferencesSection(): ReactElement {
+  const records = useRecords();
+  const preferences = usePreferences();
+  return (
+    <>
+      <SectionTitle>{messages.preferencesTitle}</SectionTitle>
+      <ListGroup>
+        <SwitchRow
+          {...messages.sound}
+          icon={SpeakerHighIcon}
+          isOn={preferences.isSoundEnabled}
+          onChange={(isSoundEnabled) => updateSettings(records, { isSoundEnabled })}
+        />
+        <SwitchRow
+          {...messages.reducedMotion}
+          icon={FeatherIcon}
+          iconColor="pink"
+          isOn={preferences.isReducedMotion}
+          onChange={(isReducedMotion) => updateSettings(records, { isReducedMotion })}
+        />
+        <View>
+          <ListRow
+            icon={RulerIcon}
+            iconColor="cyan"
+            title={messages.units}
+            detail={messages.unitDetails[preferences.unitSystem]}
+          />
+          <View style={styles.units}>
+            <SegmentedControl
+              label={messages.units}
+              options={UNIT_OPTIONS}
+              value={preferences.unitSystem}
+              onChange={(unitSystem) => updateSettings(records, { unitSystem })}
+            />
+          </View>
+        </View>
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  units: { paddingHorizontal: spacing.x3, paddingBottom: spacing.x3 },
+});

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { passParentGate, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
+import { RecordStore } from '../../platform/records/record.store';
+import { SETTINGS_RECORD } from './settings.repository';
+
+async function deleteAllData() {
+  await pressButton('Delete all data');
+  await passParentGate();
+  await pressButton('Delete everything');
+}
+
+test('changed preferences are saved', async () => {
+  const { services } = await renderApp({ scenario: 'empty', route: 'Settings' });
+
+  await pressControl('switch', /Sound/);
+  await pressControl('radio', 'Imperial');
+  await pressControl('switch', /Reduced motion/);
+
+  expect(new RecordStore(services.storage).read(SETTINGS_RECORD)).toEqual({
+    isSoundEnabled: false,
+    isReducedMotion: false,
+    unitSystem: 'imperial',
+  });
+});
+
+test('a subscriber sees the renewal date', async () => {
+  await renderApp({ scenario: 'empty', options: { billing: 'subscribed' }, route: 'Settings' });
+
+  expect(screen.getByText('Renews on 7 January 2028')).toBeOnTheScreen();
+});
+
+test('"Manage subscription" opens the store after the parent gate', async () => {
+  const { services } = await renderApp({ scenario: 'empty', options: { billing: 'subscribed' }, route: 'Settings' });
+
+  await pressButton('Manage subscription');
+  await passParentGate();
+
+  expect(services.systemLinks.openedTargets).toEqual(['https://apps.apple.com/account/subscriptions']);
+});
+
+test('"Delete all data" leaves only the billing records', async () => {
+  const { services } = await renderApp({ route: 'Settings' });
+
+  await deleteAllData();
+
+  expect(services.storage.getKeys().filter((key) => !key.startsWith('billing/'))).toEqual([]);
+});
+
+test('"Delete all data" does not restart the trial', async () => {
+  const app = await renderApp({ scenario: 'empty', route: 'Settings' });
+  app.services.clock.setNow(new Date('2027-01-12T10:00'));
+
+  await deleteAllData();
+  const { services } = await app.restart();
+
+  expect(services.billing.getCachedEntitlement().trialEndsAtMs).toBe(Date.parse('2027-01-15T10:00'));
+});
+
+test('"Delete all data" keeps the purchase, even with the store offline', async () => {
+  const app = await renderApp({ scenario: 'empty', options: { billing: 'lifetime' }, route: 'Settings' });
+  app.services.options.setState({ billing: 'offline' });
+
+  await deleteAllData();
+  const { services } = await app.restart();
+
+  expect(services.billing.getCachedEntitlement().status).toBe('lifetime');
+});
