@@ -60,7 +60,7 @@ half4 main(float2 position) {
     float3 hazyColor = mix(pow(dayColor, float3(0.7)), AIR_COLOR, 0.08 + 0.7 * pow(1.0 - viewCosine, 2.5));
     color = mix(nightColor + hazyColor * 0.12, hazyColor, smoothstep(-0.12, 0.18, dot(point, sun)));
   } else {
-    float3 dustColor = pow(dayColor, float3(0.75)) * DUST_EXPOSURE;
+    float3 dustColor = pow(dayColor, float3(0.85)) * DUST_EXPOSURE;
     color = dustColor * mix(nightTint, float3(1.0), getDustBrightness(point, mapPoint, viewCosine));
   }
   return half4(saturate(color) * coverage, coverage);

@@ -47,6 +47,7 @@ export function MeteorShowersScreen(): ReactElement {
         actions={<ObserverLocationChip />}
         controls={scrubber}
         panelHeightFraction={0.44}
+        panelKey={selectedForecast.shower.id}
         panelFooter={footer}
       >
         <ShowerDetails forecast={selectedForecast} now={now} location={location} />

@@ -15,7 +15,7 @@ const MOONLIGHT_TEXTS: Record<Moonlight, string> = {
   faint: 'Hardly any moonlight, so the sky stays nice and dark.',
   'moon-down': 'It is below the horizon at the best time, so it won’t get in the way.',
   moderate: 'Its light will hide some of the fainter meteors.',
-  bright: 'Its glare will hide all but the brightest meteors. Keep it behind you.',
+  bright: 'Its glare will hide all but the brightest meteors. Block it with a tree or a wall.',
 };
 
 function formatVerdict(
@@ -56,7 +56,7 @@ export const meteorShowersMessages = {
   allShowers: 'All showers',
   previousShower: 'Previous shower',
   nextShower: 'Next shower',
-  radiant: 'Radiant',
+  bedtimeTitle: 'Before bedtime',
   timeSlider: 'Time of night',
   sceneReadout: 'Meteors at this time',
   activeNow: 'Active',
@@ -75,8 +75,11 @@ export const meteorShowersMessages = {
   moonlight: MOONLIGHT_TEXTS,
   verdict: formatVerdict,
   sampleRate: formatSampleRate,
+  radiant: (constellationName: string): string => `Radiant in ${constellationName}`,
+  bedtimeText: (sample: ShowerSample, location: ObserverLocation): string =>
+    `Try ${formatObserverTime(sample.instant, location)}, when you might see ${getMeteorCount(sample)} an hour.`,
   hourlyRate: (rate: number): string => `${rate} an hour`,
-  peakNight: ({ nightDate }: ShowerForecast): string => `Best on the night of ${formatLocalDate(nightDate)}`,
+  peakNight: ({ nightDate }: ShowerForecast): string => `Peaks on the night of ${formatLocalDate(nightDate)}`,
   listDetail: (forecast: ShowerForecast): string =>
     `${formatLocalDate(forecast.nightDate, 'd MMM')} · ${formatOutlook(forecast)}`,
   moonTitle: (illuminatedFraction: number): string =>

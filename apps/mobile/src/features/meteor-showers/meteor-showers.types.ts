@@ -32,7 +32,7 @@ export type Visibility = 'good' | 'low-radiant' | 'below-horizon' | 'no-dark-sky
 
 export type Moonlight = 'moon-down' | 'faint' | 'moderate' | 'bright';
 
-/** What an observer can expect in the night nearest to a peak. */
+/** What an observer can expect in one night of a shower. */
 export type ShowerForecast = ShowerPeak & {
   /** The date on which the night starts. */
   nightDate: LocalDate;

@@ -1,12 +1,11 @@
 import { LONDON, SYDNEY, TROMSO } from '../../../test/support/observer-locations';
-import { getMeteorCount, getShowerForecast } from './shower-forecast.rules';
+import { findBedtimeSample, getMeteorCount, getShowerForecast } from './shower-forecast.rules';
 import { getUpcomingPeaks } from './shower-peaks.rules';
 
-function getForecast(showerId, location, year = '2027') {
-  return getShowerForecast(
-    getUpcomingPeaks(new Date(year)).find(({ shower }) => shower.id === showerId),
-    location,
-  );
+function getForecast(showerId, location, nowText = '2027') {
+  const now = new Date(nowText);
+  const peak = getUpcomingPeaks(now).find(({ shower }) => shower.id === showerId);
+  return getShowerForecast(peak, now, location);
 }
 
 test.each([
@@ -40,4 +39,21 @@ test('a peak before dawn belongs to the night that starts the day before', () =>
 
 test('no meteors are promised while the radiant is down', () => {
   expect(getMeteorCount({ sunAltitude: -30, radiant: { altitude: -5 }, hourlyRate: 0 })).toBe(0);
+});
+
+test('on the day of a morning peak, the forecast is for the coming night', () => {
+  expect(getForecast('perseids', LONDON, '2027-08-13T12:00Z').nightDate).toBe('2027-08-13');
+});
+
+test('the best time of a shower that grazes the horizon has meteors', () => {
+  const saoPaulo = { cityName: 'São Paulo', latitude: -23.53, longitude: -46.62, timeZone: 'America/Sao_Paulo' };
+  expect(getMeteorCount(getForecast('draconids', saoPaulo).bestSample)).toBe(1);
+});
+
+test('the Geminids can be seen from London before bedtime', () => {
+  expect(findBedtimeSample(getForecast('geminids', LONDON)).hour).toBe(21);
+});
+
+test('the Leonids rise too late for bedtime', () => {
+  expect(findBedtimeSample(getForecast('leonids', LONDON))).toBeUndefined();
 });

@@ -5,8 +5,9 @@ import { getUpcomingPeaks } from './shower-peaks.rules';
 import { createSkyNight, getShowerView, toDirection } from './shower-sky.rules';
 import { getConstellationSegments } from './shower-stars.repository';
 
-const PEAKS = getUpcomingPeaks(new Date('2027-08-10'));
-const PERSEIDS = getShowerForecast(PEAKS[0], LONDON);
+const NOW = new Date('2027-08-10');
+const PEAKS = getUpcomingPeaks(NOW);
+const PERSEIDS = getShowerForecast(PEAKS[0], NOW, LONDON);
 const NIGHT = createSkyNight(PERSEIDS, LONDON.latitude, { width: 400, skyTop: 100, horizonY: 400 });
 
 function projectRadiant(position) {

@@ -1,41 +1,41 @@
 import { getDotProduct, getViewAxes, toGlobeVector } from '../../components/scene/globe-projection.rules';
 import { getKeyframeSpan } from '../../components/scene/keyframes.rules';
 import type { Direction, Point, SkyView } from '../constellations/constellations.types';
-import { blendDirections, getViewScale, projectDirection } from '../constellations/projection.rules';
+import { blendDirections, projectDirection } from '../constellations/projection.rules';
 import type { NightSample } from '../observer-location/night-samples.rules';
 import { interpolateDegrees, toSkyPosition, type EquatorialPoint } from '../observer-location/sky-rotation.rules';
 import type { ShowerForecast } from './meteor-showers.types';
 
-/** Degrees of sky above the radiant's highest position. */
+/** Degrees of sky above the radiant. */
 const RADIANT_MARGIN = 18;
 /** Degrees from the horizon to the top of the sky. */
-const MIN_FIELD_HEIGHT = 62;
+const MIN_FIELD_HEIGHT = 50;
 
 /** A `NightSample` without its `Date`, for the UI thread. */
 type SkyKeyframe = Pick<NightSample, 'siderealAngle' | 'sunAltitude' | 'moonPoint'>;
 
 /** The view is centered on the horizon, which keeps the horizon straight. */
-type SkyNight = Pick<SkyView, 'center' | 'scale'> & {
+type SkyNight = {
   keyframes: SkyKeyframe[];
   radiant: EquatorialPoint;
   latitude: number;
+  center: Point;
+  skyHeight: number;
 };
 
 export type ShowerView = SkyView & { azimuth: number; sunAltitude: number; moonDirection: Direction };
 
-/** Zooms so that the radiant stays between `skyTop` and `horizonY` all night. */
 export function createSkyNight(
   { shower, samples }: ShowerForecast,
   latitude: number,
   { width, skyTop, horizonY }: { width: number; skyTop: number; horizonY: number },
 ): SkyNight {
-  const fieldHeight = Math.max(MIN_FIELD_HEIGHT, ...samples.map(({ radiant }) => radiant.altitude + RADIANT_MARGIN));
   return {
     keyframes: samples.map(({ siderealAngle, sunAltitude, moonPoint }) => ({ siderealAngle, sunAltitude, moonPoint })),
     radiant: { rightAscension: shower.rightAscension, declination: shower.declination },
     latitude,
     center: { x: width / 2, y: horizonY },
-    scale: getViewScale(2 * fieldHeight, 2 * (horizonY - skyTop)),
+    skyHeight: horizonY - skyTop,
   };
 }
 
@@ -47,10 +47,12 @@ export function toDirection({ rightAscension, declination }: EquatorialPoint): D
 /** The view at the fractional keyframe index `position`, turned `azimuthOffset` degrees right of the radiant. */
 export function getShowerView(night: SkyNight, position: number, azimuthOffset: number): ShowerView {
   'worklet';
-  const { keyframes, radiant, latitude, center, scale } = night;
+  const { keyframes, radiant, latitude, center, skyHeight } = night;
   const { start, end, fraction } = getKeyframeSpan(keyframes, position);
   const siderealAngle = interpolateDegrees(start.siderealAngle, end.siderealAngle, fraction);
-  const azimuth = (toSkyPosition(radiant, siderealAngle, latitude).azimuth + azimuthOffset + 360) % 360;
+  const radiantPosition = toSkyPosition(radiant, siderealAngle, latitude);
+  const fieldHeight = Math.max(MIN_FIELD_HEIGHT, radiantPosition.altitude + RADIANT_MARGIN);
+  const azimuth = (radiantPosition.azimuth + azimuthOffset + 360) % 360;
   // Seen from above the observer, the celestial sphere has the zenith in front and the observer's heading up.
   const axes = getViewAxes({ latitude, longitude: siderealAngle, roll: -azimuth });
   return {
@@ -58,7 +60,7 @@ export function getShowerView(night: SkyNight, position: number, azimuthOffset: 
     up: axes.front,
     forward: axes.up,
     center,
-    scale,
+    scale: skyHeight / Math.tan((fieldHeight * Math.PI) / 360),
     azimuth,
     sunAltitude: interpolateDegrees(start.sunAltitude, end.sunAltitude, fraction),
     moonDirection: blendDirections(

@@ -26,7 +26,7 @@ export function useMeteorShowers(): MeteorShowers {
   const recordDiscovery = useRecordDiscovery('meteor-showers');
   const [chosenId, setChosenId] = useState<string | null>(null);
   const forecasts = useMemo(
-    () => getUpcomingPeaks(currentHour).map((peak) => getShowerForecast(peak, location)),
+    () => getUpcomingPeaks(currentHour).map((peak) => getShowerForecast(peak, currentHour, location)),
     [currentHour, location],
   );
 

@@ -65,7 +65,7 @@ function formatViewing(
     evening: { title: 'Where to look', text: `${advice}.` },
     morning: { title: 'One for early risers', text: `${advice} on ${formatObserverDate(instant, location, 'EEEE')}.` },
     'too-thin': { title: 'Too thin to spot', text: 'The Moon is hiding in the Sun’s glare. Try again in a few days.' },
-    'below-horizon': { title: 'No Moon this night', text: `It is too low to see from ${location.cityName}.` },
+    'below-horizon': { title: 'Out of sight', text: `It is too low to see from ${location.cityName}.` },
   }[kind];
 }
 

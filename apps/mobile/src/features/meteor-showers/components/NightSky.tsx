@@ -52,9 +52,9 @@ export function NightSky({ view, horizonY, constellationId }: NightSkyProps): Re
           points={linePoints}
           mode="lines"
           style="stroke"
-          strokeWidth={1}
+          strokeWidth={1.5}
           color={colors.foreground.information}
-          opacity={0.55}
+          opacity={0.7}
         />
         {STAR_LAYERS.map((layer) => (
           <Stars key={layer.diameter} layer={layer} view={view} />

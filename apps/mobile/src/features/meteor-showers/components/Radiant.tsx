@@ -11,6 +11,7 @@ import {
 } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import { getConstellation } from '../../constellations/catalog.rules';
 import { projectDirection } from '../../constellations/projection.rules';
 import { meteorShowersMessages as messages } from '../meteor-showers.messages';
 import type { Shower } from '../meteor-showers.types';
@@ -21,7 +22,7 @@ import { ORIGIN, SkyAnchor } from './SkyAnchor';
 const RING_RADIUS = 15;
 const GLOW_RADIUS = 70;
 const GLOW_COLORS = ['#9B7BFF66', '#9B7BFF00'];
-const LABEL_FONT_SIZE = 12;
+const LABEL_FONT_SIZE = 11;
 
 /** A streak is drawn with its head at the origin and its tail at x = −100. */
 const STREAK_TAIL = { x: -100, y: 0 };
@@ -61,29 +62,38 @@ function MeteorStreak({ view, shower, streakCount, seconds, index }: RadiantProp
 }
 
 export function Radiant(props: RadiantProps): ReactElement {
-  const { view, shower } = props;
+  const { view, shower, streakCount } = props;
   const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
   const direction = toDirection(shower);
   const point = useDerivedValue(() => projectDirection(direction, view.get()));
+  const opacity = useDerivedValue(() => (streakCount.get() > 0 ? 1 : 0));
   return (
-    <SkyAnchor point={point}>
-      <Circle c={ORIGIN} r={GLOW_RADIUS}>
-        <RadialGradient c={ORIGIN} r={GLOW_RADIUS} colors={GLOW_COLORS} />
-      </Circle>
-      {Array.from({ length: MAX_STREAK_COUNT }, (_, index) => (
-        <MeteorStreak key={index} {...props} index={index} />
-      ))}
-      <Circle
-        c={ORIGIN}
-        r={RING_RADIUS}
-        style="stroke"
-        strokeWidth={2}
-        strokeCap="round"
-        color={colors.foreground.primary}
-      >
-        <DashPathEffect intervals={[3, 4.85]} />
-      </Circle>
-      <Text x={RING_RADIUS + 7} y={4} text={messages.radiant} font={font} color={colors.foreground.primary} />
-    </SkyAnchor>
+    <Group opacity={opacity}>
+      <SkyAnchor point={point}>
+        <Circle c={ORIGIN} r={GLOW_RADIUS}>
+          <RadialGradient c={ORIGIN} r={GLOW_RADIUS} colors={GLOW_COLORS} />
+        </Circle>
+        {Array.from({ length: MAX_STREAK_COUNT }, (_, index) => (
+          <MeteorStreak key={index} {...props} index={index} />
+        ))}
+        <Circle
+          c={ORIGIN}
+          r={RING_RADIUS}
+          style="stroke"
+          strokeWidth={2}
+          strokeCap="round"
+          color={colors.foreground.primary}
+        >
+          <DashPathEffect intervals={[3, 4.85]} />
+        </Circle>
+        <Text
+          x={RING_RADIUS + 7}
+          y={4}
+          text={messages.radiant(getConstellation(shower.constellationId).name)}
+          font={font}
+          color={colors.foreground.primary}
+        />
+      </SkyAnchor>
+    </Group>
   );
 }

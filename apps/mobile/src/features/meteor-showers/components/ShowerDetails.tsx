@@ -1,4 +1,5 @@
 import { Callout, ListGroup, ListRow, StatRow, Text, useAnnouncement, type ForegroundColor } from '@orbitling/ui';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { formatSpeed } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
 import { meteorShowersMessages as messages } from '../meteor-showers.messages';
 import type { ShowerForecast, Visibility } from '../meteor-showers.types';
-import { isWatchable } from '../shower-forecast.rules';
+import { findBedtimeSample, isWatchable } from '../shower-forecast.rules';
 import { getActivePeriod } from '../shower-peaks.rules';
 
 const PICTURE_SIZE = 48;
@@ -32,6 +33,7 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
   const { unitSystem } = usePreferences();
   const peakNight = messages.peakNight(forecast);
   const verdict = messages.verdict(forecast, location);
+  const bedtimeSample = findBedtimeSample(forecast);
   const readAloud = useReadAloud([shower.name, shower.story, peakNight, verdict.title, verdict.text]);
   useAnnouncement(`${shower.name}. ${verdict.title}`);
 
@@ -46,6 +48,14 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
         <Callout icon={StarIcon} color="primary" title={messages.peakingTitle} text={messages.peakingText} />
       )}
       <Callout icon={isWatchable(visibility) ? EyeIcon : undefined} color={VERDICT_COLORS[visibility]} {...verdict} />
+      {bedtimeSample && (
+        <Callout
+          icon={ClockIcon}
+          color="violet"
+          title={messages.bedtimeTitle}
+          text={messages.bedtimeText(bedtimeSample, location)}
+        />
+      )}
       <Text color="reading">{shower.story}</Text>
       <StatRow
         stats={[

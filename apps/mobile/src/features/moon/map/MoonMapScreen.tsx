@@ -36,10 +36,11 @@ export function MoonMapScreen(): ReactElement {
           </Row>
         }
         panelHeightFraction={0.4}
+        panelKey={selectedFeature?.id}
         panelFooter={selectedFeature && <Button label={messages.nextPlace} onPress={onSelectNext} />}
       >
         {selectedFeature ? (
-          <FeatureDetails feature={selectedFeature} />
+          <FeatureDetails feature={selectedFeature} visitedIds={visitedIds} onSelectFeature={onSelectFeature} />
         ) : (
           <MapOverview visitedIds={visitedIds} onOpenKind={setListedKind} />
         )}

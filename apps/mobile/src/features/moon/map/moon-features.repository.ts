@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { getDotProduct, toGlobeVector } from '../../../components/scene/globe-projection.rules';
 import features from './data/features.json';
 
 export const FEATURE_KINDS = ['sea', 'crater', 'landing-site'] as const;
@@ -20,4 +21,12 @@ export const MOON_FEATURES = z.array(featureSchema).nonempty().parse(features);
 
 export function getFeaturesOfKind(kind: FeatureKind): MoonFeature[] {
   return MOON_FEATURES.filter((feature) => feature.kind === kind);
+}
+
+/** The `count` other features nearest to `origin`, nearest first. */
+export function getNearbyFeatures(origin: MoonFeature, count: number): MoonFeature[] {
+  const getProximity = (feature: MoonFeature): number => getDotProduct(toGlobeVector(feature), toGlobeVector(origin));
+  return MOON_FEATURES.filter((feature) => feature !== origin)
+    .sort((first, second) => getProximity(second) - getProximity(first))
+    .slice(0, count);
 }

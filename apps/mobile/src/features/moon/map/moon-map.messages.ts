@@ -7,6 +7,7 @@ export const moonMapMessages = {
   places: 'Places on the Moon',
   placeKind: 'Kind of place',
   nextPlace: 'Next place',
+  nearby: 'Nearby',
   visited: 'Visited',
   kinds: { sea: 'Seas', crater: 'Craters', 'landing-site': 'Landing sites' },
   visitedCount: (count: number, total: number): string => `${count} of ${total} visited`,

@@ -1,10 +1,11 @@
+import { useLayout } from '@orbitling/ui';
 import { useState } from 'react';
 import { useProgress } from '../../progress/useProgress';
 import { useRecordDiscovery } from '../../progress/useRecordActivity';
 import { MOON_FEATURES, type MoonFeature } from './moon-features.repository';
 import { useGlobeCamera, type GlobeCamera } from './useGlobeCamera';
 
-const FEATURE_ZOOM = 2.2;
+const FEATURE_ZOOMS = { phone: 2.2, tablet: 1.4 };
 const SIDE_LONGITUDES = { near: 0, far: 180 };
 
 type MoonMap = {
@@ -18,6 +19,7 @@ type MoonMap = {
 };
 
 export function useMoonMap(): MoonMap {
+  const { isWide } = useLayout();
   const camera = useGlobeCamera();
   const recordDiscovery = useRecordDiscovery('moon-features');
   const visitedIds = useProgress().discoveries['moon-features'] ?? [];
@@ -25,7 +27,7 @@ export function useMoonMap(): MoonMap {
 
   function onSelectFeature(feature: MoonFeature): void {
     setSelectedFeature(feature);
-    camera.moveCamera(feature, FEATURE_ZOOM);
+    camera.moveCamera(feature, isWide ? FEATURE_ZOOMS.tablet : FEATURE_ZOOMS.phone);
     recordDiscovery(feature.id);
   }
 

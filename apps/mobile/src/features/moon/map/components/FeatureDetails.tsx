@@ -1,13 +1,23 @@
-import { ListGroup, Text, useAnnouncement } from '@orbitling/ui';
+import { ListGroup, SectionTitle, Text, useAnnouncement } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { LessonLink } from '../../../../components/LessonLink';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
 import { ReadAloudButton } from '../../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
-import type { MoonFeature } from '../moon-features.repository';
+import { getNearbyFeatures, type MoonFeature } from '../moon-features.repository';
 import { KIND_APPEARANCES } from '../moon-map.constants';
+import { moonMapMessages as messages } from '../moon-map.messages';
+import { FeatureList } from './FeatureList';
 
-export function FeatureDetails({ feature }: { feature: MoonFeature }): ReactElement {
+const NEARBY_COUNT = 4;
+
+type FeatureDetailsProps = {
+  feature: MoonFeature;
+  visitedIds: readonly string[];
+  onSelectFeature: (feature: MoonFeature) => void;
+};
+
+export function FeatureDetails({ feature, visitedIds, onSelectFeature }: FeatureDetailsProps): ReactElement {
   const readAloud = useReadAloud([feature.name, feature.story]);
   useAnnouncement(feature.name);
   return (
@@ -19,6 +29,12 @@ export function FeatureDetails({ feature }: { feature: MoonFeature }): ReactElem
       <ListGroup>
         <LessonLink lessonId={KIND_APPEARANCES[feature.kind].lessonId} />
       </ListGroup>
+      <SectionTitle>{messages.nearby}</SectionTitle>
+      <FeatureList
+        features={getNearbyFeatures(feature, NEARBY_COUNT)}
+        visitedIds={visitedIds}
+        onSelectFeature={onSelectFeature}
+      />
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { ListGroup, ListRow, Pill, SegmentedControl, Sheet } from '@orbitling/ui';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { SegmentedControl, Sheet } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { commonMessages } from '../../../../components/common.messages';
 import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind, type MoonFeature } from '../moon-features.repository';
-import { KIND_APPEARANCES } from '../moon-map.constants';
 import { moonMapMessages as messages } from '../moon-map.messages';
+import { FeatureList } from './FeatureList';
 
 const KIND_OPTIONS = FEATURE_KINDS.map((kind) => ({ value: kind, label: messages.kinds[kind] }));
 
@@ -27,19 +26,7 @@ export function FeatureListSheet(props: FeatureListSheetProps): ReactElement {
   return (
     <Sheet title={messages.places} closeLabel={commonMessages.close} onClose={onClose}>
       <SegmentedControl label={messages.placeKind} options={KIND_OPTIONS} value={kind} onChange={onChangeKind} />
-      <ListGroup>
-        {getFeaturesOfKind(kind).map((feature) => (
-          <ListRow
-            key={feature.id}
-            icon={MapPinIcon}
-            iconColor={KIND_APPEARANCES[kind].color}
-            title={feature.name}
-            detail={feature.detail}
-            trailing={visitedIds.includes(feature.id) && <Pill text={messages.visited} color="success" size="small" />}
-            onPress={() => selectFeature(feature)}
-          />
-        ))}
-      </ListGroup>
+      <FeatureList features={getFeaturesOfKind(kind)} visitedIds={visitedIds} onSelectFeature={selectFeature} />
     </Sheet>
   );
 }
