@@ -13,19 +13,17 @@ type RequestOptions = { timeoutMs: number; signal?: AbortSignal };
 async function sendWithTimeout(feed: Feed, url: string, { timeoutMs, signal }: RequestOptions): Promise<FeedResponse> {
   if (signal?.aborted) throw new ConnectionError(`GET ${url} was cancelled`);
   const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timeoutId = setTimeout(abortRequest, timeoutMs);
-  signal?.addEventListener('abort', abortRequest);
-  try {
-    return await feed.sendRequest(url, controller.signal);
-  } catch (cause) {
-    const hasTimedOut = controller.signal.aborted && !signal?.aborted;
-    if (hasTimedOut) throw new Error(`GET ${url} timed out after ${timeoutMs} ms`);
-    throw new ConnectionError(`GET ${url} received no response`, { cause });
-  } finally {
-    clearTimeout(timeoutId);
-    signal?.removeEventListener('abort', abortRequest);
-  }
+  signal?.addEventListener('abort', () => controller.abort());
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(() => {
+      reject(new Error(`GET ${url} timed out after ${timeoutMs} ms`));
+      controller.abort();
+    }, timeoutMs);
+    feed
+      .sendRequest(url, controller.signal)
+      .finally(() => clearTimeout(timeoutId))
+      .then(resolve, (cause: unknown) => reject(new ConnectionError(`GET ${url} received no response`, { cause })));
+  });
 }
 
 /** Rejects unless the response arrives in time, with status 200 and a JSON body. */

@@ -44,7 +44,7 @@ async function updateCache<Payload>(
 
   if (!definition.fetchLaterPages) return;
   const fetchPage: FetchJson = (url) => fetchJson(feed, url, { timeoutMs: LATER_PAGE_TIMEOUT_MS, signal });
-  savePayload(await definition.fetchLaterPages(payload, { fetchJson: fetchPage, now }));
+  savePayload(await definition.fetchLaterPages(payload, { firstBody: body, fetchJson: fetchPage, now }));
 }
 
 /** Requests the feed if a request is due. It never rejects, and a failed request leaves the cache as it is. */

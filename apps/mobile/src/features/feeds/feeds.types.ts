@@ -23,7 +23,10 @@ export type FeedDefinition<Payload> = FeedTiming & {
   /** Converts the provider's JSON, and throws when it is unusable. */
   parseResponse: (body: unknown, context: { cachedPayload: Payload | null; now: Date }) => Payload;
   /** For a provider with pages. It runs after the first page is cached and shown. */
-  fetchLaterPages?: (payload: Payload, context: { fetchJson: FetchJson; now: Date }) => Promise<Payload>;
+  fetchLaterPages?: (
+    payload: Payload,
+    context: { firstBody: unknown; fetchJson: FetchJson; now: Date },
+  ) => Promise<Payload>;
 };
 
 /** The latest run of consecutive failures of one kind. `failedAt` is an ISO instant. */

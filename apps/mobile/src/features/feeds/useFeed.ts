@@ -48,6 +48,8 @@ export function useFeed<Payload>(definition: FeedDefinition<Payload>): FeedState
     {
       queryKey,
       queryFn: ({ signal }) => refreshFeed(context, definition, signal),
+      // `refreshFeed` decides whether a request is due, from persisted times.
+      refetchOnMount: 'always',
       // Unsubscribing stops the interval and aborts the request in flight.
       subscribed: isScreenActive,
       refetchInterval: ({ state }) => {
