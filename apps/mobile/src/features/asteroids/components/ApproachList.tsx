@@ -1,0 +1,57 @@
+import { ListRow, Row, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { FlushListGroup } from '../../../components/FlushListGroup';
+import { LessonLink, RowThumbnail } from '../../../components/LessonLink';
+import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { useNow } from '../../../platform/useNow';
+import { FeedStatus } from '../../feeds/FeedStatus';
+import type { FeedState } from '../../feeds/useFeed';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { describeDistance, describeSize, formatApproachDay, formatVisitorCount } from '../approach-text.rules';
+import { asteroidsMessages as messages } from '../asteroids.messages';
+import { getRockAsset } from '../asteroids.rules';
+import type { CloseApproach } from '../asteroids.types';
+
+type ApproachListProps = {
+  approaches: readonly CloseApproach[];
+  status: FeedState<unknown>['status'];
+  fetchedAt: string;
+  onSelect: (approachId: string) => void;
+};
+
+export function ApproachList({ approaches, status, fetchedAt, onSelect }: ApproachListProps): ReactElement {
+  const now = useNow();
+  const isEmpty = approaches.length === 0;
+  const title = isEmpty ? messages.emptyTitle : formatVisitorCount(approaches.length, fetchedAt, now);
+  const detail = isEmpty ? messages.emptyText : messages.introduction;
+  const readAloud = useReadAloud([title, detail]);
+  return (
+    <>
+      <Row gap="x2" justify="space-between" isWrapping>
+        <Text variant="captionStrong" color="primary">
+          {messages.title}
+        </Text>
+        <FeedStatus feed={{ status, fetchedAt }} />
+      </Row>
+      <PanelHeading title={title} detail={detail}>
+        <ReadAloudButton readAloud={readAloud} />
+      </PanelHeading>
+      <FlushListGroup>
+        {approaches.map((approach) => (
+          <ListRow
+            key={approach.id}
+            leading={<RowThumbnail asset={getRockAsset(approach)} />}
+            title={approach.name}
+            detail={`${describeSize(approach)}\n${formatApproachDay(approach, now)} · ${describeDistance(approach)}`}
+            onPress={() => onSelect(approach.id)}
+          />
+        ))}
+        <LessonLink lessonId="asteroids" />
+      </FlushListGroup>
+      <Text variant="caption" color="muted" align="center">
+        {messages.credit}
+      </Text>
+    </>
+  );
+}
