@@ -35,7 +35,7 @@ function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> 
   });
 }
 
-function createResponse(request: FakeRequest): FeedResponse {
+export function createResponse(request: FakeRequest): FeedResponse {
   const provider = PROVIDERS.find(({ origin }) => request.url.startsWith(origin));
   if (!provider) return { status: 404, body: 'Not Found' };
   return FAILURE_RESPONSES[request.options.feed] ?? { status: 200, body: JSON.stringify(provider.createBody(request)) };
