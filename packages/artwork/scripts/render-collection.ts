@@ -8,6 +8,8 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import sharp from 'sharp';
 import { listFilePaths, OUTPUT_DIRECTORY, SOURCE_DIRECTORY } from './paths';
 
+const WEBP_OPTIONS = { quality: 74, alphaQuality: 85, smartSubsample: true };
+
 function toKebabCase(componentName: string): string {
   return componentName.replace(/(?<=.)(?=[A-Z])|(?<=\D)(?=\d)/g, '-').toLowerCase();
 }
@@ -27,7 +29,7 @@ async function loadMarkupByName(collection: string): Promise<Map<string, string>
 
 async function writeWebp(markup: string, outputPath: string): Promise<void> {
   const image = await renderAsync(markup, { font: { loadSystemFonts: false } });
-  await sharp(image.asPng()).webp({ quality: 82, alphaQuality: 90, smartSubsample: true }).toFile(outputPath);
+  await sharp(image.asPng()).webp(WEBP_OPTIONS).toFile(outputPath);
 }
 
 /** Renders the images whose markup changed and deletes those without a source. Returns the rendered count. */
@@ -44,7 +46,7 @@ export async function renderCollection(collection: string): Promise<number> {
   mkdirSync(outputDirectory, { recursive: true });
   for (const [name, markup] of markupByName) {
     const outputPath = path.join(outputDirectory, `${name}.webp`);
-    hashes[name] = createHash('sha256').update(markup).digest('hex').slice(0, 16);
+    hashes[name] = createHash('sha256').update(markup).update(JSON.stringify(WEBP_OPTIONS)).digest('hex').slice(0, 16);
     if (hashes[name] === previousHashes[name] && existsSync(outputPath)) continue;
     await writeWebp(markup, outputPath);
     renderedCount += 1;

@@ -31,7 +31,7 @@ export function Frame({ width, height, density = 3, children }: FrameProps): Rea
  */
 export function SceneFrame({ children }: ContentProps): ReactElement {
   return (
-    <Frame width={400} height={440}>
+    <Frame width={400} height={440} density={2.7}>
       {children}
     </Frame>
   );
