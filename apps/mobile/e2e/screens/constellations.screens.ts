@@ -31,6 +31,8 @@ captureScreen('constellations-no-match', CHART, async (page) => {
   await saveScreenshot(page, 'constellations-tonight');
   await pressButton(page, 'Orion');
   await saveScreenshot(page, 'constellations-orion');
+  await showTarget(page, 'Octans');
+  await saveScreenshot(page, 'constellations-below-horizon');
   await pressButton(page, 'Search the sky');
   await page.getByRole('textbox', { name: /Search/ }).fill('zebra');
 });

@@ -1,7 +1,7 @@
 import { Button, IconButton } from '@orbitling/ui';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { useAppNavigation } from '../../platform/useAppNavigation';
 import { getCityKey } from '../observer-location/cities.rules';
@@ -9,15 +9,17 @@ import { ObserverLocationChip } from '../observer-location/ObserverLocationChip'
 import { SkyChart } from './chart/SkyChart';
 import { useChartCamera } from './chart/useChartCamera';
 import { ChartControls } from './components/ChartControls';
-import { NightModeButton, NightModeFilter } from './components/NightMode';
+import { NightModeFilter } from './components/NightMode';
 import { TargetDetails } from './components/TargetDetails';
 import { constellationMessages as messages, puzzleMessages } from './constellations.messages';
 import { useConstellations } from './useConstellations';
 import { useTonight, type Tonight } from './useTonight';
 
-const PANEL_HEIGHT_FRACTION = 0.46;
+const PANEL_HEIGHT_FRACTION = 0.49;
 
-function TonightSky({ night, location, describeEntry }: Tonight): ReactElement {
+function TonightSky({ night: initialNight, location, describeEntry }: Tonight): ReactElement {
+  // `useTonight` recomputes the same night as the clock ticks, which must not move the camera.
+  const [night] = useState(initialNight);
   const navigation = useAppNavigation();
   const { selection, onSelect, onSettleTime, onOpenList, onOpenPuzzles } = useConstellations(night);
   const camera = useChartCamera(night);
@@ -26,7 +28,6 @@ function TonightSky({ night, location, describeEntry }: Tonight): ReactElement {
   const actions = (
     <>
       <ObserverLocationChip />
-      <NightModeButton />
       <IconButton
         icon={MagnifyingGlassIcon}
         label={messages.search}
@@ -67,6 +68,7 @@ function TonightSky({ night, location, describeEntry }: Tonight): ReactElement {
       )}
       actions={actions}
       controls={controls}
+      panelKey={target?.id}
       panelFooter={puzzleButton}
       panelHeightFraction={PANEL_HEIGHT_FRACTION}
     >

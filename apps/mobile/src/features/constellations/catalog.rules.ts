@@ -41,10 +41,10 @@ function toLines(polylines: number[][]): StarLine[] {
   );
 }
 
-/** The middle of the longest polyline. The middle of all stars would put the label of Serpens inside Ophiuchus. */
-function getLabelDirection(polylines: number[][]): Direction {
-  const longest = polylines.reduce((best, polyline) => (polyline.length > best.length ? polyline : best));
-  return blendDirections([...new Set(longest)].map((starIndex) => getStar(starIndex).direction));
+/** The middle of the stars. Serpens has two parts, with Ophiuchus between them, and is labeled at its head. */
+function getLabelDirection(constellationId: string, polylines: number[][]): Direction {
+  const starIndexes = (constellationId === 'serpens' ? polylines.slice(0, 1) : polylines).flat();
+  return blendDirections([...new Set(starIndexes)].map((starIndex) => getStar(starIndex).direction));
 }
 
 /** In alphabetical order. */
@@ -52,7 +52,7 @@ export const CONSTELLATIONS: Constellation[] = constellationRows.map(({ polyline
   ...row,
   kind: 'constellation',
   center: toGlobeVector({ longitude: row.frame.rightAscension, latitude: row.frame.declination }),
-  labelDirection: getLabelDirection(polylines),
+  labelDirection: getLabelDirection(row.id, polylines),
   starIndexes: [...new Set(polylines.flat())],
   lines: toLines(polylines),
 }));

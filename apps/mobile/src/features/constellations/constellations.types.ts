@@ -1,7 +1,9 @@
-export type Point = { x: number; y: number };
+import type { GlobeVector, ScreenPoint } from '../../components/scene/globe-projection.rules';
+
+export type Point = ScreenPoint;
 
 /** A unit vector in J2000 equatorial coordinates: x points to 0 h, y to 6 h and z to the north celestial pole. */
-export type Direction = [x: number, y: number, z: number];
+export type Direction = GlobeVector;
 
 /** The x, y and z axes of another coordinate system. Those of the horizon are north, east and the zenith. */
 export type Axes = [Direction, Direction, Direction];

@@ -1,13 +1,13 @@
-import { getViewAxes, toGlobeVector, toSurfacePoint } from '../../components/scene/globe-projection.rules';
+import {
+  getDotProduct,
+  getViewAxes,
+  toGlobeVector,
+  toSurfacePoint,
+} from '../../components/scene/globe-projection.rules';
 import type { SkyPosition } from '../observer-location/sky-position.rules';
 import type { Axes, Direction, Point, SkyFrame, SkyView } from './constellations.types';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export function getDotProduct(first: Direction, second: Direction): number {
-  'worklet';
-  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
-}
 
 /** The direction of the weighted sum of `directions`. A missing weight is 1. */
 export function blendDirections(directions: Direction[], weights: number[] = []): Direction {
@@ -67,9 +67,6 @@ export function createFrameView(frame: SkyFrame, size: number, center: Point = {
     longitude: frame.rightAscension,
     latitude: frame.declination,
     roll: -frame.rotation,
-    centerX: center.x,
-    centerY: center.y,
-    radius: size / 2,
   });
   return { right: blendDirections([right], [-1]), up, forward: front, scale: getViewScale(frame.width, size), center };
 }

@@ -1,9 +1,9 @@
-import { toSurfacePoint } from '../../components/scene/globe-projection.rules';
+import { getDotProduct, toSurfacePoint } from '../../components/scene/globe-projection.rules';
 import { matchesQuery } from '../../platform/text-search.rules';
 import { CONSTELLATIONS, STAR_NAMES } from './catalog.rules';
 import type { Direction, Night, Sighting, SkyTarget } from './constellations.types';
 import { getBodyDirection, getHorizonAxes, getStepMinutes } from './night.rules';
-import { getDotProduct, toSkyPosition } from './projection.rules';
+import { toSkyPosition } from './projection.rules';
 
 /** Degrees. Anything lower is lost in haze and behind trees. */
 const MINIMUM_ALTITUDE = 6;

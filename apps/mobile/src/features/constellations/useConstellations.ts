@@ -19,19 +19,19 @@ type ConstellationsViewModel = {
 /** The selection is a route parameter, so that the list and the puzzles can set it as they return to the chart. */
 export function useConstellations(night: Night): ConstellationsViewModel {
   const navigation = useNavigation<ChartScreenProps['navigation']>();
-  const targetId = useRoute<ChartScreenProps['route']>().params?.targetId;
+  const { params } = useRoute<ChartScreenProps['route']>();
   const playFeedback = useFeedback();
   const [settledMinute, setSettledMinute] = useState(night.defaultMinute);
   const selection = useMemo(() => {
-    const target = findTarget(night, targetId);
+    const target = findTarget(night, params?.targetId);
     return target && { target, sighting: getSighting(target, night, settledMinute) };
-  }, [night, settledMinute, targetId]);
+  }, [night, params, settledMinute]);
   const shownMinute = selection?.sighting.minute ?? settledMinute;
 
-  function onSelect(nextTargetId: string | undefined): void {
-    if (nextTargetId) playFeedback('select');
+  function onSelect(targetId: string | undefined): void {
+    if (targetId) playFeedback('select');
     setSettledMinute(shownMinute);
-    navigation.setParams({ targetId: nextTargetId });
+    navigation.setParams({ targetId });
   }
 
   return {

@@ -4,12 +4,14 @@ import { getViewScale, RADIANS_PER_DEGREE } from '../projection.rules';
 import type { CameraState } from './chart-layout.rules';
 import { MAXIMUM_SCALE, MINIMUM_SCALE } from './chart.constants';
 
-const INITIAL_ALTITUDE = 32;
+const INITIAL_ALTITUDE = 28;
 /** Degrees of sky from the top of the screen to the bottom. */
 const INITIAL_FIELD_OF_VIEW = 132;
 /** The narrowest field around a selection, in degrees, so that its neighbors help to find it. */
 const MINIMUM_CONSTELLATION_FIELD = 18;
 const BODY_FIELD = 45;
+/** A constellation's frame is tilted in the sky, so it needs more room than its width. */
+const TILT_MARGIN = 1.06;
 /** Limits how fast a horizontal drag spins the sky near the zenith. */
 const MINIMUM_ALTITUDE_COSINE = 0.45;
 
@@ -30,7 +32,8 @@ export function getInitialCamera(night: Night, screenHeight: number): CameraStat
 
 /** The scale at which `target` fits a square of `size` points. */
 export function getTargetScale(target: SkyTarget, size: number): number {
-  const field = target.kind === 'body' ? BODY_FIELD : Math.max(target.frame.width, MINIMUM_CONSTELLATION_FIELD);
+  const field =
+    target.kind === 'body' ? BODY_FIELD : Math.max(target.frame.width * TILT_MARGIN, MINIMUM_CONSTELLATION_FIELD);
   return clampScale(getViewScale(field, size));
 }
 

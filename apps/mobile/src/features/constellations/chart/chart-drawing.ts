@@ -6,6 +6,7 @@ import {
   PaintStyle,
   PointMode,
   Skia,
+  StrokeJoin,
   TileMode,
   VertexMode,
   type SkCanvas,
@@ -22,6 +23,7 @@ import { drawGround, drawSky } from './sky-drawing';
 /** The Moon's radius as a fraction of the side of its picture. */
 const MOON_RADIUS_FRACTION = 0.405;
 const SELECTION_RING_MARGIN = 2;
+const LABEL_HALO_OPACITY = 0.65;
 
 export type ChartAssets = {
   milkyWay: SkShader;
@@ -40,6 +42,7 @@ function createStrokePaint(color: string, width: number): SkPaint {
   const paint = createFillPaint(color);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(width);
+  paint.setStrokeJoin(StrokeJoin.Round);
   return paint;
 }
 
@@ -48,12 +51,12 @@ const PAINTS = {
   backgroundLine: createStrokePaint('#B5CFFF45', 1),
   selection: createStrokePaint('#FFE08A', 1.8),
   moonShadow: createFillPaint('#141746DB'),
-  labelShadow: createFillPaint(colors.background.label),
+  labelHalo: createStrokePaint(colors.background.page, 3),
 };
 
 const LABEL_PAINTS: Record<LabelKind, SkPaint> = {
   constellation: createFillPaint(colors.foreground.reading),
-  star: createFillPaint(colors.foreground.muted),
+  star: createFillPaint(colors.foreground.reading),
   body: createFillPaint(colors.foreground.primary),
   compass: createFillPaint(colors.foreground.streak),
 };
@@ -97,10 +100,12 @@ function drawBody(canvas: SkCanvas, marker: ChartBody, image: SkImage): void {
 
 function drawLabels(canvas: SkCanvas, labels: ChartLabel[], fonts: ChartAssets['fonts']): void {
   'worklet';
-  for (const { text, kind, x, y, width } of labels) {
+  for (const { text, kind, x, y, width, opacity } of labels) {
     const font = fonts[kind];
     if (!font) continue;
-    canvas.drawText(text, x - width / 2 + 0.5, y + 1, PAINTS.labelShadow, font);
+    PAINTS.labelHalo.setAlphaf(opacity * LABEL_HALO_OPACITY);
+    LABEL_PAINTS[kind].setAlphaf(opacity);
+    canvas.drawText(text, x - width / 2, y, PAINTS.labelHalo, font);
     canvas.drawText(text, x - width / 2, y, LABEL_PAINTS[kind], font);
   }
 }

@@ -1,3 +1,4 @@
+import { getDotProduct } from '../../../components/scene/globe-projection.rules';
 import { constellationMessages } from '../constellations.messages';
 import type { Direction, Night, Point, SkyBody, SkyState, SkyView } from '../constellations.types';
 import { getBodyDirection, getHorizonAxes } from '../night.rules';
@@ -6,7 +7,6 @@ import {
   createHorizonView,
   getDirection,
   getDistance,
-  getDotProduct,
   projectDirection,
   RADIANS_PER_DEGREE,
 } from '../projection.rules';
@@ -18,11 +18,13 @@ const COMPASS_LABEL_OFFSET = 32;
 const BODY_LABEL_OFFSET = 13;
 /** Points between a star and the end of its line. */
 const LINE_GAP = 5;
+/** The ends of a line directly behind the observer project to opposite sides of the screen. */
+const MINIMUM_LINE_DEPTH = -0.85;
 const FIGURE_OPACITY = 0.5;
 const SELECTED_FIGURE_OPACITY = 0.68;
 const BACKGROUND_FIGURE_OPACITY = 0.12;
 /** Figures fade out toward this angle from the center of the view, in radians. */
-const FIGURE_FADE_ANGLE = 62 * RADIANS_PER_DEGREE;
+const FIGURE_FADE_ANGLE = 80 * RADIANS_PER_DEGREE;
 
 /** `azimuth` and `altitude` are in degrees. */
 export type CameraState = { azimuth: number; altitude: number; scale: number; minute: number };
@@ -50,7 +52,7 @@ export type ChartBody = Point & {
 
 export type ChartLayout = {
   sky: SkyState;
-  /** Each two of `linePoints` are the ends of a line. */
+  /** Each two of `linePoints` are the ends of a line. It is never empty, which native Skia would reject. */
   patterns: { id: string; linePoints: Point[] }[];
   figures: ChartFigure[];
   bodies: ChartBody[];
@@ -61,6 +63,8 @@ function projectLines({ lines }: Pattern, view: SkyView): Point[] {
   'worklet';
   const points: Point[] = [];
   for (const line of lines) {
+    const depth = Math.min(getDotProduct(line.start, view.forward), getDotProduct(line.end, view.forward));
+    if (depth < MINIMUM_LINE_DEPTH) continue;
     const start = projectDirection(line.start, view);
     const end = projectDirection(line.end, view);
     const gapFraction = Math.min(LINE_GAP / getDistance(start, end), 0.25);
@@ -79,7 +83,7 @@ function getAngleFromCenter(direction: Direction, view: SkyView): number {
 function getFigureOpacity({ id, center }: Pattern, view: SkyView, selectedId: string | undefined): number {
   'worklet';
   if (id === selectedId) return SELECTED_FIGURE_OPACITY;
-  const closeness = Math.min(1, 1.8 * (1 - getAngleFromCenter(center, view) / FIGURE_FADE_ANGLE));
+  const closeness = Math.min(1, 2 * (1 - getAngleFromCenter(center, view) / FIGURE_FADE_ANGLE));
   return closeness * (selectedId ? BACKGROUND_FIGURE_OPACITY : FIGURE_OPACITY);
 }
 
@@ -134,7 +138,9 @@ export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout
 
   return {
     sky,
-    patterns: patterns.map((pattern) => ({ id: pattern.id, linePoints: projectLines(pattern, view) })),
+    patterns: patterns
+      .map((pattern) => ({ id: pattern.id, linePoints: projectLines(pattern, view) }))
+      .filter(({ linePoints }) => linePoints.length > 0),
     figures: layOutFigures(patterns, view, selectedId),
     bodies: bodies.map(({ body, direction }) => layOutBody(body, direction, sky)),
     labels: layOutLabels([...compassLabels, ...bodyLabels, ...model.labels], view, scene),

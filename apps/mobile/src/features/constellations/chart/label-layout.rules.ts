@@ -4,12 +4,14 @@ import type { LabelKind, LabelSource } from './chart-model.rules';
 
 const LINE_HEIGHT = 16;
 const LABEL_GAP = 8;
+/** A label fades out over this distance as it leaves the screen. */
+const FADE_DISTANCE = 10;
 
 /** Points, by text. */
 export type TextWidths = Partial<Record<string, number>>;
 
 /** `x` is the middle of the text and `y` its baseline. */
-export type ChartLabel = Point & { text: string; kind: LabelKind; width: number };
+export type ChartLabel = Point & { text: string; kind: LabelKind; width: number; opacity: number };
 
 type LabelArea = { width: number; height: number; topInset: number; textWidths: TextWidths };
 
@@ -23,13 +25,19 @@ export function layOutLabels(sources: LabelSource[], view: SkyView, area: LabelA
     const { x } = anchor;
     const y = anchor.y + offsetY;
     const width = area.textWidths[text] ?? 0;
-    const isOnScreen =
-      x > -width / 2 && x < area.width + width / 2 && y > area.topInset + LINE_HEIGHT && y < area.height;
+    const edgeDistance = Math.min(
+      x - width / 2,
+      area.width - x - width / 2,
+      y - LINE_HEIGHT - area.topInset,
+      area.height - y,
+    );
+    const opacity = Math.min(1, 1 + edgeDistance / FADE_DISTANCE);
+    const isOnScreen = opacity > 0;
     if (!isOnScreen) return;
     const isCovered = labels.some(
       (label) => Math.abs(label.y - y) < LINE_HEIGHT && Math.abs(label.x - x) < (label.width + width) / 2 + LABEL_GAP,
     );
-    if (!isCovered) labels.push({ text, kind, x, y, width });
+    if (!isCovered) labels.push({ text, kind, x, y, width, opacity });
   });
   return labels;
 }

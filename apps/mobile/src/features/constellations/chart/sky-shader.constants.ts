@@ -51,12 +51,12 @@ float3 getStarColor(float warmth) {
 }
 
 // offset is the distance from the star as a fraction of its glow radius. size is 0.07 for the faintest star.
-float3 getStarLight(float offset, float size, float warmth) {
+float3 getStarLight(float offset, float size, float warmth, float exposure) {
   float coreRadius = mix(0.4, 0.2, sqrt(size));
   float core = 1.0 - smoothstep(coreRadius * 0.55, coreRadius * 1.35, offset);
   float falloff = saturate(1.0 - offset);
   float3 color = getStarColor(warmth);
-  return (mix(color, float3(1.0), 0.25) * core + color * falloff * falloff * 0.65) * min(1.0, size * 5.5);
+  return (mix(color, float3(1.0), 0.25) * core + color * falloff * falloff * 0.65) * min(1.0, size * exposure);
 }
 
 float3 getStarsLight(float3 direction, float localScale) {
@@ -75,15 +75,17 @@ float3 getStarsLight(float3 direction, float localScale) {
   float2 cell = clamp(floor((local.xy / local.z + 1.0) / 2.0 * GRID_SIZE), 0.0, GRID_SIZE - 1.0);
   cell.x += faceIndex * GRID_SIZE;
 
-  // Stars grow much more slowly than the zoom.
-  float maximumRadius = ${MAXIMUM_GLOW_RADIUS} * pow(min(1.0, ${MINIMUM_SCALE}.0 / localScale), 0.72);
+  // Stars grow much more slowly than the zoom, and faint ones brighten with it.
+  float radiusFactor = pow(min(1.0, ${MINIMUM_SCALE}.0 / localScale), 0.72);
+  float maximumRadius = ${MAXIMUM_GLOW_RADIUS} * radiusFactor;
+  float exposure = mix(8.0, 3.8, radiusFactor);
   float3 light = float3(0.0);
   for (int slot = 0; slot < ${SLOT_COUNT}; slot++) {
     float2 uAndSize = readTexel(cell, float(2 * slot));
     if (uAndSize.y == 0.0) break;
     float2 vAndWarmth = readTexel(cell, float(2 * slot + 1));
     float angle = distance(local, normalize(float3(uAndSize.x, vAndWarmth.x, 1.0)));
-    light += getStarLight(angle / (uAndSize.y * maximumRadius), uAndSize.y, vAndWarmth.y);
+    light += getStarLight(angle / (uAndSize.y * maximumRadius), uAndSize.y, vAndWarmth.y, exposure);
   }
   return light;
 }
@@ -98,7 +100,7 @@ float3 getMilkyWayLight(float3 direction) {
 
 float3 getAirLight(float3 direction, float daylight) {
   float haze = exp(-3.6 * abs(dot(direction, zenith)));
-  float3 night = mix(float3(0.025, 0.035, 0.15), float3(0.17, 0.13, 0.45), haze) + float3(0.16, 0.1, 0.08) * pow(haze, 4.0);
+  float3 night = mix(float3(0.032, 0.045, 0.19), float3(0.17, 0.13, 0.45), haze) + float3(0.16, 0.1, 0.08) * pow(haze, 4.0);
   float3 day = mix(float3(0.09, 0.2, 0.52), float3(0.26, 0.4, 0.72), haze);
   float sunGlow = exp(3.5 * (dot(direction, sun) - 1.0)) * haze * sqrt(daylight);
   return mix(night, day, daylight) + float3(0.7, 0.26, -0.2) * sunGlow;
@@ -114,7 +116,7 @@ half4 main(float2 point) {
 }
 `;
 
-/** Hills and fir trees along the horizon. The ground turns translucent when the view points below it. */
+/** Hills and fir trees along the horizon. The ground turns translucent as the view tilts down to it. */
 export const GROUND_SHADER_SOURCE = `${SHARED_SOURCE}
 const float SKYLINE_LIMIT = 0.08;
 const float TREES_PER_RADIAN = 300.0 / 6.2831853;

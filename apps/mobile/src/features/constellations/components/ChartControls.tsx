@@ -25,6 +25,7 @@ import type { ChartCamera } from '../chart/useChartCamera';
 import { constellationMessages as messages, puzzleMessages } from '../constellations.messages';
 import type { Night } from '../constellations.types';
 import { formatNightTime, getStepMinutes, TIME_STEP_MINUTES } from '../night.rules';
+import { NightModeButton } from './NightMode';
 
 const ZOOM_FACTOR = 1.6;
 
@@ -50,22 +51,30 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
 
   return (
     <Stack gap="x2" style={styles.controls}>
+      <Row justify="space-between" style={styles.floatingRow}>
+        <NightModeButton />
+        <Row gap="x2">
+          <IconButton
+            icon={MagnifyingGlassMinusIcon}
+            label={messages.zoomOut}
+            onPress={() => zoomBy(1 / ZOOM_FACTOR)}
+          />
+          <IconButton icon={MagnifyingGlassPlusIcon} label={messages.zoomIn} onPress={() => zoomBy(ZOOM_FACTOR)} />
+        </Row>
+      </Row>
       {!night.isDark && (
         <Callout
           title={observerLocationMessages.noDarkSkyTitle}
           text={observerLocationMessages.noDarkSkyText(location.cityName)}
         />
       )}
-      <Row gap="x2" style={styles.zoom}>
-        <IconButton icon={MagnifyingGlassMinusIcon} label={messages.zoomOut} onPress={() => zoomBy(1 / ZOOM_FACTOR)} />
-        <IconButton icon={MagnifyingGlassPlusIcon} label={messages.zoomIn} onPress={() => zoomBy(ZOOM_FACTOR)} />
-      </Row>
       <Row gap="x2" style={styles.timeBar}>
         <AnimatedText text={time} label={messages.shownTime} style={isLargeText ? styles.largeTime : styles.time} />
         <Stack isFlexible>
           <Slider
             label={messages.time}
             value={minute}
+            color="violet"
             minimum={0}
             maximum={night.durationMinutes}
             formatValue={(value) => formatNightTime(night, value, location)}
@@ -96,7 +105,7 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { alignSelf: 'center', width: '100%', maxWidth: sizes.column, pointerEvents: 'box-none' },
-  zoom: { alignSelf: 'flex-end' },
+  floatingRow: { pointerEvents: 'box-none' },
   timeBar: {
     paddingLeft: spacing.x4,
     paddingRight: spacing.x3,

@@ -9,7 +9,7 @@ import { createLinesPath, projectPatternStars } from '../pattern.rules';
 import { createFrameView } from '../projection.rules';
 
 /** The `size` at which stars have their full radius. */
-const FULL_SIZE = 600;
+const FULL_SIZE = 440;
 
 type ConstellationPictureProps = {
   constellation: Constellation;

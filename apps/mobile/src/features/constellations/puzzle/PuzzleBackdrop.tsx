@@ -3,19 +3,28 @@ import { createPicture, Picture } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { drawSky } from '../chart/sky-drawing';
 import { useMilkyWayShader } from '../chart/useMilkyWayShader';
-import type { SkyState, SkyView } from '../constellations.types';
-import { blendDirections } from '../projection.rules';
+import type { Axes, SkyState, SkyView } from '../constellations.types';
+import { getDirection } from '../projection.rules';
 
-/** The real sky around a constellation, as if it were overhead with the Sun underfoot. */
+/** Degrees. Low enough for the glow of the horizon to color the sky. */
+const ALTITUDE = 32;
+
+/** A dark night in which the center of `view` stands at `ALTITUDE`. */
+function createSkyState(view: SkyView): SkyState {
+  const viewAxes: Axes = [view.forward, view.right, view.up];
+  return {
+    view,
+    horizon: [getDirection(viewAxes, 0, -ALTITUDE), view.right, getDirection(viewAxes, 0, 90 - ALTITUDE)],
+    sunDirection: getDirection(viewAxes, 0, -90),
+  };
+}
+
+/** The real stars and Milky Way around a constellation. */
 export function PuzzleBackdrop({ view, width, height }: Size & { view: SkyView }): ReactElement {
   const milkyWay = useMilkyWayShader();
-  const picture = useMemo(() => {
-    const sky: SkyState = {
-      view,
-      horizon: [view.up, view.right, view.forward],
-      sunDirection: blendDirections([view.forward], [-1]),
-    };
-    return createPicture((canvas) => drawSky(canvas, sky, milkyWay), { width, height });
-  }, [height, milkyWay, view, width]);
+  const picture = useMemo(
+    () => createPicture((canvas) => drawSky(canvas, createSkyState(view), milkyWay), { width, height }),
+    [height, milkyWay, view, width],
+  );
   return <Picture picture={picture} />;
 }

@@ -1,8 +1,7 @@
-import { Button, Chip, ProgressBar, Row, Stack, Text, colors, radii, useLayout } from '@orbitling/ui';
+import { Button, Chip, Text } from '@orbitling/ui';
 import { useRoute } from '@react-navigation/native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { SceneScreen } from '../../../components/scene/SceneScreen';
 import type { ScreenProps } from '../../../platform/navigation.types';
@@ -10,11 +9,11 @@ import { useAppNavigation } from '../../../platform/useAppNavigation';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { getConstellation } from '../catalog.rules';
-import { ConstellationPicture } from '../components/ConstellationPicture';
 import { NightModeFilter } from '../components/NightMode';
 import { puzzleMessages as messages } from '../constellations.messages';
 import { findNextPuzzle } from './puzzle.rules';
 import { PuzzleBoard } from './PuzzleBoard';
+import { PuzzleGuide } from './PuzzleGuide';
 import { useSolvedPuzzleIds } from './useSolvedPuzzleIds';
 import { useStarPuzzle } from './useStarPuzzle';
 
@@ -33,9 +32,8 @@ function NextPuzzleButton(): ReactElement {
 export function StarPuzzleScreen(): ReactElement {
   const navigation = useAppNavigation();
   const constellation = getConstellation(useRoute<ScreenProps<'StarPuzzle'>['route']>().params.constellationId);
-  const { id, name, meaning, story, lines } = constellation;
+  const { id, name, meaning, story } = constellation;
   const { state, isSolved, progressText, areHintsOn, onToggleHints, onChooseStar } = useStarPuzzle(constellation);
-  const { isCompact } = useLayout();
   const title = isSolved ? messages.solved(name) : name;
   const readAloud = useReadAloud([title, isSolved ? story : messages.instruction]);
 
@@ -47,23 +45,6 @@ export function StarPuzzleScreen(): ReactElement {
     />
   ) : (
     <Chip label={messages.hints} isSelected={areHintsOn} onPress={onToggleHints} />
-  );
-  const guide = (
-    <Row gap="x4">
-      <View style={styles.pattern}>
-        <ConstellationPicture
-          constellation={constellation}
-          size={isCompact ? 96 : 132}
-          highlightedLines={state.joinedLines}
-        />
-      </View>
-      <Stack isFlexible>
-        <Text variant={isCompact ? 'caption' : 'body'} color={state.hasMissed ? 'primary' : 'reading'}>
-          {state.hasMissed ? messages.miss : messages.instruction}
-        </Text>
-        <ProgressBar fraction={state.joinedLines.length / lines.length} label={progressText} />
-      </Stack>
-    </Row>
   );
 
   return (
@@ -84,12 +65,12 @@ export function StarPuzzleScreen(): ReactElement {
         <PanelHeading title={title} detail={isSolved ? meaning : progressText}>
           <ReadAloudButton readAloud={readAloud} />
         </PanelHeading>
-        {isSolved ? <Text color="reading">{story}</Text> : guide}
+        {isSolved ? (
+          <Text color="reading">{story}</Text>
+        ) : (
+          <PuzzleGuide constellation={constellation} state={state} progressText={progressText} />
+        )}
       </SceneScreen>
     </NightModeFilter>
   );
 }
-
-const styles = StyleSheet.create({
-  pattern: { borderRadius: radii.button, backgroundColor: colors.background.page },
-});

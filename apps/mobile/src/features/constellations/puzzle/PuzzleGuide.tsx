@@ -1,0 +1,39 @@
+import { colors, ProgressBar, radii, Row, Stack, Text, useLayout } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConstellationPicture } from '../components/ConstellationPicture';
+import { puzzleMessages as messages } from '../constellations.messages';
+import type { Constellation } from '../constellations.types';
+import type { PuzzleState } from './puzzle.rules';
+
+function usePatternSize(): number {
+  const { isCompact, isLandscape } = useLayout();
+  if (isLandscape) return 360;
+  return isCompact ? 96 : 132;
+}
+
+type PuzzleGuideProps = { constellation: Constellation; state: PuzzleState; progressText: string };
+
+/** The pattern to copy, with the joined lines marked, and what to do next. */
+export function PuzzleGuide({ constellation, state, progressText }: PuzzleGuideProps): ReactElement {
+  const { isCompact } = useLayout();
+  const patternSize = usePatternSize();
+  return (
+    <Row gap="x4" isWrapping>
+      <View style={styles.pattern}>
+        <ConstellationPicture constellation={constellation} size={patternSize} highlightedLines={state.joinedLines} />
+      </View>
+      <Stack isFlexible style={styles.instruction}>
+        <Text variant={isCompact ? 'caption' : 'body'} color={state.hasMissed ? 'primary' : 'reading'}>
+          {state.hasMissed ? messages.miss : messages.instruction}
+        </Text>
+        <ProgressBar fraction={state.joinedLines.length / constellation.lines.length} label={progressText} />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pattern: { borderRadius: radii.button, backgroundColor: colors.background.page },
+  instruction: { minWidth: 150 },
+});
