@@ -1,0 +1,78 @@
+import { expect, type Page } from '@playwright/test';
+import { CUE_CAPTIONS } from '../../src/features/rocket-lab/flight/flight.messages';
+import type { CueKind } from '../../src/features/rocket-lab/flight/timeline.types';
+import { getControl, pressButton, type Launch } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture-screen';
+
+function createFlightLaunch(missionId: string, scenario: string = 'rocket-engineer'): Launch {
+  return { scenario, route: 'RocketFlight', params: { missionId } };
+}
+
+async function stepToCue(page: Page, kind: CueKind): Promise<void> {
+  const caption = page.getByTestId('flight-caption');
+  for (let text = await caption.innerText(); text !== CUE_CAPTIONS[kind]; text = await caption.innerText()) {
+    await pressButton(page, 'Next');
+    await expect(caption).not.toHaveText(text);
+  }
+}
+
+async function captureCue(page: Page, kind: CueKind, name: string = kind): Promise<void> {
+  await stepToCue(page, kind);
+  await saveScreenshot(page, `rocket-flight-${name}`);
+}
+
+captureScreen('rocket-builder-styled', { scenario: 'rocket-engineer', route: 'RocketLab' }, async (page) => {
+  await saveScreenshot(page, 'rocket-missions');
+  await page.getByText('Off to Mars').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'rocket-missions-end');
+  await pressButton(page, 'Edge of space');
+  await saveScreenshot(page, 'rocket-briefing');
+  await pressButton(page, 'Build my rocket');
+  await saveScreenshot(page, 'rocket-builder');
+  for (const name of ['3 stages', 'Purple', 'Teddy']) await getControl(page, 'radio', name).click();
+});
+
+captureScreen('rocket-result-heights', createFlightLaunch('first-orbit'), async (page) => {
+  await captureCue(page, 'three', 'pad');
+  const kinds = [
+    'ignition',
+    'liftoff',
+    'clouds',
+    'thin-air',
+    'separation',
+    'booster-descent',
+    'booster-landing',
+    'orbit',
+    'release',
+  ] as const;
+  for (const kind of kinds) await captureCue(page, kind);
+  await pressButton(page, 'Next');
+  await saveScreenshot(page, 'rocket-result-orbit');
+  await page.getByText('Weather balloon').scrollIntoViewIfNeeded();
+});
+
+captureScreen('rocket-flight-station', createFlightLaunch('station', 'rocket-pilot'), async (page) => {
+  await captureCue(page, 'burnout');
+  await pressButton(page, 'Drop stage');
+  await stepToCue(page, 'release');
+});
+
+captureScreen('rocket-result-overshot', { ...createFlightLaunch('balloon'), hasMotion: true }, async (page) => {
+  await saveScreenshot(page, 'rocket-flight-countdown');
+  await pressButton(page, 'Skip');
+});
+
+const ENDINGS = [
+  { missionId: 'aurora', kind: 'too-heavy', name: 'too-heavy' },
+  { missionId: 'clouds', kind: 'release', name: 'below-space' },
+  { missionId: 'telescope', kind: 'space', name: 'space' },
+  { missionId: 'moon-shot', kind: 'release', name: 'moon' },
+  { missionId: 'free-flight', kind: 'release', name: 'escape' },
+] as const;
+
+for (const { missionId, kind, name } of ENDINGS) {
+  captureScreen(`rocket-result-${name}`, createFlightLaunch(missionId), async (page) => {
+    await captureCue(page, kind, name);
+    await pressButton(page, 'Skip');
+  });
+}

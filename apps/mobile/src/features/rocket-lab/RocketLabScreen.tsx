@@ -1,0 +1,77 @@
+import { Card, Grid, Pill, Screen, SectionTitle, Stack, StatRow, Text, useLayout } from '@orbitling/ui';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import type { ReactElement } from 'react';
+import { Illustration } from '../../components/Illustration';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Columns } from '../../components/Columns';
+import { useTileColumnCount } from '../../components/useTileColumnCount';
+import { formatNumber } from '../../platform/number-format.rules';
+import { useAppNavigation } from '../../platform/useAppNavigation';
+import { usePreferences } from '../settings/usePreferences';
+import { MissionTile } from './components/MissionTile';
+import { RocketLessons } from './components/RocketLessons';
+import { countStars, getMissionAsset } from './mission.rules';
+import type { Mission } from './mission.types';
+import { FREE_FLIGHT, MISSIONS } from './missions.constants';
+import { getBestPayloadKg } from './records.rules';
+import { formatAltitude, formatFlightSpeed, rocketLabMessages as messages } from './rocket-lab.messages';
+import { useRocketLab } from './useRocketLab';
+
+const MAX_STAR_COUNT = MISSIONS.flatMap(({ starPayloadsKg }) => starPayloadsKg).length;
+
+export function RocketLabScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const columnCount = useTileColumnCount();
+  const { isWide } = useLayout();
+  const { unitSystem } = usePreferences();
+  const { lab } = useRocketLab();
+  const tiles = MISSIONS.map((mission) => ({
+    mission,
+    starCount: countStars(mission, getBestPayloadKg(lab, mission.id)),
+  }));
+  const totalStarCount = tiles.reduce((sum, { starCount }) => sum + starCount, 0);
+
+  function openBuilder({ id }: Mission): void {
+    navigation.navigate('RocketBuilder', { missionId: id });
+  }
+
+  const header = (
+    <ScreenHeader title={messages.title}>
+      <Pill icon={StarIcon} iconColor="primary" text={messages.starTotal(totalStarCount, MAX_STAR_COUNT)} />
+    </ScreenHeader>
+  );
+  const freeFlightCard = (
+    <Card
+      media={<Illustration asset={getMissionAsset(FREE_FLIGHT)} aspectRatio={2.1} />}
+      onPress={() => openBuilder(FREE_FLIGHT)}
+    >
+      <Stack gap="x0_5">
+        <Text variant="title">{FREE_FLIGHT.title}</Text>
+        <Text variant="caption" color="muted">
+          {messages.freeFlightDetail}
+        </Text>
+      </Stack>
+    </Card>
+  );
+  const records = [
+    { value: formatAltitude(lab.bestApogee, unitSystem), label: messages.highest },
+    { value: formatFlightSpeed(lab.bestSpeed, unitSystem), label: messages.fastest },
+    { value: formatNumber(lab.flightCount), label: messages.flights(lab.flightCount) },
+  ];
+
+  return (
+    <Screen width="page" header={header}>
+      <Columns leading={freeFlightCard}>
+        {lab.flightCount > 0 && <StatRow stats={records} />}
+        {isWide && <RocketLessons />}
+      </Columns>
+      <SectionTitle>{messages.missions}</SectionTitle>
+      <Grid columnCount={columnCount}>
+        {tiles.map((tile) => (
+          <MissionTile key={tile.mission.id} {...tile} onPress={() => openBuilder(tile.mission)} />
+        ))}
+      </Grid>
+      {!isWide && <RocketLessons />}
+    </Screen>
+  );
+}

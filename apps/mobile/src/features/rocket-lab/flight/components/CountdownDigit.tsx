@@ -1,0 +1,30 @@
+import { colors, Entrance, radii, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+const DISC_SIZE = 92;
+
+export function CountdownDigit({ digit }: { digit: string }): ReactElement {
+  return (
+    <Entrance style={styles.disc}>
+      <Text variant="display" color="primary" allowFontScaling={false} style={styles.digit}>
+        {digit}
+      </Text>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    position: 'absolute',
+    top: '28%',
+    left: '66%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background.label,
+  },
+  digit: { fontSize: 64, lineHeight: 78 },
+});

@@ -1,0 +1,74 @@
+import { Chip, colors, radii, spacing, Text, useLayout } from '@orbitling/ui';
+import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SceneScreen } from '../../../../components/scene/SceneScreen';
+import { COUNTDOWN_DIGITS, CUE_CAPTIONS, flightMessages as messages } from '../flight.messages';
+import { useFlight, type FlightSetup } from '../useFlight';
+import { CountdownDigit } from './CountdownDigit';
+import { FlightButtons } from './FlightButtons';
+import { FlightLog } from './FlightLog';
+import { FlightScene } from './FlightScene';
+import { Telemetry } from './Telemetry';
+
+export function FlightView(setup: FlightSetup): ReactElement {
+  const { design, options } = setup;
+  const { isLandscape } = useLayout();
+  const model = useFlight(setup);
+  const { playback, cueKind } = model;
+  const digit = COUNTDOWN_DIGITS[cueKind];
+
+  const actions = (
+    <>
+      {!playback.isPaused && (
+        <Chip
+          icon={LightningIcon}
+          label={messages.speedUp}
+          isSelected={playback.isFast}
+          onPress={playback.onToggleSpeed}
+        />
+      )}
+      <Chip label={messages.skip} onPress={model.onSkip} />
+    </>
+  );
+  const caption = (
+    <View style={styles.caption}>
+      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4} testID="flight-caption">
+        {CUE_CAPTIONS[cueKind]}
+      </Text>
+    </View>
+  );
+
+  return (
+    <SceneScreen
+      renderScene={(size) => (
+        <>
+          <FlightScene
+            {...size}
+            frame={playback.frame}
+            stageCount={design.stageCount}
+            cargoId={design.cargoId}
+            paintId={options.paintId}
+          />
+          {digit !== undefined && !playback.isPaused && <CountdownDigit key={digit} digit={digit} />}
+        </>
+      )}
+      actions={actions}
+      controls={caption}
+      panelFooter={<FlightButtons model={model} />}
+    >
+      <Telemetry frame={playback.frame} />
+      {isLandscape && <FlightLog cues={playback.passedCues} />}
+    </SceneScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.x4,
+    paddingVertical: spacing.x2,
+    borderRadius: radii.card,
+    backgroundColor: colors.background.label,
+  },
+});

@@ -1,0 +1,76 @@
+import { Button, IconButton, Row, Screen, useAnnouncement, useFeedback } from '@orbitling/ui';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Columns } from '../../../components/Columns';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useAppNavigation } from '../../../platform/useAppNavigation';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { RocketLessons } from '../components/RocketLessons';
+import { getNextMission } from '../mission.rules';
+import type { Design } from '../rocket-lab.schema';
+import { HeightComparison } from './components/HeightComparison';
+import { HintCard } from './components/HintCard';
+import { VerdictCard } from './components/VerdictCard';
+import { getHint } from './hint.rules';
+import { formatReason, HINT_TEXTS, resultMessages as messages, OUTCOME_TITLES } from './result.messages';
+import type { FlightResult } from './result.types';
+
+type ResultViewProps = { result: FlightResult; isStagingManual: boolean; onLaunch: (design: Design) => void };
+
+export function ResultView({ result, isStagingManual, onLaunch }: ResultViewProps): ReactElement {
+  const { mission, design, flight, verdict } = result;
+  const navigation = useAppNavigation();
+  const playFeedback = useFeedback();
+  const isWon = verdict === 'won';
+  const title = OUTCOME_TITLES[flight.outcome];
+  const hint = useMemo(() => getHint(result, isStagingManual), [isStagingManual, result]);
+  const readAloud = useReadAloud([
+    title,
+    messages.verdicts[verdict],
+    formatReason(result),
+    ...(hint ? [HINT_TEXTS[hint.kind]] : []),
+  ]);
+  useAnnouncement(`${title}. ${messages.verdicts[verdict]}.`);
+  useEffect(() => playFeedback(isWon ? 'reward' : 'page'), [isWon, playFeedback]);
+
+  function openBuilder(): void {
+    navigation.popTo('RocketBuilder', { missionId: (isWon ? getNextMission(mission) : mission).id });
+  }
+
+  const footer = (
+    <Row gap="x2">
+      <IconButton icon={ArrowClockwiseIcon} shape="square" label={messages.flyAgain} onPress={() => onLaunch(design)} />
+      <Button
+        label={isWon ? messages.nextMission : messages.changeRocket}
+        onPress={openBuilder}
+        style={styles.button}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      width="page"
+      glow="violet"
+      hasConfetti={isWon}
+      header={
+        <ScreenHeader title={title}>
+          <ReadAloudButton readAloud={readAloud} />
+        </ScreenHeader>
+      }
+      footer={footer}
+    >
+      <Columns leading={<VerdictCard result={result} />}>
+        {hint && <HintCard kind={hint.kind} onTry={() => onLaunch(hint.design)} />}
+        <HeightComparison apogee={flight.apogee} />
+        <RocketLessons />
+      </Columns>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { colors, spacing, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
+import { Illustration } from '../../../../components/Illustration';
+import type { Point } from '../../../hands-on/geometry.rules';
+import { CARGO_ASSETS } from '../../design.constants';
+import { CHART_UNITS, createPathChart, type PathChart } from '../path-chart.rules';
+import { resultMessages as messages, OUTCOME_TITLES } from '../result.messages';
+import type { FlightResult } from '../result.types';
+
+const GOAL_STROKE = { stroke: colors.foreground.success, strokeWidth: 2, strokeDasharray: '6 6' };
+/** The width of the globe's picture, with its halo, in radii of its disc. */
+const GLOBE_PICTURE_RADII = 2.5;
+const MARKER_RADIUS = 19;
+
+/** Positions a square of `size` chart units around `center`. */
+function getSquareStyle(center: Point, size: number): ViewStyle {
+  return {
+    position: 'absolute',
+    left: `${(100 * (center.x - size / 2)) / CHART_UNITS.width}%`,
+    top: `${(100 * (center.y - size / 2)) / CHART_UNITS.height}%`,
+    width: `${(100 * size) / CHART_UNITS.width}%`,
+    aspectRatio: 1,
+  };
+}
+
+function GoalOutline({ chart }: { chart: PathChart }): ReactElement | null {
+  if (chart.view === 'space') {
+    const { earth, goalRadius } = chart;
+    const isVisible = goalRadius !== null && goalRadius < CHART_UNITS.width;
+    return isVisible ? <Circle cx={earth.x} cy={earth.y} r={goalRadius} fill="none" {...GOAL_STROKE} /> : null;
+  }
+  if (!chart.goalBand) return null;
+  const { top, bottom } = chart.goalBand;
+  return (
+    <Rect
+      x={-6}
+      y={top}
+      width={CHART_UNITS.width + 12}
+      height={Math.max(6, bottom - top)}
+      fill={colors.foreground.success}
+      fillOpacity={0.2}
+      {...GOAL_STROKE}
+    />
+  );
+}
+
+/** The flight path in gold, the goal in green and the cargo at the highest point. */
+export function PathPicture({ result: { flight, mission, design } }: { result: FlightResult }): ReactElement {
+  const chart = createPathChart(flight, mission.goal);
+  const { highestPoint } = chart;
+  return (
+    <View accessible role="img" aria-label={messages.path(OUTCOME_TITLES[flight.outcome])}>
+      <Illustration asset={`rocket-lab/path-${chart.view}`} aspectRatio={CHART_UNITS.width / CHART_UNITS.height} />
+      {chart.view === 'space' && (
+        <Illustration
+          asset="rocket-lab/globe"
+          style={getSquareStyle(chart.earth, chart.earth.radius * GLOBE_PICTURE_RADII)}
+        />
+      )}
+      <Svg viewBox={`0 0 ${CHART_UNITS.width} ${CHART_UNITS.height}`} style={StyleSheet.absoluteFill}>
+        <GoalOutline chart={chart} />
+        <Polyline
+          points={chart.points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
+          fill="none"
+          stroke={colors.foreground.primary}
+          strokeWidth={3.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        <Circle
+          cx={highestPoint.x}
+          cy={highestPoint.y}
+          r={MARKER_RADIUS}
+          fill={colors.background.selected}
+          stroke={colors.foreground.primary}
+          strokeWidth={2.5}
+        />
+      </Svg>
+      <Illustration asset={CARGO_ASSETS[design.cargoId]} style={getSquareStyle(highestPoint, 1.6 * MARKER_RADIUS)} />
+      <Text variant="caption" color="reading" allowFontScaling={false} style={styles.caption}>
+        {messages.pathCaption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { position: 'absolute', top: spacing.x1_5, left: spacing.x4 },
+});
