@@ -5,6 +5,8 @@ import { chooseCity, dragAcross } from '../support/sky-steps';
 /** A strip across the middle of the Moon at the flows' viewport size. */
 const MOON_STRIP = { x: 70, y: 240, width: 250, height: 50 };
 const MIN_CONTRAST = 1.5;
+/** Tsiolkovskiy, at 129° east, once a drag has turned the globe by 82°. */
+const SPUN_CRATER_POSITION = { x: 307, y: 310 };
 
 async function getLitSide(page: Page): Promise<string> {
   const screenshot = await page.screenshot({ clip: MOON_STRIP });
@@ -40,12 +42,12 @@ test('dragging the day scrubber to its end shows the Moon 15 days later', async 
   await expect(page.getByText('100% lit · Friday 22 January')).toBeVisible();
 });
 
-test('a marker can be tapped after the globe is spun', async ({ page }) => {
+test('a far-side marker can be tapped after the globe is spun', async ({ page }) => {
   await openApp(page, { route: 'MoonMap' });
   const globe = page.getByRole('img', { name: /globe of the Moon/ });
   await dragAcross(globe, 0.9, 0.1);
 
-  await globe.click({ position: { x: 235, y: 335 } });
+  await globe.click({ position: SPUN_CRATER_POSITION });
 
   await expect(page.getByRole('heading', { name: 'Tsiolkovskiy' })).toBeVisible();
 });

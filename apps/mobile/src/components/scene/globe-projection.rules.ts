@@ -16,9 +16,9 @@ export type GlobeView = SurfacePoint & {
 export type GlobeVector = [x: number, y: number, z: number];
 
 /** The screen's directions in the globe's frame. `front` points at the viewer. */
-export type ViewAxes = { right: GlobeVector; up: GlobeVector; front: GlobeVector };
+type ViewAxes = { right: GlobeVector; up: GlobeVector; front: GlobeVector };
 
-export type ScreenPoint = { x: number; y: number };
+type ScreenPoint = { x: number; y: number };
 
 export function toGlobeVector({ latitude, longitude }: SurfacePoint): GlobeVector {
   'worklet';

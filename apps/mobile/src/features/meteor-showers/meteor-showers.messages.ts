@@ -13,7 +13,7 @@ import { getMeteorCount, isWatchable } from './shower-forecast.rules';
 
 const MOONLIGHT_TEXTS: Record<Moonlight, string> = {
   faint: 'Hardly any moonlight, so the sky stays nice and dark.',
-  'moon-down': 'It is below the horizon at the best time, so it won’t get in the way.',
+  'moon-down': 'Its light hides faint meteors, so the best time is while it is down.',
   moderate: 'Its light will hide some of the fainter meteors.',
   bright: 'Its glare will hide all but the brightest meteors. Block it with a tree or a wall.',
 };

@@ -10,7 +10,7 @@ import { getMoonPhase, getPhaseName } from './moon.rules';
 import type { MoonDay, PhaseName } from './moon.types';
 import { getCurrentViewing, getNightViewing } from './viewing.rules';
 
-export type CalendarDay = { date: LocalDate; name: PhaseName; cycleAngle: number };
+type CalendarDay = { date: LocalDate; name: PhaseName; cycleAngle: number };
 
 /** The Moon on `date`, at the time of day of `now`. */
 export function getMoonDay(date: LocalDate, now: Date, location: ObserverLocation): MoonDay {

@@ -64,6 +64,12 @@ function MeteorStreak({ view, shower, streakCount, seconds, index }: RadiantProp
 export function Radiant(props: RadiantProps): ReactElement {
   const { view, shower, streakCount } = props;
   const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
+  const label = {
+    x: RING_RADIUS + 7,
+    y: 4,
+    font,
+    text: messages.radiant(getConstellation(shower.constellationId).name),
+  };
   const direction = toDirection(shower);
   const point = useDerivedValue(() => projectDirection(direction, view.get()));
   const opacity = useDerivedValue(() => (streakCount.get() > 0 ? 1 : 0));
@@ -86,13 +92,8 @@ export function Radiant(props: RadiantProps): ReactElement {
         >
           <DashPathEffect intervals={[3, 4.85]} />
         </Circle>
-        <Text
-          x={RING_RADIUS + 7}
-          y={4}
-          text={messages.radiant(getConstellation(shower.constellationId).name)}
-          font={font}
-          color={colors.foreground.primary}
-        />
+        <Text {...label} style="stroke" strokeWidth={4} strokeJoin="round" color={colors.background.card} />
+        <Text {...label} color={colors.foreground.primary} />
       </SkyAnchor>
     </Group>
   );
