@@ -10,6 +10,11 @@ captureScreen('settings-restored', { route: 'Settings' }, async (page) => {
   await pressButton(page, 'Restore purchases');
 });
 
+captureScreen('settings-offline-grace', { billing: 'subscribed' }, async (page) => {
+  await page.goto('/?billing=subscribed&network=offline&date=2028-01-08T10:00&route=Settings');
+  await page.getByText('Yearly plan').waitFor();
+});
+
 captureScreen('settings-deleted', { route: 'Settings' }, async (page) => {
   for (const [name, title] of Object.entries({ privacy: 'Privacy', credits: 'Credits', terms: 'Terms of use' })) {
     await pressButton(page, title);
@@ -38,5 +43,9 @@ captureScreen('reminders-paused', { scenario: 'week', route: 'Reminders', notifi
   await pressButton(page, 'Done');
   await setFakeOption(page, 'billing', 'expired');
 });
+
+captureScreen('reminders-failed', { route: 'Reminders', notifications: 'failing' }, (page) =>
+  getControl(page, 'switch', 'Mia').click(),
+);
 
 captureScreen('reminders-empty', { scenario: 'empty', route: 'Reminders' });

@@ -1,4 +1,4 @@
-import { ListGroup, ListRow, sizes, Stack, Text } from '@orbitling/ui';
+import { ListGroup, ListRow, sizes, spacing, Stack, Text } from '@orbitling/ui';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { PlanetIcon } from 'phosphor-react-native/src/icons/Planet';
 import type { ReactElement } from 'react';
@@ -47,5 +47,5 @@ export function LockedNotice({ mascotSize, onOpenCertificates }: LockedNoticePro
 }
 
 const styles = StyleSheet.create({
-  notice: { alignSelf: 'center', width: '100%', maxWidth: sizes.column },
+  notice: { alignSelf: 'center', width: '100%', maxWidth: sizes.column, marginBottom: spacing.x2 },
 });

@@ -58,7 +58,7 @@ function formatDate(timeMs: number): string {
 }
 
 function describeRenewal(expiresAtMs: number, isRenewing: boolean, now: Date): string {
-  if (expiresAtMs <= now.getTime()) return 'Connect to the internet so that we can check your plan';
+  if (expiresAtMs <= now.getTime()) return 'Go online so we can check it';
   return `${isRenewing ? 'Renews' : 'Ends'} on ${formatDate(expiresAtMs)}`;
 }
 

@@ -1,5 +1,7 @@
+import type { RootParamList } from '../../platform/navigation.types';
+
 /** Every other route needs a trial or a purchase. `Tabs` is only the container: each tab is checked by its own name. */
-const OPEN_ROUTES = new Set<string>([
+const OPEN_ROUTES: ReadonlySet<string> = new Set<keyof RootParamList>([
   'Tabs',
   'Profiles',
   'ProfileEditor',
@@ -17,7 +19,7 @@ const OPEN_ROUTES = new Set<string>([
   'LearnerReport',
 ]);
 
-const FINISHABLE_ROUTES = new Set<string>([
+const FINISHABLE_ROUTES: ReadonlySet<string> = new Set<keyof RootParamList>([
   'Lesson',
   'Quiz',
   'Exam',

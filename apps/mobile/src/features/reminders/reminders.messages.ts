@@ -14,7 +14,7 @@ export const reminderMessages = {
   title: 'Streak reminders',
   introduction: 'One gentle reminder a day, and none on a day with a finished lesson or quiz.',
   off: 'Off',
-  everyDay: (minuteOfDay: number): string => `Every day at ${formatMinuteOfDay(minuteOfDay)}`,
+  everyDay: (minuteOfDay: number): string => `Daily at ${formatMinuteOfDay(minuteOfDay)}`,
   changeTime: (name: string): string => `Change the time for ${name}`,
   timeTitle: 'Reminder time',
   timePresets: 'Suggested times',

@@ -45,6 +45,6 @@ test('reminders start once the permission is granted in the system settings', as
   services.options.setState({ notifications: 'granted' });
   await setAppState('active');
 
-  expect(screen.getByText('Every day at 5:00 PM')).toBeOnTheScreen();
+  expect(screen.getByText('Daily at 5:00 PM')).toBeOnTheScreen();
   expect(getScheduledTimes(services)).toHaveLength(7);
 });

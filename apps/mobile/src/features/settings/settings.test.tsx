@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { passParentGate, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
+import { openRoute, passParentGate, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
 import { RecordStore } from '../../platform/records/record.store';
 import { SETTINGS_RECORD } from './settings.repository';
 
@@ -27,6 +27,15 @@ test('a subscriber sees the renewal date', async () => {
   await renderApp({ scenario: 'empty', options: { billing: 'subscribed' }, route: 'Settings' });
 
   expect(screen.getByText('Renews on 7 January 2028')).toBeOnTheScreen();
+});
+
+test('a subscriber who is offline past the renewal date is asked to go online', async () => {
+  const { services } = await renderApp({ scenario: 'empty', options: { billing: 'subscribed', network: 'offline' } });
+
+  services.clock.setNow(new Date('2028-01-08T10:00'));
+  await openRoute('Settings');
+
+  expect(screen.getByText('Go online so we can check it')).toBeOnTheScreen();
 });
 
 test('"Manage subscription" opens the store after the parent gate', async () => {

@@ -35,6 +35,7 @@ export const paywallMessages = {
   header: 'For grown-ups',
   title: 'Explore together',
   plans: 'Plans',
+  terms: 'Terms',
   loadingPrices: 'Loading prices',
   subscriberNote: `Lifetime doesn't cancel your subscription. Cancel it in ${STORE.name} after you buy.`,
   benefitsTitle: 'Every plan includes',

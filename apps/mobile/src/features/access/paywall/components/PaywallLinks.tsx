@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../../platform/useAppNavigation';
 import { accessMessages as messages } from '../../access.messages';
+import { paywallMessages } from '../paywall.messages';
 
 export function PaywallLinks({ onRestore }: { onRestore: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const links = [
     { label: messages.restore, onPress: onRestore },
     { label: messages.privacy, onPress: () => navigation.navigate('Privacy') },
-    { label: messages.terms, onPress: () => navigation.navigate('Terms') },
+    { label: paywallMessages.terms, onPress: () => navigation.navigate('Terms') },
   ];
   return (
     <Row gap="x0_5" justify="center" isWrapping>
