@@ -1,5 +1,5 @@
 import { colors, radii, sizes, spacing, Text, useFeedback, useIsReducedMotion, type Size } from '@orbitling/ui';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Illustration } from '../Illustration';
@@ -42,9 +42,10 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
   const selectedOffset =
     selectedIndex === -1 ? null : Math.max(0, AXIS_WIDTH + (selectedIndex + 0.5) * columnWidth - size.width / 2);
 
-  useEffect(() => {
+  const scrollToSelected = useCallback(() => {
     if (selectedOffset !== null) scrollRef.current?.scrollTo({ x: selectedOffset, animated: !isReducedMotion });
   }, [isReducedMotion, selectedOffset]);
+  useEffect(() => scrollToSelected(), [scrollToSelected]);
 
   function onPressItem(id: string): void {
     playFeedback('tap');
@@ -63,6 +64,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.columns}
+        onContentSizeChange={scrollToSelected}
       >
         {items.map((item) => (
           <Pressable

@@ -31,6 +31,16 @@ test('offline, the cache shows with its date', async () => {
   expect(screen.getByText('as of 6 January 2027, 10:00 AM')).toBeOnTheScreen();
 });
 
+test('live data changes to "as of" when the next request fails', async () => {
+  const { services } = await renderFeedScreen();
+  services.options.setState({ network: 'offline' });
+  jest.setSystemTime(Date.now() + ASTEROIDS_FEED.minimumIntervalMs);
+
+  await pullToRefresh();
+
+  expect(screen.getByText('as of 10:00 AM')).toBeOnTheScreen();
+});
+
 test('data arrives by itself when the connection returns', async () => {
   const { services } = await renderFeedScreen({ network: 'offline' });
   services.options.setState({ network: 'online' });
@@ -93,10 +103,13 @@ test('no request is sent from the background', async () => {
   expect(services.feed.requests).toHaveLength(1);
 });
 
-test('an expired feed is requested on return to the foreground', async () => {
+test.each([
+  ['has expired', ASTEROIDS_FEED.minimumIntervalMs],
+  ['is ahead of a clock that was set back', -60_000],
+])('a cache that %s is refreshed on return to the foreground', async (_, clockChangeMs) => {
   const { services } = await renderFeedScreen();
   await setAppState('background');
-  services.clock.setNow(new Date(services.clock.getNow().getTime() + ASTEROIDS_FEED.minimumIntervalMs));
+  jest.setSystemTime(Date.now() + clockChangeMs);
 
   await setAppState('active');
 

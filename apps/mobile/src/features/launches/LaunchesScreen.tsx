@@ -62,20 +62,23 @@ export function LaunchesScreen({ navigation, route }: ScreenProps<'Launches'>): 
     onSelectRocket(undefined);
   }
 
-  const header = (
-    <Stack gap="x1">
+  // The search field replaces the title, so that results fit above the keyboard of a small phone.
+  const header =
+    query === null ? (
       <ScreenHeader title={messages.title}>
         <FeedRefreshButton feed={feed} />
       </ScreenHeader>
-      {query !== null && <LaunchSearchField query={query} onChange={setQuery} onClose={() => setQuery(null)} />}
-    </Stack>
-  );
+    ) : (
+      <LaunchSearchField query={query} onChange={setQuery} onClose={() => setQuery(null)} />
+    );
   const highlights = <LaunchHighlights nextLaunch={nextLaunch} onOpen={onOpenLaunch} />;
   const listHeader = (
     <Stack>
       <Row gap="x2" isWrapping>
         {query === null && <Chip icon={MagnifyingGlassIcon} label={messages.search} onPress={() => setQuery('')} />}
-        <Chip icon={RocketLaunchIcon} label={rocket?.name ?? messages.allRockets} onPress={onOpenFilter} />
+        {(query === null || rocket !== null) && (
+          <Chip icon={RocketLaunchIcon} label={rocket?.name ?? messages.allRockets} onPress={onOpenFilter} />
+        )}
       </Row>
       <Row gap="x2" justify="space-between" isWrapping>
         <Text variant="captionStrong" color="muted">

@@ -25,6 +25,7 @@ export function RocketGalleryScreen({ navigation, route }: ScreenProps<'RocketGa
     <SceneScreen
       renderScene={(size) => <RocketLineup size={size} selectedId={rocket.id} onSelect={onSelect} />}
       actions={<Pill size="small" text={messages.scaleNote} />}
+      panelKey={rocket.id}
       panelHeightFraction={isWide ? 0.34 : 0.44}
     >
       <PanelHeading title={rocket.name} detail={rocket.origin}>
