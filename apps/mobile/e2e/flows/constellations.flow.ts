@@ -1,23 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton, getControl, openApp, test } from '../support/app';
-
-type Point = { x: number; y: number };
-
-async function dragPointer(page: Page, start: Point, end: Point): Promise<void> {
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(end.x, end.y, { steps: 8 });
-  await page.mouse.up();
-}
+import { dragFinger } from '../support/hands-on-steps';
 
 /** Reads the position of the next star from its hint, then turns hints off so that only the canvas takes input. */
-async function locateNextStar(page: Page): Promise<Point> {
+async function locateNextStar(page: Page): Promise<[x: number, y: number]> {
   const hints = getControl(page, 'checkbox', 'Hints');
   await hints.setChecked(true);
   const box = await getButton(page, 'Join the next star').boundingBox();
   if (!box) throw new Error('The hint has no bounding box');
   await hints.setChecked(false);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return [box.x + box.width / 2, box.y + box.height / 2];
 }
 
 test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
@@ -25,7 +17,7 @@ test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
 test('a drag brings Orion to the middle of the chart, where a tap opens it', async ({ page }) => {
   await openApp(page, { route: 'Constellations' });
   await page.getByRole('img', { name: /chart of tonight's sky/ }).waitFor();
-  await dragPointer(page, { x: 60, y: 400 }, { x: 220, y: 400 });
+  await dragFinger(page, [60, 400], [220, 400]);
   await page.mouse.click(195, 410);
   await expect(page.getByRole('heading', { name: 'Orion' })).toBeVisible();
 });
@@ -33,11 +25,11 @@ test('a drag brings Orion to the middle of the chart, where a tap opens it', asy
 test('a puzzle is solved by a tap, a drag and a hint', async ({ page }) => {
   await openApp(page, { route: 'StarPuzzle', params: { constellationId: 'aries' } });
   const secondStar = await locateNextStar(page);
-  await page.mouse.click(secondStar.x, secondStar.y);
+  await page.mouse.click(...secondStar);
   await expect(page.getByText('1 of 3 lines')).toBeVisible();
-  const thirdStar = await locateNextStar(page);
+  const [thirdX, thirdY] = await locateNextStar(page);
   // The last star is close behind the third, so the drag stops short of it.
-  await dragPointer(page, secondStar, { x: thirdStar.x - 8, y: thirdStar.y });
+  await dragFinger(page, secondStar, [thirdX - 8, thirdY]);
   await expect(page.getByText('2 of 3 lines')).toBeVisible();
   await getControl(page, 'checkbox', 'Hints').click();
   await getButton(page, 'Join the next star').click();

@@ -1,19 +1,15 @@
 import type { Page } from '@playwright/test';
-import { getButton, pressButton } from '../support/app';
+import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
+import { chooseCity } from '../support/sky-steps';
 
 const CHART = { route: 'Constellations' };
+const JUNE_CHART = { ...CHART, date: '2027-06-11T10:00' };
 
 /** The canvas loads its images itself, so the page's own images say nothing about them. */
 async function saveChartScreenshot(page: Page, name: string): Promise<void> {
   await page.waitForLoadState('networkidle');
   await saveScreenshot(page, name);
-}
-
-async function chooseCity(page: Page, cityName: string): Promise<void> {
-  await pressButton(page, /^(London|Sydney)$/);
-  await page.getByRole('textbox', { name: /city/ }).fill(cityName);
-  await getButton(page, cityName).first().click();
 }
 
 async function showTarget(page: Page, name: string): Promise<void> {
@@ -37,7 +33,7 @@ captureScreen('constellations-no-match', CHART, async (page) => {
   await page.getByRole('textbox', { name: /Search/ }).fill('zebra');
 });
 
-captureScreen('constellations-no-dark-sky-list', { ...CHART, date: '2027-06-11T10:00' }, async (page) => {
+captureScreen('constellations-milky-way', JUNE_CHART, async (page) => {
   await chooseCity(page, 'Sydney');
   await showTarget(page, 'Crux');
   await saveChartScreenshot(page, 'constellations-crux');
@@ -46,9 +42,11 @@ captureScreen('constellations-no-dark-sky-list', { ...CHART, date: '2027-06-11T1
   await showTarget(page, 'Scorpius');
   await pressButton(page, 'Close');
   await pressButton(page, 'Zoom out');
-  await saveScreenshot(page, 'constellations-milky-way');
+});
+
+captureScreen('constellations-no-dark-sky-list', JUNE_CHART, async (page) => {
   await chooseCity(page, 'Tromsø');
-  await saveScreenshot(page, 'constellations-no-dark-sky');
+  await saveChartScreenshot(page, 'constellations-no-dark-sky');
   await pressButton(page, 'Up tonight');
 });
 

@@ -1,6 +1,6 @@
-import type { GlobeVector, ScreenPoint } from '../../components/scene/globe-projection.rules';
+import type { GlobeVector } from '../../components/scene/globe-projection.rules';
 
-export type Point = ScreenPoint;
+export type Point = { x: number; y: number };
 
 /** A unit vector in J2000 equatorial coordinates: x points to 0 h, y to 6 h and z to the north celestial pole. */
 export type Direction = GlobeVector;

@@ -134,15 +134,6 @@ export function drawChart(
     if (id === selectedId)
       canvas.drawCircle(marker.x, marker.y, markerSize / 2 + SELECTION_RING_MARGIN, PAINTS.selection);
   }
-  drawLabels(
-    canvas,
-    labels.filter(({ kind }) => kind !== 'compass'),
-    assets.fonts,
-  );
   drawGround(canvas, sky);
-  drawLabels(
-    canvas,
-    labels.filter(({ kind }) => kind === 'compass'),
-    assets.fonts,
-  );
+  drawLabels(canvas, labels, assets.fonts);
 }

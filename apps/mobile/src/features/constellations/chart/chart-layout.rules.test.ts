@@ -99,6 +99,16 @@ describe('labels', () => {
     expect(getLabel(layOutChart(LONDON, camera), 'Saiph')).toBeDefined();
   });
 
+  test('the selected constellation is not covered by its name', () => {
+    expect(getLabel(layOutTarget({ ...LONDON, selectedId: 'orion' }, 'orion'), 'Orion')).toBeUndefined();
+  });
+
+  test('a star behind the ground is named only when the view looks through it', () => {
+    const camera = getInitialCamera(LONDON.night, SIZE);
+    expect(getLabel(layOutChart(LONDON, camera), 'Canopus')).toBeUndefined();
+    expect(getLabel(layOutChart(LONDON, { ...camera, altitude: 0 }), 'Canopus')).toBeDefined();
+  });
+
   test('of two overlapping labels only the first is shown', () => {
     const label = MODEL.labels.find(({ text }) => text === 'Orion');
     const model = { ...MODEL, labels: [label, { ...label, text: 'Covered' }] };

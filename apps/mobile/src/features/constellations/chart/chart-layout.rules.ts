@@ -20,6 +20,9 @@ const BODY_LABEL_OFFSET = 13;
 const LINE_GAP = 5;
 /** The ends of a line directly behind the observer project to opposite sides of the screen. */
 const MINIMUM_LINE_DEPTH = -0.85;
+/** Sines of altitudes in the ground shader: of its mountains, and of the view that starts to see through them. */
+const SKYLINE_SINE = 0.04;
+const TRANSLUCENT_GROUND_SINE = 0.17;
 const FIGURE_OPACITY = 0.5;
 const SELECTED_FIGURE_OPACITY = 0.68;
 const BACKGROUND_FIGURE_OPACITY = 0.12;
@@ -105,6 +108,20 @@ function layOutBody(body: SkyBody, direction: Direction, { view, sunDirection }:
   return { body, x, y, sunAngle, elongationCosine: getDotProduct(direction, sunDirection) };
 }
 
+/** Leaves out what opaque ground hides, and the selected constellation's name, which would cover its figure. */
+function selectLabels(
+  sources: LabelSource[],
+  { view, horizon }: SkyState,
+  selectedId: string | undefined,
+): LabelSource[] {
+  'worklet';
+  const zenith = horizon[2];
+  const isGroundTranslucent = getDotProduct(view.forward, zenith) < TRANSLUCENT_GROUND_SINE;
+  return sources
+    .filter(({ constellationId }) => selectedId === undefined || constellationId !== selectedId)
+    .filter(({ direction }) => isGroundTranslucent || getDotProduct(direction, zenith) > SKYLINE_SINE);
+}
+
 /** Everything that JavaScript computes for one frame. The sky shader projects the stars. */
 export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout {
   'worklet';
@@ -136,6 +153,8 @@ export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout
     minimumScale: 0,
   }));
 
+  const skyLabels = selectLabels([...bodyLabels, ...model.labels], sky, selectedId);
+
   return {
     sky,
     patterns: patterns
@@ -143,6 +162,6 @@ export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout
       .filter(({ linePoints }) => linePoints.length > 0),
     figures: layOutFigures(patterns, view, selectedId),
     bodies: bodies.map(({ body, direction }) => layOutBody(body, direction, sky)),
-    labels: layOutLabels([...compassLabels, ...bodyLabels, ...model.labels], view, scene),
+    labels: layOutLabels([...compassLabels, ...skyLabels], view, scene),
   };
 }

@@ -5,7 +5,12 @@ import { FIGURE_IMAGE_SIZE } from './chart.constants';
 
 const MESH_CELL_COUNT = 4;
 const MESH_SIDE = MESH_CELL_COUNT + 1;
+const CONSTELLATION_LABEL_OFFSET = -10;
 const STAR_LABEL_OFFSET = 18;
+/** These set the scale from which a label is shown, by the magnitude of its (brightest) star. */
+const CONSTELLATION_SCALE_PER_MAGNITUDE = 170;
+const ZERO_MAGNITUDE_STAR_SCALE = 330;
+const STAR_SCALE_RATIO_PER_MAGNITUDE = 1.75;
 
 /** The vertices of the grid on which a figure is warped, in pixels of its image. */
 export const MESH_IMAGE_POINTS: Point[] = Array.from({ length: MESH_SIDE ** 2 }, (_, index) => ({
@@ -40,6 +45,7 @@ export type LabelSource = {
   offsetY: number;
   /** The label is hidden below this `SkyView.scale`. */
   minimumScale: number;
+  constellationId?: string;
 };
 
 export type ChartModel = {
@@ -66,14 +72,33 @@ function createPattern(constellation: Constellation): Pattern {
 }
 
 /** The names of faint constellations appear as the view zooms in. */
-function createConstellationLabel({ name, labelDirection, hasFigure, brightestStarIndex }: Constellation): LabelSource {
-  const minimumScale = hasFigure ? 0 : 170 * getStar(brightestStarIndex).magnitude;
-  return { text: name, kind: 'constellation', direction: labelDirection, offsetY: -10, minimumScale };
+function createConstellationLabel({
+  id,
+  name,
+  labelDirection,
+  hasFigure,
+  brightestStarIndex,
+}: Constellation): LabelSource {
+  const minimumScale = hasFigure ? 0 : CONSTELLATION_SCALE_PER_MAGNITUDE * getStar(brightestStarIndex).magnitude;
+  return {
+    text: name,
+    kind: 'constellation',
+    direction: labelDirection,
+    offsetY: CONSTELLATION_LABEL_OFFSET,
+    minimumScale,
+    constellationId: id,
+  };
 }
 
 function createStarLabel([starIndex, name]: [number, string]): LabelSource {
   const { direction, magnitude } = getStar(starIndex);
-  return { text: name, kind: 'star', direction, offsetY: STAR_LABEL_OFFSET, minimumScale: 330 * 1.75 ** magnitude };
+  return {
+    text: name,
+    kind: 'star',
+    direction,
+    offsetY: STAR_LABEL_OFFSET,
+    minimumScale: ZERO_MAGNITUDE_STAR_SCALE * STAR_SCALE_RATIO_PER_MAGNITUDE ** magnitude,
+  };
 }
 
 export function createChartModel(constellations: Constellation[]): ChartModel {
