@@ -18,6 +18,7 @@ export function createAppInterface({ options, networkInfo }: FakeContext): LanIn
         isBlocked: network === 'offline' || localNetwork === 'denied' || sockets === 'isolated',
         isMulticastBlocked: discovery === 'never-resolves',
         isPortInUse: sockets === 'port-in-use',
+        isListenFailing: sockets === 'listen-failing',
       };
     },
   };

@@ -15,7 +15,13 @@ let deviceCount = 0;
 export function createLanDevice(lan: Lan, initialConditions: Partial<LinkConditions> = {}): LanDevice {
   deviceCount += 1;
   const address = `192.168.0.${1 + (deviceCount % 254)}`;
-  const conditions = { isBlocked: false, isMulticastBlocked: false, isPortInUse: false, ...initialConditions };
+  const conditions = {
+    isBlocked: false,
+    isMulticastBlocked: false,
+    isPortInUse: false,
+    isListenFailing: false,
+    ...initialConditions,
+  };
   const lanInterface: LanInterface = { lan, getAddress: async () => address, getConditions: () => conditions };
   return {
     conditions,

@@ -23,6 +23,7 @@ export type LinkConditions = {
   isMulticastBlocked: boolean;
   /** Another app holds every port that is asked for by number. */
   isPortInUse: boolean;
+  isListenFailing: boolean;
 };
 
 /** One device's attachment to a `Lan`. */

@@ -27,8 +27,9 @@ function createFakeServer(lanInterface: LanInterface, onSocket: (socket: Library
     },
     listen: async ({ port: requestedPort }, onListening) => {
       const address = await getAddress();
-      if (requestedPort !== 0 && getConditions().isPortInUse) {
-        onError?.(new Error('bind failed: EADDRINUSE (Address already in use)'));
+      const { isListenFailing, isPortInUse } = getConditions();
+      if (isListenFailing || (requestedPort !== 0 && isPortInUse)) {
+        onError?.(new Error(`bind failed for port ${requestedPort}`));
         return;
       }
       const port = requestedPort === 0 ? nextEphemeralPort++ : requestedPort;

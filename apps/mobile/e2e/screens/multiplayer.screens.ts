@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getButton, pressButton, setFakeOption } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
 import { getShownQuestion } from '../support/learning-steps';
@@ -13,7 +13,7 @@ import {
 } from '../support/multiplayer-steps';
 
 const JOIN_GAME = { route: 'JoinGame' };
-const ENTRANTS = ['Mia', 'W'.repeat(24), 'Zoë', 'Grandpa', 'Team Comet'].map((name, index) => ({
+const ENTRANTS = ['Mia', 'Kenji', 'Team Comet', 'Grandpa', 'W'.repeat(24)].map((name, index) => ({
   id: name,
   name,
   avatarId: index,
@@ -39,8 +39,13 @@ captureScreen(
   },
 );
 
+captureScreen('multiplayer-hosting-failed', { ...HOST_GAME, sockets: 'listen-failing' });
+
 captureScreen('multiplayer-host-leaderboard', HOST_GAME, async (page) => {
   await saveWhenShown(page, 'Waiting for players', 'host-lobby-empty');
+  await pressButton(page, 'Change the quiz');
+  await saveScreenshot(page, 'multiplayer-host-settings');
+  await pressButton(page, 'Done');
   await addSimulatedPlayers(page, 7);
   await pressMenuButtons(page, ["Toggle the newest player's Wi-Fi"]);
   await pressButton(page, 'Remove Omar');
@@ -135,7 +140,8 @@ captureScreen(
       }
       await pressAnswer(page, turnIndex < 8);
       if (turnIndex === ENTRANTS.length) await saveScreenshot(page, 'multiplayer-one-device-reveal');
-      await getButton(page, /^(Next player|Show the \w+)$/).click();
+      await pressButton(page, /^(Next player|Show the \w+)$/);
     }
+    await expect(getButton(page, 'Play again')).toBeEnabled();
   },
 );

@@ -1,4 +1,4 @@
-export type ServiceAnnouncement = { name: string; port: number; txt: Record<string, string> };
+type ServiceAnnouncement = { name: string; port: number; txt: Record<string, string> };
 
 export type ResolvedService = { ipv4: string[]; port: number; txt: Record<string, string> };
 

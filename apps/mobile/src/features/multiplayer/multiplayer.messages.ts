@@ -38,7 +38,7 @@ export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description:
     description: "Connect every device to the same Wi-Fi or hotspot. It doesn't need the internet.",
   },
   'network-denied': {
-    title: 'Local network is switched off',
+    title: 'Local network is off',
     description:
       'Orbitling needs it to find the other devices in the room. A grown-up can switch it on in the device settings.',
   },
@@ -51,7 +51,7 @@ export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description:
 export const multiplayerMessages = {
   title: 'Play together',
   tagline: 'Who knows space best?',
-  rules: 'Right answers win points. Fast right answers win more.',
+  rules: 'Answer right and fast to win.',
   modes: {
     host: { title: 'Host a game', detail: `Show the questions to up to ${MAX_PLAYER_COUNT} players on your Wi-Fi` },
     join: { title: 'Join a game', detail: "Scan or type the code on the host's screen" },
@@ -67,13 +67,13 @@ export const multiplayerMessages = {
   players: 'Players',
   playerCount: (count: number): string => `${count} of ${MAX_PLAYER_COUNT}`,
   addPlayer: 'Add',
-  removePlayer: (name: string): string => `Remove ${name}`,
+  removePlayer: (name: string, isAway: boolean): string => `Remove ${name}${isAway ? ', away' : ''}`,
   away: 'Away',
   you: 'You',
   start: 'Start the game',
   lastQuestion: 'Last question',
   secondsLeft: (seconds: number): string => `${formatCount(seconds, 'second')} left`,
-  shapes: { star: 'Star', planet: 'Planet', moon: 'Moon', rocket: 'Rocket' },
+  shapes: { triangle: 'Triangle', circle: 'Circle', square: 'Square', heart: 'Heart' },
   correctAnswer: 'Correct answer',
   timeUp: "Time's up",
   noPoints: 'No points this time',

@@ -55,11 +55,29 @@ describe('host', () => {
   test('"Play again" returns to the lobby with the same players', async () => {
     const { kenji } = await openLobbyWithPlayer();
     await playToPodium(kenji);
+    await advanceTime(1000);
 
     await pressButton('Play again');
 
     expect(screen.getByRole('button', { name: 'Remove Kenji' })).toBeOnTheScreen();
     expect(kenji.getState().snapshot.phase).toBe('lobby');
+  });
+
+  test('a second tap on "Show the podium" cannot skip the podium', async () => {
+    const { kenji } = await openLobbyWithPlayer();
+
+    await playToPodium(kenji);
+
+    expect(screen.getByRole('button', { name: 'Play again' })).toBeDisabled();
+  });
+
+  test('a device that cannot listen on any port offers a retry', async () => {
+    const { services } = await renderApp({ ...HOST_GAME, options: { sockets: 'listen-failing' } });
+    services.options.setState({ sockets: 'working' });
+
+    await pressButton('Try again');
+
+    expect(screen.getByTestId('join-code')).toBeOnTheScreen();
   });
 
   test('a removed player is told so', async () => {
@@ -161,7 +179,7 @@ describe('join', () => {
     await pressButton('Mercury');
     await runExternalAction(() => host.advanceTo('question'));
     await runExternalAction(() => host.advanceTo('question'));
-    // A killed app sends no goodbye.
+    // A killed app sends no `end` message.
     app.services.options.setState({ sockets: 'isolated' });
     const { services } = await app.restart();
     services.options.setState({ sockets: 'working' });

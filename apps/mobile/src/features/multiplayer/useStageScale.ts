@@ -2,7 +2,8 @@ import { useLayout } from '@orbitling/ui';
 
 /** The factor for the sizes of a running game. On a tablet they must be readable from across a room. */
 export function useStageScale(): number {
-  const { isWide, isCompact } = useLayout();
+  const { isWide, isLandscape, isCompact } = useLayout();
   if (isCompact) return 0.78;
-  return isWide ? 1.55 : 1;
+  if (isLandscape) return 1.55;
+  return isWide ? 1.25 : 1;
 }

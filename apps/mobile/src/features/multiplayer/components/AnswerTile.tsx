@@ -8,10 +8,41 @@ import { getChoiceSymbol } from './choice-symbols';
 import { StageText } from './StageText';
 
 const FRAME_WIDTH = spacing.x1;
+const EDGE_HEIGHT = spacing.x1_5;
+/** Choices up to this many characters fit on one line at the larger font size. */
+const MAX_SHORT_CHOICE_LENGTH = 9;
 
-type AnswerTileProps = {
-  question: PublicQuestion;
-  choiceIndex: number;
+type TileFaceProps = { question: PublicQuestion; choiceIndex: number };
+
+function TileFace({ question: { choices, choiceImageAssets }, choiceIndex }: TileFaceProps): ReactElement {
+  const scale = useStageScale();
+  const { isLandscape } = useLayout();
+  const { icon: SymbolIcon, color } = getChoiceSymbol(choiceIndex);
+  const imageAsset = choiceImageAssets?.[choiceIndex];
+  const hasPicture = imageAsset !== undefined;
+  const hasShortChoices = choices.every((choice) => choice.length <= MAX_SHORT_CHOICE_LENGTH);
+  return (
+    <View style={[styles.face, isLandscape && styles.landscapeFace, { backgroundColor: colors.foreground[color] }]}>
+      <View style={styles.watermark}>
+        <SymbolIcon size={150 * scale} weight="fill" color={colors.foreground.default} />
+      </View>
+      <View style={styles.edge} />
+      <View style={hasPicture && !isLandscape && styles.cornerSymbol}>
+        <SymbolIcon size={(hasPicture ? 28 : 42) * scale} weight="fill" color={colors.foreground.onPrimary} />
+      </View>
+      {hasPicture && (
+        <View style={styles.pictureFrame}>
+          <Illustration asset={imageAsset} size={92 * scale} />
+        </View>
+      )}
+      <StageText size={hasShortChoices ? 26 : 20} color="onPrimary" align={isLandscape ? 'left' : 'center'}>
+        {choices[choiceIndex]}
+      </StageText>
+    </View>
+  );
+}
+
+type AnswerTileProps = TileFaceProps & {
   /** The choice is being read aloud. */
   isSpoken?: boolean;
   /** Without it the tile is not a control. */
@@ -19,68 +50,46 @@ type AnswerTileProps = {
 };
 
 export function AnswerTile({ question, choiceIndex, isSpoken, onAnswer }: AnswerTileProps): ReactElement {
-  const scale = useStageScale();
-  const { isWide } = useLayout();
-  const { icon: SymbolIcon, color, name } = getChoiceSymbol(choiceIndex);
-  const imageAsset = question.choiceImageAssets?.[choiceIndex];
-  const hasPicture = imageAsset !== undefined;
-  const face = (
-    <View
-      style={[
-        styles.face,
-        isWide && styles.wideFace,
-        isSpoken && styles.spokenFace,
-        { backgroundColor: colors.foreground[color] },
-      ]}
-    >
-      <View style={hasPicture && !isWide && styles.cornerSymbol}>
-        <SymbolIcon size={(hasPicture ? 28 : 42) * scale} weight="fill" color={colors.background.page} />
-      </View>
-      {hasPicture && (
-        <View style={styles.pictureFrame}>
-          <Illustration asset={imageAsset} size={96 * scale} />
-        </View>
-      )}
-      <StageText size={20} color="onPrimary" align={isWide ? 'left' : 'center'}>
-        {question.choices[choiceIndex]}
-      </StageText>
-    </View>
-  );
-  if (!onAnswer) {
-    return (
-      <View accessible accessibilityHint={name} style={styles.tile}>
-        {face}
-      </View>
-    );
-  }
-  return (
-    <PressableSurface
-      accessibilityHint={name}
-      surface="clear"
-      feedback="select"
-      onPress={() => onAnswer(choiceIndex)}
-      style={styles.tile}
-    >
-      {face}
-    </PressableSurface>
-  );
+  const tileProps = {
+    accessibilityHint: getChoiceSymbol(choiceIndex).name,
+    style: [styles.tile, isSpoken && styles.spokenTile],
+    children: <TileFace question={question} choiceIndex={choiceIndex} />,
+  };
+  if (!onAnswer) return <View accessible {...tileProps} />;
+  return <PressableSurface surface="clear" feedback="select" onPress={() => onAnswer(choiceIndex)} {...tileProps} />;
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: FRAME_WIDTH, borderRadius: radii.card + FRAME_WIDTH },
+  tile: { flexGrow: 1, borderRadius: radii.card + FRAME_WIDTH, borderWidth: FRAME_WIDTH, borderColor: 'transparent' },
+  spokenTile: { borderColor: colors.foreground.default },
   face: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.x1_5,
-    padding: spacing.x1_5,
+    gap: spacing.x1,
+    padding: spacing.x2,
+    paddingBottom: spacing.x1_5 + EDGE_HEIGHT,
     borderRadius: radii.card,
-    borderWidth: FRAME_WIDTH,
-    borderColor: 'transparent',
+    overflow: 'hidden',
   },
-  wideFace: { flexDirection: 'row', justifyContent: 'flex-start', gap: spacing.x5, paddingHorizontal: spacing.x5 },
-  spokenFace: { borderColor: colors.foreground.default },
-  cornerSymbol: { position: 'absolute', top: spacing.x1, left: spacing.x1 },
+  landscapeFace: { flexDirection: 'row', justifyContent: 'flex-start', gap: spacing.x5, paddingHorizontal: spacing.x6 },
+  watermark: {
+    position: 'absolute',
+    right: -spacing.x10,
+    bottom: -spacing.x10,
+    opacity: 0.2,
+    transform: [{ rotate: '-16deg' }],
+  },
+  edge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: EDGE_HEIGHT,
+    opacity: 0.3,
+    backgroundColor: colors.background.feature,
+  },
+  cornerSymbol: { position: 'absolute', top: spacing.x2, left: spacing.x2 },
   pictureFrame: {
     padding: spacing.x1_5,
     borderRadius: radii.pill,

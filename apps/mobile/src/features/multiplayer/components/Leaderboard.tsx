@@ -71,7 +71,7 @@ export function Leaderboard({ standings }: { standings: readonly Standing[] }): 
   useFeedbackEffect('launch');
   useAnnouncement(messages.leaderboard);
   return (
-    <>
+    <Stack style={isLandscape && styles.centered}>
       <StageText role="heading" size={28} align="center">
         {messages.leaderboard}
       </StageText>
@@ -86,11 +86,12 @@ export function Leaderboard({ standings }: { standings: readonly Standing[] }): 
           </Stack>
         ))}
       </Grid>
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
   track: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   trail: { borderRadius: radii.pill },
   rocket: { transform: [{ rotate: '90deg' }] },

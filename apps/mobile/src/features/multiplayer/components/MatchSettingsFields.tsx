@@ -18,7 +18,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { Illustration } from '../../../components/Illustration';
-import { useTileColumnCount } from '../../../components/useTileColumnCount';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 import type { MatchSettings } from '../multiplayer.types';
 
@@ -37,8 +36,8 @@ export function MatchSettingsFields({
   countRange,
   onChange,
 }: MatchSettingsFieldsProps): ReactElement {
-  const { isLargeText } = useLayout();
-  const columnCount = useTileColumnCount() + 1;
+  const { isWide, isLargeText } = useLayout();
+  const columnCount = (isWide ? 4 : 3) - (isLargeText ? 1 : 0);
   const count = useSharedValue(settings.questionCount);
   const countText = useDerivedValue(() => String(count.get()));
   return (

@@ -41,7 +41,7 @@ function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactEl
           </View>
         )}
       </View>
-      <StageText variant="captionStrong" size={13} align="center" style={styles.name}>
+      <StageText variant="captionStrong" size={13} align="center">
         {player.name}
       </StageText>
       <PlayerStatus isAway={player.isAway} isOwn={isOwn} />
@@ -50,8 +50,7 @@ function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactEl
   if (!onRemove) return <View accessible>{content}</View>;
   return (
     <PressableSurface
-      aria-label={messages.removePlayer(player.name)}
-      accessibilityHint={player.isAway ? messages.away : undefined}
+      aria-label={messages.removePlayer(player.name, player.isAway)}
       surface="clear"
       onPress={() => onRemove(player.id)}
       style={styles.button}
@@ -69,11 +68,13 @@ type PlayerGridProps = {
   onAdd?: () => void;
 };
 
-/** The players, and enough empty slots to complete the row of the next one. */
+/** The players and the empty slots. A phone shows empty slots only in the row of the next player. */
 export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGridProps): ReactElement {
   const size = AVATAR_SIZE * useStageScale();
-  const columnCount = useLayout().isLargeText ? 2 : 4;
-  const slotCount = Math.min(MAX_PLAYER_COUNT, Math.ceil((players.length + 1) / columnCount) * columnCount);
+  const { isWide, isLargeText } = useLayout();
+  const columnCount = isLargeText ? 2 : 4;
+  const rowCount = Math.ceil((players.length + 1) / columnCount);
+  const slotCount = isWide ? MAX_PLAYER_COUNT : Math.min(MAX_PLAYER_COUNT, rowCount * columnCount);
   return (
     <Stack gap="x2">
       <Row justify="space-between">
@@ -115,7 +116,6 @@ export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGrid
 
 const styles = StyleSheet.create({
   slot: { alignItems: 'center', gap: spacing.x0_5, paddingVertical: spacing.x1 },
-  name: { alignSelf: 'stretch' },
   button: { borderRadius: radii.button },
   removeBadge: {
     position: 'absolute',

@@ -46,7 +46,7 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
       <Stack align="center" gap="x0_5">
         {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
         <PlayerAvatar player={standing} size={avatarSize * scale} />
-        <StageText variant="bodyStrong" size={16} align="center" maxFontSizeMultiplier={1.5} style={styles.name}>
+        <StageText variant="bodyStrong" size={16} align="center" maxFontSizeMultiplier={1.5}>
           {name}
         </StageText>
         <PlayerStatus isAway={isAway} isOwn={isOwn} />
@@ -69,7 +69,6 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
 
 const styles = StyleSheet.create({
   column: { flex: 1, maxWidth: '36%', gap: spacing.x1_5 },
-  name: { alignSelf: 'stretch' },
   step: {
     alignItems: 'center',
     paddingTop: spacing.x1,

@@ -37,19 +37,7 @@ export function ProblemView({ problem, ...actions }: ProblemViewProps): ReactEle
   const { isCompact } = useLayout();
   const artwork = ARTWORK[problem];
   return (
-    <Screen
-      header={<ScreenHeader kind="close" />}
-      footer={
-        NETWORK_PROBLEMS.includes(problem) && (
-          <Button
-            variant="text"
-            size="medium"
-            label={messages.modes.oneDevice.title}
-            onPress={() => navigation.replace('OneDeviceSetup')}
-          />
-        )
-      }
-    >
+    <Screen header={<ScreenHeader kind="close" />}>
       <StateView
         artwork={
           'pose' in artwork ? <Mascot {...artwork} size={isCompact ? 130 : 170} /> : <StateArtwork {...artwork} />
@@ -57,6 +45,14 @@ export function ProblemView({ problem, ...actions }: ProblemViewProps): ReactEle
         {...PROBLEM_MESSAGES[problem]}
         {...actions}
       />
+      {NETWORK_PROBLEMS.includes(problem) && (
+        <Button
+          variant="text"
+          size="medium"
+          label={messages.modes.oneDevice.title}
+          onPress={() => navigation.replace('OneDeviceSetup')}
+        />
+      )}
     </Screen>
   );
 }

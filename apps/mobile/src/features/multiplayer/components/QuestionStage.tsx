@@ -1,4 +1,4 @@
-import { radii, Row, spacing, useAnnouncement, useLayout } from '@orbitling/ui';
+import { radii, Row, spacing, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -14,6 +14,11 @@ import { StageText } from './StageText';
 
 const RING_SIZE = 72;
 const PICTURE_HEIGHT = 136;
+const GRID_ROWS = [
+  [0, 1],
+  [2, 3],
+];
+const LIST_ROWS = [[0], [1], [2], [3]];
 
 type QuestionStageProps = {
   question: PublicQuestion;
@@ -56,14 +61,18 @@ export function QuestionStage({ question, deadlineMs, hasSound, status, onAnswer
         <ReadAloudButton readAloud={readAloud} />
       </Row>
       <View style={styles.answers}>
-        {choices.map((_, choiceIndex) => (
-          <View key={choiceIndex} style={{ width: isLargeText ? '100%' : '50%' }}>
-            <AnswerTile
-              question={question}
-              choiceIndex={choiceIndex}
-              isSpoken={readAloud.position?.partIndex === choiceIndex + 1}
-              onAnswer={onAnswer}
-            />
+        {(isLargeText ? LIST_ROWS : GRID_ROWS).map((choiceIndexes, rowIndex) => (
+          <View key={rowIndex} style={styles.answerRow}>
+            {choiceIndexes.map((choiceIndex) => (
+              <Stack key={choiceIndex} isFlexible>
+                <AnswerTile
+                  question={question}
+                  choiceIndex={choiceIndex}
+                  isSpoken={readAloud.position?.partIndex === choiceIndex + 1}
+                  onAnswer={onAnswer}
+                />
+              </Stack>
+            ))}
           </View>
         ))}
       </View>
@@ -73,5 +82,6 @@ export function QuestionStage({ question, deadlineMs, hasSound, status, onAnswer
 
 const styles = StyleSheet.create({
   picture: { flex: 1, borderRadius: radii.card },
-  answers: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', margin: -spacing.x1 },
+  answers: { flexGrow: 1, margin: -spacing.x1 },
+  answerRow: { flexGrow: 1, flexDirection: 'row' },
 });

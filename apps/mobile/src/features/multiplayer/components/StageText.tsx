@@ -1,5 +1,6 @@
 import { Text } from '@orbitling/ui';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStageScale } from '../useStageScale';
 
 const LINE_HEIGHT_RATIO = 1.25;
@@ -17,7 +18,11 @@ export function StageText({ size, style, ...props }: StageTextProps): ReactEleme
     <Text
       variant="title"
       {...props}
-      style={[{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }, style]}
+      style={[styles.text, { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { minWidth: 0, maxWidth: '100%' },
+});

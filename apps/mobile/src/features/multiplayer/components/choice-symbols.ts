@@ -1,19 +1,19 @@
 import type { ForegroundColor } from '@orbitling/ui';
 import type { Icon } from 'phosphor-react-native';
-import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
-import { PlanetIcon } from 'phosphor-react-native/src/icons/Planet';
-import { RocketIcon } from 'phosphor-react-native/src/icons/Rocket';
-import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
+import { TriangleIcon } from 'phosphor-react-native/src/icons/Triangle';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 
 type ChoiceSymbol = { icon: Icon; color: ForegroundColor; name: string };
 
-/** No red or green, which mean wrong and correct elsewhere in the app. */
+/** No star or moon, which a child could take for the answer, and no red or green, which mean wrong and correct. */
 const CHOICE_SYMBOLS: ChoiceSymbol[] = [
-  { icon: StarIcon, color: 'primary', name: messages.shapes.star },
-  { icon: PlanetIcon, color: 'information', name: messages.shapes.planet },
-  { icon: MoonIcon, color: 'violet', name: messages.shapes.moon },
-  { icon: RocketIcon, color: 'pink', name: messages.shapes.rocket },
+  { icon: TriangleIcon, color: 'primary', name: messages.shapes.triangle },
+  { icon: CircleIcon, color: 'information', name: messages.shapes.circle },
+  { icon: SquareIcon, color: 'violet', name: messages.shapes.square },
+  { icon: HeartIcon, color: 'pink', name: messages.shapes.heart },
 ];
 
 export function getChoiceSymbol(choiceIndex: number): ChoiceSymbol {

@@ -1,6 +1,8 @@
-import { Button, Screen, Stack, useAnnouncement } from '@orbitling/ui';
+import { Button, radii, Screen, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Columns } from '../../../components/Columns';
+import { Illustration } from '../../../components/Illustration';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { ExplanationCard } from '../components/ExplanationCard';
@@ -40,6 +42,7 @@ function AnswerCounter({ state }: { state: HostState }): ReactElement {
 
 function HostReveal({ state }: { state: HostState }): ReactElement {
   const question = getMatchQuestion(state.match, state.questionIndex);
+  const { isWide } = useLayout();
   useFeedbackEffect('complete');
   useAnnouncement(quizMessages.answerIs(question.choices[question.correctIndex] ?? ''));
   return (
@@ -49,6 +52,9 @@ function HostReveal({ state }: { state: HostState }): ReactElement {
       </StageText>
       <Columns leading={<AnswerDistribution question={question} answerCounts={countAnswersByChoice(state)} />}>
         <ExplanationCard question={question} />
+        {isWide && question.imageAsset !== undefined && (
+          <Illustration asset={question.imageAsset} aspectRatio={2} style={styles.picture} />
+        )}
       </Columns>
     </>
   );
@@ -84,3 +90,7 @@ export function HostRound({ state, onAdvance }: { state: HostState; onAdvance: (
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { borderRadius: radii.card },
+});

@@ -15,7 +15,6 @@ export function HostSetupScreen({ navigation }: ScreenProps<'HostSetup'>): React
   });
   return (
     <Screen
-      width="page"
       header={<ScreenHeader title={multiplayerMessages.modes.host.title} />}
       footer={<Button label={messages.openLobby} onPress={() => navigation.replace('HostGame', settings)} />}
     >

@@ -12,8 +12,9 @@ import { hostMessages as messages } from './host.messages';
 const QUIET_ZONE_FRACTION = 0.1;
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
-  const { isLandscape, isLargeText } = useLayout();
-  const qrSize = (isLandscape ? 160 : 118) * useStageScale();
+  const { isWide, isLargeText } = useLayout();
+  const isStacked = isWide || isLargeText;
+  const qrSize = (isWide ? 160 : 118) * useStageScale();
   return (
     <Card surface="feature">
       <Stack align="center" gap="x0_5">
@@ -32,7 +33,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
           {formatJoinCode(invitation.code)}
         </StageText>
       </Stack>
-      <Row gap="x4" justify="center" isWrapping>
+      <Row gap="x4" style={isStacked && styles.stacked}>
         <View
           accessible
           role="img"
@@ -41,7 +42,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         >
           <QRCode value={formatQrText(invitation)} size={qrSize} color={colors.background.page} />
         </View>
-        <Stack gap="x2" style={[styles.steps, isLargeText && styles.stepsBelow]}>
+        <Stack gap="x2" isFlexible={!isStacked}>
           {messages.joinSteps.map((step, index) => (
             <Row key={step} accessible gap="x2">
               <View style={styles.stepNumber}>
@@ -63,8 +64,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
 const styles = StyleSheet.create({
   code: { letterSpacing: 2 },
   qrCode: { borderRadius: radii.medium, backgroundColor: colors.foreground.default },
-  steps: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
-  stepsBelow: { flexBasis: '100%' },
+  stacked: { flexDirection: 'column' },
   stepNumber: {
     width: 24,
     height: 24,

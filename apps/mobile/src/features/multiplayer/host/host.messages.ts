@@ -6,7 +6,7 @@ export const hostMessages = {
   lobbyTitle: 'Invite players',
   codeLabel: 'Join code',
   qrCodeLabel: 'QR code for joining this game',
-  joinSteps: ['Use the same Wi-Fi', 'Tap Join a game', 'Scan or type the code'],
+  joinSteps: ['Use this Wi-Fi', 'Tap Join a game', 'Scan or type the code'],
   changeSettings: 'Change the quiz',
   waitingForPlayers: 'Waiting for players',
   lobbyStatus: (names: string[]): string => `${formatCount(names.length, 'player')}: ${names.join(', ')}`,

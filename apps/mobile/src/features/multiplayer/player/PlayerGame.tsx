@@ -1,4 +1,4 @@
-import { Button, Callout, useAnnouncement, type ButtonProps } from '@orbitling/ui';
+import { Button, Callout, Text, useAnnouncement, type ButtonProps } from '@orbitling/ui';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import type { ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
@@ -49,22 +49,30 @@ function ReconnectingNotice(): ReactElement {
   );
 }
 
-function PlayerPhaseView({ model, ...handlers }: ExitHandlers & { model: PlayerGameModel }): ReactElement {
+function PodiumFooter({ model: { connection, hasProfile } }: { model: PlayerGameModel }): ReactElement {
   const navigation = useAppNavigation();
+  return (
+    <>
+      {connection === 'open' && (
+        <Text variant="caption" color="muted" align="center">
+          {messages.stayForNextMatch}
+        </Text>
+      )}
+      {hasProfile ? <FinishButton /> : <Button label={commonMessages.done} onPress={navigation.goBack} />}
+    </>
+  );
+}
+
+function PlayerPhaseView({ model, ...handlers }: ExitHandlers & { model: PlayerGameModel }): ReactElement {
   const { snapshot, problem, ownStanding } = model;
   // The podium stays after the host has left.
   if (snapshot?.phase === 'podium') {
-    const doneButton = model.hasProfile ? (
-      <FinishButton />
-    ) : (
-      <Button label={commonMessages.done} onPress={navigation.goBack} />
-    );
     return (
       <PodiumView
         settings={snapshot}
         standings={snapshot.standings}
         ownPlayerId={ownStanding?.id}
-        footer={doneButton}
+        footer={<PodiumFooter model={model} />}
       />
     );
   }

@@ -32,6 +32,7 @@ export const playerMessages = {
   reconnectingText: 'Your seat and your points are safe.',
   gap: (points: number, name: string): string => `${formatCount(points, 'point')} behind ${name}`,
   leading: 'Nobody is ahead of you',
+  stayForNextMatch: 'Stay here if the host wants to play again.',
   leave: {
     title: 'Leave this game?',
     description: 'You keep your points if you come back before it ends.',
