@@ -23,7 +23,7 @@ captureScene('tilt-earth', 'day-night-seasons', async (page) => {
 
 captureScene('solar-storm', 'solar-storms', async (page) => {
   await dragInScene(page, [102, 272], [170, 272]);
-  await expect(getCaption(page)).toHaveValue(/shield squashes|auroras/);
+  await expect(getCaption(page)).toHaveValue(/shield bends|auroras/);
   await page.waitForTimeout(1000);
 });
 

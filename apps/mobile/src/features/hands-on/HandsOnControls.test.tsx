@@ -2,11 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { advanceTime, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
 
-async function openHandsOnPage(lessonId) {
-  const app = await renderApp({ route: 'Lesson', params: { lessonId } });
+async function openHandsOnPage(lessonId, scenario) {
+  const app = await renderApp({ scenario, route: 'Lesson', params: { lessonId } });
   while (!screen.queryByTestId('hands-on-scene')) await pressButton('Next');
   return app;
 }
+
+async function incrementSlider(name) {
+  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await advanceTime(500);
+}
+
+// Reanimated unregisters a frame callback on a timer. One that stays registered stops the next test's frame loop.
+afterEach(() => advanceTime(1));
 
 test('opening a hands-on page is not a discovery', async () => {
   const app = await openHandsOnPage('jupiter');
@@ -29,10 +39,7 @@ test('the hint disappears on first use', async () => {
 
 test('a screen reader hears the result of moving a slider', async () => {
   await openHandsOnPage('phases-and-eclipses');
-  fireEvent(screen.getByRole('slider', { name: 'Moon' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-  await advanceTime(500);
+  await incrementSlider('Moon');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('First quarter');
 });
 
@@ -41,4 +48,17 @@ test('a fired cannonball still flies under reduced motion', async () => {
   await pressButton('Fire');
   await advanceTime(1500);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Too slow: the ball lands');
+});
+
+test('a profile that reads automatically hears the caption once the page is read', async () => {
+  const app = await openHandsOnPage('phases-and-eclipses', 'auto-read');
+  await advanceTime(60_000);
+  await incrementSlider('Moon');
+  expect(app.services.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^First quarter/);
+});
+
+test('the caption does not interrupt the reading of the page', async () => {
+  const app = await openHandsOnPage('phases-and-eclipses', 'auto-read');
+  await incrementSlider('Moon');
+  expect(app.services.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^Move the Moon/);
 });

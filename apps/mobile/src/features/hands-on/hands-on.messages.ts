@@ -49,7 +49,7 @@ export const solarStormMessages = {
   stages: {
     calm: 'Pull a storm out of the Sun',
     approaching: 'Here comes the storm',
-    striking: 'The shield squashes, but holds',
+    striking: 'The shield bends but holds',
     glowing: 'The poles glow with auroras',
   },
 };

@@ -8,7 +8,7 @@ const PAINTER_METHODS = ['drawBackground', 'drawSprite', 'drawCircle', 'drawGlow
 const pointArbitrary = fc.record({ x: fc.integer({ min: -50, max: 450 }), y: fc.integer({ min: -50, max: 490 }) });
 const GESTURES = fc.sample(fc.record({ startPoint: pointArbitrary, point: pointArbitrary, frameCount: fc.nat(40) }), {
   seed: 1,
-  numRuns: 40,
+  numRuns: 120,
 });
 
 function advanceFrames(scene, startState, frameCount) {

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const DEBOUNCE_MS = 300;
 
-/** Copies `source` into React state once it stops changing, so that a drag causes no commits. */
+/** Copies `source` into React state once it stops changing, so that a moving finger causes no commits. */
 export function useSettledValue<Value>(source: DerivedValue<Value>, initialValue: Value): Value {
   const [settledValue, setSettledValue] = useState(initialValue);
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);

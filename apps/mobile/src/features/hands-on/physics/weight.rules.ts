@@ -1,5 +1,5 @@
-/** m/s², from NASA's planetary fact sheets. Jupiter's is at its cloud tops. */
-const SURFACE_GRAVITY = { moon: 1.62, mars: 3.71, earth: 9.8, jupiter: 24.79 };
+/** m/s², from NASA's planetary fact sheet. Jupiter's is at the cloud tops of its spinning equator. */
+const SURFACE_GRAVITY = { moon: 1.6, mars: 3.7, earth: 9.8, jupiter: 23.1 };
 /** m/s. It lifts a jumper 30 cm on Earth. */
 const TAKEOFF_SPEED = 2.425;
 
