@@ -12,7 +12,9 @@ async function openSection(page: Page, name: string): Promise<void> {
 
 captureScreen('rewards-new-certificates', REWARDS, async (page) => {
   await saveScreenshot(page, 'rewards-new');
-  await pressButton(page, 'Mystery card 1');
+  await getButton(page, /^Mystery card/)
+    .first()
+    .click();
   await saveScreenshot(page, 'rewards-missing-card');
   await pressButton(page, 'Close');
   await openSection(page, 'Certificates');

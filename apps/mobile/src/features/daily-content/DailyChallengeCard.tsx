@@ -15,12 +15,12 @@ const MASCOT_ASSETS = { ready: 'mascot/wave', 'in-progress': 'mascot/think', don
 /** `isPrimary` gives the card its screen's solid button. */
 export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const { isCompact, isLargeText } = useLayout();
+  const { isLargeText } = useLayout();
   const { status, answerCount } = useChallengeState();
   return (
     <Row gap="x1" style={styles.card}>
       {!isLargeText && <Illustration asset="rewards/challenge-sky" fit="cover" style={StyleSheet.absoluteFill} />}
-      <Stack align="flex-start" isFlexible>
+      <Stack align="flex-start" style={styles.content}>
         <Stack gap="x1" style={styles.summary}>
           <Text variant="captionStrong" color="primary" role="heading">
             {messages.title}
@@ -46,7 +46,7 @@ export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): React
           />
         )}
       </Stack>
-      {!isLargeText && <Illustration asset={MASCOT_ASSETS[status]} size={isCompact ? 96 : 146} style={styles.mascot} />}
+      {!isLargeText && <Illustration asset={MASCOT_ASSETS[status]} size={146} style={styles.mascot} />}
     </Row>
   );
 }
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.background.feature,
   },
+  content: { flexGrow: 1, width: 170 },
   summary: { alignSelf: 'stretch' },
-  mascot: { marginTop: -spacing.x3, marginRight: -spacing.x2 },
+  mascot: { flexShrink: 1, marginTop: -spacing.x3, marginRight: -spacing.x2 },
 });

@@ -26,9 +26,14 @@ export function TodayInSpaceCard(): ReactElement {
         </View>
         <Stack gap="x0_5" isFlexible>
           <Text variant="captionStrong" color="primary" role="heading">
-            {messages.eyebrow(entry.year)}
+            {messages.title}
           </Text>
-          <Text variant="heading">{messages.yearsAgo(countYearsSince(entry, today))}</Text>
+          <Row gap="x1_5" align="baseline" isWrapping>
+            <Text variant="heading">{entry.year}</Text>
+            <Text variant="caption" color="muted">
+              {messages.yearsAgo(countYearsSince(entry, today))}
+            </Text>
+          </Row>
         </Stack>
         <ReadAloudButton readAloud={readAloud} />
       </Row>

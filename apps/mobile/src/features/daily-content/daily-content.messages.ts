@@ -6,7 +6,7 @@ export const challengeMessages = {
   title: 'Daily Challenge',
   headlines: {
     ready: 'Five questions.\nReady to fly?',
-    'in-progress': "You're on your way",
+    'in-progress': 'On your way',
     done: 'Mission complete',
   },
   actions: { ready: `Play · ${XP_AWARDS.dailyChallenge} XP`, 'in-progress': 'Keep flying' },
@@ -23,7 +23,7 @@ export const pictureMessages = {
 };
 
 export const eventMessages = {
-  eyebrow: (year: number): string => `Today in Space · ${year}`,
+  title: 'Today in Space',
   spokenDate: (date: string, year: number): string => `${date}, ${year}`,
   yearsAgo: (yearCount: number): string => (yearCount > 0 ? `${formatCount(yearCount, 'year')} ago` : 'This year'),
 };

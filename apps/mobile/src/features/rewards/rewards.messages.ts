@@ -24,7 +24,7 @@ export const rankMessages = {
     courses.length > 0 ? `Pass ${formatCourseTitles(courses)} to rank up` : 'You reached the top rank',
   requirement: (courses: readonly Course[]): string => `Pass ${formatCourseTitles(courses)}`,
   status: (rankIndex: number, status: string): string => `Rank ${rankIndex + 1} · ${status}`,
-  statuses: { reached: 'Reached', current: 'You are here', next: 'Up next', later: 'Still ahead' },
+  statuses: { reached: 'Reached', current: 'Your rank', next: 'Up next', later: 'Still ahead' },
   openCourse: (courseTitle: string): string => `Go to ${courseTitle}`,
 };
 
@@ -34,9 +34,9 @@ export const streakMessages = {
   best: (streakDays: number): string => `Best: ${formatCount(streakDays, 'day')}`,
   nextCard: (daysUntilCard: number | null, isTodayDone: boolean): string => {
     if (daysUntilCard === null) return "You earned this week's star card";
-    if (daysUntilCard === 0) return 'Finish a lesson or quiz for a new card today';
+    if (daysUntilCard === 0) return 'Learn today to get a new card';
     const countdown = daysUntilCard === 1 ? 'New card tomorrow' : `New card in ${daysUntilCard} days`;
-    return `${isTodayDone ? 'Done for today' : 'Finish a lesson or quiz'} · ${countdown}`;
+    return `${isTodayDone ? 'Done for today' : 'Learn today'} · ${countdown}`;
   },
   week: (doneCount: number): string => `${doneCount} of ${STREAK_DAYS_PER_CARD} days toward a star card`,
 };

@@ -31,7 +31,7 @@ export function ZoomablePicture({ asset, description, viewport, pictureZoom }: Z
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, drag))}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={zoomStyle}>
-          <Illustration asset={asset} description={description} style={frame.picture} />
+          <Illustration asset={asset} description={description} allowDownscaling={false} style={frame.picture} />
         </Animated.View>
       </View>
     </GestureDetector>

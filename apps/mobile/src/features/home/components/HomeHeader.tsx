@@ -1,5 +1,4 @@
-import { IconButton, PressableSurface, radii, Row, spacing, Stack, Text, useLayout } from '@orbitling/ui';
-import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { PressableSurface, radii, Row, spacing, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
@@ -7,6 +6,7 @@ import { Avatar } from '../../profiles/Avatar';
 import { getDisplayName } from '../../profiles/profiles.messages';
 import { useActiveProfile } from '../../profiles/useActiveProfile';
 import { StreakPill } from '../../rewards/StreakPill';
+import { SettingsButton } from '../../settings/SettingsButton';
 import { homeMessages as messages } from '../home.messages';
 
 /** On a phone, in UTF-16 code units: a longer name takes smaller text, and then a row of its own. */
@@ -37,12 +37,7 @@ export function HomeHeader(): ReactElement {
         </PressableSurface>
         <Stack isFlexible>{isInline && greeting}</Stack>
         <StreakPill />
-        <IconButton
-          icon={GearSixIcon}
-          weight="fill"
-          label={messages.settings}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <SettingsButton />
       </Row>
       {!isInline && greeting}
     </Stack>

@@ -3,7 +3,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 const { cyan, pink, primary, default: white } = colors.foreground;
 const BAND_COLORS = [`${cyan}00`, `${cyan}38`, `${white}8C`, `${primary}47`, `${pink}38`, `${pink}00`] as const;
@@ -11,8 +18,15 @@ const SWEEP_PERIOD_MS = 6000;
 const MAX_TILT_DEGREES = 14;
 const ACTIVATION_DISTANCE = 6;
 
+type CardShimmerProps = {
+  width: number;
+  /** Receives whether the latest touch became a drag, so that its release does not count as a tap. */
+  wasDragged: SharedValue<boolean>;
+  children: ReactNode;
+};
+
 /** A band of light sweeps over its child. While a finger is down, the band follows it and the child tilts toward it. */
-export function CardShimmer({ width, children }: { width: number; children: ReactNode }): ReactElement {
+export function CardShimmer({ width, wasDragged, children }: CardShimmerProps): ReactElement {
   const maxTiltDegrees = useIsReducedMotion() ? 0 : MAX_TILT_DEGREES;
   const sweep = useOscillation(SWEEP_PERIOD_MS);
   /** −1 at the left edge, 1 at the right edge. */
@@ -28,8 +42,10 @@ export function CardShimmer({ width, children }: { width: number; children: Reac
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onBegin((event) => {
       trackTouch(event);
+      wasDragged.set(false);
       touchProgress.set(withTiming(1));
     })
+    .onStart(() => wasDragged.set(true))
     .onUpdate(trackTouch)
     .onFinalize(() => touchProgress.set(withTiming(0)));
   const tiltStyle = useAnimatedStyle(() => ({

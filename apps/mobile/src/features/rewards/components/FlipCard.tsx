@@ -11,7 +11,7 @@ import {
 } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Illustration } from '../../../components/Illustration';
 import { CARD_ASPECT_RATIO, CARD_FLIP_DURATION_MS, CARD_SIDES, type CardSide } from '../rewards.constants';
 import { cardMessages as messages } from '../rewards.messages';
@@ -60,6 +60,7 @@ type FlipCardProps = { card: StarCard; side: CardSide; onPress: () => void };
 /** A full-size card that turns to `side`, with a hint under it. Under reduced motion its sides cross-fade. */
 export function FlipCard({ card, side, onPress }: FlipCardProps): ReactElement {
   const layout = useLayout();
+  const wasDragged = useSharedValue(false);
   const position = useEasedValue(CARD_SIDES.indexOf(side), { durationMs: CARD_FLIP_DURATION_MS });
   const width = clamp(
     Math.min(layout.width - RESERVED_SIZE.width, (layout.height - RESERVED_SIZE.height) * CARD_ASPECT_RATIO),
@@ -67,24 +68,40 @@ export function FlipCard({ card, side, onPress }: FlipCardProps): ReactElement {
     MAX_WIDTH,
   );
   const isLegendary = card.rarity === 'legendary';
+  const isShimmering = isLegendary && side === 'picture';
   const picture = <CardPicture card={card} size="large" />;
   useAnnouncement(side === 'fact' ? card.fact : null);
 
+  function onCardPress(): void {
+    if (wasDragged.get()) wasDragged.set(false);
+    else onPress();
+  }
+
   return (
     <Stack align="center" style={styles.container}>
-      <Pressable role="button" onPress={onPress} style={{ width, minHeight: width / CARD_ASPECT_RATIO }}>
+      <Pressable
+        role="button"
+        onPress={onCardPress}
+        style={({ pressed }) => [{ width, minHeight: width / CARD_ASPECT_RATIO }, pressed && styles.pressed]}
+      >
         <Face side="sealed" shownSide={side} position={position}>
           <Illustration asset="rewards/card-back" description={messages.sealed} fit="cover" style={styles.back} />
         </Face>
         <Face side="picture" shownSide={side} position={position}>
-          {isLegendary ? <CardShimmer width={width}>{picture}</CardShimmer> : picture}
+          {isLegendary ? (
+            <CardShimmer width={width} wasDragged={wasDragged}>
+              {picture}
+            </CardShimmer>
+          ) : (
+            picture
+          )}
         </Face>
         <Face side="fact" shownSide={side} position={position}>
           <CardFact card={card} width={width} />
         </Face>
       </Pressable>
       <Text variant="caption" color="muted" align="center">
-        {isLegendary && side === 'picture' ? messages.shimmerHint : messages.sideHints[side]}
+        {isShimmering ? messages.shimmerHint : messages.sideHints[side]}
       </Text>
     </Stack>
   );
@@ -92,6 +109,7 @@ export function FlipCard({ card, side, onPress }: FlipCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.x2 },
+  pressed: { transform: [{ scale: 0.98 }] },
   shownFace: { flexGrow: 1, zIndex: 1 },
   hiddenFace: { overflow: 'hidden', pointerEvents: 'none' },
   back: { flexGrow: 1, borderRadius: radii.card },
