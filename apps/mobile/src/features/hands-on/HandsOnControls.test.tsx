@@ -52,7 +52,7 @@ test('a fired cannonball still flies under reduced motion', async () => {
 
 test('a profile that reads automatically hears the caption once the page is read', async () => {
   const app = await openHandsOnPage('phases-and-eclipses', 'auto-read');
-  await advanceTime(60_000);
+  await advanceTime(30_000);
   await incrementSlider('Moon');
   expect(app.services.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^First quarter/);
 });

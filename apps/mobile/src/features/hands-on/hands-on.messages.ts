@@ -160,7 +160,7 @@ export const measureParallaxMessages = {
 
 export const stretchUniverseMessages = {
   description:
-    'Galaxies sit on a grid of space. As the grid stretches, every galaxy moves away from the one that you are in.',
+    'Galaxies sit on a grid of space. As the grid stretches, every galaxy moves away from the one that you are in. Hop takes you to the next galaxy.',
   space: 'Space',
   hop: 'Hop',
   home: 'You',

@@ -2,7 +2,7 @@ import { FULL_TURN, RADIANS_PER_DEGREE } from '../geometry.rules';
 
 export type Hemisphere = 'north' | 'south';
 
-export type Season = 'summer' | 'fall' | 'winter' | 'spring' | 'seasonless';
+type Season = 'summer' | 'fall' | 'winter' | 'spring' | 'seasonless';
 
 export const EARTH_TILT_DEGREES = 23.4;
 export const MONTHS_PER_YEAR = 12;
