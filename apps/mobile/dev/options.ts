@@ -9,6 +9,29 @@ export const optionsSchema = z.object({
   printer: z.enum(['working', 'cancelled', 'failing']).default('working'),
   sharing: z.enum(['working', 'failing']).default('working'),
   speech: z.enum(['working', 'no-word-events', 'no-voice']).default('working'),
+  feed: z
+    .enum(['working', 'slow', 'timing-out', 'failing', 'rate-limited', 'captive-portal', 'unexpected-shape', 'empty'])
+    .default('working'),
+  billing: z
+    .enum([
+      'trial',
+      'expired',
+      'subscribed',
+      'lifetime',
+      'lapsed',
+      'slow',
+      'offline',
+      'refusing',
+      'pending',
+      'cancelled',
+      'offline-empty',
+    ])
+    .default('trial'),
+  notifications: z.enum(['prompt', 'granted', 'denied', 'failing']).default('prompt'),
+  localNetwork: z.enum(['granted', 'prompt', 'denied']).default('granted'),
+  discovery: z.enum(['working', 'never-resolves']).default('working'),
+  camera: z.enum(['prompt', 'granted', 'denied', 'failing']).default('prompt'),
+  sockets: z.enum(['working', 'isolated', 'port-in-use', 'listen-failing']).default('working'),
 });
 
 export type FakeOptions = z.infer<typeof optionsSchema>;

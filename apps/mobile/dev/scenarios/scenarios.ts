@@ -1,11 +1,17 @@
 import type { KeyValueStorage } from '../../src/platform/key-value-storage.types';
 import { RecordStore } from '../../src/platform/records/record.store';
 import { createMemoryStorage } from '../key-value-storage.fake';
+import { FEEDS_SCENARIOS } from './feeds.scenarios';
 import type { Scenario } from './learner-builder';
 import { LEARNING_SCENARIOS } from './learning.scenarios';
+import { REWARDS_SCENARIOS } from './rewards.scenarios';
+import { ROCKET_LAB_SCENARIOS } from './rocket-lab.scenarios';
 
 export const SCENARIOS: Record<string, Scenario> = {
   ...LEARNING_SCENARIOS,
+  ...REWARDS_SCENARIOS,
+  ...FEEDS_SCENARIOS,
+  ...ROCKET_LAB_SCENARIOS,
 };
 
 /** Replaces everything in `storage` with the scenario's records. */

@@ -1,15 +1,23 @@
 import type { AudioPlayer } from './audio-player.types';
+import type { Billing } from './billing.types';
 import type { Clock } from './clock.types';
+import type { DocumentPicker } from './document-picker.types';
+import type { Feed } from './feed.types';
 import type { Haptics } from './haptics.types';
 import type { ImageCapture } from './image-capture.types';
+import type { KeepAwake } from './keep-awake.types';
 import type { KeyValueStorage } from './key-value-storage.types';
 import type { NetworkInfo } from './network-info.types';
+import type { NotificationScheduler } from './notification-scheduler.types';
 import type { PhotoLibrary } from './photo-library.types';
 import type { Printer } from './printer.types';
+import type { QrScanner } from './qr-scanner.types';
 import type { RandomSource } from './random-source.types';
+import type { ServiceDiscovery } from './service-discovery.types';
 import type { ShareSheet } from './share-sheet.types';
 import type { SpeechSynthesizer } from './speech-synthesizer.types';
 import type { SystemLinks } from './system-links.types';
+import type { TcpTransport } from './tcp-transport.types';
 
 /** Every device resource that the app uses. An entry point passes them to `App`. */
 export type Services = {
@@ -25,4 +33,12 @@ export type Services = {
   shareSheet: ShareSheet;
   systemLinks: SystemLinks;
   speechSynthesizer: SpeechSynthesizer;
+  feed: Feed;
+  billing: Billing;
+  notificationScheduler: NotificationScheduler;
+  tcpTransport: TcpTransport;
+  serviceDiscovery: ServiceDiscovery;
+  qrScanner: QrScanner;
+  keepAwake: KeepAwake;
+  documentPicker: DocumentPicker;
 };

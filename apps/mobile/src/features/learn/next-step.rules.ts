@@ -1,4 +1,4 @@
-import { COURSES, getCourse, getLessonSummary, type Course } from '@orbitling/content';
+import { COURSES, getLessonSummary, type Course } from '@orbitling/content';
 import type { Progress } from '../progress/progress.types';
 
 export type NextStep =
@@ -13,8 +13,8 @@ export function getCourseStep(progress: Progress, course: Course): NextStep | nu
 
 /** Continues the course that was read last, and otherwise the first unfinished one. */
 export function getNextStep(progress: Progress): NextStep {
-  const lastLessonId = Object.keys(progress.readLessons).at(-1);
-  const courses = lastLessonId ? [getCourse(getLessonSummary(lastLessonId).courseId), ...COURSES] : COURSES;
+  const lastLessonId = Object.keys(progress.readLessons).at(-1) ?? '';
+  const courses = [...COURSES.filter(({ lessonIds }) => lessonIds.includes(lastLessonId)), ...COURSES];
   return courses.map((course) => getCourseStep(progress, course)).find(Boolean) ?? { kind: 'quiz' };
 }
 

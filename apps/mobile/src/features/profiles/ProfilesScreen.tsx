@@ -1,7 +1,6 @@
-import { Button, Screen, spacing, useLayout, useScreenContentStyle } from '@orbitling/ui';
+import { Button, Screen, Stack, useLayout } from '@orbitling/ui';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import { Mascot } from '../../components/Mascot';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { CertificateOwnerSheet } from '../access/CertificateOwnerSheet';
@@ -9,16 +8,15 @@ import { LockedNotice } from '../access/LockedNotice';
 import { SettingsButton } from '../settings/SettingsButton';
 import { ProfileRow } from './components/ProfileRow';
 import { Welcome } from './components/Welcome';
+import { ProfileList } from './ProfileList';
 import { profileMessages as messages } from './profiles.messages';
 import { useProfiles } from './useProfiles';
 
 export function ProfilesScreen(): ReactElement {
   const model = useProfiles();
-  const { isWide, isCompact } = useLayout();
-  const contentStyle = useScreenContentStyle('page');
+  const { isCompact } = useLayout();
   if (model.profiles.length === 0) return <Welcome onCreate={model.onAdd} />;
 
-  const columnCount = isWide ? 2 : 1;
   return (
     <>
       <Screen
@@ -32,26 +30,23 @@ export function ProfilesScreen(): ReactElement {
         }
         footer={<Button icon={PlusCircleIcon} label={messages.add} onPress={model.onAdd} />}
       >
-        <FlatList
-          key={columnCount}
-          data={model.profiles}
-          numColumns={columnCount}
-          columnWrapperStyle={isWide ? styles.columns : undefined}
-          contentContainerStyle={contentStyle}
-          ListHeaderComponent={
-            model.isLocked ? (
-              <LockedNotice mascotSize={isCompact ? 72 : 130} onOpenCertificates={model.onOpenCertificates} />
-            ) : (
-              <Mascot pose="wave" size={130} />
-            )
+        <ProfileList
+          profiles={model.profiles}
+          header={
+            <Stack align="center">
+              {model.isLocked ? (
+                <LockedNotice mascotSize={isCompact ? 72 : 130} onOpenCertificates={model.onOpenCertificates} />
+              ) : (
+                <Mascot pose="wave" size={130} />
+              )}
+            </Stack>
           }
-          ListHeaderComponentStyle={styles.mascot}
-          renderItem={({ item }) => (
+          renderProfile={(profile) => (
             <ProfileRow
-              profile={item}
-              isActive={item.id === model.activeProfileId}
-              onSelect={() => model.onSelect(item.id)}
-              onEdit={() => model.onEdit(item.id)}
+              profile={profile}
+              isActive={profile.id === model.activeProfileId}
+              onSelect={() => model.onSelect(profile.id)}
+              onEdit={() => model.onEdit(profile.id)}
             />
           )}
         />
@@ -66,8 +61,3 @@ export function ProfilesScreen(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { gap: spacing.x3 },
-  mascot: { alignItems: 'center' },
-});

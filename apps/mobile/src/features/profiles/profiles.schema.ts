@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { instantSchema } from '../../platform/instant.schema';
 import { MAX_NAME_CODE_UNITS } from './name.rules';
 import { AVATAR_NAMES } from './profiles.constants';
 
@@ -12,7 +13,7 @@ export const profileSchema = z.object({
   id: z.string(),
   name: z.string().max(MAX_NAME_CODE_UNITS),
   avatarId: avatarIdSchema,
-  createdAt: z.string(),
+  createdAt: instantSchema,
   isAutoReadEnabled: z.boolean(),
 });
 

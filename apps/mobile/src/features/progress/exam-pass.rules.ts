@@ -1,4 +1,4 @@
-import { getCourse, getRankTitle } from '@orbitling/content';
+import { COURSES, getCourse, getRankTitle } from '@orbitling/content';
 import type { LocalDate } from '../../platform/local-date.rules';
 import { hasPrintableText } from '../profiles/name.rules';
 import { countCorrect } from './answers.rules';
@@ -14,9 +14,10 @@ export function issuePendingCertificates(progress: Progress, learnerName: string
   if (!hasPrintableText(learnerName)) return progress;
   const passedExams = { ...progress.passedExams };
   const certificates = { ...progress.certificates };
-  for (const [courseId, pass] of Object.entries(passedExams)) {
-    if (!pass.isCertificatePending) continue;
-    const rankTitle = getRankTitle(getCourse(courseId).rankAwarded);
+  for (const { id: courseId, rankAwarded } of COURSES) {
+    const pass = passedExams[courseId];
+    if (!pass?.isCertificatePending) continue;
+    const rankTitle = getRankTitle(rankAwarded);
     certificates[courseId] = { courseId, nameOnCertificate: learnerName, rankTitle, issuedOn: pass.passedOn };
     passedExams[courseId] = { ...pass, isCertificatePending: false };
   }

@@ -13,7 +13,7 @@ export function getProgressRecord(profileId: string): RecordDefinition<Progress>
   return { key: getProfileKey(profileId, 'progress'), schema: progressSchema, initialValue: INITIAL_PROGRESS };
 }
 
-function getAttemptChunkRecord(profileId: string, chunkIndex: number): RecordDefinition<Attempt[]> {
+export function getAttemptChunkRecord(profileId: string, chunkIndex: number): RecordDefinition<Attempt[]> {
   return { key: getProfileKey(profileId, `attempts/${chunkIndex}`), schema: attemptChunkSchema, initialValue: [] };
 }
 
@@ -21,4 +21,13 @@ function getAttemptChunkRecord(profileId: string, chunkIndex: number): RecordDef
 export function appendAttempt(records: RecordStore, profileId: string, attemptIndex: number, attempt: Attempt): void {
   const chunkRecord = getAttemptChunkRecord(profileId, Math.floor(attemptIndex / ATTEMPTS_PER_CHUNK));
   records.write(chunkRecord, [...records.read(chunkRecord), attempt]);
+}
+
+/** Newest first, from the last two chunks. */
+export function readRecentAttempts(records: RecordStore, profileId: string): Attempt[] {
+  const chunkCount = Math.ceil(records.read(getProgressRecord(profileId)).counters.attempts / ATTEMPTS_PER_CHUNK);
+  return [chunkCount - 2, chunkCount - 1]
+    .filter((chunkIndex) => chunkIndex >= 0)
+    .flatMap((chunkIndex) => records.read(getAttemptChunkRecord(profileId, chunkIndex)))
+    .reverse();
 }

@@ -1,9 +1,10 @@
 import { CATEGORIES, DISCOVERY_TOPICS, RANK_TITLES } from '@orbitling/content';
 import { z } from 'zod/v3';
+import { instantSchema } from '../../platform/instant.schema';
+import { MAX_NAME_CODE_UNITS } from '../profiles/name.rules';
 
 const countSchema = z.number().int().min(0);
 const localDateSchema = z.string().date();
-const instantSchema = z.string().regex(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
 const rankIndexSchema = countSchema.max(RANK_TITLES.length - 1);
 
 const rewardSchema = z.discriminatedUnion('kind', [
@@ -14,7 +15,7 @@ const rewardSchema = z.discriminatedUnion('kind', [
 
 const certificateSchema = z.object({
   courseId: z.string(),
-  nameOnCertificate: z.string(),
+  nameOnCertificate: z.string().max(MAX_NAME_CODE_UNITS),
   rankTitle: z.string(),
   issuedOn: localDateSchema,
 });

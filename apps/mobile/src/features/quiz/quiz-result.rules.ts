@@ -9,13 +9,16 @@ export function gradeScore(score: number, total: number): ScoreGrade {
   return score / total >= 0.6 ? { name: 'good', starCount: 2 } : { name: 'low', starCount: 1 };
 }
 
-/** The missed questions under the lesson that teaches them, with the most missed lesson first. */
-export function groupMissesByLesson({ items }: Session): { lessonId: string; questionIds: string[] }[] {
-  const missedQuestions = items.filter((item) => !isItemCorrect(item)).map(({ questionId }) => getQuestion(questionId));
-  return [...new Set(missedQuestions.map(({ lessonId }) => lessonId))]
-    .map((lessonId) => ({
-      lessonId,
-      questionIds: missedQuestions.filter((question) => question.lessonId === lessonId).map(({ id }) => id),
-    }))
+type LessonGroup = { lessonId: string; questionIds: string[] };
+
+/** Questions under the lesson that teaches them, with the largest group first. */
+export function groupByLesson(questionIds: readonly string[]): LessonGroup[] {
+  const getLessonId = (questionId: string): string => getQuestion(questionId).lessonId;
+  return [...new Set(questionIds.map(getLessonId))]
+    .map((lessonId) => ({ lessonId, questionIds: questionIds.filter((id) => getLessonId(id) === lessonId) }))
     .sort((first, second) => second.questionIds.length - first.questionIds.length);
+}
+
+export function groupMissesByLesson({ items }: Session): LessonGroup[] {
+  return groupByLesson(items.filter((item) => !isItemCorrect(item)).map(({ questionId }) => questionId));
 }

@@ -38,7 +38,7 @@ export function ProfileRow({ profile, isActive, onSelect, onEdit }: ProfileRowPr
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
+    flexGrow: 1,
     paddingRight: spacing.x3,
     borderRadius: radii.card,
     borderWidth: 2,

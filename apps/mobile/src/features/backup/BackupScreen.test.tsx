@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { doublePress, passParentGate, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
+import { RecordStore } from '../../platform/records/record.store';
+import { readProfiles } from '../profiles/profiles.service';
+
+const BACKUP = { scenario: 'week', route: 'Backup' };
+
+function queueFile({ documentPicker }, text) {
+  documentPicker.queuedDocuments.push({
+    sizeBytes: text.length,
+    readBytes: async () => new TextEncoder().encode(text),
+  });
+}
+
+test.each(['Save a backup', 'Restore from a backup'])('"%s" is behind the parent gate', async (action) => {
+  await renderApp(BACKUP);
+
+  await pressButton(action);
+
+  expect(screen.getByText('Ask a grown-up')).toBeOnTheScreen();
+});
+
+test('only the chosen profiles are added, once each', async () => {
+  const { services } = await renderApp(BACKUP);
+  await pressButton('Save a backup');
+  await passParentGate();
+  queueFile(services, services.shareSheet.sharedFiles[0].contents);
+
+  await pressButton('Restore from a backup');
+  await pressControl('switch', 'Kenji');
+  await doublePress(screen.getByRole('button', { name: 'Add 1 profile' }));
+
+  expect(readProfiles(new RecordStore(services.storage)).map(({ name }) => name)).toEqual(['Kenji', 'Mia', 'Mia']);
+});
+
+test('a damaged file gets a message that names the cause', async () => {
+  const { services } = await renderApp(BACKUP);
+  queueFile(services, '{"format":"orbitling-backup","vers');
+
+  await pressButton('Restore from a backup');
+  await passParentGate();
+
+  expect(screen.getByText('That backup is damaged')).toBeOnTheScreen();
+});

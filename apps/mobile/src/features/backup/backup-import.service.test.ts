@@ -1,0 +1,93 @@
+import { createMemoryStorage } from '../../../dev/key-value-storage.fake';
+import { seedScenario } from '../../../dev/scenarios/scenarios';
+import { RecordStore } from '../../platform/records/record.store';
+import { readProfiles } from '../profiles/profiles.service';
+import { readRecentAttempts } from '../progress/progress.repository';
+import { readProgress } from '../progress/progress.service';
+import { createBackup } from './backup-export.service';
+import { addBackupProfile, readBackup } from './backup-import.service';
+
+const NOW = new Date('2027-01-08T10:00');
+
+function createWeekStorage() {
+  const storage = createMemoryStorage();
+  seedScenario('week', storage, NOW);
+  return storage;
+}
+
+const BACKUP_TEXT = createBackup(new RecordStore(createWeekStorage()));
+
+function readText(text, encoding = 'utf8') {
+  const bytes = Buffer.from(text, encoding);
+  return readBackup({ sizeBytes: bytes.length, readBytes: async () => bytes });
+}
+
+describe('a backup that is restored on the device that made it', () => {
+  let storage;
+
+  beforeEach(async () => {
+    storage = createWeekStorage();
+    const [, mia] = await readText(BACKUP_TEXT);
+    addBackupProfile(new RecordStore(storage), mia, 'copy', NOW);
+  });
+
+  test('adds a new profile', () => {
+    expect(readProfiles(new RecordStore(storage))).toMatchObject([
+      { id: 'kenji' },
+      { id: 'mia' },
+      { id: 'copy', name: 'Mia' },
+    ]);
+  });
+
+  test.each([
+    ['progress', readProgress],
+    ['history', readRecentAttempts],
+  ])('has the same %s', (_, readValue) => {
+    expect(readValue(new RecordStore(storage), 'copy')).toEqual(readValue(new RecordStore(storage), 'mia'));
+  });
+
+  test('changes no existing record', () => {
+    const originalStorage = createWeekStorage();
+    const keys = originalStorage.getKeys();
+
+    expect(keys.map(storage.getString)).toEqual(keys.map(originalStorage.getString));
+  });
+});
+
+test('a backup does not carry the purchase', () => {
+  const storage = createWeekStorage();
+  storage.setString('billing/entitlement', '{"version":1,"data":{"status":"lifetime"}}');
+
+  expect(createBackup(new RecordStore(storage))).toBe(BACKUP_TEXT);
+});
+
+test.each([
+  ['a byte order mark', `\uFEFF${BACKUP_TEXT}`],
+  ['indentation and CRLF line ends', `${JSON.stringify(JSON.parse(BACKUP_TEXT), null, 2)}\n`.replaceAll('\n', '\r\n')],
+])('a file with %s reads like a clean one', async (_, text) => {
+  expect(await readText(text)).toEqual(await readText(BACKUP_TEXT));
+});
+
+test.each([
+  ['an empty file', '', 'not-a-backup'],
+  ['other JSON', '{"profiles":[]}', 'not-a-backup'],
+  ['a truncated backup', BACKUP_TEXT.slice(0, 2000), 'damaged'],
+  ['a rank out of range', BACKUP_TEXT.replace('"rankIndex":3', '"rankIndex":30'), 'damaged'],
+  ['a name of 25 letters', BACKUP_TEXT.replace('"name":"Mia"', `"name":"${'W'.repeat(25)}"`), 'damaged'],
+  ['a newer file version', '{"format":"orbitling-backup","version":2}', 'newer'],
+  ['a newer record version', BACKUP_TEXT.replace('"progress":{"version":1', '"progress":{"version":2'), 'newer'],
+  ['a record that this release does not know', BACKUP_TEXT.replace('"attempts/0"', '"stickers"'), 'newer'],
+  ['a backup without profiles', '{"format":"orbitling-backup","version":1,"profiles":[]}', 'empty'],
+])('%s is refused', async (_, text, problem) => {
+  await expect(readText(text)).rejects.toMatchObject({ problem });
+});
+
+test('a file saved as UTF-16 is refused for its encoding', async () => {
+  await expect(readText(`\uFEFF${BACKUP_TEXT}`, 'utf16le')).rejects.toMatchObject({ problem: 'not-utf-8' });
+});
+
+test('a file over 100 MB is refused without being read', async () => {
+  const readBytes = () => Promise.reject(new Error('The file was read'));
+
+  await expect(readBackup({ sizeBytes: 100_000_001, readBytes })).rejects.toMatchObject({ problem: 'too-large' });
+});

@@ -1,0 +1,12 @@
+import type { Profile } from '../profiles/profiles.schema';
+import type { Progress } from '../progress/progress.types';
+
+export type BackupProblem = 'too-large' | 'unopenable' | 'not-utf-8' | 'not-a-backup' | 'damaged' | 'newer' | 'empty';
+
+/** One learner of a backup file, migrated and validated. */
+export type BackupProfile = {
+  details: Profile;
+  progress: Progress;
+  /** The remaining records, by name. */
+  otherRecords: Map<string, unknown>;
+};

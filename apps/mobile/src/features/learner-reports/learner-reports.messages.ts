@@ -1,0 +1,32 @@
+import { formatCount } from '../../platform/number-format.rules';
+
+export const reportMessages = {
+  title: 'Learner progress',
+  reportTitle: 'Progress report',
+  emptyTitle: 'No learners yet',
+  emptyText: 'Each profile gets its own report here.',
+  addProfile: 'Add a profile',
+  summary: (lessonCount: number, certificateCount: number): string =>
+    `${formatCount(lessonCount, 'lesson')} · ${formatCount(certificateCount, 'certificate')}`,
+  lastActive: (date: string | null): string => (date ? `Last active ${date}` : 'Not started yet'),
+  printAll: (certificateCount: number): string => `Print ${formatCount(certificateCount, 'certificate')}`,
+  certificates: 'See the certificates',
+  stats: { lessons: 'lessons', accuracy: 'correct', streak: 'best streak' },
+  fraction: (count: number, total: number): string => `${count} of ${total}`,
+  percent: (fraction: number | null): string => (fraction === null ? '–' : `${Math.round(fraction * 100)}%`),
+  days: (dayCount: number): string => formatCount(dayCount, 'day'),
+  practice: 'What to practice next',
+  missCount: (missCount: number): string => `${formatCount(missCount, 'missed question')} to revisit`,
+  nextLesson: 'The next unread lesson',
+  nextExam: 'Ready for the final exam',
+  allDone: 'Every course is passed. Quizzes and the Daily Challenge keep it fresh.',
+  accuracy: 'Accuracy by topic',
+  topicScore: (percent: string, answerCount: number): string => `${percent} of ${answerCount}`,
+  noAnswers: 'Scores appear after the first quiz or exam.',
+  courses: 'Courses',
+  recent: 'Recent activity',
+  noActivity: 'Finished lessons, quizzes and exams appear here.',
+  lessonRead: 'Lesson read',
+  attemptKinds: { quiz: 'Quiz', daily: 'Daily Challenge', exam: 'Exam' },
+  examResults: { passed: 'Passed', failed: 'Not yet' },
+};
