@@ -1,6 +1,6 @@
 import { getRangeFraction, interpolateValue } from '../geometry.rules';
 
-export type StormStage = 'calm' | 'approaching' | 'striking' | 'glowing';
+type StormStage = 'calm' | 'approaching' | 'striking' | 'glowing';
 
 /** Seconds after a storm is sent. */
 export const STORM_TIMELINE = { arrival: 1, peak: 1.8, passing: 3.6, passed: 5, fading: 7, end: 8 };
