@@ -1,11 +1,11 @@
 import { Button, radii, Screen, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Columns } from '../../../components/Columns';
 import { Illustration } from '../../../components/Illustration';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { ExplanationCard } from '../components/ExplanationCard';
+import { LandscapeColumns } from '../components/LandscapeColumns';
 import { Leaderboard } from '../components/Leaderboard';
 import { QuestionPreview } from '../components/QuestionPreview';
 import { QuestionStage } from '../components/QuestionStage';
@@ -50,12 +50,12 @@ function HostReveal({ state }: { state: HostState }): ReactElement {
       <StageText role="heading" size={24}>
         {question.prompt}
       </StageText>
-      <Columns leading={<AnswerDistribution question={question} answerCounts={countAnswersByChoice(state)} />}>
+      <LandscapeColumns leading={<AnswerDistribution question={question} answerCounts={countAnswersByChoice(state)} />}>
         <ExplanationCard question={question} />
         {isWide && question.imageAsset !== undefined && (
           <Illustration asset={question.imageAsset} aspectRatio={2} style={styles.picture} />
         )}
-      </Columns>
+      </LandscapeColumns>
     </>
   );
 }

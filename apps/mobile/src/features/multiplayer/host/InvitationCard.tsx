@@ -12,8 +12,8 @@ import { hostMessages as messages } from './host.messages';
 const QUIET_ZONE_FRACTION = 0.1;
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
-  const { isWide, isLargeText } = useLayout();
-  const isStacked = isWide || isLargeText;
+  const { isWide, isLandscape, isLargeText } = useLayout();
+  const isStacked = isLandscape || isLargeText;
   const qrSize = (isWide ? 160 : 118) * useStageScale();
   return (
     <Card surface="feature">

@@ -1,9 +1,9 @@
 import { Button, Screen } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
-import { Columns } from '../../../components/Columns';
 import { LeaveDialog } from '../../../components/LeaveDialog';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useLeaveConfirmation } from '../../../components/useLeaveConfirmation';
+import { LandscapeColumns } from '../components/LandscapeColumns';
 import { MatchSettingsFields } from '../components/MatchSettingsFields';
 import { PlayerGrid } from '../components/PlayerGrid';
 import { ONE_DEVICE_QUESTION_COUNTS } from '../multiplayer.constants';
@@ -31,14 +31,16 @@ export function OneDeviceSetupScreen(): ReactElement {
           />
         }
       >
-        <Columns leading={<PlayerGrid players={players} onRemove={model.onRemove} onAdd={() => setIsAdding(true)} />}>
+        <LandscapeColumns
+          leading={<PlayerGrid players={players} onRemove={model.onRemove} onAdd={() => setIsAdding(true)} />}
+        >
           <MatchSettingsFields
             settings={model.settings}
             countLabel={messages.questionsEach}
             countRange={ONE_DEVICE_QUESTION_COUNTS}
             onChange={model.onChangeSettings}
           />
-        </Columns>
+        </LandscapeColumns>
       </Screen>
       {isAdding && <AddEntrantSheet model={model} onClose={() => setIsAdding(false)} />}
       <LeaveDialog confirmation={confirmation} {...messages.discard} />
