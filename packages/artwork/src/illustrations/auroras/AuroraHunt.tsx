@@ -9,7 +9,7 @@ import { Tent } from '../../parts/scenery/buildings';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains, Sea } from '../../parts/scenery/terrain';
 import { HANA } from '../planet-earth/parts/cast';
-import { AuroraCurtain } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
 
 function TripodCamera(props: TransformProps): ReactElement {
   return (
@@ -27,7 +27,7 @@ export function AuroraHunt(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={67} tone="blue" />
-      <AuroraCurtain y={186} height={190} phase={3.6} amplitude={28} />
+      <AuroraCurtain y={186} height={190} topColor={OXYGEN_RED} phase={3.6} amplitude={28} />
       <Mountains y={300} height={76} color="#34449C" seed={8} depth={2} />
       <Sea y={300} depth={100} color="#1A4A8C" />
       <Glow x={220} y={330} radius={110} color={PALETTE.green} opacity={0.45} />

@@ -6,7 +6,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
-import { AuroraCurtain } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
 import { RunningFox } from './parts/RunningFox';
 
 function TailSparks(): ReactElement {
@@ -30,8 +30,8 @@ export function FoxFires(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={61} tone="teal" />
-      <AuroraCurtain y={128} color="#FF7EC8" phase={3.4} opacity={0.7} />
-      <AuroraCurtain y={206} height={170} phase={5.2} />
+      <AuroraCurtain y={128} color="#FF7EC8" topColor={OXYGEN_RED} phase={3.4} opacity={0.7} />
+      <AuroraCurtain y={206} height={170} topColor={OXYGEN_RED} phase={5.2} />
       <Mountains y={346} height={76} color="#3D56A8" seed={5} depth={40} />
       <Hills y={368} height={28} color="#A8DCEA" seed={2} depth={72} />
       <Pine x={26} y={378} color="#17707A" />

@@ -6,13 +6,21 @@ import { Space } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Mountains } from '../../parts/scenery/terrain';
 import { Airplane } from '../../parts/scenery/vehicles';
-import { AuroraCurtain } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
 
 export function GlowingAir(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={63} tone="midnight" />
-      <AuroraCurtain y={200} height={170} color="#FF4F6A" topColor="#FF4F6A" phase={1} amplitude={12} opacity={0.8} />
+      <AuroraCurtain
+        y={200}
+        height={170}
+        color={OXYGEN_RED}
+        topColor={OXYGEN_RED}
+        phase={1}
+        amplitude={12}
+        opacity={0.8}
+      />
       <AuroraCurtain y={296} height={80} color="#D060FF" phase={1} amplitude={12} />
       <AuroraCurtain y={272} height={150} topColor="#3DF5A7" phase={1} amplitude={12} />
       <Glow x={200} y={470} radius={220} color={PALETTE.blue} />

@@ -7,7 +7,7 @@ import { Space } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Sea } from '../../parts/scenery/terrain';
 import { EmperorPenguin } from '../planet-earth/parts/EmperorPenguin';
-import { AuroraCurtain } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
 
 function PenguinChick(props: TransformProps): ReactElement {
   return (
@@ -26,7 +26,7 @@ export function SouthernLights(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={65} />
-      <AuroraCurtain y={150} height={160} color="#FF6EC0" phase={0.4} />
+      <AuroraCurtain y={150} height={160} color="#FF6EC0" topColor={OXYGEN_RED} phase={0.4} />
       <AuroraCurtain y={222} height={120} phase={2.4} topColor="#FF6EC0" />
       <Sea y={308} depth={70} color="#1F6A9C" />
       <ShadedShape

@@ -32,15 +32,16 @@ function Sandcastle(props: TransformProps): ReactElement {
 export function Tides(): ReactElement {
   return (
     <SceneFrame>
-      <Sky colors={['#3D7FE8', '#7CCBFF', '#FFE3C2', '#FFE3C2']} />
+      <Sky colors={['#1D2270', '#5B4BC4', '#F59BC0', '#FFC9A8']} />
       <Glow x={112} y={170} radius={110} color={PALETTE.white} opacity={0.4} />
       <Moon x={112} y={170} radius={48} phase={0.5} />
-      <Cloud x={262} y={186} scale={0.7} />
-      <Cloud x={30} y={244} scale={0.55} />
-      <Sea y={256} depth={184} seed={3} />
+      <Cloud x={262} y={186} scale={0.7} color="#E9B4E4" />
+      <Cloud x={30} y={244} scale={0.55} color="#F8C6DC" />
+      <Sea y={256} depth={184} seed={3} color="#3565D0" />
+      <path d="M92 264h40M100 273h24M106 282h12" fill="none" stroke={PALETTE.cream} strokeWidth={3} opacity={0.8} />
       <path d={SHORELINE} fill="none" stroke={PALETTE.cyan} strokeWidth={50} opacity={0.45} />
       <path d={SHORELINE} fill="none" stroke={PALETTE.white} strokeWidth={18} />
-      <path d={`${SHORELINE}H400Z`} fill="#FFDF9E" />
+      <path d={`${SHORELINE}H400Z`} fill="#F6D3A6" />
       <path
         d="M400 330Q330 334 300 360T200 404 130 440"
         fill="none"

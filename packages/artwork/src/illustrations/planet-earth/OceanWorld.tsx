@@ -65,6 +65,9 @@ export function OceanWorld(): ReactElement {
       <Gradient colors={['#4FDAF2', '#27A5EE', '#2260D4']}>
         <path d={`${WATER_PATH}V440H0Z`} />
       </Gradient>
+      <Gradient colors={['#FFD98AC0', '#3C8FD080', '#2260D400']}>
+        <path d="M286 202H386L400 218V330H226Q262 250 286 202Z" />
+      </Gradient>
       <Gradient colors={['#FFFFFF45', '#FFFFFF00']}>
         <path d="M30 204H62L150 420H80ZM96 204H112L236 420H196ZM180 204H210L380 420H310Z" />
       </Gradient>

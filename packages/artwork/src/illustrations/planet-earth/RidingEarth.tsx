@@ -20,7 +20,7 @@ export function RidingEarth(): ReactElement {
     <SceneFrame>
       <Space seed={11} />
       <Sun x={14} y={96} radius={58} coronaScale={3.4} />
-      <Moon x={236} y={124} radius={14} lightAngle={185} />
+      <Moon x={236} y={124} radius={14} phase={0.82} tilt={7} />
       <Group x={200} y={478}>
         <Glow radius={330} color={PALETTE.sky} opacity={1} />
         <circle r={262} fill={PALETTE.cyan} opacity={0.08} />

@@ -7,7 +7,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { CitySkyline } from '../../parts/scenery/buildings';
 import { Hills } from '../../parts/scenery/terrain';
-import { AuroraCurtain } from '../auroras/parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from '../auroras/parts/AuroraCurtain';
 import { HandLamp } from '../day-night-seasons/parts/HandLamp';
 import { FINN } from '../planet-earth/parts/cast';
 
@@ -37,8 +37,8 @@ export function Blackout(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={56} tone="magenta" />
-      <AuroraCurtain y={180} height={170} color="#FF5E7A" phase={2} />
-      <AuroraCurtain y={256} height={150} phase={0.6} />
+      <AuroraCurtain y={180} height={170} color={OXYGEN_RED} topColor={OXYGEN_RED} phase={2} />
+      <AuroraCurtain y={256} height={150} topColor={OXYGEN_RED} phase={0.6} />
       <CitySkyline y={372} height={140} color="#262466" isLit={false} seed={3} />
       <Hills y={386} height={22} color="#8F9BE6" depth={54} seed={2} />
       <PowerPylon x={312} y={408} scale={1.3} />

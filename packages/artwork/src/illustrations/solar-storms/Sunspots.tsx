@@ -1,13 +1,37 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
 import { getBlobPath } from '../../parts/bodies/shapes';
-import { Sun } from '../../parts/bodies/Sun';
 import { SceneFrame } from '../../parts/core/frames';
-import { createRange } from '../../parts/core/geometry';
+import { createRandom, createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Clip, Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
+
+/** The limb of a Sun 109 times as wide as the Earth in this scene. */
+const LIMB_PATH = 'M0 148A2616 2616 0 0 1 400 148';
+
+function Photosphere(): ReactElement {
+  const random = createRandom(7);
+  const surface = <path d={`${LIMB_PATH}V440H0Z`} />;
+  return (
+    <g>
+      <Glow x={200} y={250} radius={340} color={PALETTE.orange} opacity={1} />
+      <path d={LIMB_PATH} fill="none" stroke="#FF6A3D48" strokeWidth={56} />
+      <path d={LIMB_PATH} fill="none" stroke="#FF8A2E90" strokeWidth={24} />
+      <Gradient colors={['#FF9A2B', '#FFC233', '#FFD84D', '#FFE376']}>{surface}</Gradient>
+      <Clip shape={surface}>
+        {createRange(700).map((seed) => (
+          <path
+            key={seed}
+            d={getBlobPath({ seed, x: random() * 400, y: 140 + random() * 300, radius: 2 + random() * 4 })}
+            fill={seed % 3 === 0 ? '#FF942038' : '#FFFBD948'}
+          />
+        ))}
+      </Clip>
+    </g>
+  );
+}
 
 function Sunspot({ seed, ...transform }: TransformProps & { seed: number }): ReactElement {
   const penumbra = getBlobPath({ seed, radius: 84, roughness: 0.32, pointCount: 15 });
@@ -33,7 +57,7 @@ export function Sunspots(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={51} tone="ember" />
-      <Sun x={120} y={370} radius={270} coronaScale={1.3} />
+      <Photosphere />
       <Sunspot seed={3} x={150} y={280} />
       <Sunspot seed={6} x={268} y={368} scale={0.45} />
       <Sunspot seed={9} x={44} y={196} scale={0.28} />

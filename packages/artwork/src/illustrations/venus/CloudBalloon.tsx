@@ -28,8 +28,10 @@ function VegaBalloon(props: TransformProps): ReactElement {
 export function CloudBalloon(): ReactElement {
   return (
     <SceneFrame>
-      <Sky colors={['#4F62C9', '#9DA5E8', '#FFE0B0', '#FFC65C']} />
+      <Sky colors={['#C9683F', '#E8924A', '#FFC46E', '#FFC65C']} />
       <Glow x={50} y={150} radius={150} color={PALETTE.cream} opacity={1} />
+      <CloudBank y={92} color="#F7BE6A" isOverhead />
+      <CloudBank y={44} color="#E39A52" isOverhead />
       <CloudBank y={304} color="#FFF0C2" />
       <CloudBank y={346} color="#FFD680" />
       <CloudBank y={392} color="#F5AE55" />

@@ -4,6 +4,9 @@ import { Group, type TransformProps } from '../../../parts/core/Group';
 import { Gradient } from '../../../parts/core/paint';
 import { lightenColor } from '../../../parts/scenery/colors';
 
+/** The emission of oxygen at the top of a curtain. */
+export const OXYGEN_RED = '#FF4F6A';
+
 type AuroraCurtainProps = TransformProps & {
   width?: number;
   height?: number;

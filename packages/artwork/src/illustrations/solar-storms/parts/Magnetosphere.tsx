@@ -18,7 +18,7 @@ export function Magnetosphere(props: TransformProps): ReactElement {
       <path d={BOUNDARY_PATH} fill="none" stroke="#7CF3FF38" strokeWidth={14} />
       <path d={BOUNDARY_PATH} fill="none" stroke={PALETTE.cyan} strokeWidth={3.5} />
       <path d={FIELD_LINES} fill="none" stroke="#7CF3FFA0" strokeWidth={2} />
-      <Earth radius={40} lightAngle={180} />
+      <Earth radius={40} latitude={0} lightAngle={180} />
       {[-35, 35].map((y) => (
         <g key={y}>
           <Glow y={y} radius={30} color={PALETTE.green} opacity={1} />
