@@ -1,0 +1,32 @@
+import { colors, radii, sizes, spacing, Text, useAnnouncement } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { solarSystemMessages as messages } from '../solar-system.messages';
+
+/** Larger text would cover the map. */
+const MAX_FONT_SCALE = 1.3;
+
+export function ScaleNote({ isTrueScale }: { isTrueScale: boolean }): ReactElement {
+  const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.x3;
+  const note = isTrueScale ? messages.trueScaleNote : messages.schematicNote;
+  useAnnouncement(note);
+  return (
+    <View style={[styles.note, { top }]}>
+      <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: spacing.x2,
+    borderRadius: radii.small,
+    backgroundColor: colors.background.label,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,46 @@
+import { AnimatedText, colors, IconButton, radii, Row, sizes, Slider, Stack } from '@orbitling/ui';
+import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { solarSystemMessages as messages } from '../solar-system.messages';
+import { FIRST_DAY, formatDay, LAST_DAY } from '../timeline.rules';
+import type { Timeline } from '../useTimeline';
+
+const DATE_TEXT_WIDTH = 86;
+const DATE_PADDING = 18;
+
+export function TimelineBar({ timeline }: { timeline: Timeline }): ReactElement {
+  const { day, settledDay, isPlaying, onPlay, onPause, onStopAt } = timeline;
+  const { fontScale } = useWindowDimensions();
+  const dateText = useDerivedValue(() => formatDay(day.get()));
+  return (
+    <Row gap="x2">
+      <IconButton
+        icon={isPlaying ? PauseIcon : PlayIcon}
+        weight="fill"
+        label={isPlaying ? messages.pause : messages.play}
+        onPress={isPlaying ? onPause : onPlay}
+      />
+      <Stack isFlexible>
+        <Slider
+          label={messages.timeSlider}
+          value={day}
+          minimum={FIRST_DAY}
+          maximum={LAST_DAY}
+          formatValue={() => formatDay(settledDay)}
+          onSlideStart={onPause}
+          onSlideEnd={onStopAt}
+        />
+      </Stack>
+      <Stack justify="center" style={[styles.date, { width: DATE_TEXT_WIDTH * Math.min(fontScale, 2) + DATE_PADDING }]}>
+        <AnimatedText text={dateText} label={messages.date} variant="captionStrong" align="center" />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { minHeight: sizes.touchTarget, borderRadius: radii.pill, backgroundColor: colors.background.raised },
+});

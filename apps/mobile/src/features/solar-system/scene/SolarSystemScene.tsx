@@ -1,0 +1,100 @@
+import {
+  fontSources,
+  radii,
+  sizes,
+  spacing,
+  useEasedValue,
+  useFeedback,
+  useIsReducedMotion,
+  useLayout,
+  durationsMs,
+  type Size,
+} from '@orbitling/ui';
+import { Picture, Skia, useFont } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { StarBackdrop } from '../../../components/scene/StarBackdrop';
+import { createSkiaPainter, LABEL_FONT_SIZE } from '../../hands-on/skia-painter';
+import { MAJOR_MOONS } from '../major-moons.constants';
+import { solarSystemMessages as messages } from '../solar-system.messages';
+import type { BodyId } from '../solar-system.types';
+import { APPEARANCES } from './appearance.constants';
+import { createCameraGesture } from './camera-gesture';
+import { createViewport } from './projection.rules';
+import { drawScene } from './scene-drawing';
+import { findTappedBody, layOutScene } from './scene-layout.rules';
+import type { SceneModel } from './scene.types';
+import { COMET_TAILS_ASSET } from './sprite-drawing';
+import type { SceneCamera } from './useSceneCamera';
+import { useSceneImages } from './useSceneImages';
+
+const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.x2;
+const IMAGE_ASSETS = [
+  ...Object.values(APPEARANCES).map(({ style }) => style.imageAsset),
+  ...MAJOR_MOONS.map(({ imageAsset }) => imageAsset),
+  COMET_TAILS_ASSET,
+];
+
+type SolarSystemSceneProps = {
+  size: Size;
+  model: SceneModel;
+  camera: SceneCamera;
+  /** The rows of controls that cover the bottom of the scene. */
+  controlRowCount: number;
+  onSelectBody: (bodyId: BodyId) => void;
+};
+
+export function SolarSystemScene(props: SolarSystemSceneProps): ReactElement {
+  const { size, model, camera, controlRowCount, onSelectBody } = props;
+  const { frameState, viewport } = camera;
+  const { width } = size;
+  // The canvas is as high as the screen, so that it is not resized when the panel's height changes.
+  const { height } = useLayout();
+  const playFeedback = useFeedback();
+  const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
+  const images = useSceneImages(IMAGE_ASSETS);
+
+  const top = useSafeAreaInsets().top + CONTROL_ROW_HEIGHT + spacing.x4;
+  const bottom = useEasedValue(size.height - radii.sheet - spacing.x1 - controlRowCount * CONTROL_ROW_HEIGHT, {
+    durationMs: useIsReducedMotion() ? 0 : durationsMs.emphasis,
+  });
+  useAnimatedReaction(
+    () => createViewport(width, top, bottom.get()),
+    (nextViewport) => viewport.set(nextViewport),
+  );
+
+  const picture = useDerivedValue(() => {
+    const recorder = Skia.PictureRecorder();
+    const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
+    drawScene(canvas, createSkiaPainter(canvas, images, font), layOutScene(model, frameState.get()), { width, height });
+    const recording = recorder.finishRecordingAsPicture();
+    recorder.dispose();
+    return recording;
+  });
+
+  function selectBody(bodyId: BodyId): void {
+    playFeedback('select');
+    onSelectBody(bodyId);
+  }
+
+  const tap = Gesture.Tap().onEnd(({ x, y }) => {
+    const bodyId = findTappedBody(layOutScene(model, frameState.get()), { x, y });
+    if (bodyId) scheduleOnRN(selectBody, bodyId);
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Race(createCameraGesture(camera), tap)}>
+      <View collapsable={false} style={{ width, height }}>
+        <SceneCanvas description={messages.scene}>
+          <StarBackdrop width={width} height={height} />
+          <Picture picture={picture} />
+        </SceneCanvas>
+      </View>
+    </GestureDetector>
+  );
+}
