@@ -21,16 +21,16 @@ function EarthDusk(): ReactElement {
       <Tree x={34} y={366} scale={1.5} color="#2B7A86" />
       <Hills y={380} width={200} height={20} seed={3} color="#2B7078" />
       <Person
-        x={90}
-        y={390}
+        x={92}
+        y={400}
         scale={1.55}
-        pose="sit"
+        pose="hold"
         pantsColor={PALETTE.sky}
         hairStyle="curly"
         skinTone="brown"
         clothingColor={PALETTE.gold}
       >
-        <Book x={6} y={-15} scale={0.34} rotation={-10} />
+        <Book x={0} y={-6} scale={0.44} rotation={-10} />
       </Person>
     </g>
   );

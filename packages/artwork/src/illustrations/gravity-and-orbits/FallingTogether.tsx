@@ -67,7 +67,12 @@ export function FallingTogether(): ReactElement {
           <Locker y={394} />
         </Group>
       ))}
-      <path d="M0 104Q50 140 100 104 140 130 180 104" fill="none" stroke={PALETTE.gold} strokeWidth={4} />
+      <path
+        d="M0 132C20 108 44 112 46 126S22 140 28 124 74 112 92 126 130 128 134 104"
+        fill="none"
+        stroke={PALETTE.gold}
+        strokeWidth={4}
+      />
       <path d="M4 190H18V290H4" fill="none" stroke={PALETTE.blue} strokeWidth={6} />
       <Porthole x={298} y={212} />
       <Person

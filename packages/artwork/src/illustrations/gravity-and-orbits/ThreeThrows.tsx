@@ -30,6 +30,15 @@ function Cliff(transform: TransformProps): ReactElement {
   );
 }
 
+function Fence(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <path d="M0-38H106M0-18H106" stroke="#C98555" strokeWidth={5} />
+      <path d="M10 0V-46M42 0V-46M74 0V-46M106 0V-46" stroke="#A9683F" strokeWidth={7} />
+    </Group>
+  );
+}
+
 export function ThreeThrows(): ReactElement {
   return (
     <SceneFrame>
@@ -62,6 +71,7 @@ export function ThreeThrows(): ReactElement {
         hairStyle="curly"
         clothingColor={PALETTE.orange}
       />
+      <Fence y={292} />
     </SceneFrame>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Moon } from '../../parts/bodies/Moon';
 import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
@@ -53,6 +52,14 @@ function GoddardRocket(transform: TransformProps): ReactElement {
   );
 }
 
+function DaytimeCrescent(transform: TransformProps): ReactElement {
+  return (
+    <Group {...transform}>
+      <path d="M0-26A26 26 0 0 1 0 26 13 26 0 0 0 0-26Z" fill={PALETTE.white} fillOpacity={0.9} />
+    </Group>
+  );
+}
+
 function Barn(transform: TransformProps): ReactElement {
   return (
     <Group {...transform}>
@@ -72,9 +79,7 @@ export function FirstLiquidRocket(): ReactElement {
   return (
     <SceneFrame>
       <Sky colors={['#6F9BEA', '#BFDDFB', '#FFEBD9', '#FFEBD9']} />
-      <Group opacity={0.75}>
-        <Moon x={92} y={158} radius={26} />
-      </Group>
+      <DaytimeCrescent x={92} y={158} rotation={20} />
       <Cloud x={360} y={190} scale={0.6} />
       <Hills y={325} seed={4} color="#E4E9FF" />
       <Barn x={338} y={330} scale={0.9} />

@@ -8,10 +8,10 @@ import { Swirl } from '../jupiter/parts/Swirl';
 
 const BAND_COLORS = ['#F8DDA0', '#E5B96F', '#FBE3A9', '#DDB273', '#C9B287'];
 const HEXAGON_LAYERS = [
-  { radius: 44, color: '#FFF3D6' },
-  { radius: 40, color: '#2F7FB8' },
-  { radius: 34, color: '#58B5CF' },
-  { radius: 26, color: '#3C8FC9' },
+  { radius: 29, color: '#FFF3D6' },
+  { radius: 26, color: '#2F7FB8' },
+  { radius: 21, color: '#58B5CF' },
+  { radius: 15, color: '#3C8FC9' },
 ];
 
 function getHexagonPoints(radius: number): string {
@@ -33,9 +33,9 @@ export function PolarHexagon(): ReactElement {
       </g>
       <Sphere x={200} y={266} radius={146} color="#EDC47E">
         {BAND_COLORS.map((color, index) => (
-          <circle key={color} r={92 - index * 9} fill={color} />
+          <circle key={color} r={92 - index * 12} fill={color} />
         ))}
-        {[60, 70, 79, 88].map((radius) => (
+        {[50, 62, 74, 86].map((radius) => (
           <circle
             key={radius}
             r={radius}
@@ -48,8 +48,8 @@ export function PolarHexagon(): ReactElement {
         {HEXAGON_LAYERS.map(({ radius, color }) => (
           <polygon key={radius} points={getHexagonPoints(radius)} fill={color} stroke={color} strokeWidth={4} />
         ))}
-        <circle r={12} fill="#27509E" />
-        <Swirl scale={0.56} color={PALETTE.cyan} />
+        <circle r={9} fill="#27509E" />
+        <Swirl scale={0.42} color={PALETTE.cyan} />
       </Sphere>
     </SceneFrame>
   );

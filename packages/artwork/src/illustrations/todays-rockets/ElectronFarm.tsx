@@ -9,7 +9,7 @@ import { LIVERY } from '../../parts/rockets/livery';
 import { SmokeCloud } from '../../parts/rockets/SmokeCloud';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Hills, Sea } from '../../parts/scenery/terrain';
+import { Sea } from '../../parts/scenery/terrain';
 
 function Sheep(transform: TransformProps): ReactElement {
   return (
@@ -36,6 +36,18 @@ function Sheep(transform: TransformProps): ReactElement {
   );
 }
 
+function Headland(): ReactElement {
+  return (
+    <g>
+      <ShadedShape path="M260 338H332L338 366 334 388 348 414 344 450H260Z" color="#E0A27E" depth={8}>
+        <path d="M306 376H326M300 400H330M314 422H336" stroke="#B9776E" strokeWidth={4} />
+      </ShadedShape>
+      <path d="M0 306Q90 296 170 320T332 334Q340 346 304 358T284 440H0Z" fill="#6FD694" />
+      <path d="M0 384Q140 366 250 402T292 440H0Z" fill="#36B878" />
+    </g>
+  );
+}
+
 export function ElectronFarm(): ReactElement {
   return (
     <SceneFrame>
@@ -43,18 +55,16 @@ export function ElectronFarm(): ReactElement {
       <Cloud x={84} y={190} />
       <Cloud x={356} y={224} scale={0.6} />
       <Sea y={290} depth={150} color="#22AFD0" />
-      <ShadedShape path="M0 340H330L338 362 330 376 346 400H0Z" color="#EBCDA8" depth={10} />
-      <path d="M0 306Q90 296 170 322T334 338Q320 356 230 358T0 380Z" fill="#6FD694" />
+      <Headland />
       <Group x={246} y={292} scale={10.5}>
         <ExhaustFlame width={1.15} length={6} />
         <Electron />
       </Group>
       <SmokeCloud x={246} y={346} scale={0.62} />
-      <Hills y={400} height={44} seed={1} color="#36B878" />
       <Sheep x={42} y={340} scale={0.55} />
-      <Sheep x={92} y={416} scale={1.5} />
-      <Sheep x={330} y={430} scale={1.05} isMirrored />
-      <Sheep x={190} y={424} scale={0.7} />
+      <Sheep x={68} y={428} scale={1.5} />
+      <Sheep x={240} y={430} scale={0.95} isMirrored />
+      <Sheep x={166} y={402} scale={0.65} />
     </SceneFrame>
   );
 }

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { TileFrame } from '../../parts/core/frames';
+import { Feather } from '../gravity-and-orbits/parts/Feather';
+import { Hammer } from '../gravity-and-orbits/parts/Hammer';
+
+export function RockHammer(): ReactElement {
+  return (
+    <TileFrame>
+      <Hammer x={88} y={100} scale={1.9} rotation={25} />
+    </TileFrame>
+  );
+}
+
+export function BirdFeather(): ReactElement {
+  return (
+    <TileFrame>
+      <Feather x={98} y={100} scale={2} rotation={30} />
+    </TileFrame>
+  );
+}
