@@ -4,6 +4,7 @@ export { Callout } from './components/Callout';
 export { Card } from './components/Card';
 export { Chip } from './components/Chip';
 export { Dialog } from './components/Dialog';
+export { EdgeFade } from './components/EdgeFade';
 export { Entrance } from './components/Entrance';
 export { Grid } from './components/Grid';
 export { IconButton } from './components/IconButton';

@@ -1,5 +1,6 @@
 import {
   colors,
+  EdgeFade,
   radii,
   Row,
   Screen,
@@ -55,6 +56,7 @@ function PhoneLayout({ renderPicture, header, footer, contentKey, children }: Pi
         <View style={[styles.phonePicture, { marginTop: -topCrop }]}>{renderPicture(pictureSize)}</View>
         <Stack style={styles.phoneText}>{children}</Stack>
       </ScrollView>
+      <EdgeFade background="page" />
       <Stack gap="x2" style={[styles.phoneFooter, { paddingBottom }]}>
         {footer}
       </Stack>
@@ -92,8 +94,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.x2,
   },
   phonePicture: { overflow: 'hidden', borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
-  phoneText: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x4, paddingBottom: spacing.x2 },
-  phoneFooter: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x2 },
+  phoneText: { paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
+  phoneFooter: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x1 },
   tabletColumns: { alignSelf: 'center', width: '100%', maxWidth: sizes.page, paddingHorizontal: spacing.screenEdge },
   tabletPicture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.sheet },
   tabletScroll: { flex: 1 },

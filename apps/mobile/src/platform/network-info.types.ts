@@ -1,4 +1,4 @@
-export type NetworkState = {
+type NetworkState = {
   isOnWifi: boolean;
   isInternetReachable: boolean;
 };

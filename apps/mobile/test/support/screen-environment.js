@@ -10,5 +10,7 @@ module.exports = class ScreenEnvironment extends withTimeZone(ReactNativeEnviron
     await super.setup();
     canvasKitPromise ??= initializeCanvasKit();
     this.global.CanvasKit = await canvasKitPromise;
+    // CanvasKit recognizes a gradient's colors with instanceof, so the test realm shares its constructor.
+    this.global.Float32Array = Float32Array;
   }
 };

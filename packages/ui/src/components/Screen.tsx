@@ -14,6 +14,7 @@ import { colors } from '../tokens/colors';
 import { sizes, spacing } from '../tokens/metrics';
 import { Backdrop, type BackdropGlow } from './Backdrop';
 import { Confetti } from './Confetti';
+import { EdgeFade } from './EdgeFade';
 import { useIsOverlayOpen } from './Overlay';
 
 /** The height of a bar that floats over the bottom of the screens inside it. */
@@ -79,6 +80,7 @@ export function Screen(props: ScreenProps): ReactElement {
         ) : (
           <View style={styles.body}>{children}</View>
         )}
+        {footer && <EdgeFade background="page" />}
         {footer && <View style={[styles.bounds, styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
@@ -91,6 +93,6 @@ const styles = StyleSheet.create({
   bounds: { alignSelf: 'center', width: '100%', paddingHorizontal: spacing.screenEdge },
   header: { paddingVertical: spacing.x2 },
   content: { flexGrow: 1, gap: spacing.x3, paddingTop: spacing.x1 },
-  contentAboveFooter: { paddingBottom: spacing.x2 },
-  footer: { maxWidth: sizes.column, gap: spacing.x2, paddingTop: spacing.x3 },
+  contentAboveFooter: { paddingBottom: spacing.x4 },
+  footer: { maxWidth: sizes.column, gap: spacing.x2, paddingTop: spacing.x1 },
 });

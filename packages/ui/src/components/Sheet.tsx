@@ -9,6 +9,7 @@ import { useEasedValue } from '../hooks/useEasedValue';
 import { useIsReducedMotion } from '../hooks/useUiPreferences';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
+import { EdgeFade } from './EdgeFade';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
@@ -63,6 +64,7 @@ export function Sheet({ title, closeLabel, onClose, footer, children }: SheetPro
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        <EdgeFade background="card" />
         {footer && <Stack style={styles.footer}>{footer}</Stack>}
       </Animated.View>
     </Overlay>
@@ -86,6 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.stroke.control,
   },
-  content: { gap: spacing.x3, paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.x1 },
-  footer: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x3 },
+  content: { gap: spacing.x3, paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.x4 },
+  footer: { paddingHorizontal: spacing.screenEdge },
 });

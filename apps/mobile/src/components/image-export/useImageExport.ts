@@ -2,7 +2,7 @@ import { createContext, type ReactElement } from 'react';
 import type { CaptureFormat } from '../../platform/image-capture.types';
 import { useRequiredContext } from '../../platform/useRequiredContext';
 
-export type ImageExportRequest = {
+type ImageExportRequest = {
   format: CaptureFormat;
   pixelWidth: number;
   /** How many pictures call `onDisplay` before the content is complete. */

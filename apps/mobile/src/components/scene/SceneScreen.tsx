@@ -1,5 +1,6 @@
 import {
   colors,
+  EdgeFade,
   radii,
   Row,
   spacing,
@@ -70,6 +71,7 @@ export function SceneScreen(props: SceneScreenProps): ReactElement {
           <ScrollView key={props.panelKey} refreshControl={refreshControl} contentContainerStyle={styles.panelContent}>
             {children}
           </ScrollView>
+          <EdgeFade background="card" />
           {panelFooter && <Stack style={styles.panelFooter}>{panelFooter}</Stack>}
         </View>
       )}
@@ -88,6 +90,6 @@ const styles = StyleSheet.create({
   bottomPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   fittedPanel: { maxHeight: '46%' },
   sidePanel: { width: SIDE_PANEL_WIDTH },
-  panelContent: { gap: spacing.x3, paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x5 },
-  panelFooter: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x3 },
+  panelContent: { gap: spacing.x3, paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
+  panelFooter: { paddingHorizontal: spacing.screenEdge },
 });

@@ -17,7 +17,7 @@ const BUSY_ROW = {
 
 export function BackupScreen(): ReactElement {
   const model = useBackup();
-  const problemMessage = model.problem && BACKUP_PROBLEM_MESSAGES[model.problem];
+  const problemMessage = model.rejection && BACKUP_PROBLEM_MESSAGES[model.rejection.problem];
   return (
     <>
       <Screen glow="blue" header={<ScreenHeader title={messages.title} />}>
@@ -51,7 +51,7 @@ export function BackupScreen(): ReactElement {
         <Dialog
           artwork={<Mascot pose="puzzled" size={110} />}
           title={problemMessage.title}
-          description={messages.problemText(problemMessage.remedy)}
+          description={messages.problemText(problemMessage.remedy, model.rejection?.fieldPath)}
           confirmAction={{ label: messages.chooseAnother, onPress: model.onChooseFile }}
           cancelAction={{ label: commonMessages.close, onPress: model.onDismiss }}
         />

@@ -33,7 +33,8 @@ function parseRecord<Value>(definition: RecordDefinition<Value> | undefined, env
   // Only a later release writes a record that this one has no definition for.
   if (!definition) throw new BackupError('newer');
   const result = decodeEnvelope(definition, envelope);
-  if (result.status !== 'valid') throw new BackupError(result.status === 'newer' ? 'newer' : 'damaged');
+  if (result.status === 'newer') throw new BackupError('newer');
+  if (result.status === 'unreadable') throw new BackupError('invalid-value', result.fieldPath);
   return result.value;
 }
 
@@ -43,7 +44,7 @@ function parseProfile({
   ...otherEnvelopes
 }: Record<string, unknown>): BackupProfile {
   const details = parseRecord(getProfileRecord(UNASSIGNED_ID), detailsEnvelope);
-  if (findNameProblem(details.name) === 'too-long') throw new BackupError('damaged');
+  if (findNameProblem(details.name) === 'too-long') throw new BackupError('invalid-value', 'name');
   return {
     details: { ...details, name: normalizeName(details.name) },
     progress: parseRecord(getProgressRecord(UNASSIGNED_ID), progressEnvelope),

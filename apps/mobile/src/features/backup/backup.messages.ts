@@ -13,7 +13,11 @@ export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, { title: string; rem
     title: "That isn't an Orbitling backup",
     remedy: 'Look for a file whose name starts with orbitling-backup.',
   },
-  damaged: { title: 'That backup is damaged', remedy: 'Part of it is missing or was edited. Try another copy.' },
+  damaged: { title: 'That backup is damaged', remedy: 'It is cut off, or its JSON was changed. Try another copy.' },
+  'invalid-value': {
+    title: 'That backup has a wrong or missing value',
+    remedy: 'Try a copy that has not been edited.',
+  },
   newer: { title: 'That backup is from a newer Orbitling', remedy: 'Update the app on this device, then try again.' },
   empty: { title: 'That backup has no profiles', remedy: 'Try another backup.' },
 };
@@ -35,10 +39,11 @@ export const backupMessages = {
     import: "The file wasn't opened. Try again.",
   },
   working: 'Working',
-  problemText: (remedy: string): string => `${remedy} Nothing on this device has changed.`,
+  problemText: (remedy: string, fieldPath: string | undefined): string =>
+    `${fieldPath ? `The value is "${fieldPath}". ` : ''}${remedy} Nothing on this device has changed.`,
   chooseAnother: 'Choose another file',
   previewTitle: 'Choose profiles to add',
-  sameName: 'This name is here already, so there will be two',
+  sameName: 'Name already in use here',
   add: (profileCount: number): string =>
     profileCount > 0 ? `Add ${formatCount(profileCount, 'profile')}` : 'Choose a profile',
   added: (profileCount: number): string => `Added ${formatCount(profileCount, 'profile')}`,

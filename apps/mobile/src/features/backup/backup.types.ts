@@ -1,7 +1,8 @@
 import type { Profile } from '../profiles/profiles.schema';
 import type { Progress } from '../progress/progress.types';
 
-export type BackupProblem = 'too-large' | 'unopenable' | 'not-utf-8' | 'not-a-backup' | 'damaged' | 'newer' | 'empty';
+export type BackupProblem =
+  'too-large' | 'unopenable' | 'not-utf-8' | 'not-a-backup' | 'damaged' | 'invalid-value' | 'newer' | 'empty';
 
 /** One learner of a backup file, migrated and validated. */
 export type BackupProfile = {

@@ -12,7 +12,7 @@ import { createBackup } from './backup-export.service';
 import { addBackupProfile, readBackup } from './backup-import.service';
 import { BACKUP_FORMAT } from './backup.constants';
 import { backupMessages as messages } from './backup.messages';
-import type { BackupProblem, BackupProfile } from './backup.types';
+import type { BackupProfile } from './backup.types';
 
 /** The new id is drawn for the preview, so that a double tap on "Add" writes the same profile twice and not two. */
 export type ImportCandidate = { newId: string; profile: BackupProfile };
@@ -21,7 +21,7 @@ type BackupModel = {
   profileCount: number;
   runningTask: 'export' | 'import' | null;
   candidates: ImportCandidate[] | null;
-  problem: BackupProblem | null;
+  rejection: BackupError | null;
   onExport: () => Promise<void>;
   onChooseFile: () => Promise<void>;
   onAdd: (candidates: ImportCandidate[]) => void;
@@ -37,11 +37,11 @@ export function useBackup(): BackupModel {
   const { runningTask, runTask } = useExclusiveTask(messages.failures);
   const profileCount = useRecordSelector(readProfiles).length;
   const [candidates, setCandidates] = useState<ImportCandidate[] | null>(null);
-  const [problem, setProblem] = useState<BackupProblem | null>(null);
+  const [rejection, setRejection] = useState<BackupError | null>(null);
 
   function onDismiss(): void {
     setCandidates(null);
-    setProblem(null);
+    setRejection(null);
   }
 
   async function onExport(): Promise<void> {
@@ -57,7 +57,7 @@ export function useBackup(): BackupModel {
       const profiles = await readBackup(pickedDocument);
       setCandidates(profiles.map((profile) => ({ newId: randomSource.createId(), profile })));
     } catch (error) {
-      setProblem(error instanceof BackupError ? error.problem : 'unopenable');
+      setRejection(error instanceof BackupError ? error : new BackupError('unopenable'));
     }
   }
 
@@ -73,5 +73,5 @@ export function useBackup(): BackupModel {
     navigation.navigate('Profiles');
   }
 
-  return { profileCount, runningTask, candidates, problem, onExport, onChooseFile, onAdd, onDismiss };
+  return { profileCount, runningTask, candidates, rejection, onExport, onChooseFile, onAdd, onDismiss };
 }

@@ -18,12 +18,15 @@ export const FEATURED_MODULE = defineModule('SolarSystem', 'solar-system', [
   'day-night-seasons',
   'solar-system-tour',
   'our-star',
+  'meet-the-moon',
   'mercury',
   'venus',
   'mars',
   'jupiter',
   'saturn',
   'uranus-and-neptune',
+  'asteroids',
+  'comets-and-meteors',
   'dwarf-planets',
 ]);
 

@@ -5,7 +5,7 @@ export type NextStep =
   { kind: 'lesson'; course: Course; lessonId: string } | { kind: 'exam'; course: Course } | { kind: 'quiz' };
 
 /** The course's first unread lesson, then its exam. Null once both are done. */
-export function getCourseStep(progress: Progress, course: Course): NextStep | null {
+function getCourseStep(progress: Progress, course: Course): NextStep | null {
   const lessonId = course.lessonIds.find((id) => !(id in progress.readLessons));
   if (lessonId) return { kind: 'lesson', course, lessonId };
   return course.id in progress.passedExams ? null : { kind: 'exam', course };

@@ -16,7 +16,7 @@ const rewardSchema = z.discriminatedUnion('kind', [
 const certificateSchema = z.object({
   courseId: z.string(),
   nameOnCertificate: z.string().max(MAX_NAME_CODE_UNITS),
-  rankTitle: z.string(),
+  rankTitle: z.string().min(1),
   issuedOn: localDateSchema,
 });
 

@@ -24,6 +24,13 @@ export function formatDistance(kilometers: number, unitSystem: UnitSystem): stri
     : `${formatQuantity(kilometers / KILOMETERS_PER_MILE)} mi`;
 }
 
+/** Every digit, for a distance that ticks. */
+export function formatExactDistance(kilometers: number, unitSystem: UnitSystem): string {
+  return unitSystem === 'metric'
+    ? `${formatNumber(kilometers)} km`
+    : `${formatNumber(kilometers / KILOMETERS_PER_MILE)} mi`;
+}
+
 export function formatLength(meters: number, unitSystem: UnitSystem): string {
   'worklet';
   return unitSystem === 'metric' ? `${formatQuantity(meters)} m` : `${formatQuantity(meters / METERS_PER_FOOT)} ft`;

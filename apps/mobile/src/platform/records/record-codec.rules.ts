@@ -22,8 +22,11 @@ export function decodeEnvelope<Value>(definition: RecordDefinition<Value>, envel
     const pendingMigrations = definition.migrations?.slice(version - 1) ?? [];
     const migratedData = pendingMigrations.reduce((olderData, migrate) => migrate(olderData), data);
     return { status: 'valid', value: definition.schema.parse(migratedData) };
-  } catch {
-    return { status: 'unreadable' };
+  } catch (error) {
+    return {
+      status: 'unreadable',
+      fieldPath: error instanceof z.ZodError ? error.issues[0]?.path.join('.') : undefined,
+    };
   }
 }
 

@@ -12,7 +12,8 @@ export type RecordDefinition<Value> = {
   isCache?: boolean;
 };
 
-export type DecodeResult<Value> = { status: 'valid'; value: Value } | { status: 'unreadable' } | { status: 'newer' };
+export type DecodeResult<Value> =
+  { status: 'valid'; value: Value } | { status: 'unreadable'; fieldPath?: string } | { status: 'newer' };
 
 export type RecordProblem = {
   key: string;

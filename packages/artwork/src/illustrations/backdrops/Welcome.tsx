@@ -34,7 +34,7 @@ export function Welcome(): ReactElement {
         <OrbitPath key={radius} x={200} y={570} radius={radius} opacity={0.2} isDashed />
       ))}
       <Saturn x={76} y={112} radius={27} />
-      <Jupiter x={348} y={92} radius={30} />
+      <Jupiter x={352} y={152} radius={26} />
       <Neptune x={262} y={62} radius={9} />
       <Mars x={36} y={204} radius={13} />
       <Moon x={66} y={298} radius={19} />
