@@ -33,7 +33,6 @@ captureScreen('rocket-builder-styled', { scenario: 'rocket-engineer', route: 'Ro
 });
 
 captureScreen('rocket-result-heights', createFlightLaunch('first-orbit'), async (page) => {
-  await captureCue(page, 'three', 'pad');
   const kinds = [
     'ignition',
     'liftoff',
@@ -57,9 +56,12 @@ captureScreen('rocket-flight-station', createFlightLaunch('station', 'rocket-pil
   await stepToCue(page, 'release');
 });
 
-captureScreen('rocket-result-overshot', { ...createFlightLaunch('balloon'), hasMotion: true }, async (page) => {
+captureScreen('rocket-result-overshot', createFlightLaunch('balloon'), async (page) => {
   await saveScreenshot(page, 'rocket-flight-countdown');
-  await pressButton(page, 'Skip');
+  await pressButton(page, 'Play');
+  await getControl(page, 'checkbox', 'Faster').click();
+  await saveScreenshot(page, 'rocket-flight-playing');
+  await page.getByText('Flew past the goal').waitFor({ timeout: 120_000 });
 });
 
 const ENDINGS = [

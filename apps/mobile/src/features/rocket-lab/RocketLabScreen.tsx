@@ -1,9 +1,9 @@
 import { Card, Grid, Pill, Screen, SectionTitle, Stack, StatRow, Text, useLayout } from '@orbitling/ui';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
+import { Columns } from '../../components/Columns';
 import { Illustration } from '../../components/Illustration';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Columns } from '../../components/Columns';
 import { useTileColumnCount } from '../../components/useTileColumnCount';
 import { formatNumber } from '../../platform/number-format.rules';
 import { useAppNavigation } from '../../platform/useAppNavigation';
@@ -22,7 +22,7 @@ const MAX_STAR_COUNT = MISSIONS.flatMap(({ starPayloadsKg }) => starPayloadsKg).
 export function RocketLabScreen(): ReactElement {
   const navigation = useAppNavigation();
   const columnCount = useTileColumnCount();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const { unitSystem } = usePreferences();
   const { lab } = useRocketLab();
   const tiles = MISSIONS.map((mission) => ({
@@ -37,7 +37,12 @@ export function RocketLabScreen(): ReactElement {
 
   const header = (
     <ScreenHeader title={messages.title}>
-      <Pill icon={StarIcon} iconColor="primary" text={messages.starTotal(totalStarCount, MAX_STAR_COUNT)} />
+      <Pill
+        size={isCompact ? 'small' : 'medium'}
+        icon={StarIcon}
+        iconColor="primary"
+        text={messages.starTotal(totalStarCount, MAX_STAR_COUNT)}
+      />
     </ScreenHeader>
   );
   const freeFlightCard = (
@@ -56,13 +61,13 @@ export function RocketLabScreen(): ReactElement {
   const records = [
     { value: formatAltitude(lab.bestApogee, unitSystem), label: messages.highest },
     { value: formatFlightSpeed(lab.bestSpeed, unitSystem), label: messages.fastest },
-    { value: formatNumber(lab.flightCount), label: messages.flights(lab.flightCount) },
   ];
+  const flightCount = { value: formatNumber(lab.flightCount), label: messages.flights(lab.flightCount) };
 
   return (
     <Screen width="page" header={header}>
       <Columns leading={freeFlightCard}>
-        {lab.flightCount > 0 && <StatRow stats={records} />}
+        {lab.flightCount > 0 && <StatRow stats={isCompact ? records : [...records, flightCount]} />}
         {isWide && <RocketLessons />}
       </Columns>
       <SectionTitle>{messages.missions}</SectionTitle>

@@ -5,7 +5,8 @@ import type { Target } from './simulation/simulation.types';
 export type Goal =
   | { kind: 'free' }
   | { kind: 'height'; minimum: number; maximum: number }
-  | Extract<Target, { kind: 'circular-orbit' | 'apogee' | 'escape' }>;
+  | { kind: 'escape'; excessSpeed: number; destination?: string }
+  | Extract<Target, { kind: 'circular-orbit' | 'apogee' }>;
 
 export type Mission = {
   id: string;

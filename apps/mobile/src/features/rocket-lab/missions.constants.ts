@@ -46,7 +46,7 @@ export const MISSIONS: readonly Mission[] = [
     briefing: 'Scientists fly heavy instruments through the northern lights. One stage is not enough for this job.',
     goal: { kind: 'height', minimum: 200_000, maximum: 500_000 },
     cargoId: 'telescope',
-    starPayloadsKg: [4000, 10_000, 30_000],
+    starPayloadsKg: [8000, 15_000, 30_000],
     deltaVRange: [2800, 3900],
   },
   {
@@ -118,7 +118,7 @@ export const MISSIONS: readonly Mission[] = [
     id: 'mars-transfer',
     title: 'Off to Mars',
     briefing: 'A rover bound for Mars must escape Earth with speed to spare. Every kilogram counts.',
-    goal: { kind: 'escape', excessSpeed: 2950 },
+    goal: { kind: 'escape', excessSpeed: 2950, destination: 'Mars' },
     cargoId: 'rover',
     starPayloadsKg: [1000, 2000, 2500],
     deltaVRange: [12_950, MAX_DELTA_V],

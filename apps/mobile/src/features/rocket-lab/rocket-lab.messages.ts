@@ -27,7 +27,7 @@ export function formatGoal(goal: Goal, unitSystem: UnitSystem): string {
     case 'apogee':
       return `Reach ${formatAltitude(goal.altitude, unitSystem)}`;
     case 'escape':
-      return `Leave at ${formatFlightSpeed(goal.excessSpeed, unitSystem)}`;
+      return goal.destination ? `Escape toward ${goal.destination}` : 'Escape Earth';
   }
 }
 

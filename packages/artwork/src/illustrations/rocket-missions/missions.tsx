@@ -151,7 +151,7 @@ export function Escape(): ReactElement {
       <Space {...SIZE} seed={14} tone="magenta" />
       <DottedTrail path="M50 118C0 130 30 200 84 170L126 136" />
       <Earth x={54} y={148} radius={20} />
-      <ToyRocket x={204} y={76} scale={1.05} rotation={52} color={PALETTE.purple} />
+      <ToyRocket x={204} y={76} scale={1.05} rotation={52} color={PALETTE.green} />
     </MissionFrame>
   );
 }
@@ -159,9 +159,9 @@ export function Escape(): ReactElement {
 export function MarsTransfer(): ReactElement {
   return (
     <MissionFrame>
-      <Space {...SIZE} seed={15} tone="ember" />
-      <Mars x={226} y={122} radius={72} />
-      <ToyRocket x={98} y={70} scale={0.78} rotation={106} color={PALETTE.sky} />
+      <Space {...SIZE} seed={15} tone="midnight" />
+      <Mars x={216} y={116} radius={62} />
+      <ToyRocket x={90} y={66} scale={0.78} rotation={106} color={PALETTE.sky} />
     </MissionFrame>
   );
 }

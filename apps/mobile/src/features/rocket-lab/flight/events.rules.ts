@@ -10,7 +10,7 @@ const MILESTONES = [
 ] as const;
 /** An orbit with at least this ratio of perigee to apogee has no highest point worth waiting for. */
 const ROUND_ORBIT_RATIO = 0.5;
-/** About a sixth of a low orbit: from Florida to Africa. */
+/** About a fifth of a low orbit. */
 const ROUND_ORBIT_COAST_TIME = 1100;
 
 function getEngineEventKind(previous: FlightState, state: FlightState, { outcome }: Flight): CueKind | null {

@@ -13,7 +13,7 @@ const BASE_RATE = 1.5;
 /** The rate while an empty stage waits for its separation. */
 const WAITING_RATE = 2.5;
 /** How much the rate grows for each flight second since liftoff, or to the nearest event. */
-const RATE_GROWTH = { liftoff: 0.22, burning: 0.9, coasting: 1.8 };
+const RATE_GROWTH = { liftoff: 0.19, burning: 0.9, coasting: 1.8 };
 /** The share of the way to its target that the drawn tilt moves in one keyframe. */
 const TILT_SMOOTHING = 0.15;
 

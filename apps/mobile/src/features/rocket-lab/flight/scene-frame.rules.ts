@@ -16,8 +16,8 @@ import type { Keyframe, Timeline } from './timeline.types';
 const RELEASE_SECONDS = 1.4;
 const REFRAME_SECONDS = 3.5;
 const STANDING_HEIGHT = 330;
-/** The drawn length of the rocket in flight, upright and on its side. */
-const FLYING_LENGTH = { upright: 230, level: 185 };
+/** A rocket of this length is drawn at scale 1 in flight. The scale falls with the square root of the length. */
+const FLYING_LENGTH = { upright: 240, level: 165 };
 const FLYING_Y = 280;
 
 /** Everything that the scene draws at one instant. */
@@ -75,7 +75,7 @@ export function getRocketPlacement(frame: SceneFrame, stageCount: number): Rocke
   );
   const length = tailY + NOSE_HEIGHT;
   const standingScale = getStandingScale(stageCount, STANDING_HEIGHT);
-  const flyingScale = interpolateValue(FLYING_LENGTH.upright, FLYING_LENGTH.level, Math.sin(tilt)) / length;
+  const flyingScale = Math.sqrt(interpolateValue(FLYING_LENGTH.upright, FLYING_LENGTH.level, Math.sin(tilt)) / length);
   const climbFraction = 1 - Math.exp(-altitude / 60);
   const vibration = throttle * getAirFraction(altitude) * Math.sin(sceneSeconds * 55);
   return {

@@ -2,19 +2,19 @@ import type { GlobeView } from '../../../components/scene/globe-projection.rules
 import { getKeyframeSpan } from '../../../components/scene/keyframes.rules';
 import { getNoise, interpolateValue, RADIANS_PER_DEGREE, type Point } from '../../hands-on/geometry.rules';
 import { IGNITION_SECONDS, PAD_Y } from './flight.constants';
-import { getAirFraction, type SceneFrame } from './scene-frame.rules';
+import { getSmoothStep, type SceneFrame } from './scene-frame.rules';
 import type { PassingObject } from './scenery.constants';
 
 const PAD_LONGITUDE = -80.6;
 /** The drawn Earth at altitudes of 1 km, 10 km, 100 km and so on. `latitude` is at the center of the disc. */
 const EARTH_KEYFRAMES = [
-  { radius: 9000, horizonY: 440, latitude: -34 },
-  { radius: 2200, horizonY: 430, latitude: -34 },
-  { radius: 640, horizonY: 400, latitude: -28 },
-  { radius: 360, horizonY: 390, latitude: -18 },
-  { radius: 150, horizonY: 380, latitude: 5 },
-  { radius: 70, horizonY: 400, latitude: 15 },
-  { radius: 28, horizonY: 470, latitude: 15 },
+  { radius: 9000, centerX: 0, horizonY: 440, latitude: -34 },
+  { radius: 2200, centerX: 0, horizonY: 430, latitude: -34 },
+  { radius: 640, centerX: 0, horizonY: 400, latitude: -28 },
+  { radius: 360, centerX: 0, horizonY: 390, latitude: -18 },
+  { radius: 150, centerX: 0, horizonY: 380, latitude: 5 },
+  { radius: 70, centerX: -70, horizonY: 400, latitude: 15 },
+  { radius: 28, centerX: -110, horizonY: 470, latitude: 15 },
 ];
 /** Keeps the logarithm of the altitude finite on the pad. */
 const PARALLAX_BASE_ALTITUDE = 400;
@@ -31,7 +31,7 @@ export function getEarthView({ altitude, downrangeAngle }: SceneFrame): GlobeVie
     latitude: interpolateValue(start.latitude, end.latitude, fraction),
     longitude: PAD_LONGITUDE + downrangeAngle / RADIANS_PER_DEGREE,
     roll: 0,
-    centerX: 0,
+    centerX: interpolateValue(start.centerX, end.centerX, fraction),
     centerY: interpolateValue(start.horizonY, end.horizonY, fraction) + radius,
     radius,
   };
@@ -62,8 +62,8 @@ export function getTrailPuffPlacement({ sceneSeconds, altitude, throttle }: Scen
   const progress = (sceneSeconds * 1.3 + index * 0.618) % 1;
   return {
     x: (getNoise(index) - 0.5) * 60 * progress,
-    y: 130 + 380 * progress,
-    scale: throttle * getAirFraction(altitude) * (0.35 + 1.3 * progress),
+    y: 150 + 340 * progress,
+    scale: throttle * (1 - getSmoothStep(altitude, 18_000, 28_000)) * (0.55 + 1.2 * progress),
   };
 }
 

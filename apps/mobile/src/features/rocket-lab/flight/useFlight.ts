@@ -1,5 +1,6 @@
 import { useAnnouncement, useFeedback, useIsReducedMotion, type FeedbackKind } from '@orbitling/ui';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { judgeFlight, planMission } from '../mission.rules';
 import type { Mission } from '../mission.types';
 import type { FlightResult } from '../result/result.types';
@@ -97,7 +98,10 @@ export function useFlight({ mission, design, options, onFinish }: FlightSetup): 
     if (cueKind === 'end') finishFlight();
   });
   useEffect(() => onCue(), [passedCues.length]);
-  useAnnouncement(COUNTDOWN_DIGITS[cueKind] ?? CUE_CAPTIONS[cueKind]);
+
+  const callout = COUNTDOWN_DIGITS[cueKind] ?? CUE_CAPTIONS[cueKind];
+  useAnnouncement(callout);
+  useReadAloud([callout]);
 
   return {
     playback,

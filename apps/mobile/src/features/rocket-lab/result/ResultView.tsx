@@ -64,7 +64,7 @@ export function ResultView({ result, isStagingManual, onLaunch }: ResultViewProp
     >
       <Columns leading={<VerdictCard result={result} />}>
         {hint && <HintCard kind={hint.kind} onTry={() => onLaunch(hint.design)} />}
-        <HeightComparison apogee={flight.apogee} />
+        <HeightComparison flight={flight} />
         <RocketLessons />
       </Columns>
     </Screen>

@@ -1,7 +1,7 @@
 import { STAGES } from '../design.constants';
 import { createVehicle, getFuelVariants } from '../design.rules';
 import { getPayloadSteps, judgeFlight, planMission } from '../mission.rules';
-import type { Mission } from '../mission.types';
+import type { Mission, Verdict } from '../mission.types';
 import type { Design } from '../rocket-lab.schema';
 import { simulateFlight } from '../simulation/simulation.rules';
 import { getThrustToWeightRatio, getTotalDeltaV } from '../simulation/vehicle.rules';
@@ -13,6 +13,16 @@ function getLiftableVariants(design: Design): Design[] {
 
 function getDeltaV(design: Design): number {
   return getTotalDeltaV(createVehicle(design));
+}
+
+function suggestMoreStages(design: Design): Hint | null {
+  if (design.stageCount === STAGES.length) return null;
+  return { kind: 'add-stage', design: { ...design, stageCount: design.stageCount + 1 } };
+}
+
+function suggestFewerStages(design: Design): Hint | null {
+  if (design.stageCount === 1) return null;
+  return { kind: 'remove-stage', design: { ...design, stageCount: design.stageCount - 1 } };
 }
 
 function suggestLessFuel({ deltaVRange: [, maximum] }: Mission, design: Design): Hint | null {
@@ -27,14 +37,15 @@ function suggestMoreFuel({ deltaVRange: [minimum] }: Mission, design: Design): H
   return variant ? { kind: 'more-fuel', design: variant } : null;
 }
 
-function suggestMoreStages(design: Design): Hint | null {
-  if (design.stageCount === STAGES.length) return null;
-  return { kind: 'add-stage', design: { ...design, stageCount: design.stageCount + 1 } };
+function predictVerdict(mission: Mission, design: Design): Verdict {
+  return judgeFlight(mission, simulateFlight(planMission(mission, design)));
 }
 
-function suggestFewerStages(design: Design): Hint | null {
-  if (design.stageCount === 1) return null;
-  return { kind: 'remove-stage', design: { ...design, stageCount: design.stageCount - 1 } };
+/** One fuel step of a large rocket can jump over a height range, and then only a smaller rocket helps. */
+function suggestLowerFlight(mission: Mission, design: Design): Hint | null {
+  const fuelHint = suggestLessFuel(mission, design);
+  if (fuelHint && predictVerdict(mission, fuelHint.design) !== 'undershot') return fuelHint;
+  return suggestFewerStages(design) ?? fuelHint;
 }
 
 function suggestLessCargo(mission: Mission, design: Design): Hint | null {
@@ -53,10 +64,11 @@ function suggestMoreCargo({ starPayloadsKg }: Mission, design: Design): Hint | n
 /** `null` when nothing is left to improve. */
 export function getHint({ mission, design, flight, verdict }: FlightResult, isStagingManual: boolean): Hint | null {
   if (verdict === 'won') return suggestMoreCargo(mission, design);
-  if (isStagingManual && judgeFlight(mission, simulateFlight(planMission(mission, design))) === 'won') {
+  if (verdict === 'no-goal' && flight.outcome === 'escape') return null;
+  if (isStagingManual && predictVerdict(mission, design) === 'won') {
     return { kind: 'staging', design };
   }
-  if (verdict === 'overshot') return suggestLessFuel(mission, design) ?? suggestFewerStages(design);
+  if (verdict === 'overshot') return suggestLowerFlight(mission, design);
   const fuelHint = flight.outcome === 'too-heavy' ? suggestLessFuel(mission, design) : suggestMoreFuel(mission, design);
   return fuelHint ?? suggestMoreStages(design) ?? suggestLessCargo(mission, design);
 }

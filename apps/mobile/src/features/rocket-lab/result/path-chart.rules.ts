@@ -35,8 +35,7 @@ function createSideChart({ states, apogee }: Flight, goal: Goal, range: number):
   const topAltitude = Math.max(apogee, band?.maximum ?? 1);
   const duration = Math.max(1, states.at(-1)?.time ?? 0);
   const arcWidth = range > apogee ? MAX_ARC_WIDTH : MIN_ARC_WIDTH;
-  const toY = (altitude: number): number =>
-    GROUND_Y - ((GROUND_Y - 1.5 * MARGIN) * Math.max(0, altitude)) / topAltitude;
+  const toY = (altitude: number): number => GROUND_Y - ((GROUND_Y - 2 * MARGIN) * Math.max(0, altitude)) / topAltitude;
   const toPoint = ({ time, motion }: FlightState): Point => ({
     x: CHART_UNITS.width / 2 + arcWidth * (time / duration - 0.5),
     y: toY(motion.altitude),

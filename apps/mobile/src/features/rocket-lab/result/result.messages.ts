@@ -33,9 +33,13 @@ export function formatApogee(meters: number, unitSystem: UnitSystem): string {
   return meters === Infinity ? 'No limit' : formatAltitude(meters, unitSystem);
 }
 
-export function formatReason({ flight: { outcome }, verdict }: FlightResult): string {
-  if (verdict === 'overshot')
+export function formatReason({ mission: { goal }, flight: { outcome }, verdict }: FlightResult): string {
+  if (verdict === 'won' && (goal.kind === 'height' || goal.kind === 'apogee')) {
+    return 'The engines gave the rocket just the right speed to coast up to the goal while gravity slowed it.';
+  }
+  if (verdict === 'overshot') {
     return 'The rocket was still so fast when its engines stopped that it coasted past the goal.';
+  }
   if (verdict === 'undershot' && (outcome === 'orbit' || outcome === 'escape')) {
     return 'The rocket will not fall back, but the fuel ran out before it was fast enough for this goal.';
   }
@@ -57,6 +61,7 @@ export const resultMessages = {
   nextMission: 'Next mission',
   heights: 'How high is that?',
   yourRocket: 'Your rocket',
-  path: (title: string) => `The calculated flight path. ${title}.`,
-  pathCaption: 'Calculated path, not to scale',
+  path: (apogee: string) => `The calculated flight path. Highest point: ${apogee}.`,
+  topSpeed: (speed: string) => `Top speed: ${speed}`,
+  pathCaption: 'Calculated, not to scale',
 };

@@ -1,7 +1,7 @@
 import { ATMOSPHERE_HEIGHT } from './atmosphere.rules';
 import { getNextPhase, getSpeedToGain, getSteeringLaw } from './guidance.rules';
 import { integrateMotion } from './motion.rules';
-import { getCircularSpeed } from './orbit.rules';
+import { getCircularSpeed, getEffectiveGravity } from './orbit.rules';
 import { EARTH_RADIUS, PAD_SPEED } from './simulation.constants';
 import type { FlightPlan, FlightState, Motion, Vehicle } from './simulation.types';
 import { getBurnoutMass, getMassFlow, getStage } from './vehicle.rules';
@@ -37,11 +37,14 @@ function separateStage(state: FlightState, vehicle: Vehicle): FlightState {
   return { ...state, stageIndex, propellantMass: getStage(vehicle, stageIndex).propellantMass, burnoutTime: Infinity };
 }
 
-/** Long in a vacuum, but never so long that it ends deep in the atmosphere. */
-function getCoastDuration({ altitude, verticalSpeed }: Motion, timeStep: number): number {
+/** Long in a vacuum, but it ends near the apogee and near the top of the atmosphere. */
+function getCoastDuration(motion: Motion, timeStep: number): number {
+  const { altitude, verticalSpeed } = motion;
+  const gravity = getEffectiveGravity(motion);
   const vacuumDuration = (timeStep * COAST_STEP_ANGLE * (EARTH_RADIUS + altitude)) / getCircularSpeed(altitude);
   const timeToAtmosphere = (altitude - ATMOSPHERE_HEIGHT) / Math.abs(verticalSpeed);
-  return Math.max(timeStep, Math.min(vacuumDuration, timeToAtmosphere));
+  const timeToApogee = verticalSpeed > 0 && gravity > 0 ? verticalSpeed / gravity : Infinity;
+  return Math.max(timeStep, Math.min(vacuumDuration, timeToAtmosphere, timeToApogee));
 }
 
 /** A step ends early at a burnout, an engine cutoff or a separation, so that none of them depends on `timeStep`. */

@@ -15,7 +15,7 @@ import type { FrameProps } from './frame-props.types';
 
 const RADIUS = 78;
 const EDGE_MARGIN = 16;
-const CENTER_Y = 452;
+const CENTER_Y = 428;
 const CLIP = { rect: { x: -RADIUS, y: -RADIUS, width: 2 * RADIUS, height: 2 * RADIUS }, rx: RADIUS, ry: RADIUS };
 const POP_SECONDS = 0.4;
 const BOOSTER_SCALE = 0.52;

@@ -1,16 +1,16 @@
-import { colors, Entrance, radii, Text } from '@orbitling/ui';
+import { colors, radii, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const DISC_SIZE = 92;
 
 export function CountdownDigit({ digit }: { digit: string }): ReactElement {
   return (
-    <Entrance style={styles.disc}>
+    <View style={styles.disc}>
       <Text variant="display" color="primary" allowFontScaling={false} style={styles.digit}>
         {digit}
       </Text>
-    </Entrance>
+    </View>
   );
 }
 

@@ -22,13 +22,14 @@ import { SpeedStreaks } from './SpeedStreaks';
 const CLOUD_ASSET = 'rocket-lab/passing-cloud';
 const PAD_UNITS_PER_METER = 1.6;
 
-type FlightSceneProps = Size & FrameProps & RocketAppearance;
+type FlightSceneProps = Size & FrameProps & RocketAppearance & { missionId: string };
 
 // Memoized, because a React update makes Skia rebuild its recording and the screen renders at every cue.
 export const FlightScene = memo(function FlightScene(props: FlightSceneProps): ReactElement {
-  const { width, height, frame, ...appearance } = props;
+  const { width, height, frame, missionId, ...appearance } = props;
   const { stageCount, cargoId } = appearance;
   const size = { width, height };
+  const landmarks = LANDMARKS.filter((landmark) => !landmark.missionId || landmark.missionId === missionId);
   const pose = useDerivedValue((): RocketPose => frame.get());
   const padTransform = useDerivedValue(() => [
     { translateY: Math.min(frame.get().altitude * PAD_UNITS_PER_METER, FLIGHT_UNITS.height) },
@@ -39,7 +40,7 @@ export const FlightScene = memo(function FlightScene(props: FlightSceneProps): R
       <StarBackdrop {...size} />
       <SceneViewport size={size} units={FLIGHT_UNITS}>
         <SkyAndEarth frame={frame} />
-        {LANDMARKS.map((landmark) => (
+        {landmarks.map((landmark) => (
           <PassingSprites key={landmark.asset} frame={frame} asset={landmark.asset} objects={[landmark]} />
         ))}
         <PassingSprites frame={frame} asset={CLOUD_ASSET} objects={FAR_CLOUDS} />

@@ -12,7 +12,7 @@ import { FlightScene } from './FlightScene';
 import { Telemetry } from './Telemetry';
 
 export function FlightView(setup: FlightSetup): ReactElement {
-  const { design, options } = setup;
+  const { mission, design, options } = setup;
   const { isLandscape } = useLayout();
   const model = useFlight(setup);
   const { playback, cueKind } = model;
@@ -46,11 +46,12 @@ export function FlightView(setup: FlightSetup): ReactElement {
           <FlightScene
             {...size}
             frame={playback.frame}
+            missionId={mission.id}
             stageCount={design.stageCount}
             cargoId={design.cargoId}
             paintId={options.paintId}
           />
-          {digit !== undefined && !playback.isPaused && <CountdownDigit key={digit} digit={digit} />}
+          {digit !== undefined && <CountdownDigit key={digit} digit={digit} />}
         </>
       )}
       actions={actions}

@@ -1,4 +1,4 @@
-import { Circle, Group, LinearGradient, Rect } from '@shopify/react-native-skia';
+import { Circle, ColorMatrix, Group, LinearGradient, Rect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { TexturedGlobe } from '../../../../components/scene/TexturedGlobe';
@@ -15,6 +15,13 @@ const BOTTOM = { x: 0, y: FLIGHT_UNITS.height };
 const LOW_SKY_COLORS = ['#2474E8', '#4FB4FA', '#A8E4FF', '#FFE3C2'];
 const HIGH_SKY_COLORS = ['#14126699', '#1F2AA6E6', '#2F6BE8', '#8FDBFF'];
 const SEA_COLORS = ['#7FD4FA', '#2F8FE8', '#2266D1'];
+/** Brightens and saturates the photographic map to match the drawings around it. */
+const VIVID_COLOR_MATRIX = [
+  [1.5, -0.3, -0.1, 0, 0],
+  [-0.2, 1.4, -0.1, 0, 0.12],
+  [-0.2, -0.65, 1.7, 0, 0.2],
+  [0, 0, 0, 1, 0],
+].flat();
 const AIR_COLOR = '#4CC3FF24';
 const AIR_BAND_WIDTHS = [84, 54, 32, 16, 6];
 /** Earth's radius, in drawing units, below which the air bands shrink with it. */
@@ -32,7 +39,7 @@ function AirBand({ center, radius, width }: AirBandProps): ReactElement {
 /** Two skies fade to the stars behind them, while the flat sea curves and clears into the globe. */
 export function SkyAndEarth({ frame }: FrameProps): ReactElement {
   const view = useDerivedValue(() => getEarthView(frame.get()));
-  const center = useDerivedValue(() => ({ x: 0, y: view.get().centerY }));
+  const center = useDerivedValue(() => ({ x: view.get().centerX, y: view.get().centerY }));
   const radius = useDerivedValue(() => view.get().radius);
   const subsolarPoint = useDerivedValue(() => ({ latitude: 23, longitude: view.get().longitude - 35 }));
   const lowSkyOpacity = useDerivedValue(() => getAirFraction(frame.get().altitude) ** 3);
@@ -53,7 +60,10 @@ export function SkyAndEarth({ frame }: FrameProps): ReactElement {
           <AirBand key={width} center={center} radius={radius} width={width} />
         ))}
       </Group>
-      <TexturedGlobe view={view} subsolarPoint={subsolarPoint} texture="earth-day" hasAtmosphere />
+      <Group>
+        <ColorMatrix matrix={VIVID_COLOR_MATRIX} />
+        <TexturedGlobe view={view} subsolarPoint={subsolarPoint} texture="earth-day" hasAtmosphere />
+      </Group>
       <Circle c={center} r={radius} opacity={seaOpacity}>
         <LinearGradient start={HORIZON} end={BOTTOM} colors={SEA_COLORS} />
       </Circle>

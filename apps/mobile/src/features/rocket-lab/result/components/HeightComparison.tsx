@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Illustration } from '../../../../components/Illustration';
 import { usePreferences } from '../../../settings/usePreferences';
+import { formatFlightSpeed } from '../../rocket-lab.messages';
+import type { Flight } from '../../simulation/simulation.types';
 import { rankHeight } from '../heights.rules';
 import { formatApogee, resultMessages as messages } from '../result.messages';
 
-export function HeightComparison({ apogee }: { apogee: number }): ReactElement {
+export function HeightComparison({ flight: { apogee, topSpeed } }: { flight: Flight }): ReactElement {
   const { unitSystem } = usePreferences();
   const rocketHeight = { name: messages.yourRocket, asset: 'rocket-lab/small-rocket', altitude: apogee };
   const heights = rankHeight(rocketHeight);
@@ -42,6 +44,9 @@ export function HeightComparison({ apogee }: { apogee: number }): ReactElement {
           </Row>
         );
       })}
+      <Text variant="caption" color="muted">
+        {messages.topSpeed(formatFlightSpeed(topSpeed, unitSystem))}
+      </Text>
     </Card>
   );
 }

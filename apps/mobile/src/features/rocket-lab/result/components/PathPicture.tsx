@@ -1,12 +1,14 @@
-import { colors, spacing, Text } from '@orbitling/ui';
+import { colors, Pill, spacing, Text } from '@orbitling/ui';
+import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { Illustration } from '../../../../components/Illustration';
 import type { Point } from '../../../hands-on/geometry.rules';
+import { usePreferences } from '../../../settings/usePreferences';
 import { CARGO_ASSETS } from '../../design.constants';
 import { CHART_UNITS, createPathChart, type PathChart } from '../path-chart.rules';
-import { resultMessages as messages, OUTCOME_TITLES } from '../result.messages';
+import { formatApogee, resultMessages as messages } from '../result.messages';
 import type { FlightResult } from '../result.types';
 
 const GOAL_STROKE = { stroke: colors.foreground.success, strokeWidth: 2, strokeDasharray: '6 6' };
@@ -50,8 +52,9 @@ function GoalOutline({ chart }: { chart: PathChart }): ReactElement | null {
 export function PathPicture({ result: { flight, mission, design } }: { result: FlightResult }): ReactElement {
   const chart = createPathChart(flight, mission.goal);
   const { highestPoint } = chart;
+  const apogeeText = formatApogee(flight.apogee, usePreferences().unitSystem);
   return (
-    <View accessible role="img" aria-label={messages.path(OUTCOME_TITLES[flight.outcome])}>
+    <View accessible role="img" aria-label={messages.path(apogeeText)}>
       <Illustration asset={`rocket-lab/path-${chart.view}`} aspectRatio={CHART_UNITS.width / CHART_UNITS.height} />
       {chart.view === 'space' && (
         <Illustration
@@ -82,10 +85,14 @@ export function PathPicture({ result: { flight, mission, design } }: { result: F
       <Text variant="caption" color="reading" allowFontScaling={false} style={styles.caption}>
         {messages.pathCaption}
       </Text>
+      <View style={styles.apogee}>
+        <Pill icon={RulerIcon} iconColor="primary" size="small" text={apogeeText} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { position: 'absolute', top: spacing.x1_5, left: spacing.x4 },
+  apogee: { position: 'absolute', top: spacing.x2, right: spacing.x3 },
+  caption: { position: 'absolute', top: spacing.x2, left: spacing.x3, width: 84 },
 });
