@@ -3,7 +3,7 @@ import { colors } from '@orbitling/ui';
 import { Circle, ImageShader, Shader, Skia, useImage, type SkImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { getViewAxes, toGlobeVector, type GlobeView, type SurfacePoint } from './globe-projection.rules';
+import { getGlobeUniforms, type GlobeView, type SurfacePoint } from './globe-projection.rules';
 import { GLOBE_SHADER_SOURCE } from './globe-shader.constants';
 
 const GLOBE_SHADER = Skia.RuntimeEffect.Make(GLOBE_SHADER_SOURCE);
@@ -47,10 +47,7 @@ export function TexturedGlobe(props: TexturedGlobeProps): ReactElement {
   const center = useDerivedValue(() => ({ x: view.get().centerX, y: view.get().centerY }));
   const radius = useDerivedValue(() => view.get().radius);
   const uniforms = useDerivedValue(() => ({
-    ...getViewAxes(view.get()),
-    center: [view.get().centerX, view.get().centerY],
-    radius: view.get().radius,
-    sun: toGlobeVector(subsolarPoint.get()),
+    ...getGlobeUniforms(view.get(), subsolarPoint.get()),
     nightTint,
     relief,
     atmosphere: hasAtmosphere ? 1 : 0,

@@ -67,6 +67,13 @@ export function getViewAxes(view: SurfacePoint & { roll: number }): ViewAxes {
   };
 }
 
+/** The uniforms that every shader of a globe takes. */
+export function getGlobeUniforms(view: GlobeView, subsolarPoint: SurfacePoint): Record<string, number | number[]> {
+  'worklet';
+  const { centerX, centerY, radius } = view;
+  return { ...getViewAxes(view), center: [centerX, centerY], radius, sun: toGlobeVector(subsolarPoint) };
+}
+
 /**
  * `distanceRatio` is the point's distance from the globe's center, in radii: above 1 for an orbit. `isVisible` is false
  * when the globe hides the point.

@@ -16,6 +16,8 @@ uniform float atmosphere;
 const float PI = 3.14159265;
 const float2 ELEVATION_TEXEL = float2(1.0 / 1024.0, 1.0 / 512.0);
 const float3 DUST_EXPOSURE = float3(1.16, 1.16, 1.2);
+const float3 MOONLIGHT = float3(0.13, 0.13, 0.17);
+const float3 WATER_GLOW = float3(0.02, 0.22, 0.55);
 const float3 AIR_COLOR = float3(0.35, 0.68, 1.0);
 
 float2 toMapPoint(float3 point) {
@@ -57,8 +59,11 @@ half4 main(float2 position) {
   float3 color;
   if (atmosphere > 0.0) {
     float3 nightColor = nightMap.eval(mapPoint).rgb * nightTint;
-    float3 hazyColor = mix(pow(dayColor, float3(0.7)), AIR_COLOR, 0.08 + 0.7 * pow(1.0 - viewCosine, 2.5));
-    color = mix(nightColor + hazyColor * 0.12, hazyColor, smoothstep(-0.12, 0.18, dot(point, sun)));
+    // The map's oceans are almost black, which would hide the line between day and night.
+    float water = smoothstep(0.0, 0.05, dayColor.b - max(dayColor.r, dayColor.g)) * (1.0 - dayColor.r);
+    float3 surfaceColor = mix(pow(dayColor, float3(0.7)), float3(1.0), WATER_GLOW * water);
+    float3 hazyColor = mix(surfaceColor, AIR_COLOR, 0.08 + 0.7 * pow(1.0 - viewCosine, 2.5));
+    color = mix(nightColor + hazyColor * MOONLIGHT, hazyColor, smoothstep(-0.12, 0.18, dot(point, sun)));
   } else {
     float3 dustColor = pow(dayColor, float3(0.85)) * DUST_EXPOSURE;
     color = dustColor * mix(nightTint, float3(1.0), getDustBrightness(point, mapPoint, viewCosine));

@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+import { getControl, openApp, pressButton, test } from '../support/app';
+import { dragAcross } from '../support/sky-steps';
+
+/** Positions at the flows' viewport size. */
+const GLOBE_CENTER = { x: 175, y: 240, width: 40, height: 40 };
+const VOYAGER_1_PIN = { x: 124, y: 385 };
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('a drag turns the globe', async ({ page }) => {
+  await openApp(page, { route: 'Spacecraft', station: 'fixed' });
+  await pressButton(page, 'Find the station');
+  const initialPixels = await page.screenshot({ clip: GLOBE_CENTER });
+
+  await dragAcross(page.getByRole('img', { name: /globe of Earth/ }), 0.9, 0.1);
+
+  await expect.poll(async () => initialPixels.equals(await page.screenshot({ clip: GLOBE_CENTER }))).toBe(false);
+});
+
+test('a probe that is tapped on the map can be scrubbed back to its launch and replayed', async ({ page }) => {
+  await openApp(page, { route: 'Spacecraft' });
+  await getControl(page, 'radio', 'Probes').click();
+  await page.getByRole('img', { name: /map of the Solar System/ }).click({ position: VOYAGER_1_PIN });
+  await expect(page.getByRole('heading', { name: 'Voyager 1' })).toBeVisible();
+  const year = page.getByRole('textbox', { name: 'Year of the journey' });
+
+  await dragAcross(page.getByRole('slider', { name: 'Year of the journey' }), 0.9, 0.01);
+  await expect(year).toHaveValue('1977');
+
+  await pressButton(page, 'Replay the journey');
+  await expect(year).not.toHaveValue('1977');
+});

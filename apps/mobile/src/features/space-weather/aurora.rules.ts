@@ -1,0 +1,45 @@
+import { getDotProduct, toGlobeVector, type SurfacePoint } from '../../components/scene/globe-projection.rules';
+import { clampValue, RADIANS_PER_DEGREE } from '../hands-on/geometry.rules';
+import { GEOMAGNETIC_POLE, WHOLE_KPS } from './space-weather.constants';
+import type { AuroraChance, Hemisphere } from './space-weather.types';
+
+/** Degrees by which an observer may be on the equator's side of the oval's edge. */
+const MAX_EDGE_DISTANCES = { good: -2, possible: 2, low: 8 };
+/** Nearer to the geomagnetic pole than this, an observer is inside the ring of the oval. */
+const POLAR_CAP_LATITUDE = 78;
+const VIEW_LATITUDE = 70;
+
+export function getGeomagneticLatitude(point: SurfacePoint): number {
+  const sine = getDotProduct(toGlobeVector(point), toGlobeVector(GEOMAGNETIC_POLE));
+  return Math.asin(clampValue(sine, -1, 1)) / RADIANS_PER_DEGREE;
+}
+
+/** The geomagnetic latitude of the oval's equatorward edge at midnight, by NOAA's rule of thumb. */
+export function getOvalEdgeLatitude(kp: number): number {
+  'worklet';
+  return 66 - 2 * kp;
+}
+
+/** The app's own estimate for a clear sky, not a probability. */
+export function getAuroraChance(kp: number, observer: SurfacePoint, hasDarkNight: boolean): AuroraChance {
+  if (!hasDarkNight) return 'too-bright';
+  const latitude = Math.abs(getGeomagneticLatitude(observer));
+  const edgeDistance = getOvalEdgeLatitude(kp) - latitude;
+  if (edgeDistance <= MAX_EDGE_DISTANCES.good && latitude < POLAR_CAP_LATITUDE) return 'good';
+  if (edgeDistance <= MAX_EDGE_DISTANCES.possible) return 'possible';
+  return edgeDistance <= MAX_EDGE_DISTANCES.low ? 'low' : 'none';
+}
+
+/** The lowest whole Kp at which an aurora is possible, or `null` when even Kp 9 is too low. */
+export function findRequiredKp(observer: SurfacePoint): number | null {
+  return WHOLE_KPS.find((kp) => ['good', 'possible'].includes(getAuroraChance(kp, observer, true))) ?? null;
+}
+
+export function getHemisphere({ latitude }: SurfacePoint): Hemisphere {
+  return latitude < 0 ? 'south' : 'north';
+}
+
+/** The center of a view that holds the whole oval and the observer's meridian. */
+export function getOvalViewpoint(hemisphere: Hemisphere, { longitude }: SurfacePoint): SurfacePoint {
+  return { latitude: hemisphere === 'north' ? VIEW_LATITUDE : -VIEW_LATITUDE, longitude };
+}

@@ -1,0 +1,41 @@
+import { Circle, Shader, Skia } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  getGlobeUniforms,
+  toGlobeVector,
+  type GlobeView,
+  type SurfacePoint,
+} from '../../../components/scene/globe-projection.rules';
+import { AURORA_SHADER_SOURCE } from '../aurora-shader.constants';
+import { getOvalEdgeLatitude } from '../aurora.rules';
+import { GEOMAGNETIC_POLE, MAX_KP } from '../space-weather.constants';
+
+const AURORA_SHADER = Skia.RuntimeEffect.Make(AURORA_SHADER_SOURCE);
+/** Covers the shader's highest shell. */
+const RADIUS_RATIO = 1.06;
+
+type AuroraOvalProps = {
+  view: DerivedValue<GlobeView>;
+  subsolarPoint: SurfacePoint;
+  kp: SharedValue<number>;
+  seconds: SharedValue<number>;
+};
+
+export function AuroraOval({ view, subsolarPoint, kp, seconds }: AuroraOvalProps): ReactElement | null {
+  const center = useDerivedValue(() => ({ x: view.get().centerX, y: view.get().centerY }));
+  const radius = useDerivedValue(() => view.get().radius * RADIUS_RATIO);
+  const uniforms = useDerivedValue(() => ({
+    ...getGlobeUniforms(view.get(), subsolarPoint),
+    pole: toGlobeVector(GEOMAGNETIC_POLE),
+    edgeLatitude: getOvalEdgeLatitude(kp.get()),
+    activity: kp.get() / MAX_KP,
+    seconds: seconds.get(),
+  }));
+  if (!AURORA_SHADER) return null;
+  return (
+    <Circle c={center} r={radius}>
+      <Shader source={AURORA_SHADER} uniforms={uniforms} />
+    </Circle>
+  );
+}

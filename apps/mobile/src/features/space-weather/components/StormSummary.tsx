@@ -1,0 +1,34 @@
+import { Row, Stack, Text } from '@orbitling/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { getStormLevel } from '../kp.rules';
+import { spaceWeatherMessages as messages } from '../space-weather.messages';
+import { KpGauge } from './KpGauge';
+
+export function StormSummary({ kp, status }: { kp: number; status: ReactNode }): ReactElement {
+  const { title, scale, text } = messages.levels[getStormLevel(kp)];
+  const readAloud = useReadAloud([messages.title, title, text]);
+  return (
+    <>
+      <Row gap="x4">
+        <KpGauge kp={kp} />
+        <Stack gap="x1" align="flex-start" isFlexible>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {scale}
+          </Text>
+          {status}
+        </Stack>
+      </Row>
+      <Row>
+        <Stack isFlexible>
+          <Text color="reading">{text}</Text>
+        </Stack>
+        <ReadAloudButton readAloud={readAloud} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { ListRow, Pill } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { FlushListGroup } from '../../../components/FlushListGroup';
+import { Illustration } from '../../../components/Illustration';
+import { PanelColumns } from '../../../components/scene/PanelColumns';
+import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { useProgress } from '../../progress/useProgress';
+import { formatDistance } from '../../settings/units.rules';
+import { usePreferences } from '../../settings/usePreferences';
+import { PROBES } from '../probes.repository';
+import { getProbeReading, getTrajectory } from '../probes.rules';
+import type { Probe } from '../spacecraft.types';
+import { formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
+
+const COLUMN_ROW_COUNT = Math.ceil(PROBES.length / 2);
+
+export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Probe) => void }): ReactElement {
+  const { unitSystem } = usePreferences();
+  const visitedIds = useProgress().discoveries.probes ?? [];
+
+  const rows = PROBES.map((probe) => {
+    const reading = getProbeReading(probe.id, now);
+    const detail = reading
+      ? messages.listDistance(formatDistance(reading.earthDistanceKm, unitSystem))
+      : messages.listPathEnd(formatUtcDate(getTrajectory(probe.id).endMs));
+    return (
+      <ListRow
+        key={probe.id}
+        leading={<Illustration asset={probe.imageAsset} size={48} />}
+        title={probe.name}
+        detail={detail}
+        trailing={visitedIds.includes(probe.id) && <Pill text={messages.visited} color="success" size="small" />}
+        onPress={() => onSelect(probe)}
+      />
+    );
+  });
+
+  return (
+    <>
+      <PanelHeading title={messages.title(PROBES.length)} detail={messages.note} />
+      <PanelColumns leading={<FlushListGroup>{rows.slice(0, COLUMN_ROW_COUNT)}</FlushListGroup>}>
+        <FlushListGroup>{rows.slice(COLUMN_ROW_COUNT)}</FlushListGroup>
+      </PanelColumns>
+    </>
+  );
+}

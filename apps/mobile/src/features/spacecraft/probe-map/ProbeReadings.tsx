@@ -1,0 +1,44 @@
+import { Callout, Stack, StatRow, Text } from '@orbitling/ui';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { useIsScreenActive } from '../../../platform/useIsScreenActive';
+import { useNow } from '../../../platform/useNow';
+import { formatDistance, formatExactDistance, formatSpeed } from '../../settings/units.rules';
+import { usePreferences } from '../../settings/usePreferences';
+import { getProbeReading, getTrajectory } from '../probes.rules';
+import type { ProbeId } from '../spacecraft.types';
+import { formatSignalTime, formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
+
+function LastReading({ probeId }: { probeId: ProbeId }): ReactElement | null {
+  const { unitSystem } = usePreferences();
+  const { endMs } = getTrajectory(probeId);
+  const reading = getProbeReading(probeId, new Date(endMs));
+  if (!reading) return null;
+  const distance = formatDistance(reading.earthDistanceKm, unitSystem);
+  return <Callout title={messages.unknownTitle} text={messages.unknownText(formatUtcDate(endMs), distance)} />;
+}
+
+/** Ticks once a second while the screen is active. */
+export function ProbeReadings({ probeId }: { probeId: ProbeId }): ReactElement {
+  const { unitSystem } = usePreferences();
+  const now = useNow(useIsScreenActive() ? millisecondsInSecond : millisecondsInHour);
+  const reading = getProbeReading(probeId, now);
+  if (!reading) return <LastReading probeId={probeId} />;
+
+  const { earthDistanceKm, signalSeconds, speedKmPerSecond } = reading;
+  const speedStats =
+    speedKmPerSecond === null ? [] : [{ value: formatSpeed(speedKmPerSecond, unitSystem), label: messages.speed }];
+  return (
+    <>
+      <Stack accessible gap="x0_5">
+        <Text variant="name" color="primary">
+          {formatExactDistance(earthDistanceKm, unitSystem)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {messages.distance}
+        </Text>
+      </Stack>
+      <StatRow stats={[...speedStats, { value: formatSignalTime(signalSeconds), label: messages.signalTime }]} />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useFeedback, type Size } from '@orbitling/ui';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp, useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useLabelFont } from '../../../components/scene/CanvasLabel';
+import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { StarBackdrop } from '../../../components/scene/StarBackdrop';
+import { StatusBarScrim } from '../../../components/scene/StatusBarScrim';
+import { findTappedMarker } from '../../moon/map/markers.rules';
+import { useMoonDisc } from '../../moon/useMoonDisc';
+import { PROBES } from '../probes.repository';
+import { MAX_ZOOM, MIN_ZOOM } from './camera.rules';
+import { JOURNEY_PIN_DIRECTION, JourneyPin, JourneyTrail } from './JourneyDrawing';
+import { layOutMap } from './map-layout.rules';
+import { BodyMarker, BodyOrbit, Heliosphere, Sun } from './MapBodies';
+import { getProbePins } from './pins.rules';
+import { probeMapMessages as messages } from './probe-map.messages';
+import { ProbePin } from './ProbePin';
+import { ScaleBar } from './ScaleBar';
+import type { ProbeMap } from './useProbeMap';
+
+export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactElement {
+  const { now, model, journey, frame, replay, zoom, camera, onSelectProbe } = map;
+  const disc = useMoonDisc(size);
+  const font = useLabelFont();
+  const playFeedback = useFeedback();
+  const probePins = useMemo(() => getProbePins(PROBES, now), [now]);
+  const pins = probePins.map(({ pin }) => pin);
+  const nowMs = now.getTime();
+
+  const layout = useDerivedValue(() => {
+    const journeyFrame = frame.get();
+    if (!journeyFrame) return layOutMap(model, { camera: camera.get(), disc, timeMs: nowMs, pins });
+    const { x, y, timeMs } = journeyFrame;
+    return layOutMap(model, { camera: camera.get(), disc, timeMs, pins: [{ x, y, direction: JOURNEY_PIN_DIRECTION }] });
+  });
+
+  function selectPin(index: number): void {
+    const probe = probePins[index]?.probe;
+    if (!probe) return;
+    playFeedback('select');
+    onSelectProbe(probe);
+  }
+
+  const pinch = Gesture.Pinch()
+    .enabled(!journey)
+    .onChange(({ scaleChange }) => zoom.set(clamp(zoom.get() - Math.log(scaleChange), MIN_ZOOM, MAX_ZOOM)));
+  const tap = Gesture.Tap()
+    .enabled(!journey)
+    .onEnd(({ x, y }) => scheduleOnRN(selectPin, findTappedMarker(layout.get().pins, x, y)));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pinch, tap)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <SceneCanvas description={journey ? messages.journeyScene(journey.probe.name) : messages.overviewScene}>
+          <StarBackdrop {...size} />
+          <Heliosphere layout={layout} font={journey ? null : font} />
+          {model.bodies.map((body, index) => (
+            <BodyOrbit key={body.id} layout={layout} body={body} index={index} />
+          ))}
+          <Sun layout={layout} />
+          {journey && <JourneyTrail journey={journey} layout={layout} frame={frame} />}
+          {model.bodies.map((body, index) => (
+            <BodyMarker key={body.id} layout={layout} body={body} index={index} font={font} />
+          ))}
+          {journey ? (
+            <JourneyPin
+              journey={journey}
+              layout={layout}
+              position={replay.position}
+              sceneWidth={size.width}
+              font={font}
+            />
+          ) : (
+            probePins.map(({ probe, pin }, index) => (
+              <ProbePin
+                key={probe.id}
+                layout={layout}
+                index={index}
+                probe={probe}
+                direction={pin.direction}
+                font={font}
+              />
+            ))
+          )}
+          <StatusBarScrim width={size.width} />
+        </SceneCanvas>
+        <ScaleBar layout={layout} />
+      </View>
+    </GestureDetector>
+  );
+}

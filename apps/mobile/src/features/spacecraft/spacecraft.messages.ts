@@ -1,0 +1,5 @@
+export const spacecraftMessages = {
+  trackerChoice: 'What to track',
+  station: 'Station',
+  probes: 'Probes',
+};

@@ -1,0 +1,44 @@
+import { Chip, Row } from '@orbitling/ui';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SceneScreen } from '../../../components/scene/SceneScreen';
+import { FeedRefreshButton } from '../../feeds/FeedRefreshButton';
+import { FeedRefreshControl } from '../../feeds/FeedRefreshControl';
+import { FeedSkeleton } from '../../feeds/FeedSkeleton';
+import { FeedStatus } from '../../feeds/FeedStatus';
+import { FeedUnavailable } from '../../feeds/FeedUnavailable';
+import { stationMessages as messages } from './station.messages';
+import { StationDetails } from './StationDetails';
+import { StationScene } from './StationScene';
+import { useStation } from './useStation';
+
+export function StationTracker({ actions }: { actions: ReactNode }): ReactElement {
+  const { feed, camera, onFindStation } = useStation();
+  const controls = feed.payload && (
+    <Row justify="space-between" style={styles.controls}>
+      <Chip icon={MapPinIcon} label={messages.findStation} onPress={onFindStation} />
+      <FeedRefreshButton feed={feed} />
+    </Row>
+  );
+
+  return (
+    <SceneScreen
+      renderScene={(size) => (
+        <StationScene size={size} camera={camera} fixes={feed.payload} isLive={feed.status === 'live'} />
+      )}
+      actions={actions}
+      controls={controls}
+      panelHeightFraction={0.38}
+      refreshControl={<FeedRefreshControl feed={feed} />}
+    >
+      {feed.status === 'loading' && <FeedSkeleton blockHeights={[48, 26, 68, 68]} />}
+      {feed.status === 'unavailable' && <FeedUnavailable hasArtwork={false} onRetry={feed.onRefresh} />}
+      {feed.payload && <StationDetails fix={feed.payload.latest} status={<FeedStatus feed={feed} />} />}
+    </SceneScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,71 @@
+import {
+  getDotProduct,
+  projectSurfacePoint,
+  toGlobeVector,
+  toSurfacePoint,
+  type GlobeVector,
+  type GlobeView,
+  type SurfacePoint,
+} from '../../../components/scene/globe-projection.rules';
+import type { Point } from '../../hands-on/geometry.rules';
+import { wrapDegrees } from '../../observer-location/sky-rotation.rules';
+import { addScaledVector, getCrossProduct, resizeVector, scaleVector } from '../../solar-system/ephemeris/vector.rules';
+import type { StationFixes } from '../spacecraft.schema';
+
+/** The station's distance from Earth's center, in Earth radii. */
+export const ORBIT_RADIUS_RATIO = 1.066;
+/** One orbit takes 92.9 minutes. */
+const ORBIT_RADIANS_PER_SECOND = (2 * Math.PI) / 5574;
+const EARTH_DEGREES_PER_SECOND = 360 / 86_164;
+const MAX_FIX_GAP_SECONDS = 30 * 60;
+const MAX_SPEED_ERROR = 0.3;
+const TRACK_STEP_SECONDS = 45;
+
+/** A circular orbit: the unit position and direction of travel, in Earth's frame at the time of the latest fix. */
+export type StationOrbit = { position: GlobeVector; direction: GlobeVector };
+
+/** `null` unless the two fixes are close in time, and as far apart as the station flies in that time. */
+export function getStationOrbit({ latest, previous }: StationFixes): StationOrbit | null {
+  if (!previous) return null;
+  const gapSeconds = latest.timestamp - previous.timestamp;
+  if (gapSeconds <= 0 || gapSeconds > MAX_FIX_GAP_SECONDS) return null;
+
+  const position = toGlobeVector(latest);
+  const previousPosition = toGlobeVector({
+    latitude: previous.latitude,
+    longitude: previous.longitude - EARTH_DEGREES_PER_SECOND * gapSeconds,
+  });
+  const arc = Math.acos(Math.min(getDotProduct(position, previousPosition), 1));
+  if (Math.abs(arc / (ORBIT_RADIANS_PER_SECOND * gapSeconds) - 1) > MAX_SPEED_ERROR) return null;
+  return {
+    position,
+    direction: resizeVector(getCrossProduct(getCrossProduct(previousPosition, position), position), 1),
+  };
+}
+
+/** The point under the station `offsetSeconds` after the latest fix. */
+export function getGroundPoint({ position, direction }: StationOrbit, offsetSeconds: number): SurfacePoint {
+  'worklet';
+  const arc = ORBIT_RADIANS_PER_SECOND * offsetSeconds;
+  const vector = addScaledVector(scaleVector(position, Math.cos(arc)), direction, Math.sin(arc));
+  const { latitude, longitude } = toSurfacePoint(vector);
+  return { latitude, longitude: wrapDegrees(longitude - EARTH_DEGREES_PER_SECOND * offsetSeconds) };
+}
+
+/** Starts at the latest fix. A negative `durationSeconds` gives the track behind the station. */
+export function getGroundTrack(orbit: StationOrbit, durationSeconds: number): SurfacePoint[] {
+  const stepCount = Math.ceil(Math.abs(durationSeconds) / TRACK_STEP_SECONDS);
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    getGroundPoint(orbit, (durationSeconds * index) / stepCount),
+  );
+}
+
+/** The start and the end of each segment of `track` that Earth does not hide, at the station's height. */
+export function projectTrack(track: readonly SurfacePoint[], view: GlobeView): Point[] {
+  'worklet';
+  const points = track.map((point) => projectSurfacePoint(point, view, ORBIT_RADIUS_RATIO));
+  return points.flatMap((start, index) => {
+    const end = points[index + 1];
+    return start.isVisible && end?.isVisible ? [start, end] : [];
+  });
+}
