@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { createRange } from '../../parts/core/geometry';
+import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sparkle } from '../../parts/core/sky';
 import { lightenColor } from '../../parts/scenery/colors';
@@ -47,12 +48,14 @@ export function GreenLight(): ReactElement {
   return <Wave color={PALETTE.green} amplitude={34} />;
 }
 
-/** The ripples are 36 units apart. */
+/** The ripples are 60 units apart. */
 export function ElectronWave(): ReactElement {
   return (
     <CenteredFrame>
-      <circle r={90} fill="#6B2F62" />
-      {[18, 54, 90].map((radius) => (
+      <Gradient colors={[PALETTE.shadow, PALETTE.coral, PALETTE.shadow, PALETTE.coral]} direction="radial">
+        <circle r={90} />
+      </Gradient>
+      {[30, 90].map((radius) => (
         <g key={radius} fill="none" stroke={PALETTE.orange}>
           <circle r={radius} strokeWidth={7} />
           <circle r={radius} strokeWidth={2} stroke={PALETTE.cream} />

@@ -1,0 +1,19 @@
+import { Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
+import { universeScaleMessages as messages } from '../universe-scale.messages';
+import type { Region } from '../universe-scale.types';
+
+export function RegionDetails({ region: { title, description } }: { region: Region }): ReactElement {
+  const readAloud = useReadAloud([title, description], { isRequestOnly: true });
+  return (
+    <>
+      <PanelHeading title={title} detail={messages.hint}>
+        <ReadAloudButton readAloud={readAloud} />
+      </PanelHeading>
+      <Text color="reading">{description}</Text>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { fontSources, radii, sizes, type Size } from '@orbitling/ui';
+import { createPicture, Picture, Skia, StrokeCap, useFont } from '@shopify/react-native-skia';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue } from 'react-native-reanimated';
+import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { useSceneTopInset } from '../../constellations/useSceneTopInset';
+import { usePreferences } from '../../settings/usePreferences';
+import { OBJECTS } from '../catalog.rules';
+import { findTappedObject, projectObjects } from '../projection.rules';
+import { getRulerLabels } from '../size-text.rules';
+import { universeScaleMessages as messages } from '../universe-scale.messages';
+import type { Viewport } from '../universe-scale.types';
+import type { UniverseScale } from '../useUniverseScale';
+import { BASE_FONT_SIZE } from './annotation-drawing';
+import { drawObjects } from './object-drawing';
+import { RegionBackdrop } from './RegionBackdrop';
+import { drawRings, drawRuler } from './ruler-drawing';
+import { useNearbyImages } from './useNearbyImages';
+import { useZoomGesture } from './useZoomGesture';
+
+function getViewport(width: number, height: number, topInset: number): Viewport {
+  const clearHeight = height - topInset - radii.sheet;
+  return {
+    width,
+    height,
+    center: { x: width / 2, y: topInset + clearHeight / 2 },
+    focusSize: Math.min(width, clearHeight),
+  };
+}
+
+export function UniverseScene({ width, height, model }: Size & { model: UniverseScale }): ReactElement {
+  const { zoom, camera, region, selectedObject, onSelectObject, onZoomStart } = model;
+  const { unitSystem } = usePreferences();
+  const topInset = useSceneTopInset();
+  const font = useFont(fontSources.Lexend_600SemiBold, BASE_FONT_SIZE);
+  const images = useNearbyImages(zoom);
+  const viewport = useMemo(() => getViewport(width, height, topInset), [height, topInset, width]);
+  const rulerLabels = useMemo(() => getRulerLabels(unitSystem), [unitSystem]);
+  const rulerY = topInset - sizes.touchTarget / 2;
+  const selectedId = selectedObject?.id;
+
+  const picture = useDerivedValue(() =>
+    createPicture((canvas) => {
+      if (!font) return;
+      const paint = Skia.Paint();
+      paint.setStrokeCap(StrokeCap.Round);
+      const context = { canvas, paint, font, viewport, images: images.get(), camera: camera.get() };
+      drawRings(context);
+      drawObjects(context, projectObjects(OBJECTS, context.camera, viewport), selectedId);
+      drawRuler(context, rulerLabels, rulerY);
+      paint.dispose();
+    }, viewport),
+  );
+
+  const zoomGesture = useZoomGesture(zoom, onZoomStart);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart((point) => {
+      const object = findTappedObject(projectObjects(OBJECTS, camera.get(), viewport), point);
+      if (object) onSelectObject(object);
+    });
+
+  return (
+    <GestureDetector gesture={Gesture.Race(zoomGesture, tap)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <SceneCanvas description={messages.scene(selectedObject?.name ?? region.title)}>
+          <RegionBackdrop zoom={zoom} viewport={viewport} />
+          <Picture picture={picture} />
+        </SceneCanvas>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,27 @@
+import type { z } from 'zod/v3';
+import type { objectRowSchema, regionSchema } from './universe-scale.schema';
+
+export type ObjectRow = z.infer<typeof objectRowSchema>;
+
+/** A named range of sizes. */
+export type Region = z.infer<typeof regionSchema>;
+
+export type Point = { x: number; y: number };
+
+/** `x` and `y` are the center. */
+export type Box = Point & { width: number; height: number };
+
+/** `box` holds the drawing, in meters from the point that the zoom converges on. */
+export type ScaleObject = ObjectRow & { box: Box };
+
+/** The focus square spans 10^zoom meters. The offsets move the camera, in sides of that square. */
+export type Camera = { zoom: number; offsetX: number; offsetY: number };
+
+/** In points. The focus square lies around `center`, clear of the floating controls. */
+export type Viewport = { width: number; height: number; center: Point; focusSize: number };
+
+/** `box` is in points. */
+export type Sprite = { object: ScaleObject; box: Box; opacity: number };
+
+/** Toward smaller or larger sizes. */
+export type ZoomDirection = -1 | 1;
