@@ -1,7 +1,7 @@
 import { KARMAN_LINE_ALTITUDE, MOON_DISTANCE } from '../simulation/simulation.constants';
 
 /** `altitude` is in meters. */
-export type Height = { name: string; asset: string; altitude: number };
+type Height = { name: string; asset: string; altitude: number };
 
 const NEIGHBOR_COUNT = 3;
 const FAMILIAR_HEIGHTS: readonly Height[] = [

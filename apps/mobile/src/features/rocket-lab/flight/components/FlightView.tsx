@@ -51,7 +51,7 @@ export function FlightView(setup: FlightSetup): ReactElement {
             cargoId={design.cargoId}
             paintId={options.paintId}
           />
-          {digit !== undefined && <CountdownDigit key={digit} digit={digit} />}
+          {digit !== undefined && <CountdownDigit digit={digit} />}
         </>
       )}
       actions={actions}
