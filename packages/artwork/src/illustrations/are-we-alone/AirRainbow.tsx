@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
 import { Mottling } from '../../parts/bodies/surface';
+import { Tycho } from '../../parts/characters/Tycho';
 import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { Gradient } from '../../parts/core/paint';
@@ -8,19 +9,21 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
-const SPECTRUM_COLORS = ['#8A55F0', '#4C7BFF', '#45D0F0', PALETTE.green, '#FFE14F', PALETTE.orange, '#FF4F5E'];
+/** Top to bottom: a prism bends red light least. */
+const SPECTRUM_COLORS = ['#FF4F5E', PALETTE.orange, '#FFE14F', PALETTE.green, '#45D0F0', '#4C7BFF', '#8A55F0'];
+const ABSORPTION_LINE_POSITIONS = [226, 258, 306, 320, 372];
 
 function Spectrum(): ReactElement {
   return (
     <g>
       {SPECTRUM_COLORS.map((color, index) => (
-        <path key={color} d={`M306 236L${25 + index * 50} 336h50Z`} fill={color} opacity={0.5} />
+        <path key={color} d={`M246 186L334 ${202 + index * 30}v30Z`} fill={color} opacity={0.6} />
       ))}
-      <Gradient colors={SPECTRUM_COLORS} direction="horizontal">
-        <rect x={22} y={334} width={356} height={58} rx={10} />
+      <Gradient colors={SPECTRUM_COLORS}>
+        <rect x={330} y={200} width={54} height={214} rx={8} />
       </Gradient>
-      {[92, 170, 186, 268, 330].map((x, index) => (
-        <rect key={x} x={x} y={334} width={6 + (index % 3) * 3} height={58} fill={PALETTE.night} />
+      {ABSORPTION_LINE_POSITIONS.map((y, index) => (
+        <rect key={y} x={330} y={y} width={54} height={4 + (index % 3) * 2} fill={PALETTE.night} />
       ))}
     </g>
   );
@@ -30,16 +33,17 @@ export function AirRainbow(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={84} tone="teal" />
-      <circle cx={168} cy={214} r={60} fill={PALETTE.cyan} opacity={0.2} />
-      <circle cx={168} cy={214} r={52} fill={PALETTE.cyan} opacity={0.35} />
-      <path d="M70 152 168 164 300 208" fill="none" stroke={PALETTE.cream} strokeWidth={7} opacity={0.9} />
-      <Sphere x={168} y={214} radius={42} color="#3F8FE0" lightAngle={200}>
+      <circle cx={142} cy={250} r={76} fill={PALETTE.cyan} opacity={0.2} />
+      <circle cx={142} cy={250} r={67} fill={PALETTE.cyan} opacity={0.35} />
+      <path d="M40 186H236" stroke={PALETTE.cream} strokeWidth={7} opacity={0.9} />
+      <Sphere x={142} y={250} radius={55} color="#3F8FE0" lightAngle={200}>
         <Mottling seed={6} count={12} maxRadius={30} color="#B58AE0" />
       </Sphere>
-      <Sun x={20} y={160} radius={56} />
+      <Sun x={0} y={180} radius={56} />
       <Spectrum />
-      <ShadedShape path="M312 166 354 242H270Z" color="#DDF6FF" depth={9} />
-      <Sparkle x={290} y={205} radius={13} />
+      <ShadedShape path="M240 144 280 216H200Z" color="#DDF6FF" depth={9} />
+      <Sparkle x={217} y={186} radius={13} />
+      <Tycho x={84} y={378} scale={0.46} pose="think" />
     </SceneFrame>
   );
 }

@@ -29,12 +29,15 @@ function WobblingStar(): ReactElement {
   );
 }
 
-function FrozenLake(): ReactElement {
+function IceRink(): ReactElement {
   return (
     <g>
       <Gradient colors={['#E4F6FF', '#8FCBF5']}>
         <rect y={350} width={400} height={90} />
       </Gradient>
+      <rect y={340} width={400} height={20} fill={PALETTE.white} />
+      <path d="M0 340H400" stroke={PALETTE.coral} strokeWidth={5} />
+      <path d="M0 360H400" stroke={PALETTE.gold} strokeWidth={3} />
       <ellipse cx={180} cy={408} rx={24} ry={7} fill="none" stroke={PALETTE.orange} strokeWidth={3} />
       <ellipse cx={180} cy={406} rx={104} ry={25} fill="none" stroke="#E055A8" strokeWidth={3} strokeDasharray="7 8" />
     </g>
@@ -48,10 +51,10 @@ export function StarWobble(): ReactElement {
       <Starfield seed={44} height={200} starCount={40} />
       <WobblingStar />
       <Mountains y={352} height={92} seed={7} />
-      <FrozenLake />
-      <Pine x={28} y={366} scale={0.8} />
-      <Pine x={372} y={368} scale={0.9} />
-      <Pine x={338} y={360} scale={0.55} />
+      <Pine x={28} y={350} scale={0.8} />
+      <Pine x={372} y={350} scale={0.9} />
+      <Pine x={338} y={348} scale={0.55} />
+      <IceRink />
       <Person
         x={176}
         y={408}
@@ -65,8 +68,8 @@ export function StarWobble(): ReactElement {
         accessoryColor={PALETTE.coral}
       />
       <Person
-        x={240}
-        y={402}
+        x={232}
+        y={398}
         rotation={12}
         pose="jump"
         isMirrored

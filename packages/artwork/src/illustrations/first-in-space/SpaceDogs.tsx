@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Earth } from '../../parts/bodies/Earth';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Clip } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Starfield } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
 import { Porthole } from '../../parts/spacecraft/Porthole';
 import { StationInterior } from '../../parts/spacecraft/StationInterior';
 
@@ -55,7 +55,7 @@ export function SpaceDogs(): ReactElement {
         <Group x={-100} y={-100}>
           <Starfield seed={4} width={200} height={200} starCount={40} />
         </Group>
-        <Earth y={-4} radius={68} longitude={45} />
+        <EarthHorizon y={-34} scale={0.62} />
       </Porthole>
       <Dog x={108} y={400} scale={1.42} suitColor={PALETTE.coral} patchColor="#F5DDB4" />
       <Dog x={292} y={400} scale={1.42} isMirrored suitColor={PALETTE.green} patchColor="#B5774E" />

@@ -12,7 +12,7 @@ function WaterBall(props: TransformProps): ReactElement {
   return (
     <Group {...props}>
       <Gradient colors={['#C9FAFF', '#2FA0F5']} direction="diagonal">
-        <path d="M-20-2C-22-24 12-26 19-9S16 22-2 20-19 10-20-2Z" />
+        <path d="M-21 1C-22-11-12-20 0-20S20-12 21-1 13 19 1 20-20 13-21 1Z" />
       </Gradient>
       <path d="M-13-5q1-8 9-9" fill="none" stroke={PALETTE.white} strokeWidth={3} />
       <circle cx={7} cy={8} r={3} fill={PALETTE.white} opacity={0.5} />

@@ -7,32 +7,48 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
 
-const DUST_BANKS = [
-  { y: 236, color: '#E8A070' },
-  { y: 276, color: '#BF6658' },
-  { y: 340, color: '#8A4058' },
-  { y: 410, color: '#552858' },
+/** Each pillar rises from `baseX` on the bottom edge to its tip; `radius` is the half-width at the base. */
+const PILLARS = [
+  { baseX: 30, tipX: 68, tipY: 186, radius: 42 },
+  { baseX: 104, tipX: 128, tipY: 256, radius: 34 },
+  { baseX: 170, tipX: 174, tipY: 330, radius: 32 },
 ];
-const PUFF_COUNT = 8;
+/** Back to front: the starlit rim, then darker dust shifted away from the light. */
+const DUST_LAYERS = [
+  { color: '#FFD29A', offset: 0, scale: 1 },
+  { color: '#F08A6A', offset: 4, scale: 0.94 },
+  { color: '#B0508A', offset: 11, scale: 0.7 },
+  { color: '#6A3080', offset: 19, scale: 0.42 },
+];
+const PUFF_COUNT = 40;
 const YOUNG_STARS = [
-  { x: 70, y: 238 },
-  { x: 148, y: 250 },
-  { x: 40, y: 304 },
-  { x: 106, y: 302 },
-  { x: 156, y: 356 },
-  { x: 72, y: 380 },
+  { x: 68, y: 192 },
+  { x: 54, y: 266 },
+  { x: 128, y: 262 },
+  { x: 40, y: 348 },
+  { x: 112, y: 372 },
+  { x: 172, y: 338 },
 ];
 
 function DustCloud({ opacity }: { opacity: number }): ReactElement {
   const random = createRandom(4);
+  const puffs = PILLARS.flatMap(({ baseX, tipX, tipY, radius }) =>
+    createRange(PUFF_COUNT).map((index) => {
+      const progress = index / (PUFF_COUNT - 1);
+      return {
+        x: baseX + (tipX - baseX) * progress + (random() - 0.5) * radius * (1.5 - progress),
+        y: 440 + (tipY - 440) * progress,
+        radius: radius * (1 - progress * 0.7) * (0.6 + random() * 0.7),
+      };
+    }),
+  );
   return (
     <Clip shape={<rect width={200} height={440} />}>
       <g opacity={opacity}>
-        {DUST_BANKS.map(({ y, color }) => (
+        {DUST_LAYERS.map(({ color, offset, scale }) => (
           <g key={color} fill={color}>
-            <rect y={y} width={200} height={440 - y} />
-            {createRange(PUFF_COUNT).map((index) => (
-              <circle key={index} cx={index * 29} cy={y - random() * 24} r={22 + random() * 18} />
+            {puffs.map((puff) => (
+              <circle key={puff.x} cx={puff.x + offset * 0.6} cy={puff.y + offset} r={puff.radius * scale} />
             ))}
           </g>
         ))}

@@ -12,7 +12,8 @@ const LIMBS_PATH = 'M-14-94-32-76-40-54M14-94 32-80 46-96M-9-54-13-8M9-54 13-8';
 function CoolingGarment(props: TransformProps): ReactElement {
   return (
     <Group {...props}>
-      <path d="M-41-48v1M50-101v-1" stroke={SKIN_COLORS.dark} strokeWidth={10} />
+      <path d="M-42-47-44-42M51-102 54-107M0-106v6" stroke={SKIN_COLORS.dark} strokeWidth={11} />
+      <path d="M-40-45-35-42M49-104 45-109" stroke={SKIN_COLORS.dark} strokeWidth={4.5} />
       <path d="M-13-3h-7M13-3h7" stroke={PALETTE.metal} strokeWidth={9} />
       <path d={LIMBS_PATH} fill="none" stroke={PALETTE.white} strokeWidth={14} />
       <path d={LIMBS_PATH} fill="none" stroke={PALETTE.sky} strokeWidth={8} />
