@@ -1,5 +1,6 @@
 import { IMAGE_COLLECTIONS } from '../images';
 
+export { TERRAIN_FORMAT, TERRAIN_SITES, type GroundPoint, type TerrainName } from './terrain';
 export { getTextureSource, type TextureName } from './textures';
 
 /** Resolves an `imageAsset` of the form `<collection>/<name>` to its bundled asset. Throws for an unknown one. */
