@@ -1,0 +1,38 @@
+import { WORLD_MESSAGES } from '../../src/features/surface-walk/worlds.messages';
+import { pressButton } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture-screen';
+import { dragFinger } from '../support/hands-on-steps';
+import { getWalkLaunch, waitForTerrain } from '../support/walk-steps';
+
+captureScreen('worlds-jupiter', { scenario: 'world-walker', route: 'Worlds' }, async (page) => {
+  await saveScreenshot(page, 'worlds');
+  for (const [worldId, { name }] of Object.entries(WORLD_MESSAGES)) {
+    await pressButton(page, name);
+    await waitForTerrain(page);
+    await saveScreenshot(page, `walk-${worldId}`);
+    await pressButton(page, 'Back');
+  }
+  await page.getByText('Why not Jupiter?').evaluate((heading) => heading.scrollIntoView());
+});
+
+captureScreen('walk-guide', getWalkLaunch('mars'), async (page) => {
+  await waitForTerrain(page);
+  await saveScreenshot(page, 'walk-first-visit');
+  await pressButton(page, 'Step toward Perseverance');
+  await pressButton(page, 'Step toward Perseverance');
+  await page.getByRole('dialog').waitFor();
+  await saveScreenshot(page, 'walk-found');
+  await pressButton(page, 'Keep walking');
+  await pressButton(page, 'Jump');
+  await saveScreenshot(page, 'walk-jump');
+  await pressButton(page, 'Field guide');
+});
+
+captureScreen('walk-all-found', { ...getWalkLaunch('moon'), scenario: 'world-walker' }, async (page) => {
+  await waitForTerrain(page);
+  await dragFinger(page, [40, 200], [260, 240]);
+  await dragFinger(page, [40, 200], [260, 240]);
+  await saveScreenshot(page, 'walk-looking-up');
+  await pressButton(page, 'Field guide');
+  await pressButton(page, 'Apollo flag');
+});

@@ -1,0 +1,96 @@
+import { IconButton, Pill, Row, Stack } from '@orbitling/ui';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Illustration } from '../../components/Illustration';
+import { SceneScreen } from '../../components/scene/SceneScreen';
+import type { ScreenProps } from '../../platform/navigation.types';
+import { Compass } from './components/Compass';
+import { GuideSheet } from './components/GuideSheet';
+import { JumpButton } from './components/JumpButton';
+import { JumpComparison } from './components/JumpComparison';
+import { KeyboardControls } from './components/KeyboardControls';
+import { LookArea } from './components/LookArea';
+import { ObjectSheet } from './components/ObjectSheet';
+import { WalkHint } from './components/WalkHint';
+import { WalkPad } from './components/WalkPad';
+import { WorldBadge } from './components/WorldBadge';
+import { WorldScene } from './scene/WorldScene';
+import { surfaceWalkMessages as messages } from './surface-walk.messages';
+import type { World } from './surface-walk.types';
+import { useSurfaceWalk } from './useSurfaceWalk';
+import { useWorldAssets, type WorldAssets } from './useWorldAssets';
+import { getWorld } from './worlds.constants';
+
+const LOADING_GLOBE_SIZE = 180;
+
+function Walk({ world, assets }: { world: World; assets: WorldAssets }): ReactElement {
+  const walk = useSurfaceWalk(world, assets.terrain);
+  const { walker, padInput, pressedKeys, target, sheet, jumpCount } = walk;
+
+  const actions = (
+    <>
+      {target ? (
+        <Compass walker={walker} target={target} onPress={walk.onGuidedStep} />
+      ) : (
+        <Pill icon={CheckCircleIcon} iconColor="success" text={messages.allFound} />
+      )}
+      <IconButton icon={ListBulletsIcon} label={messages.guide} onPress={walk.onOpenGuide} />
+    </>
+  );
+  const controls = (
+    <>
+      {jumpCount > 0 ? <JumpComparison key={jumpCount} world={world} /> : <WalkHint walker={walker} />}
+      <Row align="flex-end" justify="space-between" style={styles.controls}>
+        <WalkPad padInput={padInput} pressedKeys={pressedKeys} />
+        <Stack align="flex-end" style={styles.controls}>
+          <WorldBadge world={world} />
+          <JumpButton onJump={walk.onJump} />
+        </Stack>
+      </Row>
+    </>
+  );
+
+  return (
+    <>
+      <SceneScreen
+        actions={actions}
+        controls={controls}
+        renderScene={(size) => (
+          <LookArea size={size} walker={walker} pressedKeys={pressedKeys}>
+            <WorldScene {...size} world={world} walker={walker} assets={assets} target={target} />
+          </LookArea>
+        )}
+      />
+      {walk.isRunning && <KeyboardControls pressedKeys={pressedKeys} onJump={walk.onJump} />}
+      {sheet?.kind === 'guide' && (
+        <GuideSheet world={world} target={target} onSelectObject={walk.onSelectObject} onClose={walk.onCloseSheet} />
+      )}
+      {sheet?.kind === 'object' && <ObjectSheet world={world} object={sheet.object} onClose={walk.onCloseSheet} />}
+    </>
+  );
+}
+
+export function SurfaceWalkScreen({ route, navigation }: ScreenProps<'SurfaceWalk'>): ReactElement {
+  const world = getWorld(route.params.worldId);
+  const assets = useWorldAssets(world);
+
+  // The iOS back swipe would take over a drag to the right, on the scene or on the pad.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  if (assets) return <Walk world={world} assets={assets} />;
+  return (
+    <SceneScreen
+      renderScene={() => (
+        <Stack isFlexible align="center" justify="center">
+          <Illustration asset={`objects/${world.id}`} size={LOADING_GLOBE_SIZE} />
+        </Stack>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,64 @@
+import { AnimatedText, colors, PressableSurface, radii, sizes, spacing, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { formatLength } from '../../settings/units.rules';
+import { usePreferences } from '../../settings/usePreferences';
+import { getBearing, getDistance } from '../compass.rules';
+import { surfaceWalkMessages as messages } from '../surface-walk.messages';
+import type { SurfaceObject, Walker } from '../surface-walk.types';
+
+const DIAL_SIZE = 40;
+const WIDTH = 176;
+
+type CompassProps = { walker: SharedValue<Walker>; target: SurfaceObject; onPress: () => void };
+
+export function Compass({ walker, target, onPress }: CompassProps): ReactElement {
+  const { unitSystem } = usePreferences();
+  const distance = useDerivedValue(() => formatLength(Math.round(getDistance(walker.get(), target)), unitSystem));
+  const needleStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${(getBearing(walker.get(), target) - walker.get().heading).toFixed(3)}rad` }],
+  }));
+  return (
+    <PressableSurface
+      surface="raised"
+      aria-label={messages.stepToward(target.name)}
+      onPress={onPress}
+      style={styles.compass}
+    >
+      <Animated.View style={needleStyle}>
+        <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox="-20 -20 40 40">
+          <Circle r={20} fill={colors.background.page} />
+          <Path
+            d="M0-12 8 9 0 4.5-8 9Z"
+            fill={colors.foreground.primary}
+            stroke={colors.foreground.primary}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </Animated.View>
+      <View aria-hidden style={styles.labels}>
+        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {target.name}
+        </Text>
+        <AnimatedText text={distance} label={messages.distance} variant="captionStrong" color="primary" />
+      </View>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  compass: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    width: WIDTH,
+    minHeight: sizes.touchTarget,
+    gap: spacing.x2,
+    padding: spacing.x1,
+    borderRadius: radii.pill,
+  },
+  labels: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,24 @@
+import { useEffect, type ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import { useServices } from '../../../platform/useServices';
+import { JUMP_KEY } from '../controls.rules';
+
+type KeyboardControlsProps = { pressedKeys: SharedValue<string[]>; onJump: () => void };
+
+/** Tracks the held keys while it is mounted, and releases them all when it unmounts. */
+export function KeyboardControls({ pressedKeys, onJump }: KeyboardControlsProps): ReactElement {
+  const { KeyListener } = useServices().hardwareKeyboard;
+  useEffect(() => () => pressedKeys.set([]), [pressedKeys]);
+
+  function onKeyChange(code: string, isPressed: boolean): void {
+    if (code === JUMP_KEY && isPressed) onJump();
+    scheduleOnUI(() => {
+      'worklet';
+      const otherKeys = pressedKeys.get().filter((pressedCode) => pressedCode !== code);
+      pressedKeys.set(isPressed ? [...otherKeys, code] : otherKeys);
+    });
+  }
+
+  return <KeyListener onKeyChange={onKeyChange} />;
+}

@@ -1,0 +1,50 @@
+import { TERRAIN_FORMAT } from '@orbitling/artwork';
+import {
+  createPicture,
+  FilterMode,
+  MipmapMode,
+  Picture,
+  processUniforms,
+  Skia,
+  TileMode,
+} from '@shopify/react-native-skia';
+import { useMemo, type ReactElement } from 'react';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import type { World } from '../surface-walk.types';
+import type { WorldAssets } from '../useWorldAssets';
+import type { Camera } from './camera.rules';
+import { SCENERY } from './scenery.constants';
+import { TERRAIN_SHADER_SOURCE } from './terrain-shader.constants';
+import { getSceneryUniforms, getTerrainUniforms } from './uniforms.rules';
+
+const TERRAIN_SHADER = Skia.RuntimeEffect.Make(TERRAIN_SHADER_SOURCE);
+
+type TerrainLayerProps = { world: World; assets: WorldAssets; camera: DerivedValue<Camera> };
+
+/** Uses the imperative API because Skia 2.6's `<ImageShader>` ignores linear sampling outside its native renderer. */
+export function TerrainLayer({ world: { id, objects }, assets, camera }: TerrainLayerProps): ReactElement {
+  const { terrain, terrainImage, spriteImages } = assets;
+  const fixedUniforms = { ...TERRAIN_FORMAT, ...getSceneryUniforms(SCENERY[id]) };
+  const imageShaders = useMemo(
+    () => [
+      terrainImage.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None),
+      ...spriteImages.map((image) =>
+        image.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, MipmapMode.Linear),
+      ),
+    ],
+    [spriteImages, terrainImage],
+  );
+  const picture = useDerivedValue(() =>
+    createPicture((canvas) => {
+      if (!TERRAIN_SHADER) return;
+      const uniforms = { ...fixedUniforms, ...getTerrainUniforms(camera.get(), terrain, objects) };
+      const shader = TERRAIN_SHADER.makeShaderWithChildren(processUniforms(TERRAIN_SHADER, uniforms), imageShaders);
+      const paint = Skia.Paint();
+      paint.setShader(shader);
+      canvas.drawPaint(paint);
+      paint.dispose();
+      shader.dispose();
+    }),
+  );
+  return <Picture picture={picture} />;
+}
