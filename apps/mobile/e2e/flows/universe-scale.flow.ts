@@ -35,7 +35,8 @@ test('the slider reaches both ends, where a tap opens the object and its lesson'
   await page.mouse.click(195, 290);
   await expectHeading(page, 'Proton');
   await slideZoom(page, 1);
-  await page.mouse.click(195, 290);
+  // The piece of cosmic web covers the center.
+  await page.mouse.click(115, 290);
   await expectHeading(page, 'Observable universe');
   await pressButton(page, 'Read the lesson');
   await expect(page.getByRole('button', { name: 'Next', exact: true })).toBeVisible();

@@ -7,7 +7,8 @@ const SLIDER_FRACTIONS = {
   'inside-atom': 0.11,
   microscope: 0.3,
   planets: 0.54,
-  galaxies: 0.84,
+  galaxies: 0.818,
+  distances: 0.655,
   largest: 1,
 };
 

@@ -18,10 +18,10 @@ test('the list moves the scene to an object', async () => {
 test('each object that is opened counts toward the achievement', async () => {
   const app = await renderApp(SCALE_SCREEN);
 
-  await pressButton('Next smaller thing');
-  await pressButton('Next smaller thing');
+  await pressButton('Next bigger thing');
+  await pressButton('Next bigger thing');
 
-  expect(app.getSavedProgress().discoveries['universe-objects']).toEqual(['child', 'cat']);
+  expect(app.getSavedProgress().discoveries['universe-objects']).toEqual(['child', 'perseverance']);
 });
 
 test('the tour zooms into the next region', async () => {

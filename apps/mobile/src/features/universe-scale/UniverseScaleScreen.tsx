@@ -1,4 +1,4 @@
-import { IconButton, useIsReducedMotion, useLayout } from '@orbitling/ui';
+import { IconButton, SectionTitle, useIsReducedMotion, useLayout } from '@orbitling/ui';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
@@ -50,6 +50,7 @@ export function UniverseScaleScreen(): ReactElement {
         panelFooter={<ZoomControls model={model} />}
       >
         {selectedObject ? <ObjectDetails object={selectedObject} /> : <RegionDetails region={region} />}
+        {isLandscape && selectedObject && <SectionTitle>{region.title}</SectionTitle>}
         {isLandscape && <RegionObjectList region={region} onSelectObject={onSelectObject} />}
         {!isLandscape && !selectedObject && <RegionObjectStrip region={region} onSelectObject={onSelectObject} />}
       </SceneScreen>

@@ -1,7 +1,7 @@
 /** The ruler reads 10^-15 m at the minimum and 10^26 m at the maximum. */
 export const MINIMUM_ZOOM = -14.5;
-export const MAXIMUM_ZOOM = 27.1;
-export const INITIAL_ZOOM = 0.56;
+export const MAXIMUM_ZOOM = 27.2;
+export const INITIAL_ZOOM = 0.48;
 
 /** An object is prominent when the focus square is this many powers of ten larger. */
 export const PROMINENT_ZOOM_OFFSET = 0.42;

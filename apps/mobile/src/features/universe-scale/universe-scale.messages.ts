@@ -1,6 +1,6 @@
 export const universeScaleMessages = {
   scene: (subject: string): string => `Things side by side at their true sizes. Now showing: ${subject}`,
-  hint: 'Pinch or slide to zoom. Tap anything',
+  hint: 'Pinch to zoom. Tap anything',
   slider: 'Zoom',
   smaller: 'Next smaller thing',
   bigger: 'Next bigger thing',

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { Comet } from '../../parts/bodies/Comet';
-import { Earth } from '../../parts/bodies/Earth';
-import { Pluto } from '../../parts/bodies/Pluto';
 import { getPolarPoint } from '../../parts/core/geometry';
 import { PALETTE } from '../../parts/core/palette';
 import { Sparkle } from '../../parts/core/sky';
@@ -34,7 +32,7 @@ export function EarthOrbit(): ReactElement {
       <SunMarker />
       <Ball {...getPolarPoint(35, 60)} radius={4} color={PALETTE.midMetal} />
       <Ball {...getPolarPoint(65, 170)} radius={6} color={PALETTE.cream} />
-      <Earth {...getPolarPoint(90, -45)} radius={11} />
+      <Ball {...getPolarPoint(90, -45)} radius={7} color={PALETTE.sky} />
     </CenteredFrame>
   );
 }
@@ -61,7 +59,7 @@ export function KuiperBelt(): ReactElement {
       <SunMarker />
       <Ball {...getPolarPoint(54, 140)} radius={5} color={PALETTE.blue} />
       <Ball {...getPolarPoint(35, 20)} radius={5} color={PALETTE.cyan} />
-      <Pluto {...getPolarPoint(70, -50)} radius={8} />
+      <Ball {...getPolarPoint(70, -50)} radius={4} color={PALETTE.orange} />
     </CenteredFrame>
   );
 }

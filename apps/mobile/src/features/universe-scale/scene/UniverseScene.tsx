@@ -1,5 +1,5 @@
 import { fontSources, radii, sizes, type Size } from '@orbitling/ui';
-import { createPicture, Picture, Skia, StrokeCap, useFont } from '@shopify/react-native-skia';
+import { Picture, useFont } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,9 +14,11 @@ import { universeScaleMessages as messages } from '../universe-scale.messages';
 import type { Viewport } from '../universe-scale.types';
 import type { UniverseScale } from '../useUniverseScale';
 import { BASE_FONT_SIZE } from './annotation-drawing';
+import { recordFrame } from './drawing-context';
 import { drawObjects } from './object-drawing';
 import { RegionBackdrop } from './RegionBackdrop';
 import { drawRings, drawRuler } from './ruler-drawing';
+import { TopShade } from './TopShade';
 import { useNearbyImages } from './useNearbyImages';
 import { useZoomGesture } from './useZoomGesture';
 
@@ -41,17 +43,14 @@ export function UniverseScene({ width, height, model }: Size & { model: Universe
   const rulerY = topInset - sizes.touchTarget / 2;
   const selectedId = selectedObject?.id;
 
-  const picture = useDerivedValue(() =>
-    createPicture((canvas) => {
-      if (!font) return;
-      const paint = Skia.Paint();
-      paint.setStrokeCap(StrokeCap.Round);
-      const context = { canvas, paint, font, viewport, images: images.get(), camera: camera.get() };
+  const objectsPicture = useDerivedValue(() =>
+    recordFrame(font, camera.get(), viewport, (context) => {
       drawRings(context);
-      drawObjects(context, projectObjects(OBJECTS, context.camera, viewport), selectedId);
-      drawRuler(context, rulerLabels, rulerY);
-      paint.dispose();
-    }, viewport),
+      drawObjects(context, projectObjects(OBJECTS, context.camera, viewport), images.get(), selectedId);
+    }),
+  );
+  const rulerPicture = useDerivedValue(() =>
+    recordFrame(font, camera.get(), viewport, (context) => drawRuler(context, rulerLabels, rulerY)),
   );
 
   const zoomGesture = useZoomGesture(zoom, onZoomStart);
@@ -67,7 +66,9 @@ export function UniverseScene({ width, height, model }: Size & { model: Universe
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <SceneCanvas description={messages.scene(selectedObject?.name ?? region.title)}>
           <RegionBackdrop zoom={zoom} viewport={viewport} />
-          <Picture picture={picture} />
+          <Picture picture={objectsPicture} />
+          <TopShade width={width} height={topInset + sizes.touchTarget} />
+          <Picture picture={rulerPicture} />
         </SceneCanvas>
       </View>
     </GestureDetector>

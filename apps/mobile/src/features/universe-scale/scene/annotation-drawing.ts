@@ -3,7 +3,7 @@ import { Skia, type SkFont, type SkRect } from '@shopify/react-native-skia';
 import { formatNumber } from '../../../platform/number-format.rules';
 import { universeScaleMessages } from '../universe-scale.messages';
 import type { Box, Point } from '../universe-scale.types';
-import type { DrawingContext } from './drawing-context.types';
+import type { DrawingContext } from './drawing-context';
 
 /** Text scales down from this size, at which glyph widths rounded to whole pixels keep an even spacing. */
 export const BASE_FONT_SIZE = 64;

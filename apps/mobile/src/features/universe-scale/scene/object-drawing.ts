@@ -1,5 +1,5 @@
 import { colors } from '@orbitling/ui';
-import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
 import { getLongerSide } from '../placement.rules';
 import { getMeasuredLength, getPictureBox, getRampFraction, isMeasuredVertically } from '../projection.rules';
 import { LABEL_FONT_RATIO } from '../universe-scale.constants';
@@ -13,7 +13,8 @@ import {
   setColor,
   toRect,
 } from './annotation-drawing';
-import type { DrawingContext } from './drawing-context.types';
+import type { DrawingContext } from './drawing-context';
+import type { ImagesByAsset } from './image-cache.service';
 
 const UNSELECTED_OPACITY = 0.55;
 const LOADING_OPACITY = 0.12;
@@ -24,10 +25,9 @@ const MAXIMUM_LABEL_FONT_SIZE = 16;
 const DIMENSION_LINE_GAP = 12;
 const SIZE_PILL = { fontSize: 14, height: 28, padding: 12, baselineOffset: 6 };
 
-function drawPicture(context: DrawingContext, sprite: Sprite): void {
+function drawPicture(context: DrawingContext, sprite: Sprite, image: SkImage | undefined): void {
   'worklet';
-  const { canvas, paint, images } = context;
-  const image = images[sprite.object.imageAsset];
+  const { canvas, paint } = context;
   setColor(context, colors.foreground.default, sprite.opacity * (image ? 1 : LOADING_OPACITY));
   if (!image) {
     canvas.drawOval(toRect(sprite.box), paint);
@@ -72,14 +72,19 @@ function drawMeasurement(context: DrawingContext, sprite: Sprite): void {
   drawRuns(context, runs, { x: box.x, y: y + baselineOffset });
 }
 
-export function drawObjects(context: DrawingContext, sprites: readonly Sprite[], selectedId: string | undefined): void {
+export function drawObjects(
+  context: DrawingContext,
+  sprites: readonly Sprite[],
+  images: ImagesByAsset<SkImage>,
+  selectedId: string | undefined,
+): void {
   'worklet';
   const selectedSprite = sprites.find(({ object }) => object.id === selectedId);
   for (const sprite of sprites) {
     const isSelected = sprite === selectedSprite;
     const shownSprite =
       selectedSprite && !isSelected ? { ...sprite, opacity: sprite.opacity * UNSELECTED_OPACITY } : sprite;
-    drawPicture(context, shownSprite);
+    drawPicture(context, shownSprite, images[sprite.object.imageAsset]);
     if (!isSelected) drawName(context, shownSprite);
   }
   if (selectedSprite) drawMeasurement(context, selectedSprite);

@@ -1,16 +1,14 @@
 import { colors, sizes } from '@orbitling/ui';
-import { PaintStyle, PointMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { PaintStyle, PointMode } from '@shopify/react-native-skia';
 import { createSeededRandom } from '../../../platform/random.rules';
 import { getRampFraction, getRuler } from '../projection.rules';
 import { drawDimensionLine, drawPill, drawRuns, getPowerRuns, setColor } from './annotation-drawing';
-import type { DrawingContext } from './drawing-context.types';
-
-const SHADE_COLORS = ['E6', '99', '00'].map((alpha) => `${colors.background.page}${alpha}`);
+import type { DrawingContext } from './drawing-context';
 
 // In points.
 const RING_FADE_DIAMETERS = { start: 20, end: 200 };
 const READOUT = {
-  width: 172,
+  width: 164,
   powerFontSize: 17,
   powerBaseline: -1,
   wordsFontSize: 12,
@@ -52,26 +50,12 @@ export function drawRings(context: DrawingContext): void {
   }
 }
 
-/** Darkens the top of the scene, so that the status bar and the ruler show over any picture. */
-function drawTopShade(context: DrawingContext, height: number): void {
-  'worklet';
-  const { canvas, paint, viewport } = context;
-  const shadeColors = SHADE_COLORS.map((color) => Skia.Color(color));
-  const shader = Skia.Shader.MakeLinearGradient({ x: 0, y: 0 }, { x: 0, y: height }, shadeColors, null, TileMode.Clamp);
-  paint.setAlphaf(1);
-  paint.setShader(shader);
-  canvas.drawRect({ x: 0, y: 0, width: viewport.width, height }, paint);
-  paint.setShader(null);
-  shader.dispose();
-}
-
 /** A readout centered on `y`, above a line of the length that it names. */
 export function drawRuler(context: DrawingContext, labelsByExponent: Partial<Record<number, string>>, y: number): void {
   'worklet';
   const { center, focusSize } = context.viewport;
   const { x } = center;
   const { exponent, length } = getRuler(context.camera.zoom, focusSize);
-  drawTopShade(context, y + 2 * READOUT.lineOffset);
   setColor(context, colors.background.page);
   drawPill(context, { x, y, width: READOUT.width, height: sizes.touchTarget });
   setColor(context, colors.foreground.default);

@@ -1,0 +1,30 @@
+import {
+  createPicture,
+  Skia,
+  StrokeCap,
+  type SkCanvas,
+  type SkFont,
+  type SkPaint,
+  type SkPicture,
+} from '@shopify/react-native-skia';
+import type { Camera, Viewport } from '../universe-scale.types';
+
+/** Each drawing function sets the properties of `paint` that it needs. */
+export type DrawingContext = { canvas: SkCanvas; paint: SkPaint; font: SkFont; camera: Camera; viewport: Viewport };
+
+/** The picture is empty until `font` has loaded. */
+export function recordFrame(
+  font: SkFont | null,
+  camera: Camera,
+  viewport: Viewport,
+  drawFrame: (context: DrawingContext) => void,
+): SkPicture {
+  'worklet';
+  return createPicture((canvas) => {
+    if (!font) return;
+    const paint = Skia.Paint();
+    paint.setStrokeCap(StrokeCap.Round);
+    drawFrame({ canvas, paint, font, camera, viewport });
+    paint.dispose();
+  }, viewport);
+}
