@@ -4,7 +4,7 @@ import { dragFinger } from '../support/hands-on-steps';
 import { dragAcross } from '../support/sky-steps';
 
 /** Where the overview draws the Sun in the flows' viewport. */
-const SUN = { x: 195, y: 316 };
+const SUN = { x: 195, y: 298 };
 const GESTURE_STEP_COUNT = 8;
 
 /** Moves two fingers that start on either side of the Sun: both by `shiftX`, and apart by `spreadRatio`. */
@@ -49,8 +49,9 @@ test('a drag spins Saturn to the right, where a tap opens it and leads to its le
 });
 
 test('two fingers move and enlarge the Sun until it reaches a distant tap', async ({ page }) => {
-  await moveTwoFingers(page, 40, 3.8);
-  await page.mouse.click(SUN.x + 95, SUN.y);
+  await moveTwoFingers(page, 0, 3.8);
+  await moveTwoFingers(page, 80, 1);
+  await page.mouse.click(SUN.x + 115, SUN.y);
   await expect(getButton(page, 'Read about the Sun')).toBeVisible();
 });
 

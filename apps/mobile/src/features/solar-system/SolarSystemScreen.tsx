@@ -31,7 +31,7 @@ export function SolarSystemScreen(): ReactElement {
     onToggleScale,
   } = useSolarSystem();
   const navigation = useAppNavigation();
-  const { isCompact } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const [isListOpen, setIsListOpen] = useState(false);
   const mapControls = <MapControls timeline={timeline} onZoom={camera.multiplyZoom} />;
   const areControlsInPanel = isCompact && selectedBody !== undefined;
@@ -58,7 +58,12 @@ export function SolarSystemScreen(): ReactElement {
         )}
         actions={
           <>
-            <Chip icon={RulerIcon} label={messages.trueScale} isSelected={isTrueScale} onPress={onToggleScale} />
+            <Chip
+              icon={isLargeText ? undefined : RulerIcon}
+              label={messages.trueScale}
+              isSelected={isTrueScale}
+              onPress={onToggleScale}
+            />
             <IconButton icon={ListBulletsIcon} label={commonMessages.showList} onPress={openList} />
           </>
         }
@@ -74,7 +79,7 @@ export function SolarSystemScreen(): ReactElement {
           selectedBody && (
             <Button
               icon={BookOpenIcon}
-              label={messages.readAbout(selectedBody.sentenceName ?? selectedBody.name)}
+              label={messages.readAbout(selectedBody.lessonTopic ?? selectedBody.name)}
               onPress={() => navigation.navigate('Lesson', { lessonId: selectedBody.lessonId })}
             />
           )

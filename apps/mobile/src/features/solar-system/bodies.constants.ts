@@ -5,7 +5,7 @@ export const BODIES: readonly Body[] = [
   {
     id: 'sun',
     name: 'Sun',
-    sentenceName: 'the Sun',
+    lessonTopic: 'the Sun',
     kind: 'Our star',
     story:
       'The Sun is a giant ball of glowing gas. Its gravity holds every planet in orbit, and its light gives each one a day side and a night side.',
@@ -58,7 +58,7 @@ export const BODIES: readonly Body[] = [
   {
     id: 'moon',
     name: 'Moon',
-    sentenceName: 'the Moon',
+    lessonTopic: 'the Moon',
     kind: 'Earth’s only moon',
     story: 'The Moon circles Earth while Earth circles the Sun. It is the only other world that people have walked on.',
     imageAsset: 'objects/moon',
@@ -77,7 +77,7 @@ export const BODIES: readonly Body[] = [
   {
     id: 'asteroid-belt',
     name: 'Asteroid belt',
-    sentenceName: 'asteroids',
+    lessonTopic: 'asteroids',
     kind: 'A ring of space rocks',
     story:
       'These rocks between Mars and Jupiter are left over from when the planets formed. Our dots are an illustration: real asteroids are so far apart that spacecraft fly right through.',
@@ -176,6 +176,7 @@ export const BODIES: readonly Body[] = [
   {
     id: 'halley',
     name: 'Halley’s Comet',
+    lessonTopic: 'comets',
     kind: 'A lump of ice and dust',
     story:
       'Far from the Sun, Halley’s Comet is dark and frozen. When it swings close, its ice turns to gas and it grows tails that point away from the Sun.',

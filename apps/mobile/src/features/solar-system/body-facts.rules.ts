@@ -25,7 +25,7 @@ export function getHighlights(body: Body, unitSystem: UnitSystem): Fact[] {
   return [
     { value: width, label: messages.wide },
     { value: formatPeriod(orbitDays * 24), label: messages.orbitPeriod },
-    { value: formatPeriod(dayHours), label: messages.dayLength },
+    { value: formatPeriod(dayHours), label: dayHours < 48 ? messages.dayLength : messages.longDayLength },
   ];
 }
 

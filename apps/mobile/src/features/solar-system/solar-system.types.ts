@@ -29,8 +29,8 @@ export type Measurements = {
 export type Body = {
   id: BodyId;
   name: string;
-  /** The name inside a sentence, where it differs. */
-  sentenceName?: string;
+  /** Follows "Read about", where `name` does not fit. */
+  lessonTopic?: string;
   kind: string;
   story: string;
   imageAsset: string;

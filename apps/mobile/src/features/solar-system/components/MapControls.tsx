@@ -13,7 +13,7 @@ type MapControlsProps = { timeline: Timeline; onZoom: (ratio: number) => void };
 
 export function MapControls({ timeline, onZoom }: MapControlsProps): ReactElement {
   const { speed, onChangeSpeed, onPlay, onShowToday } = timeline;
-  const { isCompact } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const gap = isCompact ? 'x1' : 'x2';
 
   function playNextSpeed(): void {
@@ -22,7 +22,7 @@ export function MapControls({ timeline, onZoom }: MapControlsProps): ReactElemen
   }
 
   return (
-    <Row gap={gap} justify="space-between" style={styles.controls}>
+    <Row gap={gap} justify="space-between" isWrapping={isLargeText} style={styles.controls}>
       <Row gap={gap} style={styles.chips}>
         <Chip label={(isCompact ? messages.shortSpeeds : messages.speeds)[speed]} onPress={playNextSpeed} />
         <Chip label={messages.today} onPress={onShowToday} />

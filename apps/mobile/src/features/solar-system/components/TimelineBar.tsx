@@ -16,14 +16,14 @@ export function TimelineBar({ timeline }: { timeline: Timeline }): ReactElement 
   const { fontScale } = useWindowDimensions();
   const dateText = useDerivedValue(() => formatDay(day.get()));
   return (
-    <Row gap="x2">
+    <Row gap="x2" isWrapping>
       <IconButton
         icon={isPlaying ? PauseIcon : PlayIcon}
         weight="fill"
         label={isPlaying ? messages.pause : messages.play}
         onPress={isPlaying ? onPause : onPlay}
       />
-      <Stack isFlexible>
+      <Stack isFlexible style={styles.slider}>
         <Slider
           label={messages.timeSlider}
           value={day}
@@ -42,5 +42,6 @@ export function TimelineBar({ timeline }: { timeline: Timeline }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  slider: { minWidth: 2 * sizes.touchTarget },
   date: { minHeight: sizes.touchTarget, borderRadius: radii.pill, backgroundColor: colors.background.raised },
 });

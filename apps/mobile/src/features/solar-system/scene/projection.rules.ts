@@ -4,13 +4,15 @@ import type { ScreenPosition, View, Viewport } from './scene.types';
 
 /** Neptune's orbit radius as a share of the width, and of the height, in which the tilt shortens it. */
 const RADIUS_PER_WIDTH = 0.485;
-const RADIUS_PER_HEIGHT = 0.62;
+const RADIUS_PER_HEIGHT = 0.59;
+const TABLET = { minWidth: 600, labelScale: 1.25 };
 
 export function createViewport(width: number, top: number, bottom: number): Viewport {
   'worklet';
   const height = Math.max(1, bottom - top);
   const radius = Math.min(width * RADIUS_PER_WIDTH, height * RADIUS_PER_HEIGHT);
-  return { width, top, bottom, center: { x: width / 2, y: top + height / 2 }, radius };
+  const labelScale = width >= TABLET.minWidth ? TABLET.labelScale : 1;
+  return { width, top, bottom, center: { x: width / 2, y: top + height / 2 }, radius, labelScale };
 }
 
 export function toScreenDirection(direction: Vector, { right, up, front }: View): ScreenPosition {

@@ -92,5 +92,5 @@ export function drawScene(canvas: SkCanvas, painter: Painter, layout: SceneLayou
   for (const sprite of sprites) drawBody(canvas, painter, sprite, layout);
   drawScrim(canvas, layout.viewport.top, -1, size);
   drawScrim(canvas, layout.viewport.bottom, 1, size);
-  for (const label of layout.labels) painter.drawLabel(label.text, label, LABEL_SCALE);
+  for (const label of layout.labels) painter.drawLabel(label.text, label, LABEL_SCALE * layout.viewport.labelScale);
 }

@@ -53,7 +53,14 @@ export type Asteroid = MapDistances & { startAngle: number; radiansPerDay: numbe
 export type SceneModel = { ephemeris: Ephemeris; bodies: SceneBody[]; orbitPaths: OrbitPath[]; asteroids: Asteroid[] };
 
 /** In points. `top` and `bottom` bound the part of the scene that no control covers. */
-export type Viewport = { width: number; top: number; bottom: number; center: Point; radius: number };
+export type Viewport = {
+  width: number;
+  top: number;
+  bottom: number;
+  center: Point;
+  radius: number;
+  labelScale: number;
+};
 
 /** `center` is the map position at the center of the viewport. */
 export type Framing = { center: Vector; zoom: number };

@@ -17,7 +17,7 @@ const COMET_TAILS = { widthPerRadius: 15, comaOffset: 0.4 };
 /** In planet radii. */
 const NEAR_RING_CLIP = { x: -1.3, y: 0, width: 2.6, height: 3 };
 /** In points. The ring marks a selected body only while the body is small. */
-const SELECTION_RING = { gap: 9, opaqueRadius: 20, hiddenRadius: 28 };
+const SELECTION_RING = { gap: 9, opaqueRadius: 12, hiddenRadius: 16 };
 
 function getSunAngle({ sunDirection }: Sprite): number {
   'worklet';
