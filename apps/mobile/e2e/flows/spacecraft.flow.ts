@@ -4,18 +4,25 @@ import { dragAcross } from '../support/sky-steps';
 
 /** Positions at the flows' viewport size. */
 const GLOBE_CENTER = { x: 175, y: 240, width: 40, height: 40 };
-const VOYAGER_1_PIN = { x: 124, y: 385 };
+const VOYAGER_1_PIN = { x: 126, y: 400 };
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-test('a drag turns the globe', async ({ page }) => {
+test('"Find the station" restores a globe that a drag has turned', async ({ page }) => {
   await openApp(page, { route: 'Spacecraft', station: 'fixed' });
+  await page.getByText('12.3° N').waitFor();
+  // The textures load after the first render.
+  await page.waitForLoadState('networkidle');
   await pressButton(page, 'Find the station');
   const initialPixels = await page.screenshot({ clip: GLOBE_CENTER });
-
+  const hasInitialPixels = async (): Promise<boolean> =>
+    initialPixels.equals(await page.screenshot({ clip: GLOBE_CENTER }));
   await dragAcross(page.getByRole('img', { name: /globe of Earth/ }), 0.9, 0.1);
+  await expect.poll(hasInitialPixels).toBe(false);
 
-  await expect.poll(async () => initialPixels.equals(await page.screenshot({ clip: GLOBE_CENTER }))).toBe(false);
+  await pressButton(page, 'Find the station');
+
+  await expect.poll(hasInitialPixels).toBe(true);
 });
 
 test('a probe that is tapped on the map can be scrubbed back to its launch and replayed', async ({ page }) => {

@@ -3,7 +3,7 @@ import { RoundedRect, Text, useFont, type SkFont } from '@shopify/react-native-s
 import type { ReactElement } from 'react';
 
 const FONT_SIZE = 11;
-const HEIGHT = 20;
+export const LABEL_HEIGHT = 20;
 const BASELINE = 14;
 const PADDING = 7;
 
@@ -18,7 +18,7 @@ export function measureLabelWidth(text: string, font: SkFont | null): number {
 
 type CanvasLabelProps = { text: string; font: SkFont | null; top: number; isSelected?: boolean };
 
-/** A name in a pill 20 points high, centered on x = 0, for a `SceneCanvas`. */
+/** A name in a pill, centered on x = 0, for a `SceneCanvas`. */
 export function CanvasLabel({ text, font, top, isSelected }: CanvasLabelProps): ReactElement | null {
   if (!font) return null;
   const width = measureLabelWidth(text, font);
@@ -28,8 +28,8 @@ export function CanvasLabel({ text, font, top, isSelected }: CanvasLabelProps): 
         x={-width / 2}
         y={top}
         width={width}
-        height={HEIGHT}
-        r={HEIGHT / 2}
+        height={LABEL_HEIGHT}
+        r={LABEL_HEIGHT / 2}
         color={isSelected ? colors.background.primary : colors.background.label}
       />
       <Text

@@ -8,37 +8,37 @@ export function formatKp(kp: number): string {
 const levels: Record<StormLevel, { title: string; scale: string; text: string }> = {
   calm: {
     title: 'All calm',
-    scale: 'No space storm',
+    scale: 'No storm',
     text: 'The wind from the Sun is gentle. Auroras stay close to the poles.',
   },
   unsettled: {
     title: 'A bit breezy',
-    scale: 'No space storm',
+    scale: 'No storm',
     text: "Gusts from the Sun are jiggling Earth's magnetic shield.",
   },
   minor: {
     title: 'Small storm',
-    scale: 'Space storm level 1 of 5',
+    scale: 'Storm level 1 of 5',
     text: 'A puff from the Sun is making the auroras brighter. You are safe on the ground.',
   },
   moderate: {
     title: 'Medium storm',
-    scale: 'Space storm level 2 of 5',
+    scale: 'Storm level 2 of 5',
     text: 'The rings of aurora are growing wider. You are safe on the ground.',
   },
   strong: {
     title: 'Strong storm',
-    scale: 'Space storm level 3 of 5',
+    scale: 'Storm level 3 of 5',
     text: 'Auroras are dancing far from the poles. You are safe on the ground.',
   },
   severe: {
     title: 'Huge storm',
-    scale: 'Space storm level 4 of 5',
+    scale: 'Storm level 4 of 5',
     text: 'Many countries may see auroras, and radios may crackle. You are safe on the ground.',
   },
   extreme: {
     title: 'Giant storm',
-    scale: 'Space storm level 5 of 5',
+    scale: 'Storm level 5 of 5',
     text: 'This is rare! Auroras may glow where they are almost never seen. You are safe on the ground.',
   },
 };

@@ -51,7 +51,7 @@ test('choosing a flyby moves the scrubber to its year', async () => {
 
   await pressButton(/Neptune flyby/);
 
-  expect(screen.getByRole('slider', { name: 'Year of the journey' })).toHaveAccessibilityValue({ text: '1989' });
+  expect(screen.getByRole('adjustable', { name: 'Year of the journey' })).toHaveAccessibilityValue({ text: '1989' });
 });
 
 test('past the end of its table, a probe shows the last known date and no reading for today', async () => {

@@ -4,7 +4,7 @@ import type trajectories from './data/trajectories.json';
 export type ProbeId = keyof typeof trajectories;
 
 /** `date` is a UTC day, as `YYYY-MM-DD`. */
-export type Milestone = { date: string; title: string; imageAsset: string };
+type Milestone = { date: string; title: string; imageAsset: string };
 
 export type Probe = {
   id: ProbeId;

@@ -2,7 +2,7 @@ import { colors, durationsMs, useAnnouncement, useEasedValue, useIsReducedMotion
 import { Circle, Group } from '@shopify/react-native-skia';
 import { useCallback, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { CanvasLabel, useLabelFont } from '../../../components/scene/CanvasLabel';
+import { CanvasLabel, LABEL_HEIGHT, useLabelFont } from '../../../components/scene/CanvasLabel';
 import { EarthScene } from '../../../components/scene/EarthScene';
 import { GlobeMarker } from '../../../components/scene/GlobeMarker';
 import { getSubsolarPoint } from '../../../components/scene/subsolar-point.rules';
@@ -61,7 +61,11 @@ export function AuroraScene({ size, camera, hemisphere, kp, isPreview }: AuroraS
           </GlobeMarker>
           {kp !== null && (
             <Group transform={[{ translateX: centerX }, { translateY: centerY + radius }]}>
-              <CanvasLabel text={isPreview ? messages.previewNote : messages.ovalNote(kp)} font={font} top={-18} />
+              <CanvasLabel
+                text={isPreview ? messages.previewNote : messages.ovalNote(kp)}
+                font={font}
+                top={-LABEL_HEIGHT}
+              />
             </Group>
           )}
         </>

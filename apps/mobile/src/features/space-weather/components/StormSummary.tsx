@@ -11,6 +11,12 @@ export function StormSummary({ kp, status }: { kp: number; status: ReactNode }):
   const readAloud = useReadAloud([messages.title, title, text]);
   return (
     <>
+      <Row gap="x2" justify="space-between" isWrapping>
+        <Text variant="captionStrong" color="primary">
+          {messages.title}
+        </Text>
+        {status}
+      </Row>
       <Row gap="x4">
         <KpGauge kp={kp} />
         <Stack gap="x1" align="flex-start" isFlexible>
@@ -20,7 +26,6 @@ export function StormSummary({ kp, status }: { kp: number; status: ReactNode }):
           <Text variant="caption" color="muted">
             {scale}
           </Text>
-          {status}
         </Stack>
       </Row>
       <Row>

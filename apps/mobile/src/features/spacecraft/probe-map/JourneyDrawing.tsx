@@ -2,7 +2,7 @@ import { colors, spacing } from '@orbitling/ui';
 import { Circle, Group, Path, Points, Skia, type SkFont } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { clamp, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { CanvasLabel, measureLabelWidth } from '../../../components/scene/CanvasLabel';
+import { CanvasLabel, LABEL_HEIGHT, measureLabelWidth } from '../../../components/scene/CanvasLabel';
 import { findNearbyStop } from './journey.rules';
 import { PIN_LENGTH, toScenePoint, type MapLayout } from './map-layout.rules';
 import { ORIGIN } from './map-projection.rules';
@@ -57,7 +57,7 @@ function StopLabel({ title, shownTitle, availableWidth, font }: StopLabelProps):
   const transform = useDerivedValue(() => [{ translateX: clamp(availableWidth.get() - halfWidth, -halfWidth, 0) }]);
   return (
     <Group opacity={opacity} transform={transform}>
-      <CanvasLabel text={title} font={font} top={-2 * BADGE_RADIUS - 2} isSelected />
+      <CanvasLabel text={title} font={font} top={-BADGE_RADIUS - LABEL_HEIGHT - spacing.x0_5} isSelected />
     </Group>
   );
 }

@@ -2,7 +2,7 @@ import { colors } from '@orbitling/ui';
 import { Circle, Group, Oval, RadialGradient, type SkFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { CanvasLabel } from '../../../components/scene/CanvasLabel';
+import { CanvasLabel, LABEL_HEIGHT } from '../../../components/scene/CanvasLabel';
 import { getPolarPoint, getRangeFraction, RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
 import { Sprite } from '../../rocket-lab/drawing/Sprite';
 import type { MapLayout } from './map-layout.rules';
@@ -37,7 +37,7 @@ export function Heliosphere({ layout, font }: LayoutProps & { font: SkFont | nul
         <RadialGradient c={center} r={radius} colors={HELIOSPHERE_COLORS} positions={HELIOSPHERE_STOPS} />
       </Circle>
       <Group transform={labelTransform}>
-        <CanvasLabel text={messages.heliosphere} font={font} top={-10} />
+        <CanvasLabel text={messages.heliosphere} font={font} top={-LABEL_HEIGHT / 2} />
       </Group>
     </Group>
   );

@@ -1,8 +1,7 @@
-import { ListRow, Pill } from '@orbitling/ui';
+import { Grid, ListRow, Pill, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
-import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useProgress } from '../../progress/useProgress';
 import { formatDistance } from '../../settings/units.rules';
@@ -12,9 +11,8 @@ import { getProbeReading, getTrajectory } from '../probes.rules';
 import type { Probe } from '../spacecraft.types';
 import { formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
 
-const COLUMN_ROW_COUNT = Math.ceil(PROBES.length / 2);
-
 export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Probe) => void }): ReactElement {
+  const { isWide, isLandscape } = useLayout();
   const { unitSystem } = usePreferences();
   const visitedIds = useProgress().discoveries.probes ?? [];
 
@@ -38,9 +36,7 @@ export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Prob
   return (
     <>
       <PanelHeading title={messages.title(PROBES.length)} detail={messages.note} />
-      <PanelColumns leading={<FlushListGroup>{rows.slice(0, COLUMN_ROW_COUNT)}</FlushListGroup>}>
-        <FlushListGroup>{rows.slice(COLUMN_ROW_COUNT)}</FlushListGroup>
-      </PanelColumns>
+      <FlushListGroup>{isWide && !isLandscape ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
     </>
   );
 }

@@ -2,11 +2,11 @@ import { colors } from '@orbitling/ui';
 import { Circle, Group, Line, type SkFont } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { CanvasLabel } from '../../../components/scene/CanvasLabel';
+import { CanvasLabel, LABEL_HEIGHT } from '../../../components/scene/CanvasLabel';
 import { getPolarPoint } from '../../hands-on/geometry.rules';
 import { Sprite } from '../../rocket-lab/drawing/Sprite';
 import type { Probe } from '../spacecraft.types';
-import { PIN_LENGTH, type MapLayout } from './map-layout.rules';
+import { getPinLabelOffset, PIN_LENGTH, type MapLayout } from './map-layout.rules';
 import { ORIGIN } from './map-projection.rules';
 
 export const BADGE_RADIUS = 21;
@@ -49,7 +49,7 @@ export function ProbePin({ layout, index, probe, direction, font }: ProbePinProp
       <Circle c={ORIGIN} r={3.5} color={colors.foreground.cyan} />
       <Group opacity={badgeOpacity}>
         <PinBadge imageAsset={probe.imageAsset} direction={direction} color={colors.foreground.cyan}>
-          <CanvasLabel text={probe.shortName} font={font} top={BADGE_RADIUS - 2} />
+          <CanvasLabel text={probe.shortName} font={font} top={getPinLabelOffset(direction) - LABEL_HEIGHT / 2} />
         </PinBadge>
       </Group>
     </Group>

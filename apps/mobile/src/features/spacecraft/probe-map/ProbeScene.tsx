@@ -15,6 +15,7 @@ import { MAX_ZOOM, MIN_ZOOM } from './camera.rules';
 import { JOURNEY_PIN_DIRECTION, JourneyPin, JourneyTrail } from './JourneyDrawing';
 import { layOutMap } from './map-layout.rules';
 import { BodyMarker, BodyOrbit, Heliosphere, Sun } from './MapBodies';
+import { OutboundTrails } from './OutboundTrails';
 import { getProbePins } from './pins.rules';
 import { probeMapMessages as messages } from './probe-map.messages';
 import { ProbePin } from './ProbePin';
@@ -61,7 +62,11 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
             <BodyOrbit key={body.id} layout={layout} body={body} index={index} />
           ))}
           <Sun layout={layout} />
-          {journey && <JourneyTrail journey={journey} layout={layout} frame={frame} />}
+          {journey ? (
+            <JourneyTrail journey={journey} layout={layout} frame={frame} />
+          ) : (
+            <OutboundTrails layout={layout} now={now} />
+          )}
           {model.bodies.map((body, index) => (
             <BodyMarker key={body.id} layout={layout} body={body} index={index} font={font} />
           ))}

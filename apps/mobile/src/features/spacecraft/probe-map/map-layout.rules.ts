@@ -1,16 +1,19 @@
 import type { GlobeView } from '../../../components/scene/globe-projection.rules';
-import { clampValue, getDistance, getPolarPoint, type Point } from '../../hands-on/geometry.rules';
+import { clampValue, getPolarPoint, type Point } from '../../hands-on/geometry.rules';
 import { getBodyPoint, MAP_UNITS_PER_AU } from './map-projection.rules';
 import type { MapCamera, MapModel } from './probe-map.types';
 
 /** Lengths are in points. */
 export const PIN_LENGTH = 42;
-const PIN_SPACING = { x: 64, y: 50 };
+const PIN_SPACING = { x: 48, y: 30 };
+const BODY_SPACING = { x: 28, y: 16 };
 const LABEL_SPACING = { x: 50, y: 24 };
 const PIN_LABEL_OFFSET = 30;
-const MIN_PIN_SUN_DISTANCE = 24;
-/** Once Earth's orbit is this large, a probe keeps its pin however close to the Sun it is. */
-const CLOSE_UP_EARTH_ORBIT_RADIUS = 50;
+const UPWARD_PIN_SINE = -0.3;
+/** In camera radii. */
+const MIN_PIN_SUN_DISTANCE = 0.27;
+/** In a smaller camera, a probe keeps its pin however close to the Sun it is. */
+const CLOSE_UP_CAMERA_RADIUS = 3.5 * MAP_UNITS_PER_AU;
 const MIN_BODY_ORBIT_RADIUS = 24;
 const MIN_LABEL_ORBIT_RADIUS = 48;
 const SUN_SIZE = 38;
@@ -26,10 +29,12 @@ type MapView = {
   pins: readonly MapPin[];
 };
 
-type BodyLayout = Point & { scale: number; isVisible: boolean; hasLabel: boolean; focus: Point; orbitRadius: number };
+/** `focus` is the body that it orbits. */
+type UnlabeledBody = Point & { scale: number; isVisible: boolean; label: Point; focus: Point; orbitRadius: number };
+type BodyLayout = UnlabeledBody & { hasLabel: boolean };
 
 /** The point is the center of the pin's picture, and `anchor` is the probe's position. */
-type PinLayout = Point & { anchor: Point; hasDot: boolean; isVisible: boolean; hasLabel: boolean };
+type PinLayout = Point & { anchor: Point; label: Point; hasDot: boolean; isVisible: boolean; hasLabel: boolean };
 
 export type MapLayout = {
   /** Points per map unit. */
@@ -53,49 +58,71 @@ export function toScenePoint(mapPoint: Point, origin: Point, scale: number): Poi
 /** Pictures grow far more slowly than the map, so that they stay visible at every zoom. */
 function getPictureScale(orbitRadius: number): number {
   'worklet';
-  return clampValue((orbitRadius / 100) ** 0.25, 0.4, 2.4);
+  return clampValue((orbitRadius / 100) ** 0.25, 0.4, 1.4);
 }
 
-function layOutPins(pins: readonly MapPin[], sun: Point, scale: number): PinLayout[] {
+/** From the center of a pin's picture down to the center of its label, which stays clear of the pin's line. */
+export function getPinLabelOffset(direction: number): number {
   'worklet';
-  const isCloseUp = MAP_UNITS_PER_AU * scale >= CLOSE_UP_EARTH_ORBIT_RADIUS;
+  return Math.sin(direction) < UPWARD_PIN_SINE ? -PIN_LABEL_OFFSET : PIN_LABEL_OFFSET;
+}
+
+/** A pin is hidden under the scene's top controls, and where it would cover an earlier pin. */
+function layOutPins({ camera, disc, pins }: MapView, sun: Point, scale: number): PinLayout[] {
+  'worklet';
+  const minSunDistance = camera.radius < CLOSE_UP_CAMERA_RADIUS ? 0 : camera.radius * MIN_PIN_SUN_DISTANCE;
   const shownPoints: Point[] = [];
   return pins.map((pin) => {
     const anchor = toScenePoint(pin, sun, scale);
     const point = getPolarPoint(anchor, PIN_LENGTH, pin.direction);
-    const hasDot = isCloseUp || getDistance(anchor, sun) >= MIN_PIN_SUN_DISTANCE;
-    const isVisible = hasDot && isClear(point, shownPoints, PIN_SPACING);
-    if (isVisible) shownPoints.push(point);
-    return { ...point, anchor, hasDot, isVisible, hasLabel: isVisible };
+    const label = { x: point.x, y: point.y + getPinLabelOffset(pin.direction) };
+    const hasDot = Math.hypot(pin.x, pin.y) >= minSunDistance;
+    const isBelowControls = point.y >= disc.centerY - disc.radius;
+    const isVisible =
+      hasDot && isBelowControls && [point, label].every((part) => isClear(part, shownPoints, PIN_SPACING));
+    if (isVisible) shownPoints.push(point, label);
+    return { ...point, anchor, label, hasDot, isVisible, hasLabel: isVisible };
   });
 }
 
-/** Earlier `pins` hide later ones that they would cover. A body's label gives way to every pin. */
-export function layOutMap(model: MapModel, { camera, disc, timeMs, pins }: MapView): MapLayout {
+/** A body has a label where it covers no pin, no other body and no earlier label. */
+function addLabels(bodies: readonly UnlabeledBody[], pins: readonly PinLayout[], sun: Point): BodyLayout[] {
   'worklet';
+  const occupiedPoints = [sun, ...pins.flatMap((pin) => (pin.isVisible ? [pin, pin.label] : []))];
+  return bodies.map((body) => {
+    const otherBodies = bodies.filter((other) => other !== body && other.isVisible);
+    const hasLabel =
+      body.orbitRadius >= MIN_LABEL_ORBIT_RADIUS &&
+      isClear(body.label, occupiedPoints, LABEL_SPACING) &&
+      isClear(body.label, otherBodies, BODY_SPACING);
+    if (hasLabel) occupiedPoints.push(body.label);
+    return { ...body, hasLabel };
+  });
+}
+
+export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLayout {
+  'worklet';
+  const { camera, disc, timeMs } = view;
   const scale = disc.radius / camera.radius;
   const sun = { x: disc.centerX - camera.x * scale, y: disc.centerY - camera.y * scale };
-  const earth = toScenePoint(getBodyPoint(model.ephemeris, 'earth', timeMs), sun, scale);
-  const pinLayouts = layOutPins(pins, sun, scale);
-  const occupiedPoints = pinLayouts
-    .filter(({ isVisible }) => isVisible)
-    .flatMap(({ x, y }) => [
-      { x, y },
-      { x, y: y + PIN_LABEL_OFFSET },
-    ])
-    .concat(sun);
+  const earth = toScenePoint(getBodyPoint(ephemeris, 'earth', timeMs), sun, scale);
+  const pins = layOutPins(view, sun, scale);
 
-  const bodies = model.bodies.map((body) => {
-    const focus = body.id === 'moon' ? earth : sun;
-    const { x, y } = toScenePoint(getBodyPoint(model.ephemeris, body.id, timeMs), sun, scale);
-    const orbitRadius = body.orbit.semiMajorAxisAu * MAP_UNITS_PER_AU * scale;
+  const unlabeledBodies = bodies.map(({ id, size, orbit }) => {
+    const { x, y } = toScenePoint(getBodyPoint(ephemeris, id, timeMs), sun, scale);
+    const orbitRadius = orbit.semiMajorAxisAu * MAP_UNITS_PER_AU * scale;
     const pictureScale = getPictureScale(orbitRadius);
-    const labelPoint = { x, y: y + (body.size * pictureScale + LABEL_SPACING.y) / 2 };
-    const hasLabel = orbitRadius >= MIN_LABEL_ORBIT_RADIUS && isClear(labelPoint, occupiedPoints, LABEL_SPACING);
-    if (hasLabel) occupiedPoints.push(labelPoint);
-    return { x, y, scale: pictureScale, isVisible: orbitRadius >= MIN_BODY_ORBIT_RADIUS, hasLabel, focus, orbitRadius };
+    return {
+      x,
+      y,
+      orbitRadius,
+      scale: pictureScale,
+      focus: id === 'moon' ? earth : sun,
+      label: { x, y: y + (size * pictureScale + LABEL_SPACING.y) / 2 },
+      isVisible: orbitRadius >= MIN_BODY_ORBIT_RADIUS,
+    };
   });
 
   const sunSize = SUN_SIZE * getPictureScale(MAP_UNITS_PER_AU * scale);
-  return { scale, sun: { ...sun, size: sunSize }, bodies, pins: pinLayouts };
+  return { scale, sun: { ...sun, size: sunSize }, bodies: addLabels(unlabeledBodies, pins, sun), pins };
 }

@@ -33,5 +33,7 @@ export function createMapModel(now: Date): MapModel {
     const size = BODY_SIZES[id];
     return size ? [{ id, name, size, orbit: getMapOrbit(ephemeris, id, now) }] : [];
   });
+  // Labels are assigned in order, and Earth's matters most.
+  bodies.sort((first, second) => Number(second.id === 'earth') - Number(first.id === 'earth'));
   return { ephemeris, bodies };
 }

@@ -16,6 +16,7 @@ import { StationTrack } from './StationTrack';
 import { useStationPoint } from './useStationPoint';
 
 const MARKER_RADIUS_RATIO = 0.21;
+const MAX_MARKER_RADIUS = 48;
 
 type StationSceneProps = { size: Size; camera: GlobeCamera; fixes: StationFixes | null; isLive: boolean };
 
@@ -24,7 +25,7 @@ export function StationScene({ size, camera, fixes, isLive }: StationSceneProps)
   const now = useNow();
   const orbit = useMemo(() => fixes && getStationOrbit(fixes), [fixes]);
   const point = useStationPoint(fixes?.latest, orbit, isLive);
-  const radius = useMoonDisc(size).radius * MARKER_RADIUS_RATIO;
+  const radius = Math.min(useMoonDisc(size).radius * MARKER_RADIUS_RATIO, MAX_MARKER_RADIUS);
 
   return (
     <EarthScene
