@@ -9,7 +9,7 @@ export { Entrance } from './components/Entrance';
 export { Grid } from './components/Grid';
 export { IconButton } from './components/IconButton';
 export { ListGroup, ListRow, SwitchRow } from './components/ListRow';
-export { useIsOverlayOpen } from './components/Overlay';
+export { IsScreenFocusedContext, useIsOverlayOpen } from './components/Overlay';
 export { Pill } from './components/Pill';
 export { PressableSurface } from './components/PressableSurface';
 export { ProgressBar } from './components/ProgressBar';

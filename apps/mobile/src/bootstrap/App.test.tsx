@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { turnToLastPage } from '../../test/support/learning-steps';
-import { pressButton, renderApp } from '../../test/support/render-app';
+import { openRoute, pressButton, renderApp } from '../../test/support/render-app';
 
 function truncateRecords(...keys) {
   return (records, now, storage) => keys.forEach((key) => storage.setString(key, storage.getString(key).slice(0, 40)));
@@ -46,6 +46,15 @@ describe('when a write throws', () => {
 
     expect(app.getSavedProgress().xp).toBe(25);
   });
+});
+
+test('a sheet on a covered screen does not hide the top screen from screen readers', async () => {
+  await renderApp({ route: 'Launches' });
+  await pressButton('All rockets');
+
+  await openRoute('Settings');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 test('a screen that throws has a way back to Home', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,9 @@ import { create } from 'zustand';
 import { useEasedValue } from '../hooks/useEasedValue';
 import { colors } from '../tokens/colors';
 import { durationsMs, spacing } from '../tokens/metrics';
+
+/** False inside a screen that another screen covers. Its overlay stays mounted, and must not act on the one above. */
+export const IsScreenFocusedContext = createContext(true);
 
 const useOverlayCount = create<number>(() => 0);
 
@@ -22,22 +25,24 @@ type OverlayProps = { position: 'center' | 'flex-end'; onBackPress: () => void; 
  */
 export function Overlay({ position, onBackPress, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useContext(IsScreenFocusedContext);
   const opacity = useEasedValue(1, { initialValue: 0, durationMs: durationsMs.press });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
+    if (!isScreenFocused) return;
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);
-  }, []);
+  }, [isScreenFocused]);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isScreenFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onBackPress]);
+  }, [isScreenFocused, onBackPress]);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}>
