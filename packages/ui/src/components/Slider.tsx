@@ -85,7 +85,8 @@ export function Slider(props: SliderProps): ReactElement {
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // React Native gives role="slider" no trait on iOS, so VoiceOver could not change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

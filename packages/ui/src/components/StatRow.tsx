@@ -17,7 +17,8 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
       {stats.map(({ value, label }) => (
         <Stack
           key={label}
-          accessible
+          // iOS names a group by its children's labels, which leaves out the value of an AnimatedText.
+          accessible={typeof value === 'string'}
           gap="x0_5"
           style={[styles.tile, typeof value !== 'string' && styles.fixedTile, isLargeText && styles.fullTile]}
         >

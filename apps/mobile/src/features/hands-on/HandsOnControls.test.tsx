@@ -9,7 +9,7 @@ async function openHandsOnPage(lessonId, scenario) {
 }
 
 async function incrementSlider(name) {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime(500);

@@ -38,7 +38,7 @@ test('a design survives a restart', async () => {
 test('a screen reader hears the speed gauge change with the fuel', async () => {
   await renderBuilder('clouds');
 
-  fireEvent(screen.getByRole('slider', { name: 'Fuel' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Fuel' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 
