@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
@@ -19,6 +19,9 @@ type DialogProps = {
 /** A question that closes only by a button. It is open while it is mounted; render it after `Screen`, as its sibling. */
 export function Dialog({ title, description, artwork, confirmAction, cancelAction }: DialogProps): ReactElement {
   useAnnouncement(title);
+  // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Overlay position="center" onBackPress={cancelAction.onPress}>
       <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>

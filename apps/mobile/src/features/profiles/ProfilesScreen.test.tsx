@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { doublePress, passParentGate, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
 import { RecordStore } from '../../platform/records/record.store';
 import { readProfiles } from './profiles.service';
@@ -58,6 +59,16 @@ test('leaving with an unsaved name asks first', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('the question about an unsaved name dismisses the keyboard', async () => {
+  await renderApp(EDIT_MIA);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  typeName('Amelia');
+  await pressButton('Back');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('declining the confirmation keeps the profile', async () => {
