@@ -21,7 +21,8 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={THEME}>
       <Stack.Navigator
         initialRouteName={hasProfile && !isLocked ? 'Tabs' : 'Profiles'}
-        screenOptions={{ headerShown: false, animation }}
+        // By default iOS 26 swipes back from anywhere, which competes with sliders, scene drags and page turns.
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
         screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

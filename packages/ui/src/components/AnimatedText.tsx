@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { colors, type ForegroundColor } from '../tokens/colors';
 import { textStyles, type TextVariant } from '../tokens/typography';
@@ -14,7 +14,7 @@ type AnimatedTextProps = {
   variant?: TextVariant;
   color?: ForegroundColor;
   align?: 'left' | 'center' | 'right';
-  style?: StyleProp<TextStyle>;
+  style?: StyleProp<ViewStyle>;
 };
 
 /**
@@ -26,18 +26,22 @@ export function AnimatedText(props: AnimatedTextProps): ReactElement {
   const [initialText] = useState(() => text.get());
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
   return (
-    <AnimatedTextInput
-      aria-label={label}
-      readOnly
-      tabIndex={-1}
-      defaultValue={initialText}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      animatedProps={animatedProps}
-      style={[textStyles[variant], styles.input, { color: colors.foreground[color], textAlign: align }, style]}
-    />
+    <View style={[styles.frame, style]}>
+      <AnimatedTextInput
+        aria-label={label}
+        readOnly
+        tabIndex={-1}
+        defaultValue={initialText}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        animatedProps={animatedProps}
+        style={[textStyles[variant], styles.input, { color: colors.foreground[color], textAlign: align }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { width: '100%', padding: 0, pointerEvents: 'none' },
+  // On Android a TextInput ignores pointerEvents, and blocks a scroll or drag that starts on it.
+  frame: { width: '100%', pointerEvents: 'none' },
+  input: { width: '100%', padding: 0 },
 });

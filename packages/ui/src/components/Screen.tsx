@@ -63,7 +63,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <View aria-hidden={isOverlayOpen} style={styles.screen}>
+    // A collapsable view detaches and reattaches its native children whenever aria-hidden changes.
+    <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.screen}>
       <Backdrop glow={glow} />
       {hasConfetti && <Confetti />}
       <KeyboardAvoidingView behavior="padding" style={[styles.body, safeAreaStyle]}>

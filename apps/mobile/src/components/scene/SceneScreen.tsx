@@ -50,7 +50,8 @@ export function SceneScreen(props: SceneScreenProps): ReactElement {
     : [styles.bottomPanel, panelHeightFraction ? { height: screenHeight * panelHeightFraction } : styles.fittedPanel];
 
   return (
-    <View aria-hidden={isOverlayOpen} style={[styles.screen, isLandscape && styles.landscape]}>
+    // A collapsable view detaches and reattaches its native children whenever aria-hidden changes.
+    <View aria-hidden={isOverlayOpen} collapsable={false} style={[styles.screen, isLandscape && styles.landscape]}>
       <View onLayout={onLayout} testID="scene" style={[styles.scene, hasBottomPanel && styles.sceneBehindPanel]}>
         <View style={StyleSheet.absoluteFill}>{width > 0 && renderScene({ width, height })}</View>
         <Row justify="space-between" style={[styles.floating, { paddingTop: insets.top + spacing.x2 }]}>
