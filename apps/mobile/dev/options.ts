@@ -32,6 +32,8 @@ export const optionsSchema = z.object({
   discovery: z.enum(['working', 'never-resolves']).default('working'),
   camera: z.enum(['prompt', 'granted', 'denied', 'failing']).default('prompt'),
   sockets: z.enum(['working', 'isolated', 'port-in-use', 'listen-failing']).default('working'),
+  station: z.enum(['orbiting', 'fixed']).default('orbiting'),
+  kp: z.enum(['usual', 'zero', 'storm']).default('usual'),
 });
 
 export type FakeOptions = z.infer<typeof optionsSchema>;

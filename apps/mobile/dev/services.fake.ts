@@ -8,6 +8,7 @@ import { createFakeDocumentPicker, type FakeDocumentPicker } from './document-pi
 import type { FakeContext } from './fake-context.types';
 import { createFakeFeed, type FakeFeed } from './feed.fake';
 import { createFakeHaptics, type FakeHaptics } from './haptics.fake';
+import { createFakeHardwareKeyboard, type FakeHardwareKeyboard } from './hardware-keyboard.fake';
 import { createFakeImageCapture } from './image-capture.fake';
 import { createFakeKeepAwake, type FakeKeepAwake } from './keep-awake.fake';
 import { addWriteFailure } from './key-value-storage.fake';
@@ -39,6 +40,7 @@ export type FakeServices = Services & {
   qrScanner: FakeQrScanner;
   keepAwake: FakeKeepAwake;
   documentPicker: FakeDocumentPicker;
+  hardwareKeyboard: FakeHardwareKeyboard;
 };
 
 type FakeSetup = {
@@ -79,5 +81,6 @@ export function createFakeServices({
     qrScanner: createFakeQrScanner(context),
     keepAwake: createFakeKeepAwake(),
     documentPicker: createFakeDocumentPicker(),
+    hardwareKeyboard: createFakeHardwareKeyboard(),
   };
 }

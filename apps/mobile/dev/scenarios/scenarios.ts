@@ -6,12 +6,14 @@ import type { Scenario } from './learner-builder';
 import { LEARNING_SCENARIOS } from './learning.scenarios';
 import { REWARDS_SCENARIOS } from './rewards.scenarios';
 import { ROCKET_LAB_SCENARIOS } from './rocket-lab.scenarios';
+import { SURFACE_WALK_SCENARIOS } from './surface-walk.scenarios';
 
 export const SCENARIOS: Record<string, Scenario> = {
   ...LEARNING_SCENARIOS,
   ...REWARDS_SCENARIOS,
   ...FEEDS_SCENARIOS,
   ...ROCKET_LAB_SCENARIOS,
+  ...SURFACE_WALK_SCENARIOS,
 };
 
 /** Replaces everything in `storage` with the scenario's records. */

@@ -4,6 +4,7 @@ import { createClock } from '../platform/clock.adapter';
 import { createDocumentPicker } from '../platform/document-picker.adapter';
 import { createFeed } from '../platform/feed.adapter';
 import { createHaptics } from '../platform/haptics.adapter';
+import { createHardwareKeyboard } from '../platform/hardware-keyboard.adapter';
 import { createImageCapture } from '../platform/image-capture.adapter';
 import { createKeepAwake } from '../platform/keep-awake.adapter';
 import { createKeyValueStorage } from '../platform/key-value-storage.adapter';
@@ -41,5 +42,6 @@ export function createNativeServices(): Services {
     qrScanner: createQrScanner(),
     keepAwake: createKeepAwake(),
     documentPicker: createDocumentPicker(),
+    hardwareKeyboard: createHardwareKeyboard(),
   };
 }

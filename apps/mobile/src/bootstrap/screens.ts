@@ -133,4 +133,10 @@ export const SCREENS: ScreenEntry[] = [
     load: () => require('../features/learner-reports/LearnerReportScreen').LearnerReportScreen,
     isProfileOptional: true,
   },
+  { name: 'Worlds', load: () => require('../features/surface-walk/WorldsScreen').WorldsScreen },
+  { name: 'SurfaceWalk', load: () => require('../features/surface-walk/SurfaceWalkScreen').SurfaceWalkScreen },
+  { name: 'SolarSystem', load: () => require('../features/solar-system/SolarSystemScreen').SolarSystemScreen },
+  { name: 'Spacecraft', load: () => require('../features/spacecraft/SpacecraftScreen').SpacecraftScreen },
+  { name: 'SpaceWeather', load: () => require('../features/space-weather/SpaceWeatherScreen').SpaceWeatherScreen },
+  { name: 'UniverseScale', load: () => require('../features/universe-scale/UniverseScaleScreen').UniverseScaleScreen },
 ];

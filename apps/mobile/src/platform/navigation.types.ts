@@ -23,11 +23,6 @@ export type RootParamList = {
   QuizCategories: undefined;
   Quiz: { topic: CategoryFilter | 'practice' };
   Exam: { courseId: string };
-  SolarSystem: undefined;
-  Worlds: undefined;
-  Spacecraft: undefined;
-  UniverseScale: undefined;
-  SpaceWeather: undefined;
   ObserverLocation: undefined;
   RewardReveal: undefined;
   Ranks: undefined;
@@ -66,4 +61,10 @@ export type RootParamList = {
   Backup: undefined;
   Classroom: undefined;
   LearnerReport: { profileId: string };
+  Worlds: undefined;
+  SurfaceWalk: { worldId: string };
+  SolarSystem: undefined;
+  Spacecraft: undefined;
+  SpaceWeather: undefined;
+  UniverseScale: undefined;
 };

@@ -4,6 +4,7 @@ import type { Clock } from './clock.types';
 import type { DocumentPicker } from './document-picker.types';
 import type { Feed } from './feed.types';
 import type { Haptics } from './haptics.types';
+import type { HardwareKeyboard } from './hardware-keyboard.types';
 import type { ImageCapture } from './image-capture.types';
 import type { KeepAwake } from './keep-awake.types';
 import type { KeyValueStorage } from './key-value-storage.types';
@@ -41,4 +42,5 @@ export type Services = {
   qrScanner: QrScanner;
   keepAwake: KeepAwake;
   documentPicker: DocumentPicker;
+  hardwareKeyboard: HardwareKeyboard;
 };
