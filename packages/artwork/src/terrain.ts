@@ -36,7 +36,7 @@ export const TERRAIN_SITES = {
   ],
   europa: [
     { x: 10, z: 38 },
-    { x: 24, z: 88 },
+    { x: -38, z: 70 },
     { x: 66, z: 24 },
   ],
   titan: [

@@ -58,7 +58,7 @@ function sampleEuropa(point: GroundPoint): TerrainSample {
   const rafts = sumLandforms(warpPoint(point, 32, 8), PROFILES.mesa, layouts.EUROPA_RAFTS);
   return {
     relief: doubleRidges * getRamp(8, 0, rafts) + rafts + getNoise(point, 64, 11),
-    marking: 0.9 - Math.min(...crackOffsets.map(Math.abs)) / 4 - rafts / 4,
+    marking: 0.9 - Math.min(...crackOffsets.map(Math.abs)) / 3 - rafts / 4,
   };
 }
 
@@ -77,7 +77,7 @@ function samplePluto(point: GroundPoint): TerrainSample {
   const foothills = getBell((peaks - 7) / 8);
   return {
     relief: peaks + 0.8 * getNoise(point, 32, 12),
-    marking: 1.3 * foothills + 0.9 * getNoise(point, 16, 13) - 0.42,
+    marking: 1.3 * foothills + 0.9 * getNoise(point, 16, 13) - 0.8,
   };
 }
 

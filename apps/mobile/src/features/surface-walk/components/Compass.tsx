@@ -14,6 +14,7 @@ const WIDTH = 176;
 
 type CompassProps = { walker: SharedValue<Walker>; target: SurfaceObject; onPress: () => void };
 
+/** The labels lie over the button, because `AnimatedText` is a text field and must not be nested in a control. */
 export function Compass({ walker, target, onPress }: CompassProps): ReactElement {
   const { unitSystem } = usePreferences();
   const distance = useDerivedValue(() => formatLength(Math.round(getDistance(walker.get(), target)), unitSystem));
@@ -21,44 +22,43 @@ export function Compass({ walker, target, onPress }: CompassProps): ReactElement
     transform: [{ rotate: `${(getBearing(walker.get(), target) - walker.get().heading).toFixed(3)}rad` }],
   }));
   return (
-    <PressableSurface
-      surface="raised"
-      aria-label={messages.stepToward(target.name)}
-      onPress={onPress}
-      style={styles.compass}
-    >
-      <Animated.View style={needleStyle}>
-        <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox="-20 -20 40 40">
-          <Circle r={20} fill={colors.background.page} />
-          <Path
-            d="M0-12 8 9 0 4.5-8 9Z"
-            fill={colors.foreground.primary}
-            stroke={colors.foreground.primary}
-            strokeWidth={2.5}
-            strokeLinejoin="round"
-          />
-        </Svg>
-      </Animated.View>
+    <View style={styles.compass}>
+      <PressableSurface
+        surface="raised"
+        aria-label={messages.stepToward(target.name)}
+        onPress={onPress}
+        style={[StyleSheet.absoluteFill, styles.button]}
+      >
+        <Animated.View style={needleStyle}>
+          <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox="-20 -20 40 40">
+            <Circle r={20} fill={colors.background.page} />
+            <Path
+              d="M0-12 8 9 0 4.5-8 9Z"
+              fill={colors.foreground.primary}
+              stroke={colors.foreground.primary}
+              strokeWidth={2.5}
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </Animated.View>
+      </PressableSurface>
       <View aria-hidden style={styles.labels}>
         <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {target.name}
         </Text>
         <AnimatedText text={distance} label={messages.distance} variant="captionStrong" color="primary" />
       </View>
-    </PressableSurface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  compass: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    width: WIDTH,
-    minHeight: sizes.touchTarget,
-    gap: spacing.x2,
-    padding: spacing.x1,
-    borderRadius: radii.pill,
+  compass: { flexShrink: 1, justifyContent: 'center', width: WIDTH, minHeight: sizes.touchTarget },
+  button: { alignItems: 'flex-start', justifyContent: 'center', paddingLeft: spacing.x1, borderRadius: radii.pill },
+  labels: {
+    paddingLeft: DIAL_SIZE + spacing.x3,
+    paddingRight: spacing.x2,
+    paddingVertical: spacing.x1,
+    pointerEvents: 'none',
   },
-  labels: { flex: 1, pointerEvents: 'none' },
 });

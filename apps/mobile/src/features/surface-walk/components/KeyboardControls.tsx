@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useServices } from '../../../platform/useServices';
 import { JUMP_KEY } from '../controls.rules';
 
@@ -12,9 +12,10 @@ export function KeyboardControls({ pressedKeys, onJump }: KeyboardControlsProps)
   useEffect(() => () => pressedKeys.set([]), [pressedKeys]);
 
   function onKeyChange(code: string, isPressed: boolean): void {
-    if (code === JUMP_KEY && isPressed) onJump();
     scheduleOnUI(() => {
       'worklet';
+      const isNewPress = isPressed && !pressedKeys.get().includes(code);
+      if (isNewPress && code === JUMP_KEY) scheduleOnRN(onJump);
       const otherKeys = pressedKeys.get().filter((pressedCode) => pressedCode !== code);
       pressedKeys.set(isPressed ? [...otherKeys, code] : otherKeys);
     });

@@ -36,7 +36,6 @@ export function ObjectSheet({ world, object, onClose }: ObjectSheetProps): React
         <View style={[styles.ground, { backgroundColor: groundColors.lowland }]} />
         <Illustration asset={object.imageAsset} size={isCompact ? 130 : 210} />
         <FloatingLabel style={styles.stars}>
-          <Text variant="captionStrong">{isWorldComplete ? messages.allFound : messages.found}</Text>
           <FoundStars world={world} />
         </FloatingLabel>
       </LinearGradient>

@@ -7,6 +7,8 @@ import {
   processUniforms,
   Skia,
   TileMode,
+  type SkImage,
+  type SkShader,
 } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
@@ -21,6 +23,12 @@ const TERRAIN_SHADER = Skia.RuntimeEffect.Make(TERRAIN_SHADER_SOURCE);
 
 type TerrainLayerProps = { world: World; assets: WorldAssets; camera: DerivedValue<Camera> };
 
+/** Maps `image` onto the unit square, with transparency around it. */
+function createSpriteShader(image: SkImage): SkShader {
+  const matrix = Skia.Matrix().scale(1 / image.width(), 1 / image.height());
+  return image.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, MipmapMode.Linear, matrix);
+}
+
 /** Uses the imperative API because Skia 2.6's `<ImageShader>` ignores linear sampling outside its native renderer. */
 export function TerrainLayer({ world: { id, objects }, assets, camera }: TerrainLayerProps): ReactElement {
   const { terrain, terrainImage, spriteImages } = assets;
@@ -28,9 +36,7 @@ export function TerrainLayer({ world: { id, objects }, assets, camera }: Terrain
   const imageShaders = useMemo(
     () => [
       terrainImage.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None),
-      ...spriteImages.map((image) =>
-        image.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, MipmapMode.Linear),
-      ),
+      ...spriteImages.map(createSpriteShader),
     ],
     [spriteImages, terrainImage],
   );
