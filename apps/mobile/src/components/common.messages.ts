@@ -8,6 +8,7 @@ export const commonMessages = {
   showList: 'Show as a list',
   notNow: 'Not now',
   openSettings: 'Open settings',
+  starCount: (starCount: number): string => `${starCount} of 3 stars`,
 };
 
 export function formatXpEarned(xp: number): string {

@@ -6,9 +6,11 @@ import { StyleSheet } from 'react-native';
 import { LessonLink } from '../../components/LessonLink';
 import { ResultHeading } from '../../components/ResultHeading';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ReadAloudButton } from '../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../read-aloud/useReadAloud';
 import { FinishButton } from '../rewards/FinishButton';
 import { AnswerStrip } from './components/AnswerStrip';
-import { ScoreStars } from './components/ScoreStars';
+import { ScoreStars } from '../../components/ScoreStars';
 import { gradeScore, groupMissesByLesson } from './quiz-result.rules';
 import { quizMessages as messages } from './quiz.messages';
 import { isItemCorrect } from './session.rules';
@@ -27,6 +29,8 @@ export function QuizResult({ title, session, xpEarned, onPlayAgain }: QuizResult
   const score = outcomes.filter(Boolean).length;
   const grade = gradeScore(score, outcomes.length);
   const missedLessons = groupMissesByLesson(session).slice(0, REVIEW_LESSON_COUNT);
+  const heading = { title: messages.resultTitles[grade.name], detail: messages.score(score, outcomes.length) };
+  const readAloud = useReadAloud([heading.title, heading.detail]);
   const { isSharing, onShare } = useShareScore({ title, score, total: outcomes.length });
   useEffect(() => playFeedback('complete'), [playFeedback]);
 
@@ -34,16 +38,15 @@ export function QuizResult({ title, session, xpEarned, onPlayAgain }: QuizResult
     <Screen
       glow="violet"
       hasConfetti={grade.name !== 'low'}
-      header={<ScreenHeader kind="close" title={title} />}
+      header={
+        <ScreenHeader kind="close" title={title}>
+          <ReadAloudButton readAloud={readAloud} />
+        </ScreenHeader>
+      }
       footer={<FinishButton />}
     >
       <Stack gap="x4" justify="center" style={styles.summary}>
-        <ResultHeading
-          pose={grade.name === 'low' ? 'wave' : 'cheer'}
-          title={messages.resultTitles[grade.name]}
-          detail={messages.score(score, outcomes.length)}
-          xpEarned={xpEarned}
-        />
+        <ResultHeading pose={grade.name === 'low' ? 'wave' : 'cheer'} {...heading} xpEarned={xpEarned} />
         <ScoreStars starCount={grade.starCount} size={44} />
         <AnswerStrip outcomes={outcomes} />
       </Stack>

@@ -25,7 +25,6 @@ export const quizMessages = {
   seeResult: 'See my result',
   resultTitles: { perfect: 'Perfect flight!', good: 'Great flying', low: 'Good practice' },
   score: (score: number, total: number): string => `${score} of ${total} correct`,
-  starCount: (starCount: number): string => `${starCount} of 3 stars`,
   playAgain: 'Play again',
   share: 'Share',
   shareFailed: "Sharing didn't work. Try again.",

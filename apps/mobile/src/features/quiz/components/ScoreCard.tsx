@@ -7,7 +7,7 @@ import { Illustration } from '../../../components/Illustration';
 import { STORE_URL } from '../../../platform/store-link.constants';
 import { gradeScore } from '../quiz-result.rules';
 import { quizMessages as messages } from '../quiz.messages';
-import { ScoreStars } from './ScoreStars';
+import { ScoreStars } from '../../../components/ScoreStars';
 
 export type SharedScore = { title: string; score: number; total: number };
 

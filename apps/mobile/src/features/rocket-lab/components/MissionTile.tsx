@@ -2,7 +2,7 @@ import { colors, radii, spacing } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PictureTile } from '../../../components/PictureTile';
-import { ScoreStars } from '../../quiz/components/ScoreStars';
+import { ScoreStars } from '../../../components/ScoreStars';
 import { usePreferences } from '../../settings/usePreferences';
 import { getMissionAsset } from '../mission.rules';
 import type { Mission } from '../mission.types';

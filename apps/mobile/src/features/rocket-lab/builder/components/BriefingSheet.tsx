@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { commonMessages } from '../../../../components/common.messages';
 import { Illustration } from '../../../../components/Illustration';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
-import { ScoreStars } from '../../../quiz/components/ScoreStars';
+import { ScoreStars } from '../../../../components/ScoreStars';
 import { ReadAloudButton } from '../../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
 import { formatMass } from '../../../settings/units.rules';

@@ -1,7 +1,7 @@
 import { Card, colors, Row, Stack, Text } from '@orbitling/ui';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactElement } from 'react';
-import { ScoreStars } from '../../../quiz/components/ScoreStars';
+import { ScoreStars } from '../../../../components/ScoreStars';
 import { usePreferences } from '../../../settings/usePreferences';
 import { countStars } from '../../mission.rules';
 import { formatGoal } from '../../rocket-lab.messages';

@@ -1,11 +1,11 @@
 import { colors, Row } from '@orbitling/ui';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
-import { quizMessages as messages } from '../quiz.messages';
+import { commonMessages } from './common.messages';
 
 export function ScoreStars({ starCount, size }: { starCount: number; size: number }): ReactElement {
   return (
-    <Row accessible role="img" aria-label={messages.starCount(starCount)} gap="x1" justify="center">
+    <Row accessible role="img" aria-label={commonMessages.starCount(starCount)} gap="x1" justify="center">
       {[1, 2, 3].map((starNumber) => (
         <StarIcon
           key={starNumber}
