@@ -5,6 +5,7 @@ import {
   doublePress,
   openRoute,
   pressButton,
+  pressControl,
   renderApp,
   setAppState,
 } from '../../../test/support/render-app';
@@ -43,6 +44,21 @@ describe('Daily Challenge', () => {
     await pressButton('Keep flying');
 
     expect(getShownQuestion().id).toBe(ENTRY.challengeQuestionIds[2]);
+  });
+
+  test('counts when the app is killed after the first write of the last answer', async () => {
+    const app = await renderApp({ route: 'DailyChallenge' });
+    await answerQuiz(4);
+    const { storage } = app.services;
+    const { setString } = storage;
+    jest
+      .spyOn(storage, 'setString')
+      .mockImplementationOnce(setString)
+      .mockImplementation(() => {});
+
+    await pressControl('radio', getChoiceText(true));
+
+    expect(app.getSavedProgress().xp).toBe(50);
   });
 
   test("one that was left yesterday gives way to today's", async () => {

@@ -5,7 +5,7 @@ import { useServices } from '../../platform/useServices';
 import { useActiveProfile } from '../profiles/useActiveProfile';
 import type { ActivityResult } from '../progress/progress.types';
 import { useRecordActivity } from '../progress/useRecordActivity';
-import { getAnswers, type SessionAction } from '../quiz/session.rules';
+import { getAnswers } from '../quiz/session.rules';
 import type { Session } from '../quiz/session.schema';
 import { useSession } from '../quiz/useSession';
 import { createChallenge, readResumableChallenge, saveChallenge } from './challenge.service';
@@ -31,15 +31,15 @@ export function useDailyChallenge(): DailyChallengeModel {
   const [result, setResult] = useState<ActivityResult | null>(null);
   const [isResultShown, setIsResultShown] = useState(false);
 
-  function applyAndSave(action: SessionAction): Session {
-    const nextSession = dispatch(action);
+  function saveSession(nextSession: Session): void {
     saveChallenge(records, profileId, { startedOn, session: nextSession });
-    return nextSession;
   }
 
   function onAnswer(choiceIndex: number): void {
-    const answers = getAnswers(applyAndSave({ type: 'answer', choiceIndex }));
-    if (answers.length < session.items.length) return;
+    const nextSession = dispatch({ type: 'answer', choiceIndex });
+    const answers = getAnswers(nextSession);
+    if (answers.length < session.items.length) return saveSession(nextSession);
+    // The last answer is saved only as the activity: a saved session without an open question could not be finished.
     const activityResult = recordActivity({ kind: 'daily', id: session.id, startedOn, answers });
     saveChallenge(records, profileId, null);
     setResult((firstResult) => firstResult ?? activityResult);
@@ -47,7 +47,7 @@ export function useDailyChallenge(): DailyChallengeModel {
 
   function onNext(): void {
     if (result) setIsResultShown(true);
-    else applyAndSave({ type: 'next' });
+    else saveSession(dispatch({ type: 'next' }));
   }
 
   return { session, result: isResultShown ? result : null, onAnswer, onNext };
