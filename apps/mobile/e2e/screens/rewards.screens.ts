@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getButton, getControl, pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
 
@@ -8,6 +8,11 @@ async function openSection(page: Page, name: string): Promise<void> {
   const segment = getControl(page, 'radio', name);
   await segment.click();
   await segment.evaluate((element) => element.scrollIntoView());
+}
+
+async function revealReward(page: Page, buttonName: string): Promise<void> {
+  await pressButton(page, buttonName);
+  await expect(getButton(page, /^(Next reward|Done)$/)).toBeEnabled();
 }
 
 captureScreen('rewards-new-certificates', REWARDS, async (page) => {
@@ -46,15 +51,14 @@ captureScreen('reveal-achievement', { ...REWARDS, scenario: 'rewards-waiting' },
   await saveScreenshot(page, 'reveal-banner');
   await pressButton(page, 'Open your star card');
   await saveScreenshot(page, 'reveal-sealed');
-  await pressButton(page, 'Flip it over');
-  await getButton(page, 'Next reward').waitFor();
+  await revealReward(page, 'Flip it over');
   await getButton(page, 'Black Hole').hover();
   await page.mouse.down();
   await saveScreenshot(page, 'reveal-legendary');
   await page.mouse.up();
-  await pressButton(page, 'Next reward');
+  await revealReward(page, 'Next reward');
   await saveScreenshot(page, 'reveal-rank');
-  await pressButton(page, 'Next reward');
+  await revealReward(page, 'Next reward');
 });
 
 captureScreen('reveal-empty', { route: 'RewardReveal' });

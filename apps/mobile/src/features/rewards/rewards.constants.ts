@@ -9,7 +9,7 @@ export const CARD_SIDES = ['sealed', 'picture', 'fact'] as const;
 
 export type CardSide = (typeof CARD_SIDES)[number];
 
-export const CARD_FLIP_DURATION_MS = 700;
+export const REVEAL_DURATION_MS = 700;
 
 export const REWARD_SECTIONS = ['cards', 'achievements', 'certificates'] as const;
 

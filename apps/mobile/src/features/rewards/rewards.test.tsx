@@ -5,7 +5,7 @@ import { createExam } from '../../../test/support/activity-builders';
 import { finishLesson } from '../../../test/support/learning-steps';
 import { advanceTime, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
 import { recordActivity } from '../progress/progress.service';
-import { CARD_FLIP_DURATION_MS } from './rewards.constants';
+import { REVEAL_DURATION_MS } from './rewards.constants';
 
 const REWARDS_TAB = { route: 'Tabs', params: { screen: 'Rewards' } };
 
@@ -18,9 +18,9 @@ function seedProgress(changes) {
   return (records, now) => addLearner(records, now, { id: 'mia', name: 'Mia' }).overrideProgress(changes);
 }
 
-async function flipCard() {
-  await pressButton('Flip it over');
-  await advanceTime(CARD_FLIP_DURATION_MS);
+async function revealReward(buttonName) {
+  await pressButton(buttonName);
+  await advanceTime(REVEAL_DURATION_MS);
 }
 
 function getHeadingText() {
@@ -32,9 +32,9 @@ describe('presenting rewards', () => {
     await renderApp({ seed: seedExamPass, route: 'RewardReveal' });
     const headings = [getHeadingText()];
 
-    await flipCard();
+    await revealReward('Flip it over');
     while (screen.queryByRole('button', { name: 'Next reward' })) {
-      await pressButton('Next reward');
+      await revealReward('Next reward');
       headings.push(getHeadingText());
     }
 
@@ -44,12 +44,12 @@ describe('presenting rewards', () => {
   test('each reward appears once when the app is killed after every one', async () => {
     const app = await renderApp({ seed: seedExamPass });
     await pressButton(/Open your star card/);
-    await flipCard();
+    await revealReward('Flip it over');
 
     await app.restart();
-    await pressButton(/See your new rank/);
+    await revealReward(/See your new rank/);
     await app.restart();
-    await pressButton(/See your new badge/);
+    await revealReward(/See your new badge/);
     await app.restart();
 
     expect(screen.queryByText(/waiting$/)).not.toBeOnTheScreen();
@@ -67,9 +67,19 @@ describe('presenting rewards', () => {
     await renderApp({ scenario: 'rewards-waiting', route: 'RewardReveal' });
 
     await pressButton('Flip it over');
-    await flipCard();
+    await revealReward('Next reward');
 
     expect(getHeadingText()).toBe('A legendary card!');
+  });
+
+  test('a second tap on "Next reward" does not skip the rank', async () => {
+    await renderApp({ seed: seedExamPass, route: 'RewardReveal' });
+    await revealReward('Flip it over');
+
+    await pressButton('Next reward');
+    await revealReward('Next reward');
+
+    expect(getHeadingText()).toBe('Space Cadet');
   });
 
   test('a lesson that earns a card ends with a button that opens it', async () => {

@@ -6,11 +6,11 @@ import { useActiveProfile } from '../profiles/useActiveProfile';
 import type { Reward } from '../progress/progress.types';
 import { useProgress } from '../progress/useProgress';
 import { getRewardQueue } from './reward-queue.rules';
-import { CARD_FLIP_DURATION_MS } from './rewards.constants';
+import { REVEAL_DURATION_MS } from './rewards.constants';
 import { markRewardSeen } from './rewards.service';
 
-/** Only a card passes through `sealed` and `flipping`. */
-type RevealPhase = 'sealed' | 'flipping' | 'revealed';
+/** `opening` lasts for a card's flip or a badge's entrance. */
+type RevealPhase = 'sealed' | 'opening' | 'revealed';
 
 export type RewardRevealModel = {
   /** Undefined when the screen opened with an empty queue. */
@@ -18,9 +18,13 @@ export type RewardRevealModel = {
   rewardNumber: number;
   rewardCount: number;
   phase: RevealPhase;
-  /** Flips a sealed card, or moves past a revealed reward. A second tap during the flip does nothing. */
+  /** Flips a sealed card, or moves past a revealed reward. It does nothing while `phase` is `opening`. */
   onAdvance: () => void;
 };
+
+function getInitialPhase(reward: Reward | undefined): RevealPhase {
+  return reward?.kind === 'card' ? 'sealed' : 'opening';
+}
 
 /** Steps through the rewards that waited when the screen opened. Each leaves the saved queue as it is revealed. */
 export function useRewardReveal(): RewardRevealModel {
@@ -31,16 +35,15 @@ export function useRewardReveal(): RewardRevealModel {
   const progress = useProgress();
   const [rewards] = useState(() => getRewardQueue(progress));
   const [rewardIndex, setRewardIndex] = useState(0);
-  const [cardPhase, setCardPhase] = useState<RevealPhase>('sealed');
+  const [phase, setPhase] = useState(getInitialPhase(rewards[0]));
   const reward = rewards[rewardIndex];
-  const phase = reward?.kind === 'card' ? cardPhase : 'revealed';
 
   useEffect(() => {
-    if (phase !== 'flipping') return;
+    if (!reward || phase !== 'opening') return;
     playFeedback('page');
-    const timeoutId = setTimeout(() => setCardPhase('revealed'), CARD_FLIP_DURATION_MS);
+    const timeoutId = setTimeout(() => setPhase('revealed'), REVEAL_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [phase, playFeedback]);
+  }, [phase, playFeedback, reward]);
 
   useEffect(() => {
     if (!reward || phase !== 'revealed') return;
@@ -51,11 +54,11 @@ export function useRewardReveal(): RewardRevealModel {
   function showNextReward(): void {
     if (rewardIndex === rewards.length - 1) return navigation.goBack();
     setRewardIndex(rewardIndex + 1);
-    setCardPhase('sealed');
+    setPhase(getInitialPhase(rewards[rewardIndex + 1]));
   }
 
   function onAdvance(): void {
-    if (phase === 'sealed') setCardPhase('flipping');
+    if (phase === 'sealed') setPhase('opening');
     else if (phase === 'revealed') showNextReward();
   }
 

@@ -13,7 +13,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Illustration } from '../../../components/Illustration';
-import { CARD_ASPECT_RATIO, CARD_FLIP_DURATION_MS, CARD_SIDES, type CardSide } from '../rewards.constants';
+import { CARD_ASPECT_RATIO, CARD_SIDES, REVEAL_DURATION_MS, type CardSide } from '../rewards.constants';
 import { cardMessages as messages } from '../rewards.messages';
 import { CardFact } from './CardFact';
 import { CardPicture } from './CardPicture';
@@ -61,7 +61,7 @@ type FlipCardProps = { card: StarCard; side: CardSide; onPress: () => void };
 export function FlipCard({ card, side, onPress }: FlipCardProps): ReactElement {
   const layout = useLayout();
   const wasDragged = useSharedValue(false);
-  const position = useEasedValue(CARD_SIDES.indexOf(side), { durationMs: CARD_FLIP_DURATION_MS });
+  const position = useEasedValue(CARD_SIDES.indexOf(side), { durationMs: REVEAL_DURATION_MS });
   const width = clamp(
     Math.min(layout.width - RESERVED_SIZE.width, (layout.height - RESERVED_SIZE.height) * CARD_ASPECT_RATIO),
     MIN_WIDTH,

@@ -13,21 +13,26 @@ type RevealLayoutProps = { model: RewardRevealModel; scriptParts: string[]; chil
 
 export function RevealLayout({ model, scriptParts, children }: RevealLayoutProps): ReactElement {
   const { phase, rewardNumber, rewardCount, onAdvance } = model;
-  const isRevealed = phase === 'revealed';
   const nextLabel = rewardNumber < rewardCount ? messages.next : commonMessages.done;
   const readAloud = useReadAloud(scriptParts);
   useAnnouncement(createScript(scriptParts));
   return (
     <Screen
       glow="violet"
-      hasConfetti={isRevealed}
+      hasConfetti={phase === 'revealed'}
       header={
         <ScreenHeader kind="close">
           {rewardCount > 1 && <Pill text={messages.position(rewardNumber, rewardCount)} />}
           <ReadAloudButton readAloud={readAloud} />
         </ScreenHeader>
       }
-      footer={<Button label={isRevealed ? nextLabel : messages.flip} onPress={onAdvance} />}
+      footer={
+        <Button
+          label={phase === 'sealed' ? messages.flip : nextLabel}
+          isDisabled={phase === 'opening'}
+          onPress={onAdvance}
+        />
+      }
     >
       <Stack align="center" justify="center" style={styles.content}>
         {children}
