@@ -1,17 +1,16 @@
 import { ListGroup, ListRow, SwitchRow } from '@orbitling/ui';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
-import { useRecord } from '../../../platform/records/useRecords';
 import { Avatar } from '../../profiles/Avatar';
 import { getDisplayName } from '../../profiles/profiles.messages';
 import type { Profile } from '../../profiles/profiles.schema';
 import { reminderMessages as messages } from '../reminders.messages';
-import { getReminderRecord } from '../reminders.repository';
+import { useReminder } from '../useReminder';
 
 type ReminderCardProps = { profile: Profile; onToggle: (isEnabled: boolean) => void; onEditTime: () => void };
 
 export function ReminderCard({ profile, onToggle, onEditTime }: ReminderCardProps): ReactElement {
-  const { isEnabled, minuteOfDay } = useRecord(getReminderRecord(profile.id));
+  const { isEnabled, minuteOfDay } = useReminder(profile.id);
   const name = getDisplayName(profile.name);
   return (
     <ListGroup>

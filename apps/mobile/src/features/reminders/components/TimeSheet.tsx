@@ -3,11 +3,9 @@ import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
-import { useRecord, useRecords } from '../../../platform/records/useRecords';
 import { formatMinuteOfDay, reminderMessages as messages, TIME_PRESETS } from '../reminders.messages';
-import { getReminderRecord } from '../reminders.repository';
 import { shiftMinuteOfDay } from '../reminders.rules';
-import { updateReminder } from '../reminders.service';
+import { useReminder } from '../useReminder';
 
 const STEPPERS = [
   { ...messages.hour, stepMinutes: 60 },
@@ -16,14 +14,9 @@ const STEPPERS = [
 
 /** Each change is saved at once. */
 export function TimeSheet({ profileId, onClose }: { profileId: string; onClose: () => void }): ReactElement {
-  const records = useRecords();
-  const { minuteOfDay } = useRecord(getReminderRecord(profileId));
+  const { minuteOfDay, onChangeTime } = useReminder(profileId);
   const time = formatMinuteOfDay(minuteOfDay);
   useAnnouncement(time);
-
-  function setTime(nextMinuteOfDay: number): void {
-    updateReminder(records, profileId, { minuteOfDay: nextMinuteOfDay });
-  }
 
   return (
     <Sheet
@@ -35,14 +28,19 @@ export function TimeSheet({ profileId, onClose }: { profileId: string; onClose: 
       <Text variant="display" color="primary" align="center">
         {time}
       </Text>
-      <SegmentedControl label={messages.timePresets} options={TIME_PRESETS} value={minuteOfDay} onChange={setTime} />
+      <SegmentedControl
+        label={messages.timePresets}
+        options={TIME_PRESETS}
+        value={minuteOfDay}
+        onChange={onChangeTime}
+      />
       {STEPPERS.map(({ label, decrease, increase, stepMinutes }) => (
         <Row key={label}>
           <IconButton
             shape="square"
             icon={MinusIcon}
             label={decrease}
-            onPress={() => setTime(shiftMinuteOfDay(minuteOfDay, -stepMinutes))}
+            onPress={() => onChangeTime(shiftMinuteOfDay(minuteOfDay, -stepMinutes))}
           />
           <Stack isFlexible>
             <Text variant="bodyStrong" align="center">
@@ -53,7 +51,7 @@ export function TimeSheet({ profileId, onClose }: { profileId: string; onClose: 
             shape="square"
             icon={PlusIcon}
             label={increase}
-            onPress={() => setTime(shiftMinuteOfDay(minuteOfDay, stepMinutes))}
+            onPress={() => onChangeTime(shiftMinuteOfDay(minuteOfDay, stepMinutes))}
           />
         </Row>
       ))}
