@@ -7,6 +7,21 @@ export const creditMessages = {
 /** The NOTICE file repeats every `source`. */
 export const CREDIT_SECTIONS: { title: string; credits: { subject: string; source: string }[] }[] = [
   {
+    title: 'Facts and dates',
+    credits: [
+      {
+        subject: 'Lessons and questions',
+        source:
+          'OpenStax Astronomy 2e, NASA, ESA, Wikipedia, and articles by universities, museums and news publishers.',
+      },
+      {
+        subject: 'Today in Space',
+        source:
+          "English Wikipedia's pages for each day, Launch Library 2 by The Space Devs, and NASA's Astronomy Picture of the Day.",
+      },
+    ],
+  },
+  {
     title: 'Pictures and maps',
     credits: [
       { subject: 'Moon color and elevation maps', source: "NASA's Scientific Visualization Studio. Public domain." },
@@ -23,7 +38,10 @@ export const CREDIT_SECTIONS: { title: string; credits: { subject: string; sourc
   {
     title: 'The sky',
     credits: [
-      { subject: 'Stars', source: 'Yale Bright Star Catalogue (Hoffleit and Warren, 1991).' },
+      {
+        subject: 'Stars',
+        source: 'Yale Bright Star Catalogue, 5th edition (Hoffleit and Warren, 1991), through spacekit.js.',
+      },
       {
         subject: 'Constellation lines and Latin names',
         source:
@@ -37,6 +55,7 @@ export const CREDIT_SECTIONS: { title: string; credits: { subject: string; sourc
         source: 'International Meteor Organization (imo.net) and the IAU Meteor Data Center.',
       },
       { subject: 'Sunspots', source: 'WDC-SILSO, Royal Observatory of Belgium.' },
+      { subject: 'Geomagnetic pole', source: 'IAGA, International Geomagnetic Reference Field (IGRF-14).' },
       { subject: 'Exoplanets', source: 'NASA Exoplanet Archive.' },
       {
         subject: 'Planets and moons',
@@ -53,7 +72,8 @@ export const CREDIT_SECTIONS: { title: string; credits: { subject: string; sourc
         source: 'NASA, ESA, the FAA, SpaceX, Rocket Lab, Encyclopedia Astronautica and Wikipedia.',
       },
       { subject: 'Rocket stages', source: 'Jonathan McDowell, GCAT (planet4589.org/space/gcat). CC BY 4.0.' },
-      { subject: 'Air density', source: 'U.S. Standard Atmosphere 1976.' },
+      { subject: 'Saturn V and Apollo 11', source: 'NASA SP-4029 and the flight evaluation report MPR-SAT-FE-69-9.' },
+      { subject: 'Air density', source: 'U.S. Standard Atmosphere 1976 (NOAA, NASA and the U.S. Air Force).' },
     ],
   },
   {
@@ -62,7 +82,11 @@ export const CREDIT_SECTIONS: { title: string; credits: { subject: string; sourc
       { subject: 'Space station position', source: 'Where the ISS at? (wheretheiss.at).' },
       { subject: 'Space weather', source: 'NOAA Space Weather Prediction Center. Public domain.' },
       { subject: 'Asteroid close approaches', source: 'NASA/JPL Small-Body Database.' },
-      { subject: 'Launches', source: 'Launch Library 2 by The Space Devs.' },
+      {
+        subject: 'Launches',
+        source:
+          'Launch Library 2 by The Space Devs. The built-in schedule is their data, by way of iqpslover-byte/Get_LAUNCHES on GitHub.',
+      },
     ],
   },
   {
