@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import publisher from '../../../../publisher.json';
 import { TRIAL_DAYS } from '../../../platform/billing/billing.constants';
 import { STORE } from '../../access/access.constants';
@@ -11,6 +12,12 @@ export type LegalText = {
 };
 
 export const legalMessages = { readOnline: 'Read this policy online' };
+
+/** expo-camera scans with the system's own API on iOS. For Android, see plugins/without-metrics-upload.ts. */
+const SCANNER_TEXT =
+  Platform.OS === 'android'
+    ? "Google's ML Kit reads the code on this device, and no picture is saved or sent. ML Kit normally reports device details and usage statistics to Google. We removed the part that sends them, but Google doesn't promise that this stops every report. You can always type the code instead."
+    : 'The code is read on this device, and no picture is saved or sent. You can always type the code instead.';
 
 export const PRIVACY_TEXT: LegalText = {
   title: accessMessages.privacy,
@@ -28,6 +35,11 @@ export const PRIVACY_TEXT: LegalText = {
     {
       title: 'Playing together',
       text: 'A game shares nicknames, avatars, answers and scores with the other players on the same Wi-Fi. They never travel over the internet.',
+    },
+    { title: 'Scanning a join code', text: SCANNER_TEXT },
+    {
+      title: 'Reading aloud',
+      text: "Orbitling uses this device's own voice. If that voice needs the internet, its maker receives the words being read. A learner's name is never read aloud.",
     },
     {
       title: 'Purchases',
