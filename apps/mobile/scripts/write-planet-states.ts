@@ -3,8 +3,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { SOLAR_GM } from '../src/features/solar-system/ephemeris/orbit.rules';
 import { getKeyframeDay, KEYFRAME_INTERVAL_DAYS } from '../src/features/solar-system/ephemeris/position.rules';
-import { getLength, resizeVector, type Vector } from '../src/features/solar-system/ephemeris/vector.rules';
 import { FIRST_DAY, LAST_DAY } from '../src/features/solar-system/timeline.rules';
+import { getLength, resizeVector, type Vector } from '../src/platform/vector.rules';
 
 const OUTPUT_PATH = path.join(__dirname, '../src/features/solar-system/data/planet-states.json');
 const KEYFRAME_COUNT = Math.ceil((LAST_DAY - FIRST_DAY) / KEYFRAME_INTERVAL_DAYS) + 1;

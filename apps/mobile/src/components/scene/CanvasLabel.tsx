@@ -1,9 +1,10 @@
 import { colors, fontSources } from '@orbitling/ui';
 import { RoundedRect, Text, useFont, type SkFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+import { LABEL_HEIGHT } from './canvas-label.constants';
+import { measureTextWidth } from './text-metrics';
 
 const FONT_SIZE = 11;
-export const LABEL_HEIGHT = 20;
 const BASELINE = 14;
 const PADDING = 7;
 
@@ -12,8 +13,7 @@ export function useLabelFont(): SkFont | null {
 }
 
 export function measureLabelWidth(text: string, font: SkFont | null): number {
-  const glyphWidths = font?.getGlyphWidths(font.getGlyphIDs(text)) ?? [];
-  return glyphWidths.reduce((total, width) => total + width, 2 * PADDING);
+  return (font ? measureTextWidth(text, font) : 0) + 2 * PADDING;
 }
 
 type CanvasLabelProps = { text: string; font: SkFont | null; top: number; isSelected?: boolean };

@@ -1,13 +1,12 @@
-import { colors, radii, sizes, spacing, Text, useFeedback, useIsReducedMotion, type Size } from '@orbitling/ui';
+import { colors, radii, spacing, Text, useFeedback, useIsReducedMotion, type Size } from '@orbitling/ui';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Illustration } from '../Illustration';
+import { useSceneTopInset } from './useSceneTopInset';
 
 const GROUND_SIZE = { width: 1400, height: 130 };
 /** From the bottom of the scene. */
 const BASELINE_HEIGHT = 100;
-const TOP_CONTROLS_HEIGHT = sizes.touchTarget + spacing.x6;
 const AXIS_WIDTH = 96;
 const AXIS_LABEL_HEIGHT = 36;
 
@@ -36,7 +35,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
   const scrollRef = useRef<ScrollView>(null);
   const playFeedback = useFeedback();
   const isReducedMotion = useIsReducedMotion();
-  const plotHeight = size.height - BASELINE_HEIGHT - TOP_CONTROLS_HEIGHT - useSafeAreaInsets().top;
+  const plotHeight = size.height - BASELINE_HEIGHT - useSceneTopInset() - spacing.x4;
   const columnWidth = Math.max(props.minColumnWidth, (size.width - AXIS_WIDTH - spacing.screenEdge) / items.length);
   const selectedIndex = items.findIndex(({ id }) => id === selectedId);
   const selectedOffset =

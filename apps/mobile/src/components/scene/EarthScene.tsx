@@ -1,15 +1,14 @@
 import type { Size } from '@orbitling/ui';
-import { Circle, RadialGradient } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import type { GlobeCamera } from '../../features/moon/map/useGlobeCamera';
+import { GestureArea } from './GestureArea';
 import type { GlobeView, SurfacePoint } from './globe-projection.rules';
+import { GlobeHalo } from './GlobeHalo';
 import { SceneCanvas } from './SceneCanvas';
 import { StarBackdrop } from './StarBackdrop';
 import { StatusBarScrim } from './StatusBarScrim';
 import { TexturedGlobe } from './TexturedGlobe';
+import type { GlobeCamera } from './useGlobeCamera';
 import { useGlobeView } from './useGlobeView';
 
 const HALO_RADIUS_RATIO = 1.25;
@@ -29,28 +28,22 @@ type EarthSceneProps = {
 export function EarthScene({ size, camera, subsolarPoint, description, renderOverlay }: EarthSceneProps): ReactElement {
   const { view, gesture } = useGlobeView(size, camera);
   const sharedSubsolarPoint = useDerivedValue(() => subsolarPoint);
-  const center = useDerivedValue(() => ({ x: view.get().centerX, y: view.get().centerY }));
-  const haloRadius = useDerivedValue(() => view.get().radius * HALO_RADIUS_RATIO);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas description={description}>
-          <StarBackdrop {...size} />
-          <Circle c={center} r={haloRadius}>
-            <RadialGradient c={center} r={haloRadius} colors={HALO_COLORS} positions={HALO_STOPS} />
-          </Circle>
-          <TexturedGlobe
-            view={view}
-            subsolarPoint={sharedSubsolarPoint}
-            texture="earth-day"
-            nightTexture="earth-night"
-            hasAtmosphere
-          />
-          {renderOverlay(view)}
-          <StatusBarScrim width={size.width} />
-        </SceneCanvas>
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={gesture}>
+      <SceneCanvas description={description}>
+        <StarBackdrop {...size} />
+        <GlobeHalo view={view} radiusRatio={HALO_RADIUS_RATIO} colors={HALO_COLORS} stops={HALO_STOPS} />
+        <TexturedGlobe
+          view={view}
+          subsolarPoint={sharedSubsolarPoint}
+          texture="earth-day"
+          nightTexture="earth-night"
+          hasAtmosphere
+        />
+        {renderOverlay(view)}
+        <StatusBarScrim width={size.width} />
+      </SceneCanvas>
+    </GestureArea>
   );
 }

@@ -1,7 +1,7 @@
-import { Group } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { projectSurfacePoint, type GlobeView, type SurfacePoint } from './globe-projection.rules';
+import { TranslatedGroup } from './TranslatedGroup';
 
 type GlobeMarkerProps = {
   view: DerivedValue<GlobeView>;
@@ -14,11 +14,10 @@ type GlobeMarkerProps = {
 /** Draws `children` with their origin over `point`, unless the globe hides it. */
 export function GlobeMarker({ view, point, distanceRatio = 1, children }: GlobeMarkerProps): ReactElement {
   const projected = useDerivedValue(() => projectSurfacePoint(point.get(), view.get(), distanceRatio));
-  const transform = useDerivedValue(() => [{ translateX: projected.get().x }, { translateY: projected.get().y }]);
-  const opacity = useDerivedValue(() => (projected.get().isVisible ? 1 : 0));
+  const opacity = useDerivedValue((): number => (projected.get().isVisible ? 1 : 0));
   return (
-    <Group transform={transform} opacity={opacity}>
+    <TranslatedGroup point={projected} opacity={opacity}>
       {children}
-    </Group>
+    </TranslatedGroup>
   );
 }

@@ -1,7 +1,8 @@
 import { colors, type Size } from '@orbitling/ui';
-import { LinearGradient, Points, Rect } from '@shopify/react-native-skia';
+import { LinearGradient, Rect } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { createSeededRandom } from '../../platform/random.rules';
+import { StarPoints } from './StarPoints';
 
 const SKY_COLORS = ['#17296F', colors.background.page, '#2A1670'];
 const STAR_LAYERS = [
@@ -19,16 +20,13 @@ export const StarBackdrop = memo(function StarBackdrop({ width, height }: Size):
         <LinearGradient start={{ x: 0, y: 0 }} end={{ x: width, y: height }} colors={SKY_COLORS} />
       </Rect>
       {STAR_LAYERS.map(({ diameter, opacity, areaPerStar }) => (
-        <Points
+        <StarPoints
           key={diameter}
           points={Array.from({ length: (width * height) / areaPerStar }, () => ({
             x: random() * width,
             y: random() * height,
           }))}
-          mode="points"
-          style="stroke"
-          strokeCap="round"
-          strokeWidth={diameter}
+          diameter={diameter}
           color={colors.foreground.reading}
           opacity={opacity}
         />

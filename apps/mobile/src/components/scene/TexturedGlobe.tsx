@@ -1,12 +1,13 @@
 import { getTextureSource, type TextureName } from '@orbitling/artwork';
 import { colors } from '@orbitling/ui';
-import { Circle, ImageShader, Shader, Skia, useImage, type SkImage } from '@shopify/react-native-skia';
+import { Circle, ImageShader, Shader, useImage, type SkImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { getGlobeUniforms, type GlobeView, type SurfacePoint } from './globe-projection.rules';
 import { GLOBE_SHADER_SOURCE } from './globe-shader.constants';
+import { compileShader } from './shader-drawing';
 
-const GLOBE_SHADER = Skia.RuntimeEffect.Make(GLOBE_SHADER_SOURCE);
+const GLOBE_SHADER = compileShader(GLOBE_SHADER_SOURCE);
 const MAP_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
 /** The height of an elevation map's white above its black, in radii: about twice the Moon's true relief. */
 const RELIEF = 0.024;
@@ -55,7 +56,7 @@ export function TexturedGlobe(props: TexturedGlobeProps): ReactElement {
 
   return (
     <Circle c={center} r={radius} color={colors.background.raised}>
-      {GLOBE_SHADER && dayImage && (
+      {dayImage && (
         <Shader source={GLOBE_SHADER} uniforms={uniforms}>
           <MapShader image={dayImage} />
           <MapShader image={nightImage ?? dayImage} />

@@ -1,4 +1,6 @@
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import type { Point } from '../../platform/point.rules';
+import { getDotProduct, type Vector } from '../../platform/vector.rules';
 
 /** Degrees north and east. */
 export type SurfacePoint = { latitude: number; longitude: number };
@@ -12,15 +14,11 @@ export type GlobeView = SurfacePoint & {
   radius: number;
 };
 
-/** In the globe's frame: x points to latitude 0 and longitude 0, y to 90° east, z to the north pole. */
-export type GlobeVector = [x: number, y: number, z: number];
-
 /** The screen's directions in the globe's frame. `front` points at the viewer. */
-type ViewAxes = { right: GlobeVector; up: GlobeVector; front: GlobeVector };
+type ViewAxes = { right: Vector; up: Vector; front: Vector };
 
-type ScreenPoint = { x: number; y: number };
-
-export function toGlobeVector({ latitude, longitude }: SurfacePoint): GlobeVector {
+/** In the globe's frame: x points to latitude 0 and longitude 0, y to 90° east, z to the north pole. */
+export function toGlobeVector({ latitude, longitude }: SurfacePoint): Vector {
   'worklet';
   const axisDistance = Math.cos(latitude * RADIANS_PER_DEGREE);
   return [
@@ -31,7 +29,7 @@ export function toGlobeVector({ latitude, longitude }: SurfacePoint): GlobeVecto
 }
 
 /** The vector may have any length. */
-export function toSurfacePoint([x, y, z]: GlobeVector): SurfacePoint {
+export function toSurfacePoint([x, y, z]: Vector): SurfacePoint {
   'worklet';
   return {
     latitude: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
@@ -39,13 +37,8 @@ export function toSurfacePoint([x, y, z]: GlobeVector): SurfacePoint {
   };
 }
 
-export function getDotProduct(first: GlobeVector, second: GlobeVector): number {
-  'worklet';
-  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
-}
-
 /** Rotates `axis` by `degrees` toward `perpendicularAxis`. */
-function rotateAxis(axis: GlobeVector, perpendicularAxis: GlobeVector, degrees: number): GlobeVector {
+function rotateAxis(axis: Vector, perpendicularAxis: Vector, degrees: number): Vector {
   'worklet';
   const cosine = Math.cos(degrees * RADIANS_PER_DEGREE);
   const sine = Math.sin(degrees * RADIANS_PER_DEGREE);
@@ -82,7 +75,7 @@ export function projectSurfacePoint(
   point: SurfacePoint,
   view: GlobeView,
   distanceRatio: number = 1,
-): ScreenPoint & { isVisible: boolean } {
+): Point & { isVisible: boolean } {
   'worklet';
   const { right, up, front } = getViewAxes(view);
   const vector = toGlobeVector(point);

@@ -1,14 +1,19 @@
-/** SkSL. The maps are equirectangular and span 0 to 1 on both axes; vectors are in the globe's frame. */
-export const GLOBE_SHADER_SOURCE = `
-uniform shader dayMap;
-uniform shader nightMap;
-uniform shader elevationMap;
+/** SkSL. Declares what `getGlobeUniforms` returns. */
+export const GLOBE_UNIFORMS_SOURCE = `
 uniform float2 center;
 uniform float radius;
 uniform float3 right;
 uniform float3 up;
 uniform float3 front;
 uniform float3 sun;
+`;
+
+/** SkSL. The maps are equirectangular and span 0 to 1 on both axes; vectors are in the globe's frame. */
+export const GLOBE_SHADER_SOURCE = `
+uniform shader dayMap;
+uniform shader nightMap;
+uniform shader elevationMap;
+${GLOBE_UNIFORMS_SOURCE}
 uniform float3 nightTint;
 uniform float relief;
 uniform float atmosphere;

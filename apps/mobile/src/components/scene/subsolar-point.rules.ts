@@ -1,8 +1,7 @@
 import { Body, Equator, Observer, SiderealTime } from 'astronomy-engine';
-import { wrapDegrees } from '../../features/observer-location/sky-rotation.rules';
+import { wrapDegrees } from '../../platform/angle.rules';
+import { DEGREES_PER_HOUR } from '../../platform/astronomy.constants';
 import type { SurfacePoint } from './globe-projection.rules';
-
-const DEGREES_PER_HOUR = 15;
 
 /** Where on Earth the Sun is overhead. */
 export function getSubsolarPoint(instant: Date): SurfacePoint {

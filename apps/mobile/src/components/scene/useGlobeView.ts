@@ -1,9 +1,11 @@
 import { useIsReducedMotion, type Size } from '@orbitling/ui';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { clamp, useDerivedValue, withDecay, type DerivedValue } from 'react-native-reanimated';
-import type { GlobeCamera } from '../../features/moon/map/useGlobeCamera';
-import { useMoonDisc } from '../../features/moon/useMoonDisc';
+import { useDerivedValue, withDecay, type DerivedValue } from 'react-native-reanimated';
+import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import { clampValue } from '../../platform/interpolation.rules';
 import type { GlobeView } from './globe-projection.rules';
+import type { GlobeCamera } from './useGlobeCamera';
+import { useSceneDisc } from './useSceneDisc';
 
 const MAX_ZOOM = 4;
 const MAX_LATITUDE = 85;
@@ -13,7 +15,7 @@ export function useGlobeView(
   size: Size,
   { latitude, longitude, zoom }: GlobeCamera,
 ): { view: DerivedValue<GlobeView>; gesture: ComposedGesture } {
-  const { centerX, centerY, radius } = useMoonDisc(size);
+  const { centerX, centerY, radius } = useSceneDisc(size);
   const isReducedMotion = useIsReducedMotion();
   const view = useDerivedValue(() => ({
     latitude: latitude.get(),
@@ -26,18 +28,20 @@ export function useGlobeView(
 
   function toSurfaceDegrees(points: number): number {
     'worklet';
-    return (points / view.get().radius) * (180 / Math.PI);
+    return points / view.get().radius / RADIANS_PER_DEGREE;
   }
 
   const pan = Gesture.Pan()
     .onChange(({ changeX, changeY }) => {
       longitude.set(longitude.get() - toSurfaceDegrees(changeX));
-      latitude.set(clamp(latitude.get() + toSurfaceDegrees(changeY), -MAX_LATITUDE, MAX_LATITUDE));
+      latitude.set(clampValue(latitude.get() + toSurfaceDegrees(changeY), -MAX_LATITUDE, MAX_LATITUDE));
     })
     .onEnd(({ velocityX }) => {
       if (!isReducedMotion) longitude.set(withDecay({ velocity: -toSurfaceDegrees(velocityX), deceleration: 0.994 }));
     });
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => zoom.set(clamp(zoom.get() * scaleChange, 1, MAX_ZOOM)));
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
+    zoom.set(clampValue(zoom.get() * scaleChange, 1, MAX_ZOOM)),
+  );
 
   return { view, gesture: Gesture.Simultaneous(pan, pinch) };
 }

@@ -1,8 +1,8 @@
+import { MEAN_LUNAR_DISTANCE_KM } from '../../platform/astronomy.constants';
 import { createSeededRandom, pickItem } from '../../platform/random.rules';
 import type { CloseApproach, SizeReference } from './asteroids.types';
 import { SIZE_REFERENCES } from './size-references.constants';
 
-const LUNAR_DISTANCE_KM = 384_400;
 /** The request's limit of 0.05 au is 19.5 lunar distances. */
 const MAX_LUNAR_DISTANCES = 20;
 /** Typical of near-Earth asteroids. The usual range of 0.05 to 0.25 changes a diameter by +67% to −25%. */
@@ -19,7 +19,7 @@ export function estimateDiameterMeters(absoluteMagnitude: number): number {
 }
 
 export function toLunarDistances(distanceKm: number): number {
-  return distanceKm / LUNAR_DISTANCE_KM;
+  return distanceKm / MEAN_LUNAR_DISTANCE_KM;
 }
 
 /** From 0 to 1. The square root keeps the Moon's line clear of Earth. */

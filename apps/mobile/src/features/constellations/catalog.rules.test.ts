@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { createFrameView, projectDirection } from '../../components/scene/sky-projection.rules';
+import { getDistance } from '../../platform/point.rules';
 import {
   CONSTELLATIONS,
   getBestMonthIndex,
@@ -11,7 +13,6 @@ import {
   STARS,
 } from './catalog.rules';
 import { formatMonth } from './constellations.messages';
-import { createFrameView, getDistance, projectDirection } from './projection.rules';
 
 const IMAGE_DIRECTORY = path.join(path.dirname(require.resolve('@orbitling/artwork/package.json')), 'images');
 const ILLUSTRATED = CONSTELLATIONS.filter(({ hasFigure }) => hasFigure);

@@ -1,9 +1,10 @@
 import { toGlobeVector } from '../../components/scene/globe-projection.rules';
-import type { Constellation, Direction, Star, StarLine } from './constellations.types';
+import { blendDirections } from '../../components/scene/sky-projection.rules';
+import type { Direction } from '../../components/scene/sky-projection.types';
+import type { Constellation, Star, StarLine } from './constellations.types';
 import constellationRows from './data/constellations.json';
 import starNames from './data/star-names.json';
 import starRows from './data/stars.json';
-import { blendDirections } from './projection.rules';
 
 /** The right ascension that is highest in the sky at 9 PM on January 1, in degrees. */
 const NEW_YEAR_RIGHT_ASCENSION = 55.5;

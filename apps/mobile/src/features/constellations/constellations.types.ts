@@ -1,21 +1,7 @@
-import type { GlobeVector } from '../../components/scene/globe-projection.rules';
-
-export type Point = { x: number; y: number };
-
-/** A unit vector in J2000 equatorial coordinates: x points to 0 h, y to 6 h and z to the north celestial pole. */
-export type Direction = GlobeVector;
-
-/** The x, y and z axes of another coordinate system. Those of the horizon are north, east and the zenith. */
-export type Axes = [Direction, Direction, Direction];
-
-/** A stereographic view. A star at the angle θ from `forward` is drawn `scale × tan(θ / 2)` points from `center`. */
-export type SkyView = { right: Direction; up: Direction; forward: Direction; scale: number; center: Point };
+import type { Axes, Direction, SkyFrame, SkyView } from '../../components/scene/sky-projection.types';
 
 /** What one frame of the sky depends on. */
 export type SkyState = { view: SkyView; horizon: Axes; sunDirection: Direction };
-
-/** The square of sky that holds a constellation upright, in degrees. `rotation` turns north clockwise from up. */
-export type SkyFrame = { rightAscension: number; declination: number; width: number; rotation: number };
 
 export type Star = { direction: Direction; magnitude: number; temperatureKelvin: number };
 

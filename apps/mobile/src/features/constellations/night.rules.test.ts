@@ -1,8 +1,8 @@
 import { Body } from 'astronomy-engine';
+import { locateDirection } from '../../components/scene/sky-projection.rules';
 import { searchCities } from '../observer-location/cities.rules';
 import { getSkyPosition } from '../observer-location/sky-position.rules';
 import { createNight, formatNightTime, getBodyDirection, getHorizonAxes } from './night.rules';
-import { toSkyPosition } from './projection.rules';
 
 const [LONDON] = searchCities('London');
 const [SYDNEY] = searchCities('Sydney');
@@ -43,7 +43,7 @@ test.each([
   const minute = 215;
   const body = night.bodies.find((candidate) => candidate.name === name);
   const expected = getSkyPosition(name, new Date(night.startMs + minute * 60_000), location);
-  expect(toSkyPosition(getBodyDirection(body, night, minute), getHorizonAxes(night, minute))).toEqual({
+  expect(locateDirection(getBodyDirection(body, night, minute), getHorizonAxes(night, minute))).toEqual({
     altitude: expect.closeTo(expected.altitude, 1),
     azimuth: expect.closeTo(expected.azimuth, 1),
   });

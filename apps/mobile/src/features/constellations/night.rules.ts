@@ -1,17 +1,19 @@
-import { Body, Equator, Rotation_EQD_EQJ, RotateVector, SiderealTime, MakeTime, Vector } from 'astronomy-engine';
+import { Body, Equator, MakeTime, RotateVector, Rotation_EQD_EQJ, SiderealTime, Vector } from 'astronomy-engine';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { clamp } from 'date-fns/clamp';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toGlobeVector } from '../../components/scene/globe-projection.rules';
+import { blendDirections, getSkyDirection } from '../../components/scene/sky-projection.rules';
+import type { Axes, Direction } from '../../components/scene/sky-projection.types';
+import { DEGREES_PER_HOUR } from '../../platform/astronomy.constants';
 import { getTonightDarkHours, type DarkHours } from '../observer-location/dark-hours.rules';
 import type { ObserverLocation } from '../observer-location/observer-location.types';
 import { formatObserverTime, toObserverDate, toObserverInstant } from '../observer-location/observer-time.rules';
 import { toObserver } from '../observer-location/sky-position.rules';
-import type { Axes, Direction, Night, SkyBody } from './constellations.types';
+import type { Night, SkyBody } from './constellations.types';
 import BODY_ROWS from './data/bodies.json';
-import { blendDirections, getDirection } from './projection.rules';
 
 /** Times are shown and searched in steps of this size. */
 export const TIME_STEP_MINUTES = 10;
@@ -21,7 +23,6 @@ const BODY_NAMES = ['Moon', 'Mercury', 'Venus', 'Mars', 'Jupiter', 'Saturn'] as 
 const TRACK_SEGMENT_COUNT = 6;
 const EVENING_HOUR = 21;
 const BRIGHT_NIGHT_END_HOUR = 3;
-const DEGREES_PER_HOUR = 15;
 const SIDEREAL_DEGREES_PER_MINUTE = 0.2506845;
 
 /** The hours that the chart shows when the sky does not get dark. */
@@ -97,9 +98,9 @@ export function getHorizonAxes(night: Night, minute: number): Axes {
   'worklet';
   const siderealAngle = night.startSiderealAngle + minute * SIDEREAL_DEGREES_PER_MINUTE;
   return [
-    getDirection(night.equatorAxes, siderealAngle, night.latitude + 90),
-    getDirection(night.equatorAxes, siderealAngle + 90, 0),
-    getDirection(night.equatorAxes, siderealAngle, night.latitude),
+    getSkyDirection(night.equatorAxes, siderealAngle, night.latitude + 90),
+    getSkyDirection(night.equatorAxes, siderealAngle + 90, 0),
+    getSkyDirection(night.equatorAxes, siderealAngle, night.latitude),
   ];
 }
 

@@ -1,6 +1,8 @@
+import { projectDirection } from '../../components/scene/sky-projection.rules';
+import type { SkyView } from '../../components/scene/sky-projection.types';
+import type { Point } from '../../platform/point.rules';
 import { getStar } from './catalog.rules';
-import type { Constellation, Point, SkyView, StarLine } from './constellations.types';
-import { projectDirection } from './projection.rules';
+import type { Constellation, StarLine } from './constellations.types';
 
 /** A star of a constellation's pattern, drawn as a dot of `radius` points. */
 export type PatternStar = Point & { starIndex: number; radius: number };

@@ -1,9 +1,11 @@
-import { getDotProduct, toSurfacePoint } from '../../components/scene/globe-projection.rules';
+import { toSurfacePoint } from '../../components/scene/globe-projection.rules';
+import { locateDirection } from '../../components/scene/sky-projection.rules';
+import type { Direction } from '../../components/scene/sky-projection.types';
 import { matchesQuery } from '../../platform/text-search.rules';
+import { getDotProduct } from '../../platform/vector.rules';
 import { CONSTELLATIONS, STAR_NAMES } from './catalog.rules';
-import type { Direction, Night, Sighting, SkyTarget } from './constellations.types';
+import type { Night, Sighting, SkyTarget } from './constellations.types';
 import { getBodyDirection, getHorizonAxes, getStepMinutes } from './night.rules';
-import { toSkyPosition } from './projection.rules';
 
 /** Degrees. Anything lower is lost in haze and behind trees. */
 const MINIMUM_ALTITUDE = 6;
@@ -30,7 +32,7 @@ export function getSighting(
 ): Sighting {
   function locateTarget(atMinute: number): Omit<Sighting, 'status'> {
     const direction = getTargetDirection(target, night, atMinute);
-    return { minute: atMinute, ...toSkyPosition(direction, getHorizonAxes(night, atMinute)) };
+    return { minute: atMinute, ...locateDirection(direction, getHorizonAxes(night, atMinute)) };
   }
 
   const requested = locateTarget(minute);

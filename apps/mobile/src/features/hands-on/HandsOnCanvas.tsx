@@ -1,18 +1,19 @@
-import { fontSources, useIsReducedMotion, type Size } from '@orbitling/ui';
-import { Picture, Skia, useFont, type SkImage } from '@shopify/react-native-skia';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsReducedMotion, type Size } from '@orbitling/ui';
+import { Picture } from '@shopify/react-native-skia';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { SCENE_UNITS } from '../../components/picture-layout.rules';
+import { recordPicture } from '../../components/scene/picture-recording';
 import { SceneCanvas } from '../../components/scene/SceneCanvas';
+import { createSkiaPainter, usePainterFont } from '../../components/scene/skia-painter';
 import { useSceneFrame } from '../../components/scene/useSceneFrame';
+import { useSceneImages } from '../../components/scene/useSceneImages';
 import { useIsScreenActive } from '../../platform/useIsScreenActive';
 import { usePreferences } from '../settings/usePreferences';
-import { SpriteLoader } from './components/SpriteLoader';
 import { TouchHint } from './components/TouchHint';
 import { readSceneState, writeSceneState } from './scene-state.store';
-import { createSkiaPainter, LABEL_FONT_SIZE, type SceneImages } from './skia-painter';
 import type { HandsOnModel } from './useHandsOn';
 import { useSceneGesture } from './useSceneGesture';
 
@@ -26,12 +27,8 @@ export function HandsOnCanvas({ model, size }: { model: HandsOnModel; size: Size
   const isScreenActive = useIsScreenActive();
   const onAllowedAmbientFrame = useIsReducedMotion() ? undefined : onAmbientFrame;
   const gesture = useSceneGesture(model, scale);
-  const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
-  const [images, setImages] = useState<SceneImages>({});
-  const addImage = useCallback(
-    (asset: string, image: SkImage) => setImages((loadedImages) => ({ ...loadedImages, [asset]: image })),
-    [],
-  );
+  const font = usePainterFont();
+  const images = useSceneImages(scene.assets);
 
   const advanceScene = useCallback(
     (elapsedSeconds: number) => {
@@ -44,22 +41,19 @@ export function HandsOnCanvas({ model, size }: { model: HandsOnModel; size: Size
   );
   useSceneFrame(advanceScene, Boolean(onAllowedAmbientFrame) || (isUsed && Boolean(onFrame)));
 
-  const picture = useDerivedValue(() => {
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
-    canvas.scale(scale, scale);
-    drawScene(createSkiaPainter(canvas, images, font), readSceneState(values), unitSystem);
-    const recording = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return recording;
-  });
+  const picture = useDerivedValue(() =>
+    recordPicture(
+      (canvas) => {
+        canvas.scale(scale, scale);
+        drawScene(createSkiaPainter(canvas, images, font), readSceneState(values), unitSystem);
+      },
+      { width, height },
+    ),
+  );
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} testID="hands-on-scene" style={size}>
-        {scene.assets.map((asset) => (
-          <SpriteLoader key={asset} asset={asset} onLoad={addImage} />
-        ))}
         <SceneCanvas description={scene.description}>
           <Picture picture={picture} />
         </SceneCanvas>

@@ -1,3 +1,4 @@
+import { formatDuration } from '../../components/scene/duration.messages';
 import { formatCount, formatNumber } from '../../platform/number-format.rules';
 import { formatQuantity } from '../settings/units.rules';
 
@@ -7,15 +8,6 @@ const MONTH_NAMES = 'January February March April May June July August September
 export function formatMonth(month: number): string {
   'worklet';
   return MONTH_NAMES[Math.floor(month) % MONTH_NAMES.length] ?? '';
-}
-
-/** "1 second", "91 minutes", "6 hours", "1 day". */
-export function formatDuration(seconds: number): string {
-  'worklet';
-  const hours = seconds / 3600;
-  if (seconds < 60) return formatCount(seconds, 'second');
-  if (hours < 2) return formatCount(seconds / 60, 'minute');
-  return Math.round(hours) === 24 ? '1 day' : `${formatQuantity(hours)} hours`;
 }
 
 export function formatPercentage(fraction: number): string {

@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
+import type { Painter } from '../../components/scene/painter.types';
+import type { Point } from '../../platform/point.rules';
 import type { UnitSystem } from '../settings/units.rules';
-import type { Point } from './geometry.rules';
-import type { Painter } from './painter.types';
 
 export type SceneState = Record<string, number>;
 

@@ -2,7 +2,7 @@ import { useFeedback } from '@orbitling/ui';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Point } from './geometry.rules';
+import type { Point } from '../../platform/point.rules';
 import type { SceneTouch } from './hands-on.types';
 import { readSceneState, writeSceneState } from './scene-state.store';
 import type { HandsOnModel } from './useHandsOn';

@@ -1,7 +1,7 @@
+import type { SkyPosition } from '../../components/scene/sky-projection.types';
 import type { LocalDate } from '../../platform/local-date.rules';
 import type { MoonPhase } from '../moon/moon.types';
 import type { NightSample } from '../observer-location/night-samples.rules';
-import type { SkyPosition } from '../observer-location/sky-position.rules';
 import type { EquatorialPoint } from '../observer-location/sky-rotation.rules';
 
 /** `rightAscension` and `declination` locate the radiant at the peak. */

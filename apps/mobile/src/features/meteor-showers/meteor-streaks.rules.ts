@@ -1,3 +1,5 @@
+import { FULL_TURN } from '../../platform/angle.rules';
+
 export const MAX_STREAK_COUNT = 12;
 
 const CYCLE_SECONDS = 2.6;
@@ -21,7 +23,7 @@ export function getStreak(serialNumber: number, progress: number): Streak {
   const startDistance = 0.18 + 0.3 * ((serialNumber * PLASTIC_FRACTION) % 1);
   const headDistance = startDistance * (1 + 1.8 * progress);
   return {
-    angle: 2 * Math.PI * ((serialNumber * GOLDEN_FRACTION) % 1),
+    angle: FULL_TURN * ((serialNumber * GOLDEN_FRACTION) % 1),
     headDistance,
     length: Math.min(headDistance - startDistance, headDistance / 2),
     opacity: progress < 1 ? Math.sin(Math.PI * progress) : 0,

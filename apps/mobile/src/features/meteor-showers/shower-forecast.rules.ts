@@ -1,6 +1,7 @@
-import { DEG2RAD } from 'astronomy-engine';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
+import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import { getRangeFraction } from '../../platform/interpolation.rules';
 import { getMoonPhase } from '../moon/moon.rules';
 import { DARK_SUN_ALTITUDE } from '../observer-location/dark-hours.rules';
 import { findMaximumSample, sampleNight, type NightSample } from '../observer-location/night-samples.rules';
@@ -27,13 +28,12 @@ const BEDTIME_HOUR = 21;
 const NIGHT_END_HOUR = 8;
 
 function getHeightFactor(altitude: number): number {
-  return Math.max(0, Math.sin(altitude * DEG2RAD));
+  return Math.max(0, Math.sin(altitude * RADIANS_PER_DEGREE));
 }
 
 function getMagnitudeLoss({ sunAltitude, moon }: NightSample, illuminatedFraction: number): number {
   const twilightLoss = Math.max(0, sunAltitude - TWILIGHT_END_ALTITUDE) * TWILIGHT_LOSS_PER_DEGREE;
-  const moonLoss =
-    FULL_MOON_LOSS * illuminatedFraction ** 2 * Math.min(1, Math.max(0, moon.altitude / FULL_GLARE_ALTITUDE));
+  const moonLoss = FULL_MOON_LOSS * illuminatedFraction ** 2 * getRangeFraction(moon.altitude, 0, FULL_GLARE_ALTITUDE);
   return COUNTRYSIDE_LOSS + twilightLoss + moonLoss;
 }
 

@@ -1,7 +1,7 @@
 import { Body, HelioVector, RotateVector, Rotation_EQJ_ECL, SphereFromVector } from 'astronomy-engine';
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInDay } from 'date-fns/constants';
-import { wrapDegrees } from '../observer-location/sky-rotation.rules';
+import { wrapDegrees } from '../../platform/angle.rules';
 import SHOWERS from './data/showers.json';
 import type { Shower, ShowerPeak } from './meteor-showers.types';
 

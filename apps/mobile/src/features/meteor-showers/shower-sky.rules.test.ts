@@ -1,5 +1,5 @@
 import { LONDON } from '../../../test/support/observer-locations';
-import { projectDirection } from '../constellations/projection.rules';
+import { projectDirection } from '../../components/scene/sky-projection.rules';
 import { getShowerForecast } from './shower-forecast.rules';
 import { getUpcomingPeaks } from './shower-peaks.rules';
 import { createSkyNight, getShowerView, toDirection } from './shower-sky.rules';

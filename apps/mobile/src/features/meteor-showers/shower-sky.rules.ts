@@ -1,9 +1,12 @@
-import { getDotProduct, getViewAxes, toGlobeVector } from '../../components/scene/globe-projection.rules';
+import { getViewAxes, toGlobeVector } from '../../components/scene/globe-projection.rules';
 import { getKeyframeSpan } from '../../components/scene/keyframes.rules';
-import type { Direction, Point, SkyView } from '../constellations/constellations.types';
-import { blendDirections, projectDirection } from '../constellations/projection.rules';
+import { blendDirections, projectDirection } from '../../components/scene/sky-projection.rules';
+import type { Direction, SkyView } from '../../components/scene/sky-projection.types';
+import { interpolateDegrees, RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import type { Point } from '../../platform/point.rules';
+import { getDotProduct } from '../../platform/vector.rules';
 import type { NightSample } from '../observer-location/night-samples.rules';
-import { interpolateDegrees, toSkyPosition, type EquatorialPoint } from '../observer-location/sky-rotation.rules';
+import { toSkyPosition, type EquatorialPoint } from '../observer-location/sky-rotation.rules';
 import type { ShowerForecast } from './meteor-showers.types';
 
 /** Degrees of sky above the radiant. */
@@ -60,7 +63,7 @@ export function getShowerView(night: SkyNight, position: number, azimuthOffset: 
     up: axes.front,
     forward: axes.up,
     center,
-    scale: skyHeight / Math.tan((fieldHeight * Math.PI) / 360),
+    scale: skyHeight / Math.tan((fieldHeight * RADIANS_PER_DEGREE) / 2),
     azimuth,
     sunAltitude: interpolateDegrees(start.sunAltitude, end.sunAltitude, fraction),
     moonDirection: blendDirections(

@@ -1,5 +1,5 @@
+import type { Direction } from '../../components/scene/sky-projection.types';
 import { getConstellation, getStar, STARS } from '../constellations/catalog.rules';
-import type { Direction } from '../constellations/constellations.types';
 
 export type StarLayer = { directions: Direction[]; diameter: number; opacity: number };
 

@@ -1,6 +1,6 @@
 import type { SurfacePoint } from '../../components/scene/globe-projection.rules';
 import { getKeyframeSpan } from '../../components/scene/keyframes.rules';
-import { interpolateDegrees } from '../observer-location/sky-rotation.rules';
+import { interpolateDegrees } from '../../platform/angle.rules';
 import type { MoonPose } from './moon.types';
 
 function interpolatePoint(start: SurfacePoint, end: SurfacePoint, fraction: number): SurfacePoint {

@@ -1,6 +1,6 @@
 import type { SurfacePoint } from '../../components/scene/globe-projection.rules';
+import type { SkyPosition } from '../../components/scene/sky-projection.types';
 import type { LocalDate } from '../../platform/local-date.rules';
-import type { SkyPosition } from '../observer-location/sky-position.rules';
 
 export type PrincipalPhase = 'new' | 'first-quarter' | 'full' | 'last-quarter';
 

@@ -1,15 +1,17 @@
 import { Body, Equator, SiderealTime } from 'astronomy-engine';
 import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInDay } from 'date-fns/constants';
+import type { SkyPosition } from '../../components/scene/sky-projection.types';
+import { interpolateDegrees } from '../../platform/angle.rules';
+import { DEGREES_PER_HOUR } from '../../platform/astronomy.constants';
 import type { LocalDate } from '../../platform/local-date.rules';
 import type { ObserverLocation } from './observer-location.types';
 import { toObserverInstant } from './observer-time.rules';
-import { toObserver, type SkyPosition } from './sky-position.rules';
-import { interpolateDegrees, toSkyPosition, type EquatorialPoint } from './sky-rotation.rules';
+import { toObserver } from './sky-position.rules';
+import { toSkyPosition, type EquatorialPoint } from './sky-rotation.rules';
 
 const SAMPLE_MINUTES = 30;
 const NOON_HOUR = 12;
-const DEGREES_PER_HOUR = 15;
 const SIDEREAL_DEGREES_PER_DAY = 360.9856;
 
 export type NightSample = {

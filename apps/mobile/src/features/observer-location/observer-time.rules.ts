@@ -1,8 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { DEGREES_PER_HOUR } from '../../platform/astronomy.constants';
 import { formatLocalDate, type LocalDate } from '../../platform/local-date.rules';
 import type { ObserverLocation } from './observer-location.types';
-
-const DEGREES_PER_HOUR = 15;
 
 // Constructing a formatter is slow on Hermes.
 const formattersByZone = new Map<string, Intl.DateTimeFormat | null>();

@@ -1,8 +1,6 @@
 import { Equator, Horizon, Observer, type Body } from 'astronomy-engine';
+import type { SkyPosition } from '../../components/scene/sky-projection.types';
 import type { Coordinates } from './observer-location.types';
-
-/** Degrees. `altitude` is geometric, without refraction; `azimuth` runs from north through east. */
-export type SkyPosition = { altitude: number; azimuth: number };
 
 export function toObserver({ latitude, longitude }: Coordinates): Observer {
   return new Observer(latitude, longitude, 0);

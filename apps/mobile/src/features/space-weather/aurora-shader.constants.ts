@@ -1,11 +1,8 @@
+import { GLOBE_UNIFORMS_SOURCE } from '../../components/scene/globe-shader.constants';
+
 /** SkSL. Draws both auroral ovals on thin shells above a globe. Vectors are in the globe's frame. */
 export const AURORA_SHADER_SOURCE = `
-uniform float2 center;
-uniform float radius;
-uniform float3 right;
-uniform float3 up;
-uniform float3 front;
-uniform float3 sun;
+${GLOBE_UNIFORMS_SOURCE}
 uniform float3 pole;
 // The geomagnetic latitude of the equatorward edge at midnight, in degrees.
 uniform float edgeLatitude;

@@ -1,5 +1,7 @@
-import { getDotProduct, toGlobeVector, type SurfacePoint } from '../../components/scene/globe-projection.rules';
-import { clampValue, RADIANS_PER_DEGREE } from '../hands-on/geometry.rules';
+import { toGlobeVector, type SurfacePoint } from '../../components/scene/globe-projection.rules';
+import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import { clampValue } from '../../platform/interpolation.rules';
+import { getDotProduct } from '../../platform/vector.rules';
 import { GEOMAGNETIC_POLE, WHOLE_KPS } from './space-weather.constants';
 import type { AuroraChance, Hemisphere } from './space-weather.types';
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useGlobeCamera, type GlobeCamera } from '../../components/scene/useGlobeCamera';
 import { useIsScreenActive } from '../../platform/useIsScreenActive';
 import { useToday } from '../../platform/useNow';
 import { useFeed, type FeedState } from '../feeds/useFeed';
-import { useGlobeCamera, type GlobeCamera } from '../moon/map/useGlobeCamera';
 import { useObserverLocation } from '../observer-location/useObserverLocation';
 import { useRecordDiscovery } from '../progress/useRecordActivity';
 import { getHemisphere, getOvalViewpoint } from './aurora.rules';

@@ -1,6 +1,7 @@
-import { Body, C_AUDAY, HelioState, KM_PER_AU, RotateState, Rotation_EQJ_ECL } from 'astronomy-engine';
+import { Body, HelioState, RotateState, Rotation_EQJ_ECL } from 'astronomy-engine';
 import { secondsInDay } from 'date-fns/constants';
-import { addScaledVector, getLength, subtractVectors } from '../solar-system/ephemeris/vector.rules';
+import { KM_PER_AU, LIGHT_KM_PER_SECOND } from '../../platform/astronomy.constants';
+import { addScaledVector, getLength, subtractVectors } from '../../platform/vector.rules';
 import trajectoryRows from './data/trajectories.json';
 import type { ProbeId, StateVector, Trajectory } from './spacecraft.types';
 import { decodeStates, interpolateState } from './trajectory.rules';
@@ -58,12 +59,12 @@ export function getProbeReading(probeId: ProbeId, date: Date): ProbeReading | nu
   const state = getHeliocentricState(probeId, date);
   if (!state) return null;
 
-  const earthDistanceAu = getLength(subtractVectors(state.position, getEarthState(date).position));
+  const earthDistanceKm = getLength(subtractVectors(state.position, getEarthState(date).position)) * KM_PER_AU;
   const lastSpeedDate = LAST_SPEED_DATES[probeId];
   const hasSpeed = lastSpeedDate === undefined || state.timeMs <= Date.parse(lastSpeedDate);
   return {
-    earthDistanceKm: earthDistanceAu * KM_PER_AU,
-    signalSeconds: (earthDistanceAu / C_AUDAY) * secondsInDay,
+    earthDistanceKm,
+    signalSeconds: earthDistanceKm / LIGHT_KM_PER_SECOND,
     speedKmPerSecond: hasSpeed ? (getLength(state.velocity) * KM_PER_AU) / secondsInDay : null,
   };
 }

@@ -1,4 +1,4 @@
-import type { Vector } from '../solar-system/ephemeris/vector.rules';
+import type { Vector } from '../../platform/vector.rules';
 import type trajectories from './data/trajectories.json';
 
 export type ProbeId = keyof typeof trajectories;

@@ -6,7 +6,7 @@ import { useIsScreenActive } from '../../platform/useIsScreenActive';
 import { useRecordDiscovery } from '../progress/useRecordActivity';
 import { formatLength } from '../settings/units.rules';
 import { usePreferences } from '../settings/usePreferences';
-import { findReachedObject, getDistance, takeGuidedStep } from './compass.rules';
+import { findReachedObject, getGroundDistance, takeGuidedStep } from './compass.rules';
 import { surfaceWalkMessages as messages } from './surface-walk.messages';
 import type { SurfaceObject, Terrain, World } from './surface-walk.types';
 import { useJump, type Jump } from './useJump';
@@ -55,7 +55,7 @@ export function useSurfaceWalk(world: World, terrain: Terrain): SurfaceWalk {
     if (!target) return;
     const next = takeGuidedStep(walker.get(), target, terrain);
     walker.set(next);
-    setStepReport(messages.distanceAhead(target.name, formatLength(getDistance(next, target), unitSystem)));
+    setStepReport(messages.distanceAhead(target.name, formatLength(getGroundDistance(next, target), unitSystem)));
   }
 
   function onSelectObject(object: SurfaceObject): void {

@@ -1,5 +1,5 @@
 import type { GroundPoint } from '@orbitling/artwork';
-import { clampValue } from '../hands-on/geometry.rules';
+import { clampValue } from '../../platform/interpolation.rules';
 import { getGroundHeight } from './height-map.rules';
 import { getBallisticRise, TAKEOFF_SPEED } from './jump.rules';
 import type { Terrain, Walker, WalkInput } from './surface-walk.types';

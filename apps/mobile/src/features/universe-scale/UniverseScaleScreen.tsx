@@ -1,9 +1,8 @@
 import { IconButton, SectionTitle, useIsReducedMotion, useLayout } from '@orbitling/ui';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState, type ReactElement } from 'react';
 import { commonMessages } from '../../components/common.messages';
+import { PlayPauseButton } from '../../components/scene/PlayPauseButton';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { ObjectDetails } from './components/ObjectDetails';
 import { ObjectListSheet } from './components/ObjectListSheet';
@@ -29,10 +28,10 @@ export function UniverseScaleScreen(): ReactElement {
     : Math.min(PREFERRED_PANEL_HEIGHT / height, MAXIMUM_PANEL_FRACTION);
 
   const tourButton = (
-    <IconButton
-      icon={isTouring ? PauseIcon : PlayIcon}
-      weight="fill"
-      label={isTouring ? messages.stopTour : messages.startTour}
+    <PlayPauseButton
+      isPlaying={isTouring}
+      playLabel={messages.startTour}
+      pauseLabel={messages.stopTour}
       onPress={onToggleTour}
     />
   );

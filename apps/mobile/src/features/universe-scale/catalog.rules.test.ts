@@ -1,8 +1,8 @@
 import { getLessonSummary } from '@orbitling/content';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { areBoxesOverlapping } from '../../components/scene/box.rules';
 import { findAdjacentObject, listRegionObjects, OBJECTS, REGIONS } from './catalog.rules';
-import { areBoxesOverlapping } from './placement.rules';
 
 test('there are at least 100 distinct objects', () => {
   expect(new Set(OBJECTS.map(({ id }) => id)).size).toBeGreaterThanOrEqual(100);

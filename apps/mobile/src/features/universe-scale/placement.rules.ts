@@ -1,11 +1,13 @@
+import type { Box } from '../../components/scene/box.rules';
+import { FULL_TURN } from '../../platform/angle.rules';
+import { getPolarPoint, ORIGIN, type Point } from '../../platform/point.rules';
 import { LABEL_FONT_RATIO } from './universe-scale.constants';
-import type { Box, ObjectRow, Point, ScaleObject } from './universe-scale.types';
+import type { ObjectRow, ScaleObject } from './universe-scale.types';
 
 const DIRECTION_COUNT = 16;
-const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
-  const angleRadians = (2 * Math.PI * (index + 0.5)) / DIRECTION_COUNT;
-  return { x: Math.cos(angleRadians), y: Math.sin(angleRadians) };
-});
+const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) =>
+  getPolarPoint(ORIGIN, 1, (FULL_TURN * (index + 0.5)) / DIRECTION_COUNT),
+);
 
 /** Earlier objects are too small and too near the origin to be in the way. */
 const OBSTACLE_COUNT = 10;
@@ -20,14 +22,6 @@ const LABEL_HEIGHT = 1.6;
 export function getLongerSide({ width, height }: Box): number {
   'worklet';
   return Math.max(width, height);
-}
-
-export function areBoxesOverlapping(first: Box, second: Box): boolean {
-  'worklet';
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2
-  );
 }
 
 /** `box` with padding and room for the label under it. */

@@ -1,6 +1,9 @@
-import { areBoxesOverlapping, getLongerSide } from './placement.rules';
+import { areBoxesOverlapping, type Box } from '../../components/scene/box.rules';
+import { clampValue, getRangeFraction } from '../../platform/interpolation.rules';
+import type { Point } from '../../platform/point.rules';
+import { getLongerSide } from './placement.rules';
 import { MAXIMUM_ZOOM, MINIMUM_ZOOM, PICTURE_SIZE } from './universe-scale.constants';
-import type { Box, Camera, Point, ScaleObject, Sprite, Viewport } from './universe-scale.types';
+import type { Camera, ScaleObject, Sprite, Viewport } from './universe-scale.types';
 
 // Multiples of the focus square's side.
 const FOCUSED_OBJECT_SIZE = 0.5;
@@ -14,13 +17,7 @@ const TAP_TOLERANCE = 24;
 
 export function clampZoom(zoom: number): number {
   'worklet';
-  return Math.min(Math.max(zoom, MINIMUM_ZOOM), MAXIMUM_ZOOM);
-}
-
-/** 0 up to `start`, 1 from `end`, and linear between them. */
-export function getRampFraction(value: number, { start, end }: { start: number; end: number }): number {
-  'worklet';
-  return Math.min(Math.max((value - start) / (end - start), 0), 1);
+  return clampValue(zoom, MINIMUM_ZOOM, MAXIMUM_ZOOM);
 }
 
 /** The visible objects, largest first, which is their drawing order. */
@@ -32,7 +29,9 @@ export function projectObjects(objects: readonly ScaleObject[], camera: Camera, 
   const sprites: Sprite[] = [];
   for (const object of objects) {
     const size = getLongerSide(object.box) * pointsPerMeter;
-    const opacity = getRampFraction(size, FADE_IN_SIZES) - getRampFraction(size / focusSize, FADE_OUT_SIZES);
+    const opacity =
+      getRangeFraction(size, FADE_IN_SIZES.start, FADE_IN_SIZES.end) -
+      getRangeFraction(size / focusSize, FADE_OUT_SIZES.start, FADE_OUT_SIZES.end);
     if (opacity <= 0) continue;
     const box = {
       x: center.x + object.box.x * pointsPerMeter - camera.offsetX * focusSize,

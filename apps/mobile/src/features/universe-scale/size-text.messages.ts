@@ -1,4 +1,5 @@
 import { secondsInDay, secondsInHour, secondsInMinute, secondsInYear } from 'date-fns/constants';
+import { LIGHT_KM_PER_SECOND } from '../../platform/astronomy.constants';
 import { formatQuantity, type UnitSystem } from '../settings/units.rules';
 import type { ObjectRow } from './universe-scale.types';
 
@@ -6,7 +7,7 @@ type Dimension = ObjectRow['dimension'];
 type Unit = { minimumMeters: number; meters: number; singular: string; plural?: string };
 type Comparison = { referenceMeters: number; describe: (count: number, dimension: Dimension) => string };
 
-const LIGHT_METERS_PER_SECOND = 299_792_458;
+const LIGHT_METERS_PER_SECOND = LIGHT_KM_PER_SECOND * 1000;
 const CAR_METERS_PER_SECOND = 100_000 / secondsInHour;
 const METERS_PER_LIGHT_YEAR = LIGHT_METERS_PER_SECOND * secondsInYear;
 

@@ -1,15 +1,12 @@
 import type { z } from 'zod/v3';
+import type { Box } from '../../components/scene/box.rules';
+import type { Point } from '../../platform/point.rules';
 import type { objectRowSchema, regionSchema } from './universe-scale.schema';
 
 export type ObjectRow = z.infer<typeof objectRowSchema>;
 
 /** A named range of sizes. */
 export type Region = z.infer<typeof regionSchema>;
-
-export type Point = { x: number; y: number };
-
-/** `x` and `y` are the center. */
-export type Box = Point & { width: number; height: number };
 
 /** `box` holds the drawing, in meters from the point that the zoom converges on. */
 export type ScaleObject = ObjectRow & { box: Box };

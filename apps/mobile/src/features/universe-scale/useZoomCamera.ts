@@ -1,11 +1,5 @@
-import { useIsReducedMotion } from '@orbitling/ui';
-import {
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-  type DerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimateValue } from '../../components/scene/useAnimateValue';
 import { INITIAL_ZOOM } from './universe-scale.constants';
 import type { Camera } from './universe-scale.types';
 
@@ -20,27 +14,23 @@ type ZoomCamera = {
 };
 
 export function useZoomCamera(): ZoomCamera {
-  const isReducedMotion = useIsReducedMotion();
+  const animateValue = useAnimateValue();
   const zoom = useSharedValue(INITIAL_ZOOM);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const camera = useDerivedValue(() => ({ zoom: zoom.get(), offsetX: offsetX.get(), offsetY: offsetY.get() }));
 
-  function animateValue(value: SharedValue<number>, target: number, duration: number): void {
-    value.set(isReducedMotion ? target : withTiming(target, { duration }));
-  }
-
   function moveCamera(target: Camera): void {
     const { minimum, perZoom, maximum } = MOVE_DURATION_MS;
     const duration = Math.min(minimum + perZoom * Math.abs(target.zoom - zoom.get()), maximum);
-    animateValue(zoom, target.zoom, duration);
-    animateValue(offsetX, target.offsetX, duration);
-    animateValue(offsetY, target.offsetY, duration);
+    animateValue(zoom, target.zoom, { duration });
+    animateValue(offsetX, target.offsetX, { duration });
+    animateValue(offsetY, target.offsetY, { duration });
   }
 
   function centerCamera(): void {
-    animateValue(offsetX, 0, MOVE_DURATION_MS.minimum);
-    animateValue(offsetY, 0, MOVE_DURATION_MS.minimum);
+    animateValue(offsetX, 0, { duration: MOVE_DURATION_MS.minimum });
+    animateValue(offsetY, 0, { duration: MOVE_DURATION_MS.minimum });
   }
 
   return { zoom, camera, moveCamera, centerCamera };

@@ -6,7 +6,6 @@ import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useNow } from '../../../platform/useNow';
 import { FeedStatus } from '../../feeds/FeedStatus';
 import type { FeedState } from '../../feeds/useFeed';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { describeDistance, describeSize, formatApproachDay, formatVisitorCount } from '../approach-text.rules';
 import { asteroidsMessages as messages } from '../asteroids.messages';
@@ -34,9 +33,7 @@ export function ApproachList({ approaches, status, fetchedAt, onSelect }: Approa
         </Text>
         <FeedStatus feed={{ status, fetchedAt }} />
       </Row>
-      <PanelHeading title={title} detail={detail}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={title} detail={detail} readAloud={readAloud} />
       <FlushListGroup>
         {approaches.map((approach) => (
           <ListRow

@@ -1,10 +1,10 @@
-import { Row, Sheet, Stack, StatRow, Text } from '@orbitling/ui';
+import { Sheet, Stack, StatRow, Text } from '@orbitling/ui';
 import { useEffect, type ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
 import { Mascot } from '../../../components/Mascot';
+import { StoryRow } from '../../../components/scene/StoryRow';
 import { useNow } from '../../../platform/useNow';
 import { useRecordDiscovery } from '../../progress/useRecordActivity';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance, formatSpeed } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -33,14 +33,11 @@ export function AsteroidSheet({ approach, onClose }: { approach: CloseApproach; 
       ) : (
         <SizePicture rockAsset={getRockAsset(approach)} diameterMeters={diameterMeters} />
       )}
-      <Row>
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="heading">{sizeText}</Text>
-          <Text color="reading">{dateText}</Text>
-          <Text color="reading">{distanceText}</Text>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <StoryRow readAloud={readAloud}>
+        <Text variant="heading">{sizeText}</Text>
+        <Text color="reading">{dateText}</Text>
+        <Text color="reading">{distanceText}</Text>
+      </StoryRow>
       <StatRow
         stats={[
           { value: formatDistance(distanceKm, unitSystem), label: messages.distance },

@@ -1,14 +1,15 @@
 import { radii, type Size } from '@orbitling/ui';
-import { createPicture, Picture } from '@shopify/react-native-skia';
+import { Picture } from '@shopify/react-native-skia';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
+import { GestureArea } from '../../../components/scene/GestureArea';
+import { recordPicture } from '../../../components/scene/picture-recording';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { CONSTELLATIONS } from '../catalog.rules';
 import type { Night } from '../constellations.types';
 import type { TargetEntry } from '../sighting.rules';
-import { useSceneTopInset } from '../useSceneTopInset';
 import { getTargetScale } from './camera.rules';
 import { drawChart } from './chart-drawing';
 import { layOutChart } from './chart-layout.rules';
@@ -52,7 +53,7 @@ export function SkyChart({
   }));
   const picture = useDerivedValue(() => {
     const layout = layOutChart(scene, cameraState.get());
-    return createPicture((canvas) => drawChart(canvas, layout, assets, selectedId), { width, height });
+    return recordPicture((canvas) => drawChart(canvas, layout, assets, selectedId), { width, height });
   });
 
   const clearSize = Math.min(width, height - topInset - radii.sheet);
@@ -65,12 +66,10 @@ export function SkyChart({
     .onStart((point) => onSelect(findTappedTargetId(layOutChart(scene, cameraState.get()), point)));
 
   return (
-    <GestureDetector gesture={Gesture.Race(gesture, tap)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas description={description}>
-          <Picture picture={picture} />
-        </SceneCanvas>
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={Gesture.Race(gesture, tap)}>
+      <SceneCanvas description={description}>
+        <Picture picture={picture} />
+      </SceneCanvas>
+    </GestureArea>
   );
 }

@@ -1,6 +1,9 @@
-import type { SkyPosition } from '../../observer-location/sky-position.rules';
-import type { Night, Point, SkyTarget } from '../constellations.types';
-import { getViewScale, RADIANS_PER_DEGREE } from '../projection.rules';
+import { getViewScale } from '../../../components/scene/sky-projection.rules';
+import type { SkyPosition } from '../../../components/scene/sky-projection.types';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
+import type { Point } from '../../../platform/point.rules';
+import type { Night, SkyTarget } from '../constellations.types';
 import type { CameraState } from './chart-layout.rules';
 import { MAXIMUM_SCALE, MINIMUM_SCALE } from './chart.constants';
 
@@ -17,7 +20,7 @@ const MINIMUM_ALTITUDE_COSINE = 0.45;
 
 export function clampScale(scale: number): number {
   'worklet';
-  return Math.min(MAXIMUM_SCALE, Math.max(MINIMUM_SCALE, scale));
+  return clampValue(scale, MINIMUM_SCALE, MAXIMUM_SCALE);
 }
 
 /** Faces the equator, where the zodiac and the planets pass. */
@@ -35,11 +38,6 @@ export function getTargetScale(target: SkyTarget, size: number): number {
   const field =
     target.kind === 'body' ? BODY_FIELD : Math.max(target.frame.width * TILT_MARGIN, MINIMUM_CONSTELLATION_FIELD);
   return clampScale(getViewScale(field, size));
-}
-
-/** The angle equal to `azimuth` that is the shortest turn from `currentAzimuth`. */
-export function getNearestAzimuth(azimuth: number, currentAzimuth: number): number {
-  return azimuth + 360 * Math.round((currentAzimuth - azimuth) / 360);
 }
 
 /** The turn of the camera, in degrees, that keeps the sky under a finger that moves by `drag` points. */

@@ -15,6 +15,7 @@ import {
   type SkPaint,
   type SkShader,
 } from '@shopify/react-native-skia';
+import type { SceneImages } from '../../../components/scene/useSceneImages';
 import type { ChartBody, ChartFigure, ChartLayout } from './chart-layout.rules';
 import { MESH_IMAGE_POINTS, MESH_TRIANGLES, type LabelKind } from './chart-model.rules';
 import type { ChartLabel } from './label-layout.rules';
@@ -27,8 +28,7 @@ const LABEL_HALO_OPACITY = 0.65;
 
 export type ChartAssets = {
   milkyWay: SkShader;
-  /** By `imageAsset`. Empty while they load. */
-  images: Partial<Record<string, SkImage | null>>;
+  images: SceneImages;
   fonts: Record<LabelKind, SkFont | null>;
 };
 

@@ -1,9 +1,10 @@
+import { unwrapDegrees } from '../../../platform/angle.rules';
+import { getDistance } from '../../../platform/point.rules';
 import { searchCities } from '../../observer-location/cities.rules';
 import { CONSTELLATIONS, getConstellation } from '../catalog.rules';
 import { createNight } from '../night.rules';
-import { getDistance } from '../projection.rules';
 import { findTarget, getSighting } from '../sighting.rules';
-import { getDragTurn, getInitialCamera, getNearestAzimuth, getTargetScale } from './camera.rules';
+import { getDragTurn, getInitialCamera, getTargetScale } from './camera.rules';
 import { layOutChart } from './chart-layout.rules';
 import { createChartModel } from './chart-model.rules';
 import { MINIMUM_SCALE } from './chart.constants';
@@ -130,7 +131,7 @@ describe('camera', () => {
   });
 
   test('a turn across north takes the short way', () => {
-    expect(getNearestAzimuth(10, 350)).toBe(370);
+    expect(unwrapDegrees(10, 350)).toBe(370);
   });
 });
 

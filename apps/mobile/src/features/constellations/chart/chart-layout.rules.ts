@@ -1,15 +1,16 @@
-import { getDotProduct } from '../../../components/scene/globe-projection.rules';
-import { constellationMessages } from '../constellations.messages';
-import type { Direction, Night, Point, SkyBody, SkyState, SkyView } from '../constellations.types';
-import { getBodyDirection, getHorizonAxes } from '../night.rules';
 import {
   blendDirections,
   createHorizonView,
-  getDirection,
-  getDistance,
+  getSkyDirection,
   projectDirection,
-  RADIANS_PER_DEGREE,
-} from '../projection.rules';
+} from '../../../components/scene/sky-projection.rules';
+import type { Direction, SkyView } from '../../../components/scene/sky-projection.types';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getDistance, type Point } from '../../../platform/point.rules';
+import { getDotProduct } from '../../../platform/vector.rules';
+import { constellationMessages } from '../constellations.messages';
+import type { Night, SkyBody, SkyState } from '../constellations.types';
+import { getBodyDirection, getHorizonAxes } from '../night.rules';
 import type { ChartModel, LabelSource, Pattern } from './chart-model.rules';
 import { layOutLabels, type ChartLabel, type TextWidths } from './label-layout.rules';
 
@@ -148,7 +149,7 @@ export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout
   const compassLabels = COMPASS_POINTS.map((text, index): LabelSource => ({
     text,
     kind: 'compass',
-    direction: getDirection(horizon, index * 45, 0),
+    direction: getSkyDirection(horizon, index * 45, 0),
     offsetY: COMPASS_LABEL_OFFSET,
     minimumScale: 0,
   }));

@@ -1,6 +1,9 @@
+import { createFrameView, unprojectPoint } from '../../../components/scene/sky-projection.rules';
+import type { Direction } from '../../../components/scene/sky-projection.types';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import type { Point } from '../../../platform/point.rules';
 import { getFigureAsset, getStar, STAR_NAMES } from '../catalog.rules';
-import type { Constellation, Direction, Point } from '../constellations.types';
-import { createFrameView, RADIANS_PER_DEGREE, unprojectPoint } from '../projection.rules';
+import type { Constellation } from '../constellations.types';
 import { FIGURE_IMAGE_SIZE } from './chart.constants';
 
 const MESH_CELL_COUNT = 4;

@@ -1,15 +1,15 @@
+import { findNearest, MARKER_TAP_RADIUS } from '../../../components/scene/hit-test.rules';
+import { projectDirection } from '../../../components/scene/sky-projection.rules';
+import type { Point } from '../../../platform/point.rules';
 import { getConstellation } from '../catalog.rules';
-import type { Point } from '../constellations.types';
-import { findNearest, projectDirection } from '../projection.rules';
 import type { ChartLayout } from './chart-layout.rules';
 
-const BODY_TAP_RADIUS = 28;
 /** A fraction of `SkyView.scale`: about 10° of sky. */
 const PATTERN_TAP_FRACTION = 0.09;
 
 /** The id of the body at `point`, or else of the constellation whose star or name is nearest. */
 export function findTappedTargetId({ sky, bodies, patterns }: ChartLayout, point: Point): string | undefined {
-  const tappedBody = findNearest(bodies, point, BODY_TAP_RADIUS);
+  const tappedBody = findNearest(bodies, point, MARKER_TAP_RADIUS);
   if (tappedBody) return tappedBody.body.id;
 
   const candidates = patterns.flatMap(({ id, linePoints }) =>

@@ -1,5 +1,6 @@
-import type { Point, SkyView } from '../constellations.types';
-import { projectDirection } from '../projection.rules';
+import { projectDirection } from '../../../components/scene/sky-projection.rules';
+import type { SkyView } from '../../../components/scene/sky-projection.types';
+import type { Point } from '../../../platform/point.rules';
 import type { LabelKind, LabelSource } from './chart-model.rules';
 
 const LINE_HEIGHT = 16;

@@ -1,4 +1,4 @@
-import type { Axes } from '../constellations.types';
+import type { Axes } from '../../../components/scene/sky-projection.types';
 
 /**
  * The axes of the Milky Way photograph: toward its center, toward a quarter of its width from the left, and toward its

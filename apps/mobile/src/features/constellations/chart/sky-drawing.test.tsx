@@ -2,8 +2,8 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { toSurfacePoint } from '../../../components/scene/globe-projection.rules';
+import { blendDirections, createFrameView } from '../../../components/scene/sky-projection.rules';
 import { STARS } from '../catalog.rules';
-import { blendDirections, createFrameView } from '../projection.rules';
 import { createMilkyWayShader, drawSky } from './sky-drawing';
 import { createStarTexture, SLOT_COUNT } from './star-texture.rules';
 

@@ -7,19 +7,13 @@ import {
   TileMode,
   type SkCanvas,
   type SkImage,
-  type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
+import { compileShader, drawWithShader } from '../../../components/scene/shader-drawing';
 import { STARS } from '../catalog.rules';
 import type { SkyState } from '../constellations.types';
 import { GROUND_SHADER_SOURCE, SKY_SHADER_SOURCE } from './sky-shader.constants';
 import { createStarTexture, TEXTURE_HEIGHT, TEXTURE_WIDTH } from './star-texture.rules';
-
-function compileShader(source: string): SkRuntimeEffect {
-  const effect = Skia.RuntimeEffect.Make(source);
-  if (!effect) throw new Error('The shader source does not compile');
-  return effect;
-}
 
 function createStarShader(): SkShader {
   const { pixels } = createStarTexture(STARS);
@@ -62,12 +56,10 @@ function getUniforms({ view, horizon, sunDirection }: SkyState): number[] {
 /** Takes ownership of `shader`. The recording keeps its own reference. */
 function fillCanvas(canvas: SkCanvas, shader: SkShader): void {
   'worklet';
-  const paint = Skia.Paint();
-  paint.setShader(shader);
-  paint.setDither(true);
-  canvas.drawPaint(paint);
-  paint.dispose();
-  shader.dispose();
+  drawWithShader(shader, (paint) => {
+    paint.setDither(true);
+    canvas.drawPaint(paint);
+  });
 }
 
 export function drawSky(canvas: SkCanvas, sky: SkyState, milkyWay: SkShader): void {

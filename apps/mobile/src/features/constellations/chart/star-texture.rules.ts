@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
 import type { Star } from '../constellations.types';
-import { RADIANS_PER_DEGREE } from '../projection.rules';
 
 /**
  * The star texture is a spatial index that the sky shader reads, so that no JavaScript runs per star and frame. The sky
@@ -38,8 +39,7 @@ function getGlowRadius({ magnitude }: Star): number {
 
 /** 0 for a blue star and 1 for a red one. Perceived color follows the reciprocal of the temperature. */
 function getWarmth({ temperatureKelvin }: Star): number {
-  const warmth = (1 / temperatureKelvin - 1 / HOTTEST_KELVIN) / (1 / COOLEST_KELVIN - 1 / HOTTEST_KELVIN);
-  return Math.min(1, Math.max(0, warmth));
+  return getRangeFraction(1 / temperatureKelvin, 1 / HOTTEST_KELVIN, 1 / COOLEST_KELVIN);
 }
 
 function getFacePositions({ direction }: Star): FacePosition[] {

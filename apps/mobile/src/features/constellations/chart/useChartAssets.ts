@@ -1,7 +1,8 @@
-import { getImageSource } from '@orbitling/artwork';
 import { fontSources } from '@orbitling/ui';
-import { loadData, Skia, useFont, type SkFont } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState } from 'react';
+import { useFont, type SkFont } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { measureTextWidth } from '../../../components/scene/text-metrics';
+import { useSceneImages } from '../../../components/scene/useSceneImages';
 import { CONSTELLATIONS, getFigureAsset, STAR_NAMES } from '../catalog.rules';
 import { constellationMessages as messages } from '../constellations.messages';
 import BODY_ROWS from '../data/bodies.json';
@@ -15,22 +16,9 @@ const IMAGE_ASSETS = [
   ...BODIES.map(({ imageAsset }) => imageAsset),
 ];
 
-/** Skia decodes an image when it is first drawn. The chart works without an image that fails to load. */
-async function loadImages(): Promise<ChartAssets['images']> {
-  const images: ChartAssets['images'] = {};
-  await Promise.allSettled(
-    IMAGE_ASSETS.map(async (imageAsset) => {
-      images[imageAsset] = await loadData(getImageSource(imageAsset), (data) => Skia.Image.MakeImageFromEncoded(data));
-    }),
-  );
-  return images;
-}
-
 function measureTexts(texts: string[], font: SkFont | null): TextWidths {
   if (!font) return {};
-  return Object.fromEntries(
-    texts.map((text) => [text, font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0)]),
-  );
+  return Object.fromEntries(texts.map((text) => [text, measureTextWidth(text, font)]));
 }
 
 export function useChartAssets(): { assets: ChartAssets; textWidths: TextWidths } {
@@ -38,11 +26,7 @@ export function useChartAssets(): { assets: ChartAssets; textWidths: TextWidths 
   const nameFont = useFont(fontSources.Fredoka_600SemiBold, 14);
   const compassFont = useFont(fontSources.Fredoka_600SemiBold, 18);
   const starFont = useFont(fontSources.Lexend_400Regular, 11);
-  const [images, setImages] = useState<ChartAssets['images']>({});
-
-  useEffect(() => {
-    void loadImages().then(setImages);
-  }, []);
+  const images = useSceneImages(IMAGE_ASSETS);
 
   return useMemo(
     () => ({

@@ -1,21 +1,17 @@
 import { durationsMs, useIsReducedMotion, useLayout } from '@orbitling/ui';
 import { useEffect, useMemo } from 'react';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
-import {
-  cancelAnimation,
-  clamp,
-  Easing,
-  useSharedValue,
-  withDecay,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { cancelAnimation, Easing, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { useAnimateValue } from '../../../components/scene/useAnimateValue';
+import { unwrapDegrees } from '../../../platform/angle.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
 import { useIsScreenActive } from '../../../platform/useIsScreenActive';
 import type { Night } from '../constellations.types';
-import { clampScale, getDragTurn, getInitialCamera, getNearestAzimuth } from './camera.rules';
+import { clampScale, getDragTurn, getInitialCamera } from './camera.rules';
 import type { CameraState } from './chart-layout.rules';
 
-const FLIGHT_DURATION_MS = 900;
+const FLIGHT_TIMING = { duration: 900, easing: Easing.inOut(Easing.cubic) };
+const ZOOM_TIMING = { ...FLIGHT_TIMING, duration: durationsMs.transition };
 const DECELERATION = 0.994;
 
 export type ChartCamera = Record<keyof CameraState, SharedValue<number>> & {
@@ -27,6 +23,7 @@ export type ChartCamera = Record<keyof CameraState, SharedValue<number>> & {
 
 export function useChartCamera(night: Night): ChartCamera {
   const isReducedMotion = useIsReducedMotion();
+  const animateValue = useAnimateValue();
   const isScreenActive = useIsScreenActive();
   const initial = getInitialCamera(night, useLayout().height);
   const azimuth = useSharedValue(initial.azimuth);
@@ -44,7 +41,7 @@ export function useChartCamera(night: Night): ChartCamera {
       .onChange(({ changeX, changeY }) => {
         const turn = getDragTurn({ x: changeX, y: changeY }, altitude.get(), scale.get());
         azimuth.set(azimuth.get() + turn.azimuth);
-        altitude.set(clamp(altitude.get() + turn.altitude, -90, 90));
+        altitude.set(clampValue(altitude.get() + turn.altitude, -90, 90));
       })
       .onEnd(({ velocityX, velocityY }) => {
         if (isReducedMotion) return;
@@ -54,19 +51,15 @@ export function useChartCamera(night: Night): ChartCamera {
       });
     const pinch = Gesture.Pinch().onChange(({ scaleChange }) => scale.set(clampScale(scale.get() * scaleChange)));
 
-    function animateValue(value: SharedValue<number>, target: number, duration: number): void {
-      value.set(isReducedMotion ? target : withTiming(target, { duration, easing: Easing.inOut(Easing.cubic) }));
-    }
-
     function moveTo(destination: CameraState): void {
-      animateValue(azimuth, getNearestAzimuth(destination.azimuth, azimuth.get()), FLIGHT_DURATION_MS);
-      animateValue(altitude, destination.altitude, FLIGHT_DURATION_MS);
-      animateValue(scale, destination.scale, FLIGHT_DURATION_MS);
-      animateValue(minute, destination.minute, FLIGHT_DURATION_MS);
+      animateValue(azimuth, unwrapDegrees(destination.azimuth, azimuth.get()), FLIGHT_TIMING);
+      animateValue(altitude, destination.altitude, FLIGHT_TIMING);
+      animateValue(scale, destination.scale, FLIGHT_TIMING);
+      animateValue(minute, destination.minute, FLIGHT_TIMING);
     }
 
     function zoomBy(factor: number): void {
-      animateValue(scale, clampScale(scale.get() * factor), durationsMs.transition);
+      animateValue(scale, clampScale(scale.get() * factor), ZOOM_TIMING);
     }
 
     return { azimuth, altitude, scale, minute, gesture: Gesture.Simultaneous(pan, pinch), moveTo, zoomBy };

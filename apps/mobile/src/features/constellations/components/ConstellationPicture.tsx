@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Illustration } from '../../../components/Illustration';
+import { createFrameView } from '../../../components/scene/sky-projection.rules';
 import { getFigureAsset } from '../catalog.rules';
 import type { Constellation, StarLine } from '../constellations.types';
 import { createLinesPath, projectPatternStars } from '../pattern.rules';
-import { createFrameView } from '../projection.rules';
 
 /** The `size` at which stars have their full radius. */
 const FULL_SIZE = 440;

@@ -5,7 +5,6 @@ import { commonMessages } from '../../../components/common.messages';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { getBestMonthIndex, getStarName } from '../catalog.rules';
 import { constellationMessages as messages, formatMonth } from '../constellations.messages';
@@ -21,8 +20,7 @@ export function TargetDetails({ target, position, onClose }: TargetDetailsProps)
   const lessonIds = isBody ? [target.lessonId] : CONSTELLATION_LESSON_IDS;
   return (
     <>
-      <PanelHeading title={target.name} detail={target.meaning}>
-        <ReadAloudButton readAloud={readAloud} />
+      <PanelHeading title={target.name} detail={target.meaning} readAloud={readAloud}>
         <IconButton icon={XIcon} label={commonMessages.close} onPress={onClose} />
       </PanelHeading>
       <Stack gap="x1">

@@ -1,10 +1,12 @@
 import type { Size } from '@orbitling/ui';
-import { createPicture, Picture } from '@shopify/react-native-skia';
+import { Picture } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
+import { recordPicture } from '../../../components/scene/picture-recording';
+import { getSkyDirection } from '../../../components/scene/sky-projection.rules';
+import type { Axes, SkyView } from '../../../components/scene/sky-projection.types';
 import { drawSky } from '../chart/sky-drawing';
 import { useMilkyWayShader } from '../chart/useMilkyWayShader';
-import type { Axes, SkyState, SkyView } from '../constellations.types';
-import { getDirection } from '../projection.rules';
+import type { SkyState } from '../constellations.types';
 
 /** Degrees. Low enough for the glow of the horizon to color the sky. */
 const ALTITUDE = 32;
@@ -14,8 +16,8 @@ function createSkyState(view: SkyView): SkyState {
   const viewAxes: Axes = [view.forward, view.right, view.up];
   return {
     view,
-    horizon: [getDirection(viewAxes, 0, -ALTITUDE), view.right, getDirection(viewAxes, 0, 90 - ALTITUDE)],
-    sunDirection: getDirection(viewAxes, 0, -90),
+    horizon: [getSkyDirection(viewAxes, 0, -ALTITUDE), view.right, getSkyDirection(viewAxes, 0, 90 - ALTITUDE)],
+    sunDirection: getSkyDirection(viewAxes, 0, -90),
   };
 }
 
@@ -23,7 +25,7 @@ function createSkyState(view: SkyView): SkyState {
 export function PuzzleBackdrop({ view, width, height }: Size & { view: SkyView }): ReactElement {
   const milkyWay = useMilkyWayShader();
   const picture = useMemo(
-    () => createPicture((canvas) => drawSky(canvas, createSkyState(view), milkyWay), { width, height }),
+    () => recordPicture((canvas) => drawSky(canvas, createSkyState(view), milkyWay), { width, height }),
     [height, milkyWay, view, width],
   );
   return <Picture picture={picture} />;

@@ -6,7 +6,6 @@ import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { SceneScreen } from '../../../components/scene/SceneScreen';
 import type { ScreenProps } from '../../../platform/navigation.types';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { getConstellation } from '../catalog.rules';
 import { NightModeFilter } from '../components/NightMode';
@@ -62,9 +61,7 @@ export function StarPuzzleScreen(): ReactElement {
         actions={action}
         panelFooter={isSolved && <NextPuzzleButton />}
       >
-        <PanelHeading title={title} detail={isSolved ? meaning : progressText}>
-          <ReadAloudButton readAloud={readAloud} />
-        </PanelHeading>
+        <PanelHeading title={title} detail={isSolved ? meaning : progressText} readAloud={readAloud} />
         {isSolved ? (
           <Text color="reading">{story}</Text>
         ) : (

@@ -1,7 +1,8 @@
+import { findNearest } from '../../../components/scene/hit-test.rules';
+import type { Point } from '../../../platform/point.rules';
 import { CONSTELLATIONS } from '../catalog.rules';
-import type { Constellation, Point, StarLine } from '../constellations.types';
+import type { Constellation, StarLine } from '../constellations.types';
 import type { PatternStar } from '../pattern.rules';
-import { findNearest } from '../projection.rules';
 
 const TAP_RADIUS = 28;
 

@@ -1,9 +1,9 @@
 import { Gesture, type RaceGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Point } from '../constellations.types';
+import { findNearest } from '../../../components/scene/hit-test.rules';
+import type { Point } from '../../../platform/point.rules';
 import type { PatternStar } from '../pattern.rules';
-import { findNearest } from '../projection.rules';
 import { findTappedStar } from './puzzle.rules';
 
 const SNAP_RADIUS = 20;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Illustration } from '../../../components/Illustration';
-import { interpolateValue } from '../geometry.rules';
+import { interpolateValue } from '../../../platform/interpolation.rules';
 import type { HandsOnScene } from '../hands-on.types';
 
 const HAND_SIZE = 48;

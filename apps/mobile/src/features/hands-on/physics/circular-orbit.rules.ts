@@ -1,4 +1,4 @@
-import { FULL_TURN } from '../geometry.rules';
+import { FULL_TURN } from '../../../platform/angle.rules';
 
 type CircularOrbit = { altitudeKilometers: number; kilometersPerSecond: number; periodSeconds: number };
 
@@ -8,7 +8,6 @@ const EARTH_RADIUS_KILOMETERS = 6378;
 const LOWEST_RADIUS_KILOMETERS = EARTH_RADIUS_KILOMETERS + 280;
 const GEOSTATIONARY_RADIUS_KILOMETERS = 42_164;
 
-export const SIDEREAL_DAY_SECONDS = 86_164;
 export const GEOSTATIONARY_LEVEL = 10;
 export const HIGHEST_LEVEL = 12;
 

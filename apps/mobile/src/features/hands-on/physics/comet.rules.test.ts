@@ -1,4 +1,4 @@
-import { getDistance, getPolarPoint } from '../geometry.rules';
+import { getDistance, getPolarPoint } from '../../../platform/point.rules';
 import { getComet, getCometLeg, getSunPosition } from './comet.rules';
 
 const ORBIT = { x: 0, y: 0, radiusX: 5, radiusY: 4 };

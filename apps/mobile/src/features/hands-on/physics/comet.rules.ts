@@ -1,4 +1,5 @@
-import { getDirection, getDistance, getOrbitPoint, type Ellipse, type Point } from '../geometry.rules';
+import { getDirection, getDistance, type Point } from '../../../platform/point.rules';
+import { getOrbitPoint, type Ellipse } from '../geometry.rules';
 
 type CometLeg = 'far' | 'inbound' | 'near' | 'outbound';
 

@@ -1,4 +1,4 @@
-import { getDistance } from '../geometry.rules';
+import { getDistance } from '../../../platform/point.rules';
 import { getComovingPosition, getSeparation } from './expansion.rules';
 
 function getGap(observer, galaxy, scaleFactor) {

@@ -1,4 +1,5 @@
-import { getNoise, type Point } from '../geometry.rules';
+import { getNoise } from '../../../components/scene/noise.rules';
+import type { Point } from '../../../platform/point.rules';
 
 /** The distance between neighboring galaxies at a scale factor of 1. */
 export const CELL_SIZE = 64;

@@ -1,4 +1,4 @@
-import { getRangeFraction, interpolateValue } from '../geometry.rules';
+import { getRangeFraction, interpolateValue } from '../../../platform/interpolation.rules';
 
 type StormStage = 'calm' | 'approaching' | 'striking' | 'glowing';
 

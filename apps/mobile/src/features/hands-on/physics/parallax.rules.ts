@@ -1,4 +1,4 @@
-import type { Point } from '../geometry.rules';
+import type { Point } from '../../../platform/point.rules';
 
 /** Where the sight line from `observer` through `star` meets the row of faraway stars at `backgroundY`. */
 export function getApparentPosition(observer: Point, star: Point, backgroundY: number): Point {

@@ -1,4 +1,5 @@
-import { FULL_TURN, sampleCurve, type Point } from '../geometry.rules';
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { sampleCurve, type Point } from '../../../platform/point.rules';
 
 /** How a sphere is lit for a viewer. `lightDirection` is in radians clockwise from the right. */
 export type Lighting = { litFraction: number; lightDirection: number };

@@ -1,4 +1,4 @@
-import { FULL_TURN, RADIANS_PER_DEGREE } from '../geometry.rules';
+import { FULL_TURN, RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 
 export type Hemisphere = 'north' | 'south';
 

@@ -1,7 +1,11 @@
-import { approachValue, clampValue, FULL_TURN, getNoise, getPolarPoint, RADIANS_PER_DEGREE } from '../geometry.rules';
+import { getNoise } from '../../../components/scene/noise.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { FULL_TURN, RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
+import { getPolarPoint } from '../../../platform/point.rules';
+import { approachValue } from '../geometry.rules';
 import { fillJupiterMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { getFillLevel, JUPITER_CAPACITY, JUPITER_WIDTH_IN_EARTHS, pourEarths } from '../physics/jupiter-volume.rules';
 import { PALETTE } from './scenes.constants';
 import { drawBody, drawDragRing } from './shapes';

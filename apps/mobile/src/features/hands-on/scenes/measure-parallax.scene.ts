@@ -1,14 +1,10 @@
-import {
-  getLapFraction,
-  getNearestIndex,
-  getOrbitPoint,
-  getRangeFraction,
-  interpolateValue,
-  type Point,
-} from '../geometry.rules';
+import { getNearestIndex } from '../../../components/scene/hit-test.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { getRangeFraction, interpolateValue } from '../../../platform/interpolation.rules';
+import type { Point } from '../../../platform/point.rules';
+import { getLapFraction, getOrbitPoint } from '../geometry.rules';
 import { formatMonth, handsOnMessages, measureParallaxMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { getApparentPosition } from '../physics/parallax.rules';
 import { MONTHS_PER_YEAR } from '../physics/seasons.rules';
 import { PALETTE, SUN_ASSET } from './scenes.constants';

@@ -1,7 +1,8 @@
-import { getDirection, getLapFraction, getOrbitPoint, getPolarPoint } from '../geometry.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { getDirection, getPolarPoint } from '../../../platform/point.rules';
+import { getLapFraction, getOrbitPoint } from '../geometry.rules';
 import { moonPhasesMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { getMoonLighting, getPhaseIndex } from '../physics/phases.rules';
 import { PALETTE, SUN_ASSET } from './scenes.constants';
 import { drawArrow, drawBody, drawDragRing, drawNightSide, drawOrbit, drawSun } from './shapes';

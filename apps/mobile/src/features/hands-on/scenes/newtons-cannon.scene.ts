@@ -1,8 +1,11 @@
+import { secondsInHour } from 'date-fns/constants';
+import type { Painter } from '../../../components/scene/painter.types';
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
+import { getPolarPoint, sampleCurve, type Point } from '../../../platform/point.rules';
 import { formatSpeed, type UnitSystem } from '../../settings/units.rules';
-import { clampValue, FULL_TURN, getPolarPoint, sampleCurve, type Point } from '../geometry.rules';
 import { newtonsCannonMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { advanceBall, getBallDistance, getFlightStage, type FlightStage } from '../physics/cannonball.rules';
 import { PALETTE } from './scenes.constants';
 import { drawArrow, drawDragRing } from './shapes';
@@ -22,7 +25,7 @@ const STAGE_COLORS = { flying: PALETTE.cream, landed: PALETTE.coral, orbiting: P
 
 function formatShotSpeed(speed: number, unitSystem: UnitSystem): string {
   'worklet';
-  return formatSpeed(speed / 3600, unitSystem);
+  return formatSpeed(speed / secondsInHour, unitSystem);
 }
 
 function getStage({ shotSpeed, angle }: State): FlightStage | 'aiming' {

@@ -1,22 +1,12 @@
+import type { Painter } from '../../../components/scene/painter.types';
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { SIDEREAL_DAY_SECONDS } from '../../../platform/astronomy.constants';
+import { getRangeFraction, interpolateValue } from '../../../platform/interpolation.rules';
+import { getDirection, getDistance, getPolarPoint, sampleCurve } from '../../../platform/point.rules';
 import { formatDistance, formatSpeed, type UnitSystem } from '../../settings/units.rules';
-import {
-  FULL_TURN,
-  getDirection,
-  getDistance,
-  getPolarPoint,
-  getRangeFraction,
-  interpolateValue,
-  sampleCurve,
-} from '../geometry.rules';
 import { raiseOrbitMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
-import {
-  GEOSTATIONARY_LEVEL,
-  getCircularOrbit,
-  HIGHEST_LEVEL,
-  SIDEREAL_DAY_SECONDS,
-} from '../physics/circular-orbit.rules';
+import { GEOSTATIONARY_LEVEL, getCircularOrbit, HIGHEST_LEVEL } from '../physics/circular-orbit.rules';
 import { PALETTE } from './scenes.constants';
 import { drawBody, drawKnob } from './shapes';
 

@@ -1,15 +1,12 @@
-import {
-  FULL_TURN,
-  getDirection,
-  getDistance,
-  getNearestIndex,
-  getPolarPoint,
-  interpolateValue,
-  sampleCurve,
-} from '../geometry.rules';
-import { formatDuration, sendSignalMessages as messages } from '../hands-on.messages';
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
+import { formatDuration } from '../../../components/scene/duration.messages';
+import { getNearestIndex } from '../../../components/scene/hit-test.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { interpolateValue } from '../../../platform/interpolation.rules';
+import { getDirection, getDistance, getPolarPoint, sampleCurve } from '../../../platform/point.rules';
+import { sendSignalMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { getLightSeconds } from '../physics/light-time.rules';
 import { PALETTE } from './scenes.constants';
 import { drawDragRing } from './shapes';
@@ -29,11 +26,9 @@ const TARGET_RADIUS = 34;
 const DISH = { x: 76, y: 354, width: 180, feedDistance: 82 };
 const CLOCK = { x: 318, y: 356, radius: 34 };
 const WAVES = { count: 4, spacing: 11, halfLength: 20 };
-const SECONDS_PER_HOUR = 3600;
-const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
 const CLOCK_HANDS = [
-  { periodSeconds: 12 * SECONDS_PER_HOUR, length: 15, color: PALETTE.indigo },
-  { periodSeconds: SECONDS_PER_HOUR, length: 23, color: PALETTE.coral },
+  { periodSeconds: 12 * secondsInHour, length: 15, color: PALETTE.indigo },
+  { periodSeconds: secondsInHour, length: 23, color: PALETTE.coral },
 ];
 
 function getTarget({ targetIndex }: State): (typeof TARGETS)[number] {
@@ -80,7 +75,7 @@ function drawScene(painter: Painter, state: State): void {
   const target = getTarget(state);
   const direction = getDirection(DISH, target);
   const signalSeconds = Math.max(0, state.progress) * getLightSeconds(target.id);
-  const daylight = Math.sin((signalSeconds / SECONDS_PER_DAY) * Math.PI) ** 2;
+  const daylight = Math.sin((signalSeconds / secondsInDay) * Math.PI) ** 2;
   const arrivalDistance = getDistance(DISH, target) - TARGET_RADIUS;
   const route = [DISH.feedDistance, arrivalDistance].map((distance) => getPolarPoint(DISH, distance, direction));
   painter.drawBackground(ASSETS.night);

@@ -1,5 +1,6 @@
-import { getDirection, getOrbitPoint, getPolarPoint, sampleCurve, type Ellipse, type Point } from '../geometry.rules';
-import type { Painter, ShapeStyle } from '../painter.types';
+import type { Painter, ShapeStyle } from '../../../components/scene/painter.types';
+import { getDirection, getPolarPoint, sampleCurve, type Point } from '../../../platform/point.rules';
+import { getOrbitPoint, type Ellipse } from '../geometry.rules';
 import { getNightOutline, type Lighting } from '../physics/phases.rules';
 import { BODY_SPRITE_RADII, PALETTE, SUN_ASSET, SUN_SPRITE_RADII } from './scenes.constants';
 

@@ -1,7 +1,10 @@
-import { clampValue, getNoise, getOrbitPoint, interpolateValue, sampleCurve, type Point } from '../geometry.rules';
+import { getNoise } from '../../../components/scene/noise.rules';
+import type { Painter, ShapeStyle } from '../../../components/scene/painter.types';
+import { clampValue, interpolateValue } from '../../../platform/interpolation.rules';
+import { sampleCurve, type Point } from '../../../platform/point.rules';
+import { getOrbitPoint } from '../geometry.rules';
 import { formatPercentage, solarStormMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter, ShapeStyle } from '../painter.types';
 import {
   getAuroraBrightness,
   getDeflectedOffset,

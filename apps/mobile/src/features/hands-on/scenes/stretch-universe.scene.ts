@@ -1,18 +1,12 @@
 import { SCENE_UNITS } from '../../../components/picture-layout.rules';
-import {
-  approachValue,
-  clampValue,
-  FULL_TURN,
-  getDirection,
-  getDistance,
-  getNoise,
-  getPolarPoint,
-  getRangeFraction,
-  type Point,
-} from '../geometry.rules';
+import { getNoise } from '../../../components/scene/noise.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { clampValue, getRangeFraction } from '../../../platform/interpolation.rules';
+import { getDirection, getDistance, getPolarPoint, type Point } from '../../../platform/point.rules';
+import { approachValue } from '../geometry.rules';
 import { formatPercentage, stretchUniverseMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { CELL_SIZE, getComovingPosition, getSeparation } from '../physics/expansion.rules';
 import { PALETTE } from './scenes.constants';
 import { drawArrow, drawDragRing } from './shapes';

@@ -1,7 +1,9 @@
-import { getDistance, getLapFraction, getOrbitPoint, getPolarPoint, interpolateValue } from '../geometry.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { interpolateValue } from '../../../platform/interpolation.rules';
+import { getDistance, getPolarPoint } from '../../../platform/point.rules';
+import { getLapFraction, getOrbitPoint } from '../geometry.rules';
 import { swingCometMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { getComet, getCometLeg, getSunPosition } from '../physics/comet.rules';
 import { PALETTE, SUN_ASSET } from './scenes.constants';
 import { drawArrow, drawDragRing, drawOrbit, drawSun } from './shapes';

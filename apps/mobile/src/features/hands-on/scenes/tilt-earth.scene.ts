@@ -1,18 +1,10 @@
-import {
-  clampValue,
-  FULL_TURN,
-  getDirection,
-  getDistance,
-  getLapFraction,
-  getOrbitPoint,
-  getPolarPoint,
-  getRangeFraction,
-  RADIANS_PER_DEGREE,
-  type Point,
-} from '../geometry.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { FULL_TURN, RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { clampValue, getRangeFraction } from '../../../platform/interpolation.rules';
+import { getDirection, getDistance, getPolarPoint, type Point } from '../../../platform/point.rules';
+import { getLapFraction, getOrbitPoint } from '../geometry.rules';
 import { formatMonth, handsOnMessages, tiltEarthMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import {
   EARTH_TILT_DEGREES,
   getSeason,

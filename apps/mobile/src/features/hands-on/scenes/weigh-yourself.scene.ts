@@ -1,8 +1,11 @@
+import { getNearestIndex } from '../../../components/scene/hit-test.rules';
+import type { Painter } from '../../../components/scene/painter.types';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getPolarPoint } from '../../../platform/point.rules';
 import { formatMass, type UnitSystem } from '../../settings/units.rules';
-import { approachValue, getNearestIndex, getPolarPoint, RADIANS_PER_DEGREE } from '../geometry.rules';
+import { approachValue } from '../geometry.rules';
 import { weighYourselfMessages as messages } from '../hands-on.messages';
 import type { HandsOnScene, SceneTouch } from '../hands-on.types';
-import type { Painter } from '../painter.types';
 import { getJumpHeightMeters, getJumpSeconds, getScaleReading, type WorldId } from '../physics/weight.rules';
 import { PALETTE } from './scenes.constants';
 import { drawArrow, drawBody, drawDragRing } from './shapes';

@@ -2,7 +2,8 @@ import { colors } from '@orbitling/ui';
 import { Fill, Group, LinearGradient, Points } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { interpolate, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { projectDirection } from '../../constellations/projection.rules';
+import { projectDirection } from '../../../components/scene/sky-projection.rules';
+import { StarPoints } from '../../../components/scene/StarPoints';
 import { projectVisibleStars, type ShowerView } from '../shower-sky.rules';
 import { getConstellationSegments, STAR_LAYERS, type StarLayer } from '../shower-stars.repository';
 
@@ -14,17 +15,7 @@ const TWILIGHT_ALTITUDES = [-17, -3];
 function Stars({ layer, view }: { layer: StarLayer; view: DerivedValue<ShowerView> }): ReactElement {
   const { directions, diameter, opacity } = layer;
   const points = useDerivedValue(() => projectVisibleStars(directions, view.get()));
-  return (
-    <Points
-      points={points}
-      mode="points"
-      style="stroke"
-      strokeCap="round"
-      strokeWidth={diameter}
-      color={colors.foreground.default}
-      opacity={opacity}
-    />
-  );
+  return <StarPoints points={points} diameter={diameter} color={colors.foreground.default} opacity={opacity} />;
 }
 
 type NightSkyProps = { view: DerivedValue<ShowerView>; horizonY: number; constellationId: string };

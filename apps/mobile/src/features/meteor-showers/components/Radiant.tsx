@@ -1,28 +1,20 @@
-import { colors, fontSources } from '@orbitling/ui';
-import {
-  Circle,
-  DashPathEffect,
-  Group,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Text,
-  useFont,
-} from '@shopify/react-native-skia';
+import { colors } from '@orbitling/ui';
+import { Circle, DashPathEffect, Group, LinearGradient, Path, RadialGradient, Text } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useLabelFont } from '../../../components/scene/CanvasLabel';
+import { projectDirection } from '../../../components/scene/sky-projection.rules';
+import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
+import { ORIGIN } from '../../../platform/point.rules';
 import { getConstellation } from '../../constellations/catalog.rules';
-import { projectDirection } from '../../constellations/projection.rules';
 import { meteorShowersMessages as messages } from '../meteor-showers.messages';
 import type { Shower } from '../meteor-showers.types';
 import { getAnimatedStreak, getStreak, MAX_STREAK_COUNT } from '../meteor-streaks.rules';
 import { toDirection, type ShowerView } from '../shower-sky.rules';
-import { ORIGIN, SkyAnchor } from './SkyAnchor';
 
 const RING_RADIUS = 15;
 const GLOW_RADIUS = 70;
 const GLOW_COLORS = ['#9B7BFF66', '#9B7BFF00'];
-const LABEL_FONT_SIZE = 11;
 
 /** A streak is drawn with its head at the origin and its tail at x = −100. */
 const STREAK_TAIL = { x: -100, y: 0 };
@@ -63,7 +55,7 @@ function MeteorStreak({ view, shower, streakCount, seconds, index }: RadiantProp
 
 export function Radiant(props: RadiantProps): ReactElement {
   const { view, shower, streakCount } = props;
-  const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
+  const font = useLabelFont();
   const label = {
     x: RING_RADIUS + 7,
     y: 4,
@@ -75,7 +67,7 @@ export function Radiant(props: RadiantProps): ReactElement {
   const opacity = useDerivedValue(() => (streakCount.get() > 0 ? 1 : 0));
   return (
     <Group opacity={opacity}>
-      <SkyAnchor point={point}>
+      <TranslatedGroup point={point}>
         <Circle c={ORIGIN} r={GLOW_RADIUS}>
           <RadialGradient c={ORIGIN} r={GLOW_RADIUS} colors={GLOW_COLORS} />
         </Circle>
@@ -94,7 +86,7 @@ export function Radiant(props: RadiantProps): ReactElement {
         </Circle>
         <Text {...label} style="stroke" strokeWidth={4} strokeJoin="round" color={colors.background.card} />
         <Text {...label} color={colors.foreground.primary} />
-      </SkyAnchor>
+      </TranslatedGroup>
     </Group>
   );
 }

@@ -8,7 +8,6 @@ import { Illustration } from '../../../components/Illustration';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { PhaseIcon } from '../../moon/PhaseIcon';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatSpeed } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -39,9 +38,7 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
 
   return (
     <>
-      <PanelHeading title={shower.name} detail={peakNight}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={shower.name} detail={peakNight} readAloud={readAloud} />
       {now < instant ? (
         <Countdown target={instant} />
       ) : (

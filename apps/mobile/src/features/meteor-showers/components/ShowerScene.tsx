@@ -1,17 +1,19 @@
 import { AnimatedText, radii, sizes, spacing, useIsReducedMotion, type Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Illustration } from '../../../components/Illustration';
+import { GestureArea } from '../../../components/scene/GestureArea';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { useSceneFrame } from '../../../components/scene/useSceneFrame';
+import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { useSmoothedValue } from '../../../components/scene/useSmoothedValue';
+import { clampValue } from '../../../platform/interpolation.rules';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
-import { getStreakCount } from '../meteor-streaks.rules';
 import { formatSceneReadout, meteorShowersMessages as messages } from '../meteor-showers.messages';
 import type { ShowerForecast } from '../meteor-showers.types';
+import { getStreakCount } from '../meteor-streaks.rules';
 import { getMeteorCount } from '../shower-forecast.rules';
 import { createSkyNight, getShowerView } from '../shower-sky.rules';
 import { NightSky } from './NightSky';
@@ -38,7 +40,7 @@ export function ShowerScene({
 }: ShowerSceneProps): ReactElement {
   const { shower, samples, moonPhase } = forecast;
   const isReducedMotion = useIsReducedMotion();
-  const skyTop = useSafeAreaInsets().top + sizes.touchTarget;
+  const skyTop = useSceneTopInset() - spacing.x2;
   const horizonY = height - GROUND.horizonHeight;
   const night = useMemo(
     () => createSkyNight(forecast, location.latitude, { width, skyTop, horizonY }),
@@ -61,28 +63,26 @@ export function ShowerScene({
 
   const pan = Gesture.Pan().onChange(({ changeX }) => {
     azimuthOffset.set(
-      clamp(azimuthOffset.get() - changeX * DEGREES_PER_POINT, -MAX_AZIMUTH_OFFSET, MAX_AZIMUTH_OFFSET),
+      clampValue(azimuthOffset.get() - changeX * DEGREES_PER_POINT, -MAX_AZIMUTH_OFFSET, MAX_AZIMUTH_OFFSET),
     );
   });
 
   return (
-    <GestureDetector gesture={pan}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas description={messages.scene(shower.name, location.cityName)}>
-          <NightSky view={view} horizonY={horizonY} constellationId={shower.constellationId} />
-          <SkyMoon view={view} phase={moonPhase} latitude={location.latitude} />
-          <Radiant view={view} shower={shower} streakCount={streakCount} seconds={isReducedMotion ? null : seconds} />
-        </SceneCanvas>
-        <Illustration asset="sky-events/campsite" style={[styles.ground, { left: (width - GROUND.width) / 2 }]} />
-        <AnimatedText
-          text={readout}
-          label={messages.sceneReadout}
-          variant="captionStrong"
-          align="center"
-          style={styles.readout}
-        />
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={pan}>
+      <SceneCanvas description={messages.scene(shower.name, location.cityName)}>
+        <NightSky view={view} horizonY={horizonY} constellationId={shower.constellationId} />
+        <SkyMoon view={view} phase={moonPhase} latitude={location.latitude} />
+        <Radiant view={view} shower={shower} streakCount={streakCount} seconds={isReducedMotion ? null : seconds} />
+      </SceneCanvas>
+      <Illustration asset="sky-events/campsite" style={[styles.ground, { left: (width - GROUND.width) / 2 }]} />
+      <AnimatedText
+        text={readout}
+        label={messages.sceneReadout}
+        variant="captionStrong"
+        align="center"
+        style={styles.readout}
+      />
+    </GestureArea>
   );
 }
 

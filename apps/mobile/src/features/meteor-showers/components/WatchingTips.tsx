@@ -2,7 +2,6 @@ import { ListGroup, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { meteorShowersMessages as messages } from '../meteor-showers.messages';
 
@@ -10,9 +9,7 @@ export function WatchingTips(): ReactElement {
   const readAloud = useReadAloud([messages.howToWatch, messages.watchingTips], { isRequestOnly: true });
   return (
     <>
-      <PanelHeading title={messages.howToWatch} detail={messages.howToWatchDetail}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={messages.howToWatch} detail={messages.howToWatchDetail} readAloud={readAloud} />
       <Text color="reading">{messages.watchingTips}</Text>
       <ListGroup>
         <LessonLink lessonId="comets-and-meteors" />

@@ -7,7 +7,6 @@ import { getNearestDarkHours } from '../../observer-location/dark-hours.rules';
 import { observerLocationMessages } from '../../observer-location/observer-location.messages';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
 import { formatObserverTime, toObserverInstant } from '../../observer-location/observer-time.rules';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -49,11 +48,7 @@ export function DayDetails({ day, location, scrubbedHeading }: DayDetailsProps):
 
   return (
     <>
-      {scrubbedHeading ?? (
-        <PanelHeading title={title} detail={summary}>
-          <ReadAloudButton readAloud={readAloud} />
-        </PanelHeading>
-      )}
+      {scrubbedHeading ?? <PanelHeading title={title} detail={summary} readAloud={readAloud} />}
       <Stack style={scrubbedHeading && styles.outdated}>
         <StatRow
           stats={[

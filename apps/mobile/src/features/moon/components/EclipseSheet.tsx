@@ -8,7 +8,6 @@ import { Illustration } from '../../../components/Illustration';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
 import { formatObserverDateTime } from '../../observer-location/observer-time.rules';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { getEclipseAsset, getNextLunarEclipse, getNextSolarEclipse } from '../eclipses.rules';
 import { moonMessages as messages } from '../moon.messages';
@@ -35,9 +34,7 @@ export function EclipseSheet({ body, now, location, onClose }: EclipseSheetProps
       onClose={onClose}
     >
       <Illustration asset={getEclipseAsset(eclipse)} aspectRatio={2} style={styles.picture} />
-      <PanelHeading title={title} detail={dateText}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={title} detail={dateText} readAloud={readAloud} />
       {isSolar && (
         <Callout
           icon={WarningCircleIcon}

@@ -1,16 +1,16 @@
 import type { Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { GestureArea } from '../../../components/scene/GestureArea';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { StarBackdrop } from '../../../components/scene/StarBackdrop';
+import { useSceneDisc } from '../../../components/scene/useSceneDisc';
 import { useSmoothedValue } from '../../../components/scene/useSmoothedValue';
 import { interpolatePose } from '../moon-scene.rules';
 import type { MoonDay } from '../moon.types';
 import { MoonGlobe } from '../MoonGlobe';
-import { useMoonDisc } from '../useMoonDisc';
 
 type MoonSceneProps = {
   size: Size;
@@ -21,7 +21,7 @@ type MoonSceneProps = {
 };
 
 export function MoonScene({ size, days, dayIndex, description, onPressMoon }: MoonSceneProps): ReactElement {
-  const { centerX, centerY, radius } = useMoonDisc(size);
+  const { centerX, centerY, radius } = useSceneDisc(size);
   const poses = useMemo(() => days.map(({ pose }) => pose), [days]);
   const position = useSmoothedValue(dayIndex);
   const pose = useDerivedValue(() => interpolatePose(poses, position.get()));
@@ -33,13 +33,11 @@ export function MoonScene({ size, days, dayIndex, description, onPressMoon }: Mo
   });
 
   return (
-    <GestureDetector gesture={tap}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas description={description}>
-          <StarBackdrop {...size} />
-          <MoonGlobe view={view} subsolarPoint={subsolarPoint} />
-        </SceneCanvas>
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={tap}>
+      <SceneCanvas description={description}>
+        <StarBackdrop {...size} />
+        <MoonGlobe view={view} subsolarPoint={subsolarPoint} />
+      </SceneCanvas>
+    </GestureArea>
   );
 }

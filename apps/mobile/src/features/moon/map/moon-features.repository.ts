@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
-import { getDotProduct, toGlobeVector } from '../../../components/scene/globe-projection.rules';
+import { toGlobeVector } from '../../../components/scene/globe-projection.rules';
+import { getDotProduct } from '../../../platform/vector.rules';
 import features from './data/features.json';
 
 export const FEATURE_KINDS = ['sea', 'crater', 'landing-site'] as const;

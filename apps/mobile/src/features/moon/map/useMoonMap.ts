@@ -1,9 +1,9 @@
 import { useLayout } from '@orbitling/ui';
 import { useState } from 'react';
+import { useGlobeCamera, type GlobeCamera } from '../../../components/scene/useGlobeCamera';
 import { useProgress } from '../../progress/useProgress';
 import { useRecordDiscovery } from '../../progress/useRecordActivity';
 import { MOON_FEATURES, type MoonFeature } from './moon-features.repository';
-import { useGlobeCamera, type GlobeCamera } from './useGlobeCamera';
 
 const FEATURE_ZOOMS = { phone: 2.2, tablet: 1.4 };
 const SIDE_LONGITUDES = { near: 0, far: 180 };

@@ -1,9 +1,9 @@
 import { Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { Sprite } from '../../../components/scene/Sprite';
 import { ROCKET_COLORS } from './drawing.constants';
 import { getNoseScale, NOSE_HEIGHT, type RocketPose } from './rocket-shape.rules';
-import { Sprite } from './Sprite';
 
 const HALF_PATH = `M-0.4 4H14L23-6V-24Q23-56 3-${NOSE_HEIGHT - 2}Q1-${NOSE_HEIGHT}-0.4-${NOSE_HEIGHT}Z`;
 const TIP_PATH = 'M-1-47Q12-47 24-51V-80H-1Z';

@@ -1,4 +1,4 @@
-import { clampValue, getRangeFraction, interpolateValue } from '../../hands-on/geometry.rules';
+import { clampValue, getRangeFraction, interpolateValue } from '../../../platform/interpolation.rules';
 import { STAGES } from '../design.constants';
 import type { Design } from '../rocket-lab.schema';
 import { getDownrangeAngle, getGainedSpeed } from '../simulation/orbit.rules';

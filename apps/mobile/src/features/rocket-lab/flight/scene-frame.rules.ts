@@ -1,5 +1,5 @@
 import { getKeyframeSpan } from '../../../components/scene/keyframes.rules';
-import { getRangeFraction, interpolateValue } from '../../hands-on/geometry.rules';
+import { getRangeFraction, getSmoothStep, interpolateValue } from '../../../platform/interpolation.rules';
 import {
   getStageShape,
   getStandingScale,
@@ -25,13 +25,6 @@ export type SceneFrame = Keyframe & RocketPose & { sceneSeconds: number; stageIn
 
 /** The point `pivotY` on the rocket's axis is drawn at (`x`, `y`). */
 type RocketPlacement = { x: number; y: number; scale: number; pivotY: number };
-
-/** Eases from 0 at `start` to 1 at `end`. */
-export function getSmoothStep(value: number, start: number, end: number): number {
-  'worklet';
-  const fraction = getRangeFraction(value, start, end);
-  return fraction * fraction * (3 - 2 * fraction);
-}
 
 export function getSceneFrame(timeline: Timeline, design: Design, sceneSeconds: number): SceneFrame {
   'worklet';

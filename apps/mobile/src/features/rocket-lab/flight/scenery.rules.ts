@@ -1,8 +1,11 @@
 import type { GlobeView } from '../../../components/scene/globe-projection.rules';
 import { getKeyframeSpan } from '../../../components/scene/keyframes.rules';
-import { getNoise, interpolateValue, RADIANS_PER_DEGREE, type Point } from '../../hands-on/geometry.rules';
+import { getNoise } from '../../../components/scene/noise.rules';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getSmoothStep, interpolateValue } from '../../../platform/interpolation.rules';
+import type { Point } from '../../../platform/point.rules';
 import { IGNITION_SECONDS, PAD_Y } from './flight.constants';
-import { getSmoothStep, type SceneFrame } from './scene-frame.rules';
+import type { SceneFrame } from './scene-frame.rules';
 import type { PassingObject } from './scenery.constants';
 
 const PAD_LONGITUDE = -80.6;

@@ -1,4 +1,5 @@
-import { clampValue, getPolarPoint, type Point } from '../../hands-on/geometry.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
+import { getPolarPoint, ORIGIN, type Point } from '../../../platform/point.rules';
 import type { Goal } from '../mission.types';
 import { getDownrangeAngle } from '../simulation/orbit.rules';
 import { EARTH_RADIUS, KARMAN_LINE_ALTITUDE } from '../simulation/simulation.constants';
@@ -55,7 +56,7 @@ function createGlobeChart({ states }: Flight, goal: Goal): PathChart {
   const toRadius = (altitude: number): number => EARTH_RADIUS + altitude * heightScale;
   // The highest point lies to the right of Earth, where the chart has the most room.
   const toPosition = ({ motion }: FlightState): Point =>
-    getPolarPoint({ x: 0, y: 0 }, toRadius(motion.altitude), motion.angle - highestState.motion.angle);
+    getPolarPoint(ORIGIN, toRadius(motion.altitude), motion.angle - highestState.motion.angle);
 
   const positions = states.map(toPosition);
   const xValues = [-EARTH_RADIUS, ...positions.map(({ x }) => x)];
@@ -75,7 +76,7 @@ function createGlobeChart({ states }: Flight, goal: Goal): PathChart {
     view: 'space',
     points: positions.map(toPoint),
     highestPoint: toPoint(toPosition(highestState)),
-    earth: { ...toPoint({ x: 0, y: 0 }), radius: EARTH_RADIUS * scale },
+    earth: { ...toPoint(ORIGIN), radius: EARTH_RADIUS * scale },
     goalRadius: goalAltitudes && toRadius(goalAltitudes.minimum) * scale,
   };
 }

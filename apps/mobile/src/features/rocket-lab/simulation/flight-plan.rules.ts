@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 import { ATMOSPHERE_HEIGHT } from './atmosphere.rules';
 import { getOrbit, getSpeedForEnergy } from './orbit.rules';
 import type { FlightPlan, Target, Vehicle } from './simulation.types';

@@ -1,4 +1,4 @@
-import { clampValue, getRangeFraction } from '../../hands-on/geometry.rules';
+import { clampValue, getRangeFraction } from '../../../platform/interpolation.rules';
 import { getHorizontalAirspeed } from './motion.rules';
 import { getCircularSpeed, getEffectiveGravity, getOrbit, getOrbitEnergy, getSpeedForEnergy } from './orbit.rules';
 import { PARKING_ALTITUDE } from './simulation.constants';

@@ -1,3 +1,5 @@
+import { MEAN_LUNAR_DISTANCE_KM } from '../../../platform/astronomy.constants';
+
 export const EARTH_RADIUS = 6_371_000;
 /** GM, in m³/s². */
 export const EARTH_GRAVITATIONAL_PARAMETER = 3.986004e14;
@@ -10,4 +12,4 @@ export const GROUND_ANGULAR_SPEED = PAD_SPEED / EARTH_RADIUS;
 
 export const KARMAN_LINE_ALTITUDE = 100_000;
 export const PARKING_ALTITUDE = 200_000;
-export const MOON_DISTANCE = 384_400_000;
+export const MOON_DISTANCE = MEAN_LUNAR_DISTANCE_KM * 1000;

@@ -1,4 +1,4 @@
-import { FULL_TURN } from '../../hands-on/geometry.rules';
+import { FULL_TURN } from '../../../platform/angle.rules';
 import { ATMOSPHERE_HEIGHT } from './atmosphere.rules';
 import { getGainedSpeed, getOrbit } from './orbit.rules';
 import { KARMAN_LINE_ALTITUDE, MOON_DISTANCE } from './simulation.constants';

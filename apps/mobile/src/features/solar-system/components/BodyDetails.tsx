@@ -16,7 +16,6 @@ import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { RowThumbnail } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -56,8 +55,7 @@ export function BodyDetails({ body, ephemeris, timeline, controls, onClose }: Bo
       <Row gap="x2">
         {!isCompact && <Illustration asset={body.imageAsset} size={52} />}
         <Stack isFlexible>
-          <PanelHeading title={body.name} detail={body.kind}>
-            <ReadAloudButton readAloud={readAloud} />
+          <PanelHeading title={body.name} detail={body.kind} readAloud={readAloud}>
             <IconButton icon={XIcon} label={messages.showAll} onPress={onClose} />
           </PanelHeading>
         </Stack>

@@ -6,7 +6,6 @@ import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { BODIES } from '../bodies.constants';
 import { solarSystemMessages as messages } from '../solar-system.messages';
@@ -48,9 +47,11 @@ export function BodyPicker({ visitedIds, onSelectBody }: BodyPickerProps): React
   return (
     <>
       {!isCompact && (
-        <PanelHeading title={messages.title} detail={messages.progress(visitedIds.length, BODIES.length)}>
-          <ReadAloudButton readAloud={readAloud} />
-        </PanelHeading>
+        <PanelHeading
+          title={messages.title}
+          detail={messages.progress(visitedIds.length, BODIES.length)}
+          readAloud={readAloud}
+        />
       )}
       {isLandscape ? (
         <>

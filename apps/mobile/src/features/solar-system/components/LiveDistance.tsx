@@ -1,15 +1,14 @@
 import { AnimatedText, StatRow } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import { formatDuration } from '../../hands-on/hands-on.messages';
+import { formatDuration } from '../../../components/scene/duration.messages';
+import { LIGHT_KM_PER_SECOND } from '../../../platform/astronomy.constants';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
 import { getDistanceOrigin } from '../body-facts.rules';
 import { getDistanceKm, type Ephemeris } from '../ephemeris/position.rules';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 import type { BodyId } from '../solar-system.types';
-
-const LIGHT_KM_PER_SECOND = 299_792.458;
 
 type LiveDistanceProps = { bodyId: BodyId; ephemeris: Ephemeris; day: SharedValue<number> };
 

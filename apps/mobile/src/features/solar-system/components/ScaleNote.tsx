@@ -1,14 +1,14 @@
-import { colors, radii, sizes, spacing, Text, useAnnouncement } from '@orbitling/ui';
+import { colors, radii, spacing, Text, useAnnouncement } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 
 /** Larger text would cover the map. */
 const MAX_FONT_SCALE = 1.3;
 
 export function ScaleNote({ isTrueScale }: { isTrueScale: boolean }): ReactElement {
-  const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.x3;
+  const top = useSceneTopInset() + spacing.x1;
   const note = isTrueScale ? messages.trueScaleNote : messages.schematicNote;
   useAnnouncement(note);
   return (

@@ -1,9 +1,8 @@
-import { AnimatedText, colors, IconButton, radii, Row, sizes, Slider, Stack } from '@orbitling/ui';
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { AnimatedText, colors, radii, Row, sizes, Slider, Stack } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { PlayPauseButton } from '../../../components/scene/PlayPauseButton';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 import { FIRST_DAY, formatDay, LAST_DAY } from '../timeline.rules';
 import type { Timeline } from '../useTimeline';
@@ -17,10 +16,10 @@ export function TimelineBar({ timeline }: { timeline: Timeline }): ReactElement 
   const dateText = useDerivedValue(() => formatDay(day.get()));
   return (
     <Row gap="x2" isWrapping>
-      <IconButton
-        icon={isPlaying ? PauseIcon : PlayIcon}
-        weight="fill"
-        label={isPlaying ? messages.pause : messages.play}
+      <PlayPauseButton
+        isPlaying={isPlaying}
+        playLabel={messages.play}
+        pauseLabel={messages.pause}
         onPress={isPlaying ? onPause : onPlay}
       />
       <Stack isFlexible style={styles.slider}>

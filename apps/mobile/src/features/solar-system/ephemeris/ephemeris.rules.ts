@@ -1,10 +1,10 @@
 import { toGlobeVector } from '../../../components/scene/globe-projection.rules';
-import { FULL_TURN, RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
+import { FULL_TURN, RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { addScaledVector, scaleVector, type Vector } from '../../../platform/vector.rules';
 import PLANET_STATES from '../data/planet-states.json';
 import { toDay } from '../timeline.rules';
 import { createOsculatingOrbit, getMeanMotion, type Orbit } from './orbit.rules';
 import { getKeyframeDay, type Ephemeris } from './position.rules';
-import { addScaledVector, scaleVector, type Vector } from './vector.rules';
 
 /** JPL solution J863/77. Angles are in degrees. */
 const HALLEY = {

@@ -1,6 +1,6 @@
 import { toGlobeVector } from '../../../components/scene/globe-projection.rules';
-import { RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
-import { scaleVector, type Vector } from './vector.rules';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { scaleVector, type Vector } from '../../../platform/vector.rules';
 
 /** The Moon from Earth, in the J2000 ecliptic frame: the largest periodic terms of the lunar theory. */
 export function getLunarOffsetKm(day: number): Vector {

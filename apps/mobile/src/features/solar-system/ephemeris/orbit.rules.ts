@@ -1,14 +1,14 @@
-import { getDotProduct } from '../../../components/scene/globe-projection.rules';
-import { FULL_TURN } from '../../hands-on/geometry.rules';
+import { FULL_TURN } from '../../../platform/angle.rules';
 import {
   addScaledVector,
   getCrossProduct,
+  getDotProduct,
   getLength,
   resizeVector,
   scaleVector,
   subtractVectors,
   type Vector,
-} from './vector.rules';
+} from '../../../platform/vector.rules';
 
 /** The Sun's gravitational parameter, in au³/day². */
 export const SOLAR_GM = 2.959122083e-4;

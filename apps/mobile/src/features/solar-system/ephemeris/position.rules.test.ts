@@ -1,9 +1,10 @@
 import { GeoMoon, HelioVector, RotateVector, Rotation_EQJ_ECL } from 'astronomy-engine';
+import { KM_PER_AU } from '../../../platform/astronomy.constants';
+import { getCrossProduct, getLength, scaleVector, subtractVectors } from '../../../platform/vector.rules';
 import { FIRST_DAY, LAST_DAY, toDay } from '../timeline.rules';
 import { createEphemeris } from './ephemeris.rules';
 import { getLunarOffsetKm } from './lunar-position.rules';
-import { getKeyframeDay, getPositionAu, KM_PER_AU } from './position.rules';
-import { getCrossProduct, getLength, scaleVector, subtractVectors } from './vector.rules';
+import { getKeyframeDay, getPositionAu } from './position.rules';
 
 const EPHEMERIS = createEphemeris();
 const J2000_JULIAN_DAY = 2451545;

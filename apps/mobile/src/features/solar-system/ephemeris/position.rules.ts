@@ -1,11 +1,11 @@
 import { getKeyframeSpan } from '../../../components/scene/keyframes.rules';
+import { KM_PER_AU } from '../../../platform/astronomy.constants';
+import { addScaledVector, getLength, scaleVector, subtractVectors, type Vector } from '../../../platform/vector.rules';
 import type { BodyId } from '../solar-system.types';
 import { FIRST_DAY } from '../timeline.rules';
 import { getLunarOffsetKm } from './lunar-position.rules';
 import { getOrbitPosition, type Orbit } from './orbit.rules';
-import { addScaledVector, getLength, scaleVector, subtractVectors, type Vector } from './vector.rules';
 
-export const KM_PER_AU = 149_597_870.7;
 export const KEYFRAME_INTERVAL_DAYS = 730;
 
 export type OrbitingBodyId = Exclude<BodyId, 'sun' | 'moon'>;

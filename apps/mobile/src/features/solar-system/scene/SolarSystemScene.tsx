@@ -1,5 +1,5 @@
 import {
-  fontSources,
+  durationsMs,
   radii,
   sizes,
   spacing,
@@ -7,19 +7,20 @@ import {
   useFeedback,
   useIsReducedMotion,
   useLayout,
-  durationsMs,
   type Size,
 } from '@orbitling/ui';
-import { Picture, Skia, useFont } from '@shopify/react-native-skia';
+import { Picture } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { recordPicture } from '../../../components/scene/picture-recording';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { createSkiaPainter, usePainterFont } from '../../../components/scene/skia-painter';
 import { StarBackdrop } from '../../../components/scene/StarBackdrop';
-import { createSkiaPainter, LABEL_FONT_SIZE } from '../../hands-on/skia-painter';
+import { useSceneImages } from '../../../components/scene/useSceneImages';
+import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { MAJOR_MOONS } from '../major-moons.constants';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 import type { BodyId } from '../solar-system.types';
@@ -31,7 +32,6 @@ import { findTappedBody, layOutScene } from './scene-layout.rules';
 import type { SceneModel } from './scene.types';
 import { COMET_TAILS_ASSET } from './sprite-drawing';
 import type { SceneCamera } from './useSceneCamera';
-import { useSceneImages } from './useSceneImages';
 
 const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.x2;
 const IMAGE_ASSETS = [
@@ -56,10 +56,10 @@ export function SolarSystemScene(props: SolarSystemSceneProps): ReactElement {
   // The canvas is as high as the screen, so that it is not resized when the panel's height changes.
   const { height } = useLayout();
   const playFeedback = useFeedback();
-  const font = useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
+  const font = usePainterFont();
   const images = useSceneImages(IMAGE_ASSETS);
 
-  const top = useSafeAreaInsets().top + CONTROL_ROW_HEIGHT + spacing.x4;
+  const top = useSceneTopInset() + spacing.x4;
   const bottom = useEasedValue(size.height - radii.sheet - spacing.x1 - controlRowCount * CONTROL_ROW_HEIGHT, {
     durationMs: useIsReducedMotion() ? 0 : durationsMs.emphasis,
   });
@@ -69,12 +69,12 @@ export function SolarSystemScene(props: SolarSystemSceneProps): ReactElement {
   );
 
   const picture = useDerivedValue(() => {
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
-    drawScene(canvas, createSkiaPainter(canvas, images, font), layOutScene(model, frameState.get()), { width, height });
-    const recording = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return recording;
+    const layout = layOutScene(model, frameState.get());
+    const canvasSize = { width, height };
+    return recordPicture(
+      (canvas) => drawScene(canvas, createSkiaPainter(canvas, images, font), layout, canvasSize),
+      canvasSize,
+    );
   });
 
   function selectBody(bodyId: BodyId): void {

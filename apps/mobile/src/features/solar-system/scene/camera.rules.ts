@@ -1,10 +1,11 @@
 import { getViewAxes } from '../../../components/scene/globe-projection.rules';
-import { clampValue, type Point } from '../../hands-on/geometry.rules';
+import { clampValue, interpolateGeometrically } from '../../../platform/interpolation.rules';
+import type { Point } from '../../../platform/point.rules';
+import { addScaledVector, subtractVectors, type Vector } from '../../../platform/vector.rules';
 import type { Ephemeris } from '../ephemeris/position.rules';
-import { addScaledVector, subtractVectors, type Vector } from '../ephemeris/vector.rules';
 import type { BodyId } from '../solar-system.types';
 import { APPEARANCES } from './appearance.constants';
-import { getMapPosition, interpolateGeometrically, KM_PER_MAP_UNIT } from './scale.rules';
+import { getMapPosition, KM_PER_MAP_UNIT } from './scale.rules';
 import type { CameraState, FrameState, View } from './scene.types';
 import { interpolateFraming } from './transition.rules';
 

@@ -1,3 +1,4 @@
+import { areBoxesOverlapping, type Box } from '../../../components/scene/box.rules';
 import type { Label, Sprite, Viewport } from './scene.types';
 
 const LABEL_HEIGHT = 20;
@@ -15,25 +16,18 @@ const SIDES = [
   { x: -0.2, y: 1 },
 ];
 
-type Bounds = { left: number; right: number; top: number; bottom: number };
-
-function createBounds(x: number, y: number, halfWidth: number, halfHeight: number): Bounds {
+function isAvailable(box: Box, occupiedBoxes: Box[], viewport: Viewport): boolean {
   'worklet';
-  return { left: x - halfWidth, right: x + halfWidth, top: y - halfHeight, bottom: y + halfHeight };
-}
-
-function isAvailable({ left, right, top, bottom }: Bounds, occupiedBounds: Bounds[], viewport: Viewport): boolean {
-  'worklet';
-  if (left < 0 || right > viewport.width || top < viewport.top || bottom > viewport.bottom) return false;
-  return !occupiedBounds.some(
-    (other) => left < other.right && right > other.left && top < other.bottom && bottom > other.top,
-  );
+  const { x, y, width, height } = box;
+  if (x - width / 2 < 0 || x + width / 2 > viewport.width) return false;
+  if (y - height / 2 < viewport.top || y + height / 2 > viewport.bottom) return false;
+  return !occupiedBoxes.some((other) => areBoxesOverlapping(box, other));
 }
 
 /** Earlier sprites have priority. A label that would cover a sprite or another label on every side is left out. */
 export function layOutLabels(sprites: Sprite[], viewport: Viewport): Label[] {
   'worklet';
-  const occupiedBounds = sprites.map(({ x, y, radius }) => createBounds(x, y, radius, radius));
+  const occupiedBoxes = sprites.map(({ x, y, radius }) => ({ x, y, width: 2 * radius, height: 2 * radius }));
   const labels: Label[] = [];
   for (const sprite of sprites) {
     const halfWidth = ((sprite.name.length * CHARACTER_WIDTH) / 2 + LABEL_PADDING) * viewport.labelScale;
@@ -42,9 +36,9 @@ export function layOutLabels(sprites: Sprite[], viewport: Viewport): Label[] {
     for (const side of SIDES) {
       const x = sprite.x + side.x * (sprite.radius + LABEL_GAP + halfWidth);
       const y = sprite.y + outwardSign * side.y * (sprite.radius + LABEL_GAP + halfHeight);
-      const bounds = createBounds(x, y, halfWidth, halfHeight);
-      if (!isAvailable(bounds, occupiedBounds, viewport)) continue;
-      occupiedBounds.push(bounds);
+      const box = { x, y, width: 2 * halfWidth, height: 2 * halfHeight };
+      if (!isAvailable(box, occupiedBoxes, viewport)) continue;
+      occupiedBoxes.push(box);
       labels.push({ text: sprite.name, x, y });
       break;
     }

@@ -1,6 +1,7 @@
-import { getRangeFraction, sampleCurve, type Point } from '../../hands-on/geometry.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
+import { sampleCurve, type Point } from '../../../platform/point.rules';
+import { getLength, scaleVector, type Vector } from '../../../platform/vector.rules';
 import { getOrbitDistanceAu, getTrueAnomaly } from '../ephemeris/orbit.rules';
-import { getLength, scaleVector, type Vector } from '../ephemeris/vector.rules';
 import { APPEARANCES } from './appearance.constants';
 import { toScreenDirection, toScreenPosition } from './projection.rules';
 import { getLunarMapPosition, toMapDistance } from './scale.rules';

@@ -1,5 +1,4 @@
-import { getDotProduct } from '../../../components/scene/globe-projection.rules';
-import { subtractVectors, type Vector } from '../ephemeris/vector.rules';
+import { getDotProduct, subtractVectors, type Vector } from '../../../platform/vector.rules';
 import type { ScreenPosition, View, Viewport } from './scene.types';
 
 /** Neptune's orbit radius as a share of the width, and of the height, in which the tilt shortens it. */

@@ -1,21 +1,16 @@
-import { interpolateValue } from '../../hands-on/geometry.rules';
+import { KM_PER_AU, MEAN_LUNAR_DISTANCE_KM } from '../../../platform/astronomy.constants';
+import { interpolateGeometrically, interpolateValue } from '../../../platform/interpolation.rules';
+import { addScaledVector, getLength, resizeVector, type Vector } from '../../../platform/vector.rules';
 import { getLunarOffsetKm } from '../ephemeris/lunar-position.rules';
-import { getPositionAu, KM_PER_AU, type Ephemeris } from '../ephemeris/position.rules';
-import { addScaledVector, getLength, resizeVector, type Vector } from '../ephemeris/vector.rules';
+import { getPositionAu, type Ephemeris } from '../ephemeris/position.rules';
 import type { BodyId } from '../solar-system.types';
 import type { MapDistances, MapScale } from './scene.types';
 
 export const AU_PER_MAP_UNIT = 30.07;
 export const KM_PER_MAP_UNIT = AU_PER_MAP_UNIT * KM_PER_AU;
-const MEAN_LUNAR_DISTANCE_KM = 384_400;
 const SCHEMATIC_LUNAR_DISTANCE = 0.092;
 /** Schematic bodies grow more slowly than the gaps between them, so zooming in separates neighbors. */
 const SIZE_ZOOM_EXPONENT = -0.2;
-
-export function interpolateGeometrically(start: number, end: number, fraction: number): number {
-  'worklet';
-  return start ** (1 - fraction) * end ** fraction;
-}
 
 /** The schematic scale is logarithmic, with a smooth step at 1 au that parts Venus, Earth and Mars. */
 export function getMapDistances(distanceAu: number): MapDistances {

@@ -1,9 +1,9 @@
 import { colors, type Size } from '@orbitling/ui';
 import { PaintStyle, PointMode, Skia, StrokeCap, TileMode, type SkCanvas } from '@shopify/react-native-skia';
-import type { Painter } from '../../hands-on/painter.types';
+import type { Painter } from '../../../components/scene/painter.types';
+import { drawWithShader } from '../../../components/scene/shader-drawing';
 import { APPEARANCES } from './appearance.constants';
 import type { Polyline, SceneLayout, Sprite } from './scene.types';
-import { drawWithShader } from './shader-drawing';
 import { drawBody } from './sprite-drawing';
 
 const ORBIT_OPACITY = 0.26;

@@ -1,5 +1,5 @@
 import { findSprite, layOutFrame, MODEL, TODAY, VIEWPORT } from '../../../../test/support/solar-system-frames';
-import { getDirection, getDistance } from '../../hands-on/geometry.rules';
+import { getDirection, getDistance } from '../../../platform/point.rules';
 import { BODIES } from '../bodies.constants';
 import { HALLEY_NEXT_PERIHELION_DAY } from '../ephemeris/ephemeris.rules';
 import { getPositionAu } from '../ephemeris/position.rules';

@@ -1,6 +1,7 @@
-import { getDistance, getRangeFraction, type Point } from '../../hands-on/geometry.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
+import { getDistance, type Point } from '../../../platform/point.rules';
+import { getLength } from '../../../platform/vector.rules';
 import { getPositionAu } from '../ephemeris/position.rules';
-import { getLength } from '../ephemeris/vector.rules';
 import type { BodyId } from '../solar-system.types';
 import { getView } from './camera.rules';
 import { layOutLabels } from './label-layout.rules';

@@ -1,5 +1,6 @@
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { interpolateValue } from '../../../platform/interpolation.rules';
 import { createSeededRandom } from '../../../platform/random.rules';
-import { FULL_TURN, interpolateValue } from '../../hands-on/geometry.rules';
 import { BODIES } from '../bodies.constants';
 import { getMajorMoons } from '../body-facts.rules';
 import { getMeanMotion, getOrbitDistanceAu } from '../ephemeris/orbit.rules';

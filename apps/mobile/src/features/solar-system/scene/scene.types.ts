@@ -1,7 +1,7 @@
-import type { Point } from '../../hands-on/geometry.rules';
+import type { Point } from '../../../platform/point.rules';
+import type { Vector } from '../../../platform/vector.rules';
 import type { Orbit } from '../ephemeris/orbit.rules';
 import type { Ephemeris, OrbitingBodyId } from '../ephemeris/position.rules';
-import type { Vector } from '../ephemeris/vector.rules';
 import type { BodyId, MajorMoon } from '../solar-system.types';
 
 /** Map lengths are in units of Neptune's orbit radius, which at zoom 1 spans `Viewport.radius` points. */

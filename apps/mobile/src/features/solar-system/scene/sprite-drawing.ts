@@ -1,14 +1,16 @@
 import { colors } from '@orbitling/ui';
-import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { getPolarPoint, getRangeFraction, RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
-import type { Painter } from '../../hands-on/painter.types';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
+import type { Painter } from '../../../components/scene/painter.types';
+import { compileShader, drawWithShader } from '../../../components/scene/shader-drawing';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
+import { getPolarPoint, ORIGIN } from '../../../platform/point.rules';
 import { NIGHT_SHADER_SOURCE } from './night-shader.constants';
 import type { SceneLayout, Sprite } from './scene.types';
-import { drawWithShader } from './shader-drawing';
 
 export const COMET_TAILS_ASSET = 'solar-system/comet-tails';
 
-const NIGHT_EFFECT = Skia.RuntimeEffect.Make(NIGHT_SHADER_SOURCE);
+const NIGHT_EFFECT = compileShader(NIGHT_SHADER_SOURCE);
 /** The artwork's conventions: an image is 2.5 body radii wide, and a shaded one is lit from the upper left. */
 const IMAGE_WIDTH_PER_RADIUS = 2.5;
 const IMAGE_LIGHT_ANGLE = 217 * RADIANS_PER_DEGREE;
@@ -26,7 +28,6 @@ function getSunAngle({ sunDirection }: Sprite): number {
 
 function drawNightSide(canvas: SkCanvas, { x, y, radius, sunDirection }: Sprite): void {
   'worklet';
-  if (!NIGHT_EFFECT) return;
   // The light leans toward the viewer, so that a planet in front of the Sun stays recognizable.
   const shader = NIGHT_EFFECT.makeShader([sunDirection.x, sunDirection.y, 0.5 + 0.3 * sunDirection.depth]);
   canvas.save();
@@ -45,8 +46,7 @@ function drawRings(canvas: SkCanvas, painter: Painter, sprite: Sprite, opening: 
   canvas.rotate(equatorTilt, 0, 0);
   canvas.scale(sprite.radius, sprite.radius * opening);
   if (part === 'near') canvas.clipRect(NEAR_RING_CLIP, ClipOp.Intersect, false);
-  for (const { radius, width, color } of rings)
-    painter.drawCircle({ x: 0, y: 0 }, radius, { color, strokeWidth: width });
+  for (const { radius, width, color } of rings) painter.drawCircle(ORIGIN, radius, { color, strokeWidth: width });
   canvas.restore();
 }
 

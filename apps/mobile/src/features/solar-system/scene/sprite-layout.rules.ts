@@ -1,11 +1,7 @@
-import {
-  FULL_TURN,
-  getRangeFraction,
-  interpolateValue,
-  RADIANS_PER_DEGREE,
-  sampleCurve,
-} from '../../hands-on/geometry.rules';
-import { resizeVector, type Vector } from '../ephemeris/vector.rules';
+import { FULL_TURN, RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getRangeFraction, interpolateValue } from '../../../platform/interpolation.rules';
+import { sampleCurve } from '../../../platform/point.rules';
+import { resizeVector, type Vector } from '../../../platform/vector.rules';
 import { toScreenDirection, toScreenPosition } from './projection.rules';
 import { toMapRadius } from './scale.rules';
 import type { Polyline, SceneBody, ScreenPosition, Sprite, View } from './scene.types';

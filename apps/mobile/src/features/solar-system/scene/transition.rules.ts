@@ -1,6 +1,5 @@
-import { interpolateValue } from '../../hands-on/geometry.rules';
-import { addScaledVector, getLength, subtractVectors } from '../ephemeris/vector.rules';
-import { interpolateGeometrically } from './scale.rules';
+import { interpolateGeometrically, interpolateValue } from '../../../platform/interpolation.rules';
+import { addScaledVector, getLength, subtractVectors } from '../../../platform/vector.rules';
 import type { Framing } from './scene.types';
 
 /** In map units. Below it the path's formula divides by nearly zero. */

@@ -7,6 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { useAnimateValue } from '../../../components/scene/useAnimateValue';
 import type { Ephemeris } from '../ephemeris/position.rules';
 import type { BodyId } from '../solar-system.types';
 import type { Timeline } from '../useTimeline';
@@ -31,6 +32,7 @@ export type SceneCamera = {
 
 export function useSceneCamera(ephemeris: Ephemeris, { day, playSeconds }: Timeline): SceneCamera {
   const isReducedMotion = useIsReducedMotion();
+  const animateValue = useAnimateValue();
   const cameraState = useSharedValue(INITIAL_CAMERA);
   const viewport = useSharedValue(UNMEASURED_VIEWPORT);
   const transitionFraction = useSharedValue(1);
@@ -63,8 +65,7 @@ export function useSceneCamera(ephemeris: Ephemeris, { day, playSeconds }: Timel
   }
 
   function morphScale(isTrueScale: boolean): void {
-    const target = isTrueScale ? 1 : 0;
-    trueScaleFraction.set(isReducedMotion ? target : withTiming(target, { duration: SCALE_TRANSITION_MS }));
+    animateValue(trueScaleFraction, isTrueScale ? 1 : 0, { duration: SCALE_TRANSITION_MS });
   }
 
   return {

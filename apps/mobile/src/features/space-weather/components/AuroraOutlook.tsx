@@ -7,7 +7,6 @@ import { useNow } from '../../../platform/useNow';
 import { getTonightDarkHours } from '../../observer-location/dark-hours.rules';
 import { ObserverLocationChip } from '../../observer-location/ObserverLocationChip';
 import { useObserverLocation } from '../../observer-location/useObserverLocation';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { findRequiredKp, getAuroraChance, getGeomagneticLatitude, getHemisphere } from '../aurora.rules';
 import { spaceWeatherMessages as messages } from '../space-weather.messages';
@@ -29,9 +28,7 @@ export function AuroraOutlook({ kp }: { kp: number }): ReactElement {
       <Row>
         <Illustration asset={IMAGE_ASSETS[hemisphere]} size={64} fit="cover" style={styles.picture} />
         <Stack isFlexible>
-          <PanelHeading title={title} detail={detail}>
-            <ReadAloudButton readAloud={readAloud} />
-          </PanelHeading>
+          <PanelHeading title={title} detail={detail} readAloud={readAloud} />
         </Stack>
       </Row>
       <Text color="reading">{advice}</Text>

@@ -1,4 +1,4 @@
-import { Circle, Shader, Skia } from '@shopify/react-native-skia';
+import { Circle, Shader } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import {
@@ -7,11 +7,12 @@ import {
   type GlobeView,
   type SurfacePoint,
 } from '../../../components/scene/globe-projection.rules';
+import { compileShader } from '../../../components/scene/shader-drawing';
 import { AURORA_SHADER_SOURCE } from '../aurora-shader.constants';
 import { getOvalEdgeLatitude } from '../aurora.rules';
 import { GEOMAGNETIC_POLE, MAX_KP } from '../space-weather.constants';
 
-const AURORA_SHADER = Skia.RuntimeEffect.Make(AURORA_SHADER_SOURCE);
+const AURORA_SHADER = compileShader(AURORA_SHADER_SOURCE);
 /** Covers the shader's highest shell. */
 const RADIUS_RATIO = 1.06;
 
@@ -22,7 +23,7 @@ type AuroraOvalProps = {
   seconds: SharedValue<number>;
 };
 
-export function AuroraOval({ view, subsolarPoint, kp, seconds }: AuroraOvalProps): ReactElement | null {
+export function AuroraOval({ view, subsolarPoint, kp, seconds }: AuroraOvalProps): ReactElement {
   const center = useDerivedValue(() => ({ x: view.get().centerX, y: view.get().centerY }));
   const radius = useDerivedValue(() => view.get().radius * RADIUS_RATIO);
   const uniforms = useDerivedValue(() => ({
@@ -32,7 +33,6 @@ export function AuroraOval({ view, subsolarPoint, kp, seconds }: AuroraOvalProps
     activity: kp.get() / MAX_KP,
     seconds: seconds.get(),
   }));
-  if (!AURORA_SHADER) return null;
   return (
     <Circle c={center} r={radius}>
       <Shader source={AURORA_SHADER} uniforms={uniforms} />

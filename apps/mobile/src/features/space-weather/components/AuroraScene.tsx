@@ -2,14 +2,15 @@ import { colors, durationsMs, useAnnouncement, useEasedValue, useIsReducedMotion
 import { Circle, Group } from '@shopify/react-native-skia';
 import { useCallback, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { CanvasLabel, LABEL_HEIGHT, useLabelFont } from '../../../components/scene/CanvasLabel';
+import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import { CanvasLabel, useLabelFont } from '../../../components/scene/CanvasLabel';
 import { EarthScene } from '../../../components/scene/EarthScene';
 import { GlobeMarker } from '../../../components/scene/GlobeMarker';
 import { getSubsolarPoint } from '../../../components/scene/subsolar-point.rules';
+import type { GlobeCamera } from '../../../components/scene/useGlobeCamera';
+import { useSceneDisc } from '../../../components/scene/useSceneDisc';
 import { useSceneFrame } from '../../../components/scene/useSceneFrame';
 import { useNow } from '../../../platform/useNow';
-import type { GlobeCamera } from '../../moon/map/useGlobeCamera';
-import { useMoonDisc } from '../../moon/useMoonDisc';
 import { useObserverLocation } from '../../observer-location/useObserverLocation';
 import { spaceWeatherMessages as messages } from '../space-weather.messages';
 import type { Hemisphere } from '../space-weather.types';
@@ -28,7 +29,7 @@ type AuroraSceneProps = {
 export function AuroraScene({ size, camera, hemisphere, kp, isPreview }: AuroraSceneProps): ReactElement {
   const isReducedMotion = useIsReducedMotion();
   const font = useLabelFont();
-  const { centerX, centerY, radius } = useMoonDisc(size);
+  const { centerX, centerY, radius } = useSceneDisc(size);
   const { cityName, latitude, longitude } = useObserverLocation();
   const cityPoint = useDerivedValue(() => ({ latitude, longitude }));
   const subsolarPoint = getSubsolarPoint(useNow());

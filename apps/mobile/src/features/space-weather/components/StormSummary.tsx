@@ -1,6 +1,6 @@
 import { Row, Stack, Text } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { StoryRow } from '../../../components/scene/StoryRow';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { getStormLevel } from '../kp.rules';
 import { spaceWeatherMessages as messages } from '../space-weather.messages';
@@ -28,12 +28,9 @@ export function StormSummary({ kp, status }: { kp: number; status: ReactNode }):
           </Text>
         </Stack>
       </Row>
-      <Row>
-        <Stack isFlexible>
-          <Text color="reading">{text}</Text>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <StoryRow readAloud={readAloud}>
+        <Text color="reading">{text}</Text>
+      </StoryRow>
     </>
   );
 }

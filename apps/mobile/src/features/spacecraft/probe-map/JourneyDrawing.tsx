@@ -1,11 +1,14 @@
 import { colors, spacing } from '@orbitling/ui';
 import { Circle, Group, Path, Points, Skia, type SkFont } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
-import { clamp, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { CanvasLabel, LABEL_HEIGHT, measureLabelWidth } from '../../../components/scene/CanvasLabel';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import { CanvasLabel, measureLabelWidth } from '../../../components/scene/CanvasLabel';
+import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
+import { clampValue } from '../../../platform/interpolation.rules';
+import { ORIGIN } from '../../../platform/point.rules';
 import { findNearbyStop } from './journey.rules';
 import { PIN_LENGTH, toScenePoint, type MapLayout } from './map-layout.rules';
-import { ORIGIN } from './map-projection.rules';
 import type { Journey, JourneyFrame } from './probe-map.types';
 import { BADGE_RADIUS, PinBadge } from './ProbePin';
 
@@ -54,7 +57,9 @@ type StopLabelProps = {
 function StopLabel({ title, shownTitle, availableWidth, font }: StopLabelProps): ReactElement {
   const halfWidth = measureLabelWidth(title, font) / 2 + spacing.x1;
   const opacity = useDerivedValue(() => (shownTitle.get() === title ? 1 : 0));
-  const transform = useDerivedValue(() => [{ translateX: clamp(availableWidth.get() - halfWidth, -halfWidth, 0) }]);
+  const transform = useDerivedValue(() => [
+    { translateX: clampValue(availableWidth.get() - halfWidth, -halfWidth, 0) },
+  ]);
   return (
     <Group opacity={opacity} transform={transform}>
       <CanvasLabel text={title} font={font} top={-BADGE_RADIUS - LABEL_HEIGHT - spacing.x0_5} isSelected />
@@ -67,11 +72,10 @@ type JourneyPinProps = JourneyProps & { position: DerivedValue<number>; sceneWid
 /** The probe, named after the stop that it is passing. */
 export function JourneyPin({ journey, layout, position, sceneWidth, font }: JourneyPinProps): ReactElement {
   const anchor = useDerivedValue(() => layout.get().pins[0]?.anchor ?? layout.get().sun);
-  const transform = useDerivedValue(() => [{ translateX: anchor.get().x }, { translateY: anchor.get().y }]);
   const availableWidth = useDerivedValue(() => sceneWidth - anchor.get().x - PIN_LENGTH);
   const shownTitle = useDerivedValue(() => findNearbyStop(journey, position.get())?.title);
   return (
-    <Group transform={transform}>
+    <TranslatedGroup point={anchor}>
       <Circle c={ORIGIN} r={4.5} color={colors.foreground.primary} />
       <PinBadge
         imageAsset={journey.probe.imageAsset}
@@ -82,6 +86,6 @@ export function JourneyPin({ journey, layout, position, sceneWidth, font }: Jour
           <StopLabel key={title} title={title} shownTitle={shownTitle} availableWidth={availableWidth} font={font} />
         ))}
       </PinBadge>
-    </Group>
+    </TranslatedGroup>
   );
 }

@@ -2,11 +2,15 @@ import { colors } from '@orbitling/ui';
 import { Circle, Group, Oval, RadialGradient, type SkFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { CanvasLabel, LABEL_HEIGHT } from '../../../components/scene/CanvasLabel';
-import { getPolarPoint, getRangeFraction, RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
-import { Sprite } from '../../rocket-lab/drawing/Sprite';
+import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import { CanvasLabel } from '../../../components/scene/CanvasLabel';
+import { Sprite } from '../../../components/scene/Sprite';
+import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
+import { getPolarPoint, ORIGIN } from '../../../platform/point.rules';
 import type { MapLayout } from './map-layout.rules';
-import { MAP_UNITS_PER_AU, ORIGIN } from './map-projection.rules';
+import { MAP_UNITS_PER_AU } from './map-projection.rules';
 import { probeMapMessages as messages } from './probe-map.messages';
 import type { MapBody } from './probe-map.types';
 
@@ -27,18 +31,15 @@ export function Heliosphere({ layout, font }: LayoutProps & { font: SkFont | nul
   const center = useDerivedValue(() => ({ x: layout.get().sun.x, y: layout.get().sun.y }));
   const radius = useDerivedValue(() => HELIOSPHERE_RADIUS * layout.get().scale);
   const opacity = useDerivedValue(() => (radius.get() < MAX_ORBIT_RADIUS ? 1 : 0));
-  const labelTransform = useDerivedValue(() => {
-    const { x, y } = getPolarPoint(center.get(), radius.get(), HELIOSPHERE_LABEL_DIRECTION);
-    return [{ translateX: x }, { translateY: y }];
-  });
+  const labelPoint = useDerivedValue(() => getPolarPoint(center.get(), radius.get(), HELIOSPHERE_LABEL_DIRECTION));
   return (
     <Group opacity={opacity}>
       <Circle c={center} r={radius}>
         <RadialGradient c={center} r={radius} colors={HELIOSPHERE_COLORS} positions={HELIOSPHERE_STOPS} />
       </Circle>
-      <Group transform={labelTransform}>
+      <TranslatedGroup point={labelPoint}>
         <CanvasLabel text={messages.heliosphere} font={font} top={-LABEL_HEIGHT / 2} />
-      </Group>
+      </TranslatedGroup>
     </Group>
   );
 }
@@ -83,22 +84,19 @@ export function BodyMarker({ layout, body, index, font }: BodyProps & { font: Sk
   const { id, name, size } = body;
   const bodyLayout = useDerivedValue(() => layout.get().bodies[index]);
   const scale = useDerivedValue(() => bodyLayout.get()?.scale ?? 1);
-  const transform = useDerivedValue(() => [
-    { translateX: bodyLayout.get()?.x ?? 0 },
-    { translateY: bodyLayout.get()?.y ?? 0 },
-  ]);
+  const point = useDerivedValue(() => bodyLayout.get() ?? ORIGIN);
   const pictureTransform = useDerivedValue(() => [{ scale: scale.get() }]);
   const labelTransform = useDerivedValue(() => [{ translateY: (size * scale.get()) / 2 }]);
-  const opacity = useDerivedValue(() => (bodyLayout.get()?.isVisible ? 1 : 0));
+  const opacity = useDerivedValue((): number => (bodyLayout.get()?.isVisible ? 1 : 0));
   const labelOpacity = useDerivedValue(() => (bodyLayout.get()?.hasLabel ? 1 : 0));
   return (
-    <Group transform={transform} opacity={opacity}>
+    <TranslatedGroup point={point} opacity={opacity}>
       <Group transform={pictureTransform}>
         <Sprite asset={`objects/${id}`} width={size} />
       </Group>
       <Group transform={labelTransform} opacity={labelOpacity}>
         <CanvasLabel text={name} font={font} top={0} />
       </Group>
-    </Group>
+    </TranslatedGroup>
   );
 }

@@ -1,9 +1,8 @@
 import { IconButton, Row, Slider, Stack } from '@orbitling/ui';
 import { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassMinus';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useMemo, type ReactElement } from 'react';
+import { PlayPauseButton } from '../../../components/scene/PlayPauseButton';
 import { StepScrubber } from '../../../components/scene/StepScrubber';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -44,11 +43,11 @@ export function ReplayControls({ journey: { samples }, replay }: { journey: Jour
       onSlideStart={onPause}
       onSlideEnd={onSeek}
       leading={
-        <IconButton
-          icon={isPlaying ? PauseIcon : PlayIcon}
-          weight="fill"
+        <PlayPauseButton
+          isPlaying={isPlaying}
           isPrimary
-          label={isPlaying ? messages.pause : messages.play}
+          playLabel={messages.play}
+          pauseLabel={messages.pause}
           onPress={isPlaying ? onPause : onPlay}
         />
       }

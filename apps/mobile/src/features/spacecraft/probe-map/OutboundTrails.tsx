@@ -2,7 +2,7 @@ import { colors } from '@orbitling/ui';
 import { Group, Path, Skia } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { getRangeFraction } from '../../hands-on/geometry.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
 import { PROBES } from '../probes.repository';
 import type { ProbeId } from '../spacecraft.types';
 import { createJourney } from './journey.rules';

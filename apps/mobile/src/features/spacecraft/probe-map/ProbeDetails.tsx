@@ -5,7 +5,6 @@ import { Illustration } from '../../../components/Illustration';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { PROBES } from '../probes.repository';
 import { probeMapMessages as messages } from './probe-map.messages';
@@ -27,9 +26,7 @@ export function ProbeDetails({ journey, onSelectProbe, onSelectStop }: ProbeDeta
       <Row>
         {!isLargeText && <Illustration asset={probe.imageAsset} size={68} />}
         <Stack isFlexible>
-          <PanelHeading title={probe.name} detail={probe.tagline}>
-            <ReadAloudButton readAloud={readAloud} />
-          </PanelHeading>
+          <PanelHeading title={probe.name} detail={probe.tagline} readAloud={readAloud} />
         </Stack>
       </Row>
       <ProbeReadings probeId={probe.id} />

@@ -2,12 +2,13 @@ import { colors } from '@orbitling/ui';
 import { Circle, Group, Line, type SkFont } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { CanvasLabel, LABEL_HEIGHT } from '../../../components/scene/CanvasLabel';
-import { getPolarPoint } from '../../hands-on/geometry.rules';
-import { Sprite } from '../../rocket-lab/drawing/Sprite';
+import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import { CanvasLabel } from '../../../components/scene/CanvasLabel';
+import { Sprite } from '../../../components/scene/Sprite';
+import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
+import { getPolarPoint, ORIGIN } from '../../../platform/point.rules';
 import type { Probe } from '../spacecraft.types';
 import { getPinLabelOffset, PIN_LENGTH, type MapLayout } from './map-layout.rules';
-import { ORIGIN } from './map-projection.rules';
 
 export const BADGE_RADIUS = 21;
 
@@ -38,20 +39,17 @@ type ProbePinProps = {
 };
 
 export function ProbePin({ layout, index, probe, direction, font }: ProbePinProps): ReactElement {
-  const transform = useDerivedValue(() => {
-    const { x, y } = layout.get().pins[index]?.anchor ?? layout.get().sun;
-    return [{ translateX: x }, { translateY: y }];
-  });
-  const dotOpacity = useDerivedValue(() => (layout.get().pins[index]?.hasDot ? 1 : 0));
+  const anchor = useDerivedValue(() => layout.get().pins[index]?.anchor ?? layout.get().sun);
+  const dotOpacity = useDerivedValue((): number => (layout.get().pins[index]?.hasDot ? 1 : 0));
   const badgeOpacity = useDerivedValue(() => (layout.get().pins[index]?.isVisible ? 1 : 0));
   return (
-    <Group transform={transform} opacity={dotOpacity}>
+    <TranslatedGroup point={anchor} opacity={dotOpacity}>
       <Circle c={ORIGIN} r={3.5} color={colors.foreground.cyan} />
       <Group opacity={badgeOpacity}>
         <PinBadge imageAsset={probe.imageAsset} direction={direction} color={colors.foreground.cyan}>
           <CanvasLabel text={probe.shortName} font={font} top={getPinLabelOffset(direction) - LABEL_HEIGHT / 2} />
         </PinBadge>
       </Group>
-    </Group>
+    </TranslatedGroup>
   );
 }

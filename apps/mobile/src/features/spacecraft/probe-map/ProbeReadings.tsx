@@ -1,13 +1,14 @@
 import { Callout, Stack, StatRow, Text } from '@orbitling/ui';
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import type { ReactElement } from 'react';
+import { formatExactDuration } from '../../../components/scene/duration.messages';
 import { useIsScreenActive } from '../../../platform/useIsScreenActive';
 import { useNow } from '../../../platform/useNow';
 import { formatDistance, formatExactDistance, formatSpeed } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
 import { getProbeReading, getTrajectory } from '../probes.rules';
 import type { ProbeId } from '../spacecraft.types';
-import { formatSignalTime, formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
+import { formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
 
 function LastReading({ probeId }: { probeId: ProbeId }): ReactElement | null {
   const { unitSystem } = usePreferences();
@@ -38,7 +39,7 @@ export function ProbeReadings({ probeId }: { probeId: ProbeId }): ReactElement {
           {messages.distance}
         </Text>
       </Stack>
-      <StatRow stats={[...speedStats, { value: formatSignalTime(signalSeconds), label: messages.signalTime }]} />
+      <StatRow stats={[...speedStats, { value: formatExactDuration(signalSeconds), label: messages.signalTime }]} />
     </>
   );
 }

@@ -1,15 +1,16 @@
 import { useFeedback, type Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp, useDerivedValue } from 'react-native-reanimated';
+import { Gesture } from 'react-native-gesture-handler';
+import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLabelFont } from '../../../components/scene/CanvasLabel';
+import { GestureArea } from '../../../components/scene/GestureArea';
+import { findTappedMarkerIndex } from '../../../components/scene/hit-test.rules';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { StarBackdrop } from '../../../components/scene/StarBackdrop';
 import { StatusBarScrim } from '../../../components/scene/StatusBarScrim';
-import { findTappedMarker } from '../../moon/map/markers.rules';
-import { useMoonDisc } from '../../moon/useMoonDisc';
+import { useSceneDisc } from '../../../components/scene/useSceneDisc';
+import { clampValue } from '../../../platform/interpolation.rules';
 import { PROBES } from '../probes.repository';
 import { MAX_ZOOM, MIN_ZOOM } from './camera.rules';
 import { JOURNEY_PIN_DIRECTION, JourneyPin, JourneyTrail } from './JourneyDrawing';
@@ -24,7 +25,7 @@ import type { ProbeMap } from './useProbeMap';
 
 export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactElement {
   const { now, model, journey, frame, replay, zoom, camera, onSelectProbe } = map;
-  const disc = useMoonDisc(size);
+  const disc = useSceneDisc(size);
   const font = useLabelFont();
   const playFeedback = useFeedback();
   const probePins = useMemo(() => getProbePins(PROBES, now), [now]);
@@ -47,53 +48,51 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
 
   const pinch = Gesture.Pinch()
     .enabled(!journey)
-    .onChange(({ scaleChange }) => zoom.set(clamp(zoom.get() - Math.log(scaleChange), MIN_ZOOM, MAX_ZOOM)));
+    .onChange(({ scaleChange }) => zoom.set(clampValue(zoom.get() - Math.log(scaleChange), MIN_ZOOM, MAX_ZOOM)));
   const tap = Gesture.Tap()
     .enabled(!journey)
-    .onEnd(({ x, y }) => scheduleOnRN(selectPin, findTappedMarker(layout.get().pins, x, y)));
+    .onEnd(({ x, y }) => scheduleOnRN(selectPin, findTappedMarkerIndex(layout.get().pins, { x, y })));
 
   return (
-    <GestureDetector gesture={Gesture.Race(pinch, tap)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas description={journey ? messages.journeyScene(journey.probe.name) : messages.overviewScene}>
-          <StarBackdrop {...size} />
-          <Heliosphere layout={layout} font={journey ? null : font} />
-          {model.bodies.map((body, index) => (
-            <BodyOrbit key={body.id} layout={layout} body={body} index={index} />
-          ))}
-          <Sun layout={layout} />
-          {journey ? (
-            <JourneyTrail journey={journey} layout={layout} frame={frame} />
-          ) : (
-            <OutboundTrails layout={layout} now={now} />
-          )}
-          {model.bodies.map((body, index) => (
-            <BodyMarker key={body.id} layout={layout} body={body} index={index} font={font} />
-          ))}
-          {journey ? (
-            <JourneyPin
-              journey={journey}
+    <GestureArea gesture={Gesture.Race(pinch, tap)}>
+      <SceneCanvas description={journey ? messages.journeyScene(journey.probe.name) : messages.overviewScene}>
+        <StarBackdrop {...size} />
+        <Heliosphere layout={layout} font={journey ? null : font} />
+        {model.bodies.map((body, index) => (
+          <BodyOrbit key={body.id} layout={layout} body={body} index={index} />
+        ))}
+        <Sun layout={layout} />
+        {journey ? (
+          <JourneyTrail journey={journey} layout={layout} frame={frame} />
+        ) : (
+          <OutboundTrails layout={layout} now={now} />
+        )}
+        {model.bodies.map((body, index) => (
+          <BodyMarker key={body.id} layout={layout} body={body} index={index} font={font} />
+        ))}
+        {journey ? (
+          <JourneyPin
+            journey={journey}
+            layout={layout}
+            position={replay.position}
+            sceneWidth={size.width}
+            font={font}
+          />
+        ) : (
+          probePins.map(({ probe, pin }, index) => (
+            <ProbePin
+              key={probe.id}
               layout={layout}
-              position={replay.position}
-              sceneWidth={size.width}
+              index={index}
+              probe={probe}
+              direction={pin.direction}
               font={font}
             />
-          ) : (
-            probePins.map(({ probe, pin }, index) => (
-              <ProbePin
-                key={probe.id}
-                layout={layout}
-                index={index}
-                probe={probe}
-                direction={pin.direction}
-                font={font}
-              />
-            ))
-          )}
-          <StatusBarScrim width={size.width} />
-        </SceneCanvas>
-        <ScaleBar layout={layout} />
-      </View>
-    </GestureDetector>
+          ))
+        )}
+        <StatusBarScrim width={size.width} />
+      </SceneCanvas>
+      <ScaleBar layout={layout} />
+    </GestureArea>
   );
 }

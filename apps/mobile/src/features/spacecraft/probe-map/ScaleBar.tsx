@@ -1,8 +1,8 @@
-import { AnimatedText, colors, radii, sizes, spacing } from '@orbitling/ui';
+import { AnimatedText, colors, radii, spacing } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
 import type { MapLayout } from './map-layout.rules';
@@ -15,7 +15,7 @@ const TEXT_WIDTH = 96;
 export function ScaleBar({ layout }: { layout: DerivedValue<MapLayout> }): ReactElement {
   const { unitSystem } = usePreferences();
   const { fontScale } = useWindowDimensions();
-  const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.x6;
+  const top = useSceneTopInset() + spacing.x4;
   const text = useDerivedValue(() =>
     formatDistance(Number(((BAR_WIDTH / layout.get().scale) * KILOMETERS_PER_MAP_UNIT).toPrecision(2)), unitSystem),
   );

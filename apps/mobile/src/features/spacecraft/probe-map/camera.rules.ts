@@ -1,4 +1,5 @@
-import { interpolateValue, type Point } from '../../hands-on/geometry.rules';
+import { interpolateValue } from '../../../platform/interpolation.rules';
+import type { Point } from '../../../platform/point.rules';
 import type { MapCamera } from './probe-map.types';
 
 /**

@@ -1,4 +1,4 @@
-import { getDistance } from '../../hands-on/geometry.rules';
+import { getDistance } from '../../../platform/point.rules';
 import { PROBES } from '../probes.repository';
 import { getTrajectory } from '../probes.rules';
 import { createJourney, findNearbyStop, getJourneyFrame } from './journey.rules';

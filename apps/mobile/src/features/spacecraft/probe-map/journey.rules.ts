@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { getKeyframeSpan } from '../../../components/scene/keyframes.rules';
+import { clampValue, interpolateValue } from '../../../platform/interpolation.rules';
 import { formatLocalDate, toLocalDate } from '../../../platform/local-date.rules';
-import { clampValue, getDistance, interpolateValue } from '../../hands-on/geometry.rules';
+import { getDistance } from '../../../platform/point.rules';
 import type { Ephemeris } from '../../solar-system/ephemeris/position.rules';
 import { PROBE_DATA_DATE } from '../probes.repository';
 import { getTrajectory } from '../probes.rules';

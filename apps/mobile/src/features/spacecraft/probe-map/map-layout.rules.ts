@@ -1,5 +1,6 @@
 import type { GlobeView } from '../../../components/scene/globe-projection.rules';
-import { clampValue, getPolarPoint, type Point } from '../../hands-on/geometry.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
+import { getPolarPoint, type Point } from '../../../platform/point.rules';
 import { getBodyPoint, MAP_UNITS_PER_AU } from './map-projection.rules';
 import type { MapCamera, MapModel } from './probe-map.types';
 
@@ -34,7 +35,7 @@ type UnlabeledBody = Point & { scale: number; isVisible: boolean; label: Point; 
 type BodyLayout = UnlabeledBody & { hasLabel: boolean };
 
 /** The point is the center of the pin's picture, and `anchor` is the probe's position. */
-type PinLayout = Point & { anchor: Point; label: Point; hasDot: boolean; isVisible: boolean; hasLabel: boolean };
+type PinLayout = Point & { anchor: Point; label: Point; hasDot: boolean; isVisible: boolean };
 
 export type MapLayout = {
   /** Points per map unit. */
@@ -81,7 +82,7 @@ function layOutPins({ camera, disc, pins }: MapView, sun: Point, scale: number):
     const isVisible =
       hasDot && isBelowControls && [point, label].every((part) => isClear(part, shownPoints, PIN_SPACING));
     if (isVisible) shownPoints.push(point, label);
-    return { ...point, anchor, label, hasDot, isVisible, hasLabel: isVisible };
+    return { ...point, anchor, label, hasDot, isVisible };
   });
 }
 

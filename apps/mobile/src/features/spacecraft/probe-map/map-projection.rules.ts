@@ -1,13 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { getPolarPoint, type Point } from '../../hands-on/geometry.rules';
-import { getPositionAu, KM_PER_AU, type Ephemeris } from '../../solar-system/ephemeris/position.rules';
-import { getLength, type Vector } from '../../solar-system/ephemeris/vector.rules';
+import { KM_PER_AU } from '../../../platform/astronomy.constants';
+import { getPolarPoint, ORIGIN, type Point } from '../../../platform/point.rules';
+import { getLength, type Vector } from '../../../platform/vector.rules';
+import { getPositionAu, type Ephemeris } from '../../solar-system/ephemeris/position.rules';
 import type { BodyId } from '../../solar-system/solar-system.types';
 import { toDay } from '../../solar-system/timeline.rules';
 
 export const KILOMETERS_PER_MAP_UNIT = 1e6;
 export const MAP_UNITS_PER_AU = KM_PER_AU / KILOMETERS_PER_MAP_UNIT;
-export const ORIGIN = { x: 0, y: 0 };
 const UNIX_EPOCH_DAY = toDay(new Date(0));
 
 /** The map is seen from the north, and its y axis points down the screen. */

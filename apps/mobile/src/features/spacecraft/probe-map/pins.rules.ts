@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../hands-on/geometry.rules';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 import { getProbePosition } from '../probes.rules';
 import type { Probe } from '../spacecraft.types';
 import type { MapPin } from './map-layout.rules';

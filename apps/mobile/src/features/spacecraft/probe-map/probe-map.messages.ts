@@ -34,12 +34,3 @@ export const probeMapMessages = {
 export function formatUtcDate(timeMs: number): string {
   return formatLocalDate(new Date(timeMs).toISOString().slice(0, 10));
 }
-
-/** "5 sec", "12 min 30 sec", "24 hr 3 min". */
-export function formatSignalTime(seconds: number): string {
-  const wholeSeconds = Math.round(seconds);
-  const wholeMinutes = Math.floor(wholeSeconds / 60);
-  if (wholeMinutes === 0) return `${wholeSeconds} sec`;
-  if (wholeMinutes < 60) return `${wholeMinutes} min ${wholeSeconds % 60} sec`;
-  return `${Math.floor(wholeMinutes / 60)} hr ${wholeMinutes % 60} min`;
-}

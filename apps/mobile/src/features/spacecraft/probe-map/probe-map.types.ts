@@ -1,4 +1,4 @@
-import type { Point } from '../../hands-on/geometry.rules';
+import type { Point } from '../../../platform/point.rules';
 import type { Ephemeris } from '../../solar-system/ephemeris/position.rules';
 import type { BodyId } from '../../solar-system/solar-system.types';
 import type { Probe, Trajectory } from '../spacecraft.types';

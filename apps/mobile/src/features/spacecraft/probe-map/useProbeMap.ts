@@ -1,12 +1,6 @@
-import { useIsReducedMotion } from '@orbitling/ui';
 import { useState } from 'react';
-import {
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-  type DerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimateValue } from '../../../components/scene/useAnimateValue';
 import { useNow } from '../../../platform/useNow';
 import { useRecordDiscovery } from '../../progress/useRecordActivity';
 import type { Probe } from '../spacecraft.types';
@@ -17,7 +11,7 @@ import { getBodyPoint } from './map-projection.rules';
 import type { Journey, JourneyFrame, MapCamera, MapModel } from './probe-map.types';
 import { useReplay, type Replay } from './useReplay';
 
-const CAMERA_MOVE_MS = 900;
+const CAMERA_TIMING = { duration: 900 };
 
 export type ProbeMap = {
   now: Date;
@@ -36,7 +30,7 @@ export type ProbeMap = {
 
 export function useProbeMap(): ProbeMap {
   const now = useNow();
-  const isReducedMotion = useIsReducedMotion();
+  const animateValue = useAnimateValue();
   const recordDiscovery = useRecordDiscovery('probes');
   const [journey, setJourney] = useState<Journey | null>(null);
   const replay = useReplay(journey?.samples.length ?? 0, journey?.initialIndex ?? 0);
@@ -52,14 +46,10 @@ export function useProbeMap(): ProbeMap {
     blendCameras(startCamera.get(), frame.get()?.camera ?? getOverviewCamera(zoom.get(), earth), moveFraction.get()),
   );
 
-  function moveValue(value: SharedValue<number>, target: number): void {
-    value.set(isReducedMotion ? target : withTiming(target, { duration: CAMERA_MOVE_MS }));
-  }
-
   function onSelectStop(index: number): void {
     startCamera.set(camera.get());
     moveFraction.set(0);
-    moveValue(moveFraction, 1);
+    animateValue(moveFraction, 1, CAMERA_TIMING);
     replay.onSeek(index);
   }
 
@@ -80,6 +70,6 @@ export function useProbeMap(): ProbeMap {
     camera,
     onSelectProbe,
     onSelectStop,
-    onStepZoom: (direction) => moveValue(zoom, getNextZoom(zoom.get(), direction)),
+    onStepZoom: (direction) => animateValue(zoom, getNextZoom(zoom.get(), direction), CAMERA_TIMING),
   };
 }

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useDerivedValue, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useSceneFrame } from '../../../components/scene/useSceneFrame';
-import { clampValue } from '../../hands-on/geometry.rules';
+import { clampValue } from '../../../platform/interpolation.rules';
 
 const SAMPLES_PER_SECOND = 20;
 const MIN_DURATION_SECONDS = 14;

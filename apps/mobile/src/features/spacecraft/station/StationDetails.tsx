@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance, formatSpeed } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -22,9 +21,7 @@ export function StationDetails({ fix, status }: { fix: StationFix; status: React
 
   return (
     <>
-      <PanelHeading title={title} detail={messages.name}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={title} detail={messages.name} readAloud={readAloud} />
       <Row gap="x2" isWrapping>
         {status}
         {fix.visibility && <Pill size="small" color="reading" text={messages.visibility[fix.visibility]} />}

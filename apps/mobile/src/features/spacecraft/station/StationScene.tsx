@@ -4,11 +4,11 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { useMemo, type ReactElement } from 'react';
 import { EarthScene } from '../../../components/scene/EarthScene';
 import { GlobeMarker } from '../../../components/scene/GlobeMarker';
+import { Sprite } from '../../../components/scene/Sprite';
 import { getSubsolarPoint } from '../../../components/scene/subsolar-point.rules';
+import type { GlobeCamera } from '../../../components/scene/useGlobeCamera';
+import { useSceneDisc } from '../../../components/scene/useSceneDisc';
 import { useNow } from '../../../platform/useNow';
-import type { GlobeCamera } from '../../moon/map/useGlobeCamera';
-import { useMoonDisc } from '../../moon/useMoonDisc';
-import { Sprite } from '../../rocket-lab/drawing/Sprite';
 import type { StationFixes } from '../spacecraft.schema';
 import { getStationOrbit, ORBIT_RADIUS_RATIO } from './orbit.rules';
 import { stationMessages as messages } from './station.messages';
@@ -25,7 +25,7 @@ export function StationScene({ size, camera, fixes, isLive }: StationSceneProps)
   const now = useNow();
   const orbit = useMemo(() => fixes && getStationOrbit(fixes), [fixes]);
   const point = useStationPoint(fixes?.latest, orbit, isLive);
-  const radius = Math.min(useMoonDisc(size).radius * MARKER_RADIUS_RATIO, MAX_MARKER_RADIUS);
+  const radius = Math.min(useSceneDisc(size).radius * MARKER_RADIUS_RATIO, MAX_MARKER_RADIUS);
 
   return (
     <EarthScene

@@ -1,28 +1,34 @@
 import {
-  getDotProduct,
   projectSurfacePoint,
   toGlobeVector,
   toSurfacePoint,
-  type GlobeVector,
   type GlobeView,
   type SurfacePoint,
 } from '../../../components/scene/globe-projection.rules';
-import type { Point } from '../../hands-on/geometry.rules';
-import { wrapDegrees } from '../../observer-location/sky-rotation.rules';
-import { addScaledVector, getCrossProduct, resizeVector, scaleVector } from '../../solar-system/ephemeris/vector.rules';
+import { FULL_TURN, wrapDegrees } from '../../../platform/angle.rules';
+import { SIDEREAL_DAY_SECONDS } from '../../../platform/astronomy.constants';
+import type { Point } from '../../../platform/point.rules';
+import {
+  addScaledVector,
+  getCrossProduct,
+  getDotProduct,
+  resizeVector,
+  scaleVector,
+  type Vector,
+} from '../../../platform/vector.rules';
 import type { StationFixes } from '../spacecraft.schema';
 
 /** The station's distance from Earth's center, in Earth radii. */
 export const ORBIT_RADIUS_RATIO = 1.066;
 /** One orbit takes 92.9 minutes. */
-const ORBIT_RADIANS_PER_SECOND = (2 * Math.PI) / 5574;
-const EARTH_DEGREES_PER_SECOND = 360 / 86_164;
+const ORBIT_RADIANS_PER_SECOND = FULL_TURN / 5574;
+const EARTH_DEGREES_PER_SECOND = 360 / SIDEREAL_DAY_SECONDS;
 const MAX_FIX_GAP_SECONDS = 30 * 60;
 const MAX_SPEED_ERROR = 0.3;
 const TRACK_STEP_SECONDS = 45;
 
 /** A circular orbit: the unit position and direction of travel, in Earth's frame at the time of the latest fix. */
-export type StationOrbit = { position: GlobeVector; direction: GlobeVector };
+export type StationOrbit = { position: Vector; direction: Vector };
 
 /** `null` unless the two fixes are close in time, and as far apart as the station flies in that time. */
 export function getStationOrbit({ latest, previous }: StationFixes): StationOrbit | null {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useGlobeCamera, type GlobeCamera } from '../../../components/scene/useGlobeCamera';
 import { useFeed, type FeedState } from '../../feeds/useFeed';
-import { useGlobeCamera, type GlobeCamera } from '../../moon/map/useGlobeCamera';
 import type { StationFixes } from '../spacecraft.schema';
 import { STATION_FEED } from './station.client';
 

@@ -1,8 +1,9 @@
 import { useIsReducedMotion } from '@orbitling/ui';
 import { useCallback, useEffect } from 'react';
-import { clamp, useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import type { SurfacePoint } from '../../../components/scene/globe-projection.rules';
 import { useSceneFrame } from '../../../components/scene/useSceneFrame';
+import { clampValue } from '../../../platform/interpolation.rules';
 import type { StationFix } from '../spacecraft.schema';
 import { getGroundPoint, type StationOrbit } from './orbit.rules';
 
@@ -33,7 +34,7 @@ export function useStationPoint(
   useSceneFrame(advanceTime, isLive && orbit !== null && !isReducedMotion);
 
   const offsetSeconds = useDerivedValue(() => {
-    const seconds = clamp(shownTimestamp.get() - timestamp, 0, MAX_PREDICTION_SECONDS);
+    const seconds = clampValue(shownTimestamp.get() - timestamp, 0, MAX_PREDICTION_SECONDS);
     return Math.round(seconds * REDRAWS_PER_SECOND) / REDRAWS_PER_SECOND;
   });
   return useDerivedValue(() => (orbit ? getGroundPoint(orbit, offsetSeconds.get()) : { latitude, longitude }));

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'r
 import Svg, { Circle, Path } from 'react-native-svg';
 import { formatLength } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
-import { getBearing, getDistance } from '../compass.rules';
+import { getBearing, getGroundDistance } from '../compass.rules';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
 import type { SurfaceObject, Walker } from '../surface-walk.types';
 
@@ -17,7 +17,7 @@ type CompassProps = { walker: SharedValue<Walker>; target: SurfaceObject; onPres
 /** The labels lie over the button, because `AnimatedText` is a text field and must not be nested in a control. */
 export function Compass({ walker, target, onPress }: CompassProps): ReactElement {
   const { unitSystem } = usePreferences();
-  const distance = useDerivedValue(() => formatLength(Math.round(getDistance(walker.get(), target)), unitSystem));
+  const distance = useDerivedValue(() => formatLength(Math.round(getGroundDistance(walker.get(), target)), unitSystem));
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${(getBearing(walker.get(), target) - walker.get().heading).toFixed(3)}rad` }],
   }));

@@ -1,9 +1,9 @@
-import { Callout, colors, ListRow, Row, Sheet, Stack, StatRow, Text } from '@orbitling/ui';
+import { Callout, colors, ListRow, Sheet, StatRow, Text } from '@orbitling/ui';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink, RowThumbnail } from '../../../components/LessonLink';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { StoryRow } from '../../../components/scene/StoryRow';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatTemperature } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -37,12 +37,9 @@ export function GuideSheet({ world, target, onSelectObject, onClose }: GuideShee
 
   return (
     <Sheet title={world.name} closeLabel={messages.close} onClose={onClose}>
-      <Row align="flex-start">
-        <Stack isFlexible>
-          <Text color="reading">{description}</Text>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <StoryRow readAloud={readAloud} align="flex-start">
+        <Text color="reading">{description}</Text>
+      </StoryRow>
       <StatRow stats={stats} />
       <Text variant="heading" role="heading">
         {messages.thingsToFind}

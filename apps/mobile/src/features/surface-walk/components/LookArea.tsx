@@ -1,7 +1,7 @@
 import type { Size } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
+import { GestureArea } from '../../../components/scene/GestureArea';
 import { getFocalLength } from '../scene/camera.rules';
 import type { WalkerValues } from '../useWalker';
 import { turnWalker } from '../walker.rules';
@@ -20,11 +20,5 @@ export function LookArea({ size, walker, pressedKeys, children }: LookAreaProps)
     .onChange(({ changeX, changeY }) =>
       walker.set(turnWalker(walker.get(), (-TURN_GAIN * changeX) / focalLength, changeY / focalLength)),
     );
-  return (
-    <GestureDetector gesture={drag}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {children}
-      </View>
-    </GestureDetector>
-  );
+  return <GestureArea gesture={drag}>{children}</GestureArea>;
 }

@@ -1,10 +1,10 @@
-import { Button, radii, Row, Sheet, spacing, Stack, Text, useAnnouncement, useLayout } from '@orbitling/ui';
+import { Button, radii, Sheet, spacing, Text, useAnnouncement, useLayout } from '@orbitling/ui';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
+import { StoryRow } from '../../../components/scene/StoryRow';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { SCENERY } from '../scene/scenery.constants';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
@@ -39,14 +39,11 @@ export function ObjectSheet({ world, object, onClose }: ObjectSheetProps): React
           <FoundStars world={world} />
         </FloatingLabel>
       </LinearGradient>
-      <Row align="flex-start">
-        <Stack isFlexible>
-          <Text variant={isCompact ? 'body' : 'reading'} color="reading">
-            {object.fact}
-          </Text>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <StoryRow readAloud={readAloud} align="flex-start">
+        <Text variant={isCompact ? 'body' : 'reading'} color="reading">
+          {object.fact}
+        </Text>
+      </StoryRow>
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { getDistance } from '../compass.rules';
+import { getGroundDistance } from '../compass.rules';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
 import type { Walker } from '../surface-walk.types';
 import { useWalkProgress } from '../useWalkProgress';
@@ -16,7 +16,7 @@ const FADE_METERS = 5;
 export function WalkHint({ walker }: { walker: SharedValue<Walker> }): ReactElement | null {
   const { isFound } = useWalkProgress();
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(0, 1 - getDistance(START_WALKER, walker.get()) / FADE_METERS),
+    opacity: Math.max(0, 1 - getGroundDistance(START_WALKER, walker.get()) / FADE_METERS),
   }));
   if (WORLDS.some(({ objects }) => objects.some(isFound))) return null;
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { Point } from '../../../platform/point.rules';
 import { getPadInput } from '../controls.rules';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
 import type { WalkerValues } from '../useWalker';
@@ -17,7 +18,7 @@ const ARROW_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 
 /** A thumb stick: up and down walk, left and right turn. */
 export function WalkPad({ padInput, pressedKeys }: Pick<WalkerValues, 'padInput' | 'pressedKeys'>): ReactElement {
-  const followThumb = ({ x, y }: { x: number; y: number }): void => {
+  const followThumb = ({ x, y }: Point): void => {
     'worklet';
     padInput.set(getPadInput((x - PAD_SIZE / 2) / THUMB_TRAVEL, (y - PAD_SIZE / 2) / THUMB_TRAVEL));
   };

@@ -1,6 +1,5 @@
 import { TERRAIN_FORMAT } from '@orbitling/artwork';
 import {
-  createPicture,
   FilterMode,
   MipmapMode,
   Picture,
@@ -12,6 +11,8 @@ import {
 } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { recordPicture } from '../../../components/scene/picture-recording';
+import { compileShader, drawWithShader } from '../../../components/scene/shader-drawing';
 import type { World } from '../surface-walk.types';
 import type { WorldAssets } from '../useWorldAssets';
 import type { Camera } from './camera.rules';
@@ -19,7 +20,7 @@ import { SCENERY } from './scenery.constants';
 import { TERRAIN_SHADER_SOURCE } from './terrain-shader.constants';
 import { getSceneryUniforms, getTerrainUniforms } from './uniforms.rules';
 
-const TERRAIN_SHADER = Skia.RuntimeEffect.Make(TERRAIN_SHADER_SOURCE);
+const TERRAIN_SHADER = compileShader(TERRAIN_SHADER_SOURCE);
 
 type TerrainLayerProps = { world: World; assets: WorldAssets; camera: DerivedValue<Camera> };
 
@@ -41,15 +42,10 @@ export function TerrainLayer({ world: { id, objects }, assets, camera }: Terrain
     [spriteImages, terrainImage],
   );
   const picture = useDerivedValue(() =>
-    createPicture((canvas) => {
-      if (!TERRAIN_SHADER) return;
+    recordPicture((canvas) => {
       const uniforms = { ...fixedUniforms, ...getTerrainUniforms(camera.get(), terrain, objects) };
       const shader = TERRAIN_SHADER.makeShaderWithChildren(processUniforms(TERRAIN_SHADER, uniforms), imageShaders);
-      const paint = Skia.Paint();
-      paint.setShader(shader);
-      canvas.drawPaint(paint);
-      paint.dispose();
-      shader.dispose();
+      drawWithShader(shader, (paint) => canvas.drawPaint(paint));
     }),
   );
   return <Picture picture={picture} />;

@@ -1,9 +1,8 @@
 import type { Size } from '@orbitling/ui';
+import { getDotProduct, type Vector } from '../../../platform/vector.rules';
 import { getGroundHeight } from '../height-map.rules';
 import type { HeightMap, SurfaceObject, Walker } from '../surface-walk.types';
 import type { SkyPosition } from './scenery.constants';
-
-type Vector = [x: number, y: number, z: number];
 
 /** The fields are also the camera uniforms of both shaders. `center` and `focalLength` are in canvas points. */
 export type Camera = {
@@ -56,14 +55,13 @@ export function getCamera(walker: Walker, heightMap: HeightMap, size: Size): Cam
 }
 
 /** Projects an offset from the eye. What is behind the camera lands far off screen. */
-export function projectOffset({ right, up, forward, center, focalLength }: Camera, [x, y, z]: Vector): Projection {
+export function projectOffset({ right, up, forward, center, focalLength }: Camera, offset: Vector): Projection {
   'worklet';
-  const getComponent = (axis: Vector): number => axis[0] * x + axis[1] * y + axis[2] * z;
-  const depth = getComponent(forward);
+  const depth = getDotProduct(offset, forward);
   if (depth < MIN_DEPTH) return OFF_SCREEN;
   return {
-    x: center[0] + (getComponent(right) * focalLength) / depth,
-    y: center[1] - (getComponent(up) * focalLength) / depth,
+    x: center[0] + (getDotProduct(offset, right) * focalLength) / depth,
+    y: center[1] - (getDotProduct(offset, up) * focalLength) / depth,
     depth,
   };
 }

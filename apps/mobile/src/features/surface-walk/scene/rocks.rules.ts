@@ -1,4 +1,4 @@
-import { getDistance } from '../compass.rules';
+import { getGroundDistance } from '../compass.rules';
 import { getGroundHeight } from '../height-map.rules';
 import type { Terrain } from '../surface-walk.types';
 import type { Camera } from './camera.rules';
@@ -31,7 +31,7 @@ export function getVisibleRocks({ eye, forward }: Camera, { heightMap, liquidLev
       const seed = column * 91.7 + row * 47.3 + getGroundHeight(heightMap, { x: column, z: row });
       const point = { x: (column + hashSeed(seed)) * CELL_METERS, z: (row + hashSeed(seed + 1)) * CELL_METERS };
       const height = getGroundHeight(heightMap, point);
-      const growth = Math.min(1, (VISIBLE_METERS - getDistance(viewpoint, point)) / GROWTH_METERS);
+      const growth = Math.min(1, (VISIBLE_METERS - getGroundDistance(viewpoint, point)) / GROWTH_METERS);
       const isInFront = (point.x - viewpoint.x) * forward[0] + (point.z - viewpoint.z) * forward[2] > -1;
       if (isInFront && growth > 0 && height >= liquidLevel)
         values.push(point.x, height, point.z, (0.35 + 0.65 * hashSeed(seed + 2)) * growth);

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { usePreferences } from '../../settings/usePreferences';
 import { compareSize, describeSize } from '../size-text.rules';
@@ -17,9 +16,7 @@ export function ObjectDetails({ object }: { object: ScaleObject }): ReactElement
   useAnnouncement(spokenParts.join('. '));
   return (
     <>
-      <PanelHeading title={object.name} detail={size}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={object.name} detail={size} readAloud={readAloud} />
       <Stack gap="x1">
         <Text variant="bodyStrong" color="primary">
           {comparison}

@@ -1,7 +1,6 @@
 import { Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { universeScaleMessages as messages } from '../universe-scale.messages';
 import type { Region } from '../universe-scale.types';
@@ -10,9 +9,7 @@ export function RegionDetails({ region: { title, description } }: { region: Regi
   const readAloud = useReadAloud([title, description], { isRequestOnly: true });
   return (
     <>
-      <PanelHeading title={title} detail={messages.hint}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={title} detail={messages.hint} readAloud={readAloud} />
       <Text color="reading">{description}</Text>
     </>
   );

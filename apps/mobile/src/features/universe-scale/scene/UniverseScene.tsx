@@ -1,11 +1,11 @@
 import { fontSources, radii, sizes, type Size } from '@orbitling/ui';
 import { Picture, useFont } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
+import { GestureArea } from '../../../components/scene/GestureArea';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
-import { useSceneTopInset } from '../../constellations/useSceneTopInset';
+import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { usePreferences } from '../../settings/usePreferences';
 import { OBJECTS } from '../catalog.rules';
 import { findTappedObject, projectObjects } from '../projection.rules';
@@ -62,15 +62,13 @@ export function UniverseScene({ width, height, model }: Size & { model: Universe
     });
 
   return (
-    <GestureDetector gesture={Gesture.Race(zoomGesture, tap)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <SceneCanvas description={messages.scene(selectedObject?.name ?? region.title)}>
-          <RegionBackdrop zoom={zoom} viewport={viewport} />
-          <Picture picture={objectsPicture} />
-          <TopShade width={width} height={topInset + sizes.touchTarget} />
-          <Picture picture={rulerPicture} />
-        </SceneCanvas>
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={Gesture.Race(zoomGesture, tap)}>
+      <SceneCanvas description={messages.scene(selectedObject?.name ?? region.title)}>
+        <RegionBackdrop zoom={zoom} viewport={viewport} />
+        <Picture picture={objectsPicture} />
+        <TopShade width={width} height={topInset + sizes.touchTarget} />
+        <Picture picture={rulerPicture} />
+      </SceneCanvas>
+    </GestureArea>
   );
 }

@@ -1,8 +1,10 @@
 import { colors } from '@orbitling/ui';
 import { Skia, type SkFont, type SkRect } from '@shopify/react-native-skia';
+import type { Box } from '../../../components/scene/box.rules';
+import { measureTextWidth } from '../../../components/scene/text-metrics';
 import { formatNumber } from '../../../platform/number-format.rules';
+import type { Point } from '../../../platform/point.rules';
 import { universeScaleMessages } from '../universe-scale.messages';
-import type { Box, Point } from '../universe-scale.types';
 import type { DrawingContext } from './drawing-context';
 
 /** Text scales down from this size, at which glyph widths rounded to whole pixels keep an even spacing. */
@@ -38,12 +40,10 @@ export function getPowerRuns(sizeMeters: number, fontSize: number): TextRun[] {
 
 export function measureRuns(font: SkFont, runs: readonly TextRun[]): number {
   'worklet';
-  let width = 0;
-  for (const { text, fontSize } of runs) {
-    for (const glyphWidth of font.getGlyphWidths(font.getGlyphIDs(text)))
-      width += glyphWidth * (fontSize / BASE_FONT_SIZE);
-  }
-  return width;
+  return runs.reduce(
+    (width, { text, fontSize }) => width + measureTextWidth(text, font) * (fontSize / BASE_FONT_SIZE),
+    0,
+  );
 }
 
 /** `anchor` is the center of the baseline. */

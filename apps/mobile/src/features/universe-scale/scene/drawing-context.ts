@@ -1,12 +1,5 @@
-import {
-  createPicture,
-  Skia,
-  StrokeCap,
-  type SkCanvas,
-  type SkFont,
-  type SkPaint,
-  type SkPicture,
-} from '@shopify/react-native-skia';
+import { Skia, StrokeCap, type SkCanvas, type SkFont, type SkPaint, type SkPicture } from '@shopify/react-native-skia';
+import { recordPicture } from '../../../components/scene/picture-recording';
 import type { Camera, Viewport } from '../universe-scale.types';
 
 /** Each drawing function sets the properties of `paint` that it needs. */
@@ -20,7 +13,7 @@ export function recordFrame(
   drawFrame: (context: DrawingContext) => void,
 ): SkPicture {
   'worklet';
-  return createPicture((canvas) => {
+  return recordPicture((canvas) => {
     if (!font) return;
     const paint = Skia.Paint();
     paint.setStrokeCap(StrokeCap.Round);

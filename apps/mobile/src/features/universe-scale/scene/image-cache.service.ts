@@ -4,7 +4,7 @@ import type { ScaleObject } from '../universe-scale.types';
 /** Powers of ten around the zoom: the visible sizes, plus a margin in which an image loads before it appears. */
 const NEARBY_RANGE = { below: 3.2, above: 1.6 };
 
-export type ImagesByAsset<Image> = Partial<Record<string, Image>>;
+type ImagesByAsset<Image> = Partial<Record<string, Image>>;
 
 export function listNearbyAssets(objects: readonly ScaleObject[], zoom: number): string[] {
   return objects

@@ -1,7 +1,9 @@
 import { colors } from '@orbitling/ui';
 import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import type { SceneImages } from '../../../components/scene/useSceneImages';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
 import { getLongerSide } from '../placement.rules';
-import { getMeasuredLength, getPictureBox, getRampFraction, isMeasuredVertically } from '../projection.rules';
+import { getMeasuredLength, getPictureBox, isMeasuredVertically } from '../projection.rules';
 import { LABEL_FONT_RATIO } from '../universe-scale.constants';
 import type { Sprite } from '../universe-scale.types';
 import {
@@ -14,7 +16,6 @@ import {
   toRect,
 } from './annotation-drawing';
 import type { DrawingContext } from './drawing-context';
-import type { ImagesByAsset } from './image-cache.service';
 
 const UNSELECTED_OPACITY = 0.55;
 const LOADING_OPACITY = 0.12;
@@ -43,7 +44,7 @@ function drawPicture(context: DrawingContext, sprite: Sprite, image: SkImage | u
 function drawName(context: DrawingContext, { object, box, opacity }: Sprite): void {
   'worklet';
   const fontSize = Math.min(getLongerSide(box) * LABEL_FONT_RATIO, MAXIMUM_LABEL_FONT_SIZE);
-  const labelOpacity = opacity * getRampFraction(fontSize, LABEL_FADE_FONT_SIZES);
+  const labelOpacity = opacity * getRangeFraction(fontSize, LABEL_FADE_FONT_SIZES.start, LABEL_FADE_FONT_SIZES.end);
   if (labelOpacity === 0) return;
   setColor(context, colors.foreground.default, labelOpacity);
   drawRuns(context, [{ text: object.name, fontSize }], { x: box.x, y: box.y + box.height / 2 + fontSize * 1.25 });
@@ -75,7 +76,7 @@ function drawMeasurement(context: DrawingContext, sprite: Sprite): void {
 export function drawObjects(
   context: DrawingContext,
   sprites: readonly Sprite[],
-  images: ImagesByAsset<SkImage>,
+  images: SceneImages,
   selectedId: string | undefined,
 ): void {
   'worklet';

@@ -1,7 +1,10 @@
 import { colors, sizes } from '@orbitling/ui';
 import { PaintStyle, PointMode } from '@shopify/react-native-skia';
+import { FULL_TURN } from '../../../platform/angle.rules';
+import { getRangeFraction } from '../../../platform/interpolation.rules';
+import { getPolarPoint, ORIGIN } from '../../../platform/point.rules';
 import { createSeededRandom } from '../../../platform/random.rules';
-import { getRampFraction, getRuler } from '../projection.rules';
+import { getRuler } from '../projection.rules';
 import { drawDimensionLine, drawPill, drawRuns, getPowerRuns, setColor } from './annotation-drawing';
 import type { DrawingContext } from './drawing-context';
 
@@ -21,8 +24,7 @@ const random = createSeededRandom('universe-scale-specks');
 /** Between a ring of diameter 1 and the next ring. */
 const SPECKS = Array.from({ length: 90 }, () => {
   const radius = 10 ** random() / 2;
-  const angleRadians = random() * 2 * Math.PI;
-  return { x: radius * Math.cos(angleRadians), y: radius * Math.sin(angleRadians) };
+  return getPolarPoint(ORIGIN, radius, random() * FULL_TURN);
 });
 
 /** One ring for each power of ten, with specks that make the zoom visible between objects. */
@@ -32,7 +34,7 @@ export function drawRings(context: DrawingContext): void {
   const { center, focusSize } = context.viewport;
   for (const exponentOffset of [-1, 0, 1]) {
     const diameter = focusSize * 10 ** (Math.floor(camera.zoom) + exponentOffset - camera.zoom);
-    const opacity = getRampFraction(diameter, RING_FADE_DIAMETERS);
+    const opacity = getRangeFraction(diameter, RING_FADE_DIAMETERS.start, RING_FADE_DIAMETERS.end);
     canvas.save();
     canvas.translate(center.x - camera.offsetX * focusSize, center.y - camera.offsetY * focusSize);
     paint.setStrokeWidth(2);

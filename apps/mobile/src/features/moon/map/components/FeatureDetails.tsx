@@ -2,7 +2,6 @@ import { ListGroup, SectionTitle, Text, useAnnouncement } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { LessonLink } from '../../../../components/LessonLink';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
-import { ReadAloudButton } from '../../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
 import { getNearbyFeatures, type MoonFeature } from '../moon-features.repository';
 import { KIND_APPEARANCES } from '../moon-map.constants';
@@ -22,9 +21,7 @@ export function FeatureDetails({ feature, visitedIds, onSelectFeature }: Feature
   useAnnouncement(feature.name);
   return (
     <>
-      <PanelHeading title={feature.name} detail={feature.detail}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={feature.name} detail={feature.detail} readAloud={readAloud} />
       <Text color="reading">{feature.story}</Text>
       <ListGroup>
         <LessonLink lessonId={KIND_APPEARANCES[feature.kind].lessonId} />

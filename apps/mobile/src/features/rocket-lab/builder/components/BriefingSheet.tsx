@@ -5,7 +5,6 @@ import { commonMessages } from '../../../../components/common.messages';
 import { Illustration } from '../../../../components/Illustration';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
 import { ScoreStars } from '../../../../components/ScoreStars';
-import { ReadAloudButton } from '../../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
 import { formatMass } from '../../../settings/units.rules';
 import { usePreferences } from '../../../settings/usePreferences';
@@ -27,9 +26,7 @@ export function BriefingSheet({ mission, onClose }: { mission: Mission; onClose:
       footer={<Button label={messages.startBuilding} onPress={onClose} />}
     >
       <Illustration asset={getMissionAsset(mission)} aspectRatio={1.7} style={styles.picture} />
-      <PanelHeading title={formatGoal(goal, unitSystem)} detail={messages.goal}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
+      <PanelHeading title={formatGoal(goal, unitSystem)} detail={messages.goal} readAloud={readAloud} />
       <Text color="reading">{briefing}</Text>
       {starPayloadsKg.length > 0 && (
         <Text variant="captionStrong" color="muted">

@@ -3,10 +3,10 @@ import { Group } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { SceneCanvas } from '../../../../components/scene/SceneCanvas';
+import { Sprite } from '../../../../components/scene/Sprite';
 import { getStageShape, getStandingScale, NOZZLE_HEIGHT, type RocketPose } from '../../drawing/rocket-shape.rules';
 import { RocketDrawing, type RocketAppearance } from '../../drawing/RocketDrawing';
 import { SceneViewport } from '../../drawing/SceneViewport';
-import { Sprite } from '../../drawing/Sprite';
 import type { Design } from '../../rocket-lab.schema';
 import { builderMessages as messages } from '../builder.messages';
 

@@ -1,15 +1,14 @@
 import { Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { getRangeFraction } from '../../../hands-on/geometry.rules';
+import { Sprite } from '../../../../components/scene/Sprite';
+import { getRangeFraction, getSmoothStep } from '../../../../platform/interpolation.rules';
 import { PAINT_COLORS } from '../../design.constants';
 import { ROCKET_COLORS } from '../../drawing/drawing.constants';
 import { getStageShape, NOZZLE_HEIGHT } from '../../drawing/rocket-shape.rules';
 import type { RocketAppearance } from '../../drawing/RocketDrawing';
-import { Sprite } from '../../drawing/Sprite';
 import { StageDrawing } from '../../drawing/StageDrawing';
 import { BOOSTER_SECONDS } from '../flight.constants';
-import { getSmoothStep } from '../scene-frame.rules';
 import { Flame } from './Flame';
 import type { FrameProps } from './frame-props.types';
 

@@ -1,7 +1,7 @@
 import { Group } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { Sprite } from '../../drawing/Sprite';
+import { Sprite } from '../../../../components/scene/Sprite';
 import type { FrameProps } from './frame-props.types';
 
 /** A flickering flame that points down from the origin. A `size` of 1 fits nozzles that are 40 units wide. */

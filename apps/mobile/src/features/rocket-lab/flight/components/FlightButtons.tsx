@@ -1,19 +1,26 @@
-import { Button, IconButton, Row, spacing } from '@orbitling/ui';
+import { Button, Row, spacing } from '@orbitling/ui';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PlayPauseButton } from '../../../../components/scene/PlayPauseButton';
 import { flightMessages as messages } from '../flight.messages';
 import type { FlightModel } from '../useFlight';
 
 export function FlightButtons({ model }: { model: FlightModel }): ReactElement {
   const { playback, hasStageButton, isTankEmpty } = model;
   const { isPaused, onTogglePause } = playback;
-  const toggle = isPaused ? { icon: PlayIcon, label: messages.play } : { icon: PauseIcon, label: messages.pause };
-  if (!isPaused && !hasStageButton) return <Button {...toggle} variant="secondary" onPress={onTogglePause} />;
+  if (!isPaused && !hasStageButton) {
+    return <Button icon={PauseIcon} label={messages.pause} variant="secondary" onPress={onTogglePause} />;
+  }
   return (
     <Row gap="x2" isWrapping>
-      <IconButton {...toggle} shape="square" weight="fill" onPress={onTogglePause} />
+      <PlayPauseButton
+        isPlaying={!isPaused}
+        playLabel={messages.play}
+        pauseLabel={messages.pause}
+        shape="square"
+        onPress={onTogglePause}
+      />
       {hasStageButton && (
         <Button
           label={messages.dropStage}

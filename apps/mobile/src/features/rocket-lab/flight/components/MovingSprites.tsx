@@ -1,7 +1,7 @@
 import { Group } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { SpriteImage, useSpriteImage } from '../../drawing/Sprite';
+import { SpriteImage, useSpriteImage } from '../../../../components/scene/Sprite';
 import type { SceneFrame } from '../scene-frame.rules';
 import type { PassingObject } from '../scenery.constants';
 import { getPassingPlacement, type Placement } from '../scenery.rules';

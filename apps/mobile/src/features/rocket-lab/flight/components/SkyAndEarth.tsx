@@ -2,9 +2,10 @@ import { Circle, ColorMatrix, Group, LinearGradient, Rect } from '@shopify/react
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { TexturedGlobe } from '../../../../components/scene/TexturedGlobe';
-import type { Point } from '../../../hands-on/geometry.rules';
+import { getSmoothStep } from '../../../../platform/interpolation.rules';
+import type { Point } from '../../../../platform/point.rules';
 import { FLIGHT_UNITS } from '../flight.constants';
-import { getAirFraction, getSmoothStep } from '../scene-frame.rules';
+import { getAirFraction } from '../scene-frame.rules';
 import { getEarthView } from '../scenery.rules';
 import type { FrameProps } from './frame-props.types';
 

@@ -2,8 +2,8 @@ import { colors } from '@orbitling/ui';
 import { Group, Points } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
+import { getSmoothStep } from '../../../../platform/interpolation.rules';
 import { FLIGHT_UNITS } from '../flight.constants';
-import { getSmoothStep } from '../scene-frame.rules';
 import { getStreakPoints } from '../scenery.rules';
 import type { FrameProps } from './frame-props.types';
 

@@ -1,9 +1,9 @@
 import { Group } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
+import { Sprite } from '../../../../components/scene/Sprite';
 import { CARGO_ASSETS } from '../../design.constants';
 import { getStageShape, NOZZLE_HEIGHT } from '../../drawing/rocket-shape.rules';
-import { Sprite } from '../../drawing/Sprite';
 import type { CargoId } from '../../rocket-lab.schema';
 import { getRocketPlacement } from '../scene-frame.rules';
 import { TRAIL_PUFF_COUNT } from '../scenery.constants';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { Illustration } from '../../../../components/Illustration';
-import type { Point } from '../../../hands-on/geometry.rules';
+import type { Point } from '../../../../platform/point.rules';
 import { usePreferences } from '../../../settings/usePreferences';
 import { CARGO_ASSETS } from '../../design.constants';
 import { CHART_UNITS, createPathChart, type PathChart } from '../path-chart.rules';

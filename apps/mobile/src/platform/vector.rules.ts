@@ -30,3 +30,8 @@ export function resizeVector(vector: Vector, length: number): Vector {
 export function getCrossProduct([x1, y1, z1]: Vector, [x2, y2, z2]: Vector): Vector {
   return [y1 * z2 - z1 * y2, z1 * x2 - x1 * z2, x1 * y2 - y1 * x2];
 }
+
+export function getDotProduct(first: Vector, second: Vector): number {
+  'worklet';
+  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
+}

@@ -2,7 +2,7 @@ import { getImageSource } from '@orbitling/artwork';
 import { FilterMode, Image, MipmapMode, useImage, type SkImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+export const TRILINEAR_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 /** `x` and `y` are the center. Without `height`, the picture fits in a square. */
 type SpriteBounds = { x?: number; y?: number; width: number; height?: number };
@@ -19,7 +19,16 @@ export function SpriteImage({
   width,
   height = width,
 }: SpriteBounds & { image: SkImage | null }): ReactElement {
-  return <Image image={image} x={x - width / 2} y={y - height / 2} width={width} height={height} sampling={SAMPLING} />;
+  return (
+    <Image
+      image={image}
+      x={x - width / 2}
+      y={y - height / 2}
+      width={width}
+      height={height}
+      sampling={TRILINEAR_SAMPLING}
+    />
+  );
 }
 
 export function Sprite({ asset, ...bounds }: SpriteBounds & { asset: string }): ReactElement {

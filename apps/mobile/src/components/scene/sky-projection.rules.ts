@@ -1,13 +1,8 @@
-import {
-  getDotProduct,
-  getViewAxes,
-  toGlobeVector,
-  toSurfacePoint,
-} from '../../components/scene/globe-projection.rules';
-import type { SkyPosition } from '../observer-location/sky-position.rules';
-import type { Axes, Direction, Point, SkyFrame, SkyView } from './constellations.types';
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import type { Point } from '../../platform/point.rules';
+import { getDotProduct } from '../../platform/vector.rules';
+import { getViewAxes, toGlobeVector, toSurfacePoint } from './globe-projection.rules';
+import type { Axes, Direction, SkyFrame, SkyPosition, SkyView } from './sky-projection.types';
 
 /** The direction of the weighted sum of `directions`. A missing weight is 1. */
 export function blendDirections(directions: Direction[], weights: number[] = []): Direction {
@@ -24,12 +19,12 @@ export function blendDirections(directions: Direction[], weights: number[] = [])
 }
 
 /** The direction at a longitude and latitude of the coordinate system `axes`, in degrees. */
-export function getDirection(axes: Axes, longitude: number, latitude: number): Direction {
+export function getSkyDirection(axes: Axes, longitude: number, latitude: number): Direction {
   'worklet';
   return blendDirections(axes, toGlobeVector({ longitude, latitude }));
 }
 
-export function toSkyPosition(direction: Direction, [north, east, zenith]: Axes): SkyPosition {
+export function locateDirection(direction: Direction, [north, east, zenith]: Axes): SkyPosition {
   const { latitude, longitude } = toSurfacePoint([
     getDotProduct(direction, north),
     getDotProduct(direction, east),
@@ -52,9 +47,9 @@ export function createHorizonView(
 ): SkyView {
   'worklet';
   return {
-    right: getDirection(horizon, azimuth + 90, 0),
-    up: getDirection(horizon, azimuth, altitude + 90),
-    forward: getDirection(horizon, azimuth, altitude),
+    right: getSkyDirection(horizon, azimuth + 90, 0),
+    up: getSkyDirection(horizon, azimuth, altitude + 90),
+    forward: getSkyDirection(horizon, azimuth, altitude),
     scale,
     center,
   };
@@ -84,21 +79,4 @@ export function unprojectPoint(point: Point, view: SkyView): Direction {
   const x = (point.x - view.center.x) / view.scale;
   const y = (view.center.y - point.y) / view.scale;
   return blendDirections([view.right, view.up, view.forward], [2 * x, 2 * y, 1 - x * x - y * y]);
-}
-
-export function getDistance(first: Point, second: Point): number {
-  'worklet';
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-/** The candidate nearest to `point`, if one is within `maximumDistance`. */
-export function findNearest<Candidate extends Point>(
-  candidates: Candidate[],
-  point: Point,
-  maximumDistance: number,
-): Candidate | undefined {
-  'worklet';
-  return candidates
-    .filter((candidate) => getDistance(candidate, point) <= maximumDistance)
-    .sort((first, second) => getDistance(first, point) - getDistance(second, point))[0];
 }

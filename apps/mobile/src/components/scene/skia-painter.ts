@@ -1,4 +1,4 @@
-import { colors } from '@orbitling/ui';
+import { colors, fontSources } from '@orbitling/ui';
 import {
   FilterMode,
   MipmapMode,
@@ -6,21 +6,25 @@ import {
   Skia,
   StrokeCap,
   StrokeJoin,
+  useFont,
   type SkCanvas,
   type SkFont,
-  type SkImage,
   type SkPaint,
 } from '@shopify/react-native-skia';
-import { SCENE_UNITS } from '../../components/picture-layout.rules';
-import { RADIANS_PER_DEGREE } from './geometry.rules';
+import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
+import { SCENE_UNITS } from '../picture-layout.rules';
 import type { Painter, ShapeStyle } from './painter.types';
+import { measureTextWidth } from './text-metrics';
+import type { SceneImages } from './useSceneImages';
 
-export const LABEL_FONT_SIZE = 14;
+const LABEL_FONT_SIZE = 14;
 const LABEL_BOX = { height: 24, padding: 9, baselineY: 5 };
 const GLOW_LAYER_COUNT = 7;
 const DASH_INTERVALS = [4, 8];
 
-export type SceneImages = Partial<Record<string, SkImage>>;
+export function usePainterFont(): SkFont | null {
+  return useFont(fontSources.Lexend_600SemiBold, LABEL_FONT_SIZE);
+}
 
 function drawWithPaint(style: ShapeStyle, drawShape: (paint: SkPaint) => void): void {
   'worklet';
@@ -79,7 +83,7 @@ export function createSkiaPainter(canvas: SkCanvas, images: SceneImages, font: S
     drawLabel: (text, center, scale = 1) => {
       if (!font) return;
       const { height, padding, baselineY } = LABEL_BOX;
-      const textWidth = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+      const textWidth = measureTextWidth(text, font);
       const rect = { x: -textWidth / 2 - padding, y: -height / 2, width: textWidth + 2 * padding, height };
       canvas.save();
       canvas.translate(center.x, center.y);

@@ -1,4 +1,4 @@
-import type { Point } from './geometry.rules';
+import type { Point } from '../../platform/point.rules';
 
 /** A shape is filled unless it has a `strokeWidth`. */
 export type ShapeStyle = { color: string; opacity?: number; strokeWidth?: number; isDashed?: boolean };

@@ -1,12 +1,12 @@
 import { radii, sizes, spacing, type Size } from '@orbitling/ui';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { GlobeView } from '../../components/scene/globe-projection.rules';
+import type { GlobeView } from './globe-projection.rules';
+import { useSceneTopInset } from './useSceneTopInset';
 
 const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.x4;
 
 /** The largest disc that fits between a `SceneScreen`'s floating controls. */
-export function useMoonDisc({ width, height }: Size): Pick<GlobeView, 'centerX' | 'centerY' | 'radius'> {
-  const top = useSafeAreaInsets().top + CONTROL_ROW_HEIGHT;
+export function useSceneDisc({ width, height }: Size): Pick<GlobeView, 'centerX' | 'centerY' | 'radius'> {
+  const top = useSceneTopInset() + spacing.x2;
   const bottom = height - radii.sheet - CONTROL_ROW_HEIGHT;
   return {
     centerX: width / 2,

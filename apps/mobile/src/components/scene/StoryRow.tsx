@@ -1,0 +1,18 @@
+import { Row, Stack } from '@orbitling/ui';
+import type { ComponentProps, ReactElement } from 'react';
+import { ReadAloudButton } from '../../features/read-aloud/ReadAloudButton';
+import type { ReadAloud } from '../../features/read-aloud/useReadAloud';
+
+type StoryRowProps = Pick<ComponentProps<typeof Row>, 'align' | 'children'> & { readAloud: ReadAloud };
+
+/** Text with a read-aloud button beside it. */
+export function StoryRow({ readAloud, align, children }: StoryRowProps): ReactElement {
+  return (
+    <Row align={align}>
+      <Stack gap="x0_5" isFlexible>
+        {children}
+      </Stack>
+      <ReadAloudButton readAloud={readAloud} />
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+/** Of a `CanvasLabel`, in points. */
+export const LABEL_HEIGHT = 20;
