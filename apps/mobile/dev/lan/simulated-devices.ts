@@ -3,11 +3,12 @@ import { GameServer } from '../../src/features/multiplayer/host/game-server';
 import type { GameServices, PlayerIdentity } from '../../src/features/multiplayer/multiplayer.types';
 import { HostLocator } from '../../src/features/multiplayer/player/host-locator';
 import { PlayerSession } from '../../src/features/multiplayer/player/player-session';
-import type { Ticket } from '../../src/features/multiplayer/player/ticket.repository';
+import type { Ticket } from '../../src/features/multiplayer/player/ticket.schema';
 import { createTicket } from '../../src/features/multiplayer/player/ticket.rules';
 import type { PublicQuestion } from '../../src/features/multiplayer/protocol/game-message.schema';
 import type { Invitation } from '../../src/features/multiplayer/protocol/invitation.rules';
 import type { TextSocket } from '../../src/features/multiplayer/websocket/websocket.types';
+import type { Random } from '../../src/platform/random-source.types';
 
 const CORRECT_ANSWER_PROBABILITY = 0.55;
 const MIN_ANSWER_DELAY_MS = 1500;
@@ -23,21 +24,21 @@ export function startPlayer(device: GameServices, ticket: Ticket): PlayerSession
   return session;
 }
 
-function selectChoice({ prompt, choices }: PublicQuestion): number {
+function selectChoice({ prompt, choices }: PublicQuestion, random: Random): number {
   const source = getQuestions('mixed').find((question) => question.prompt === prompt);
   const correctIndex = choices.findIndex((choice) => choice === source?.choices[source.correctIndex]);
-  const isCorrect = correctIndex !== -1 && Math.random() < CORRECT_ANSWER_PROBABILITY;
-  return isCorrect ? correctIndex : Math.floor(Math.random() * choices.length);
+  const isCorrect = correctIndex !== -1 && random() < CORRECT_ANSWER_PROBABILITY;
+  return isCorrect ? correctIndex : Math.floor(random() * choices.length);
 }
 
 /** Makes `session` answer each question after a random delay. */
-export function answerAutomatically(session: PlayerSession): void {
+export function answerAutomatically(session: PlayerSession, random: Random): void {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   session.state.subscribe(({ snapshot }) => {
     clearTimeout(timeoutId);
     if (snapshot?.phase !== 'question' || !snapshot.isOpen) return;
-    const delayMs = MIN_ANSWER_DELAY_MS + Math.random() * (MAX_ANSWER_DELAY_MS - MIN_ANSWER_DELAY_MS);
-    timeoutId = setTimeout(() => session.submitAnswer(selectChoice(snapshot.question)), delayMs);
+    const delayMs = MIN_ANSWER_DELAY_MS + random() * (MAX_ANSWER_DELAY_MS - MIN_ANSWER_DELAY_MS);
+    timeoutId = setTimeout(() => session.submitAnswer(selectChoice(snapshot.question, random)), delayMs);
   });
 }
 

@@ -2,6 +2,7 @@ import { Chip, Row, SectionTitle, Stack, Text } from '@orbitling/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatQrText, type Invitation } from '../../src/features/multiplayer/protocol/invitation.rules';
 import { formatJoinCode } from '../../src/features/multiplayer/protocol/join-code.rules';
+import { createSeededRandom } from '../../src/platform/random.rules';
 import { APP_LAN } from '../lan/app-interface';
 import type { LinkConditions } from '../lan/lan';
 import { createLanDevice } from '../lan/lan-device';
@@ -18,7 +19,7 @@ function addPlayer(invitation: Invitation): void {
   const index = playerLinks.length % PLAYER_NAMES.length;
   playerLinks.push(device.conditions);
   const ticket = issueTicket(device, invitation, { name: PLAYER_NAMES[index] ?? '', avatarId: index + 1 });
-  answerAutomatically(startPlayer(device, ticket));
+  answerAutomatically(startPlayer(device, ticket), createSeededRandom(ticket.name));
 }
 
 function toggleNewestLink(): void {

@@ -6,14 +6,16 @@ import type { JoinProblem } from './player/player.rules';
 
 export type GameProblem = JoinProblem | 'no-wifi' | 'network-denied' | 'hosting-failed';
 
+/** The word joiner, U+2060, prevents a line break after the hyphen. */
+export const WI_FI = 'Wi-\u2060Fi';
+
 const ORDINAL_SUFFIXES = ['st', 'nd', 'rd'];
 
 export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description: string }> = {
   'not-found': { title: 'Game not found', description: "Compare your code with the one on the host's screen." },
   unreachable: {
     title: 'Game not found',
-    description:
-      "Check the code, and use the same Wi-Fi as the host. If this Wi-Fi blocks games, try a phone's hotspot or play on one device.",
+    description: `Check the code, and use the same ${WI_FI} as the host. If this ${WI_FI} blocks games, try a phone's hotspot or play on one device.`,
   },
   'lobby-full': {
     title: 'This game is full',
@@ -35,7 +37,7 @@ export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description:
   },
   'no-wifi': {
     title: 'No Wi-Fi',
-    description: "Connect every device to the same Wi-Fi or hotspot. It doesn't need the internet.",
+    description: `Connect every device to the same ${WI_FI} or hotspot. It doesn't need the internet.`,
   },
   'network-denied': {
     title: 'Local network is off',
@@ -44,7 +46,7 @@ export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description:
   },
   'hosting-failed': {
     title: "The game didn't open",
-    description: "This device can't host right now. Switch Wi-Fi off and on, then try again.",
+    description: `This device can't host right now. Switch ${WI_FI} off and on, then try again.`,
   },
 };
 
@@ -53,11 +55,11 @@ export const multiplayerMessages = {
   tagline: 'Who knows space best?',
   rules: 'Answer right and fast to win.',
   modes: {
-    host: { title: 'Host a game', detail: `Show the questions to up to ${MAX_PLAYER_COUNT} players on your Wi-Fi` },
+    host: { title: 'Host a game', detail: `Show the questions to up to ${MAX_PLAYER_COUNT} players on your ${WI_FI}` },
     join: { title: 'Join a game', detail: "Scan or type the code on the host's screen" },
-    oneDevice: { title: 'Play on one device', detail: 'Take turns as players or teams, with no Wi-Fi' },
+    oneDevice: { title: 'Play on one device', detail: `Take turns as players or teams, with no ${WI_FI}` },
   },
-  checkingNetwork: 'Checking your Wi-Fi',
+  checkingNetwork: `Checking your ${WI_FI}`,
   isHotspot: 'This device is the hotspot',
   topic: 'Topic',
   questions: 'Questions',

@@ -5,6 +5,9 @@ import { HostSession } from './host/host-session';
 import { PlayerSession } from './player/player-session';
 
 const GAME_COUNT = 1000;
+/** Small enough to stay far below the test timeout on a loaded machine. */
+const BATCH_SIZE = 100;
+const BATCH_START_INDEXES = Array.from({ length: GAME_COUNT / BATCH_SIZE }, (_, index) => index * BATCH_SIZE);
 const CODE = '2222222';
 const MATCH = createTestMatch();
 const CLOCK = { getMonotonicMs: () => Date.now() };
@@ -123,17 +126,20 @@ function calculateScore(playerId, { arrivals, openTimesMs }) {
   return score;
 }
 
-test(`every player of ${GAME_COUNT} seeded games with drops, duplicates, delays and rejoins sees the calculated scores`, () => {
-  for (let gameIndex = 0; gameIndex < GAME_COUNT; gameIndex += 1) {
-    const seed = `game-${gameIndex}`;
-    const { players, log } = playGame(seed);
-    const expectedScores = Object.fromEntries(players.map(({ id }) => [id, calculateScore(id, log)]));
+test.each(BATCH_START_INDEXES)(
+  `every player sees the calculated scores in the ${BATCH_SIZE} games from seed %i`,
+  (startIndex) => {
+    for (let gameIndex = startIndex; gameIndex < startIndex + BATCH_SIZE; gameIndex += 1) {
+      const seed = `game-${gameIndex}`;
+      const { players, log } = playGame(seed);
+      const expectedScores = Object.fromEntries(players.map(({ id }) => [id, calculateScore(id, log)]));
 
-    const results = players.map(({ session }) => {
-      const { phase, standings } = session.state.getState().snapshot;
-      return { seed, phase, scores: Object.fromEntries(standings.map(({ id, score }) => [id, score])) };
-    });
+      const results = players.map(({ session }) => {
+        const { phase, standings } = session.state.getState().snapshot;
+        return { seed, phase, scores: Object.fromEntries(standings.map(({ id, score }) => [id, score])) };
+      });
 
-    expect(results).toEqual(players.map(() => ({ seed, phase: 'podium', scores: expectedScores })));
-  }
-});
+      expect(results).toEqual(players.map(() => ({ seed, phase: 'podium', scores: expectedScores })));
+    }
+  },
+);

@@ -16,26 +16,34 @@ type TileFaceProps = { question: PublicQuestion; choiceIndex: number };
 
 function TileFace({ question: { choices, choiceImageAssets }, choiceIndex }: TileFaceProps): ReactElement {
   const scale = useStageScale();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isLargeText } = useLayout();
+  const isRow = isLandscape || isLargeText;
   const { icon: SymbolIcon, color } = getChoiceSymbol(choiceIndex);
   const imageAsset = choiceImageAssets?.[choiceIndex];
   const hasPicture = imageAsset !== undefined;
   const hasShortChoices = choices.every((choice) => choice.length <= MAX_SHORT_CHOICE_LENGTH);
   return (
-    <View style={[styles.face, isLandscape && styles.landscapeFace, { backgroundColor: colors.foreground[color] }]}>
+    <View
+      style={[
+        styles.face,
+        isRow && styles.rowFace,
+        isLandscape && styles.landscapeFace,
+        { backgroundColor: colors.foreground[color] },
+      ]}
+    >
       <View style={styles.watermark}>
         <SymbolIcon size={150 * scale} weight="fill" color={colors.foreground.default} />
       </View>
       <View style={styles.edge} />
-      <View style={hasPicture && !isLandscape && styles.cornerSymbol}>
+      <View style={hasPicture && !isRow && styles.cornerSymbol}>
         <SymbolIcon size={(hasPicture ? 28 : 42) * scale} weight="fill" color={colors.foreground.onPrimary} />
       </View>
       {hasPicture && (
         <View style={styles.pictureFrame}>
-          <Illustration asset={imageAsset} size={92 * scale} />
+          <Illustration asset={imageAsset} size={(isLargeText ? 64 : 92) * scale} />
         </View>
       )}
-      <StageText size={hasShortChoices ? 26 : 20} color="onPrimary" align={isLandscape ? 'left' : 'center'}>
+      <StageText size={hasShortChoices ? 26 : 20} color="onPrimary" align={isRow ? 'left' : 'center'}>
         {choices[choiceIndex]}
       </StageText>
     </View>
@@ -72,7 +80,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  landscapeFace: { flexDirection: 'row', justifyContent: 'flex-start', gap: spacing.x5, paddingHorizontal: spacing.x6 },
+  rowFace: { flexDirection: 'row', justifyContent: 'flex-start', gap: spacing.x2, paddingHorizontal: spacing.x3 },
+  landscapeFace: { gap: spacing.x5, paddingHorizontal: spacing.x6 },
   watermark: {
     position: 'absolute',
     right: -spacing.x10,

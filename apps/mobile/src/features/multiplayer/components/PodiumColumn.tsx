@@ -14,10 +14,10 @@ import { PlayerStatus } from './PlayerStatus';
 import { StageText } from './StageText';
 
 const RISE_DISTANCE = 80;
-const THIRD_STEP = { color: colors.foreground.streak, height: 76, avatarSize: 70, delayMs: 0 };
+const THIRD_STEP = { color: colors.foreground.streak, height: 96, avatarSize: 70, delayMs: 0 };
 const STEPS = [
-  { color: colors.foreground.primary, height: 140, avatarSize: 88, delayMs: 1000 },
-  { color: colors.foreground.muted, height: 104, avatarSize: 70, delayMs: 450 },
+  { color: colors.foreground.primary, height: 168, avatarSize: 88, delayMs: 1000 },
+  { color: colors.foreground.muted, height: 126, avatarSize: 70, delayMs: 450 },
   THIRD_STEP,
 ];
 
@@ -46,7 +46,7 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
       <Stack align="center" gap="x0_5">
         {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
         <PlayerAvatar player={standing} size={avatarSize * scale} />
-        <StageText variant="bodyStrong" size={16} align="center" maxFontSizeMultiplier={1.5}>
+        <StageText variant="bodyStrong" size={16} align="center" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {name}
         </StageText>
         <PlayerStatus isAway={isAway} isOwn={isOwn} />

@@ -6,6 +6,7 @@ import type { MatchSettings } from '../multiplayer.types';
 import type { Standing } from '../protocol/game-message.schema';
 import { isWinner } from '../scoring.rules';
 import { useFeedbackEffect } from '../useFeedbackEffect';
+import { NameHeading } from './NameHeading';
 import { PodiumColumn } from './PodiumColumn';
 import { StageText } from './StageText';
 import { StandingRow } from './StandingRow';
@@ -36,9 +37,7 @@ export function PodiumView({ settings, standings, ownPlayerId, footer }: PodiumV
           <StageText variant="captionStrong" size={13} color="primary" align="center">
             {messages.matchSummary(settings)}
           </StageText>
-          <StageText role="heading" variant="name" size={32} align="center">
-            {headline}
-          </StageText>
+          <NameHeading text={headline} />
           <Row gap="x2" align="flex-end" justify="center">
             {[second, first, third].map(
               (standing) =>

@@ -27,7 +27,7 @@ export function QuestionPreview({
   const scale = useStageScale();
   const label =
     questionNumber === questionCount ? messages.lastQuestion : quizMessages.progress(questionNumber, questionCount);
-  useAnnouncement(label);
+  useAnnouncement(`${label}. ${prompt}`);
   return (
     <CenteredStage>
       <Mascot pose="read" size={130 * scale} />

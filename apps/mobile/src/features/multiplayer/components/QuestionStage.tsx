@@ -14,6 +14,8 @@ import { StageText } from './StageText';
 
 const RING_SIZE = 72;
 const PICTURE_HEIGHT = 136;
+/** A longer prompt takes a smaller font size, which leaves room for all four answers. */
+const MAX_SHORT_PROMPT_LENGTH = 70;
 const GRID_ROWS = [
   [0, 1],
   [2, 3],
@@ -55,7 +57,7 @@ export function QuestionStage({ question, deadlineMs, hasSound, status, onAnswer
         <View style={{ width: Math.max(RING_SIZE, RING_SIZE * scale) }}>{status}</View>
       </Row>
       <Row justify="space-between">
-        <StageText role="heading" size={26} testID="question-prompt">
+        <StageText role="heading" size={prompt.length <= MAX_SHORT_PROMPT_LENGTH ? 26 : 21} testID="question-prompt">
           {prompt}
         </StageText>
         <ReadAloudButton readAloud={readAloud} />

@@ -1,4 +1,5 @@
 import { formatCount } from '../../../platform/number-format.rules';
+import { WI_FI } from '../multiplayer.messages';
 
 export const hostMessages = {
   openLobby: 'Invite players',
@@ -6,12 +7,12 @@ export const hostMessages = {
   lobbyTitle: 'Invite players',
   codeLabel: 'Join code',
   qrCodeLabel: 'QR code for joining this game',
-  joinSteps: ['Use this Wi-Fi', 'Tap Join a game', 'Scan or type the code'],
+  joinSteps: [`Use the same ${WI_FI}`, 'Tap Join a game', 'Scan or type the code'],
   changeSettings: 'Change the quiz',
   waitingForPlayers: 'Waiting for players',
   lobbyStatus: (names: string[]): string => `${formatCount(names.length, 'player')}: ${names.join(', ')}`,
   helpTitle: "Players can't get in?",
-  helpText: "Some Wi-Fi blocks games. Try a phone's hotspot, or tap here to play on one device.",
+  helpText: `Some ${WI_FI} blocks games. Try a phone's hotspot, or tap here to play on one device.`,
   removeTitle: 'Remove this player?',
   removeText: (name: string): string => `${name} will leave the game.`,
   confirmRemove: 'Remove',

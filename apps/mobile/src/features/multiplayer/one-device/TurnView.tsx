@@ -1,11 +1,14 @@
-import { Button, Screen, useAnnouncement } from '@orbitling/ui';
+import { Screen, useAnnouncement } from '@orbitling/ui';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../profiles/Avatar';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
+import { AdvanceButton } from '../components/AdvanceButton';
 import { AnswerOutcome } from '../components/AnswerOutcome';
 import { CenteredStage } from '../components/CenteredStage';
 import { Leaderboard } from '../components/Leaderboard';
+import { NameHeading } from '../components/NameHeading';
 import { PlayerBadge } from '../components/PlayerBadge';
 import { QuestionStage } from '../components/QuestionStage';
 import { StageText } from '../components/StageText';
@@ -33,7 +36,6 @@ function getAdvanceLabel(state: OneDeviceState): string | null {
 
 type HandoverProps = { standing: Standing; roundLabel: string; onReady: () => void };
 
-// The button is not in the footer, where a double tap on the previous one would start this player's clock.
 function Handover({ standing: { name, avatarId }, roundLabel, onReady }: HandoverProps): ReactElement {
   const scale = useStageScale();
   useAnnouncement(`${messages.handover} ${name}`);
@@ -47,11 +49,9 @@ function Handover({ standing: { name, avatarId }, roundLabel, onReady }: Handove
         <StageText variant="body" size={18} color="reading" align="center">
           {messages.handover}
         </StageText>
-        <StageText variant="name" size={34} align="center">
-          {name}
-        </StageText>
+        <NameHeading text={name} />
       </View>
-      <Button label={messages.ready} onPress={onReady} style={styles.readyButton} />
+      <AdvanceButton icon={PlayIcon} label={messages.ready} onPress={onReady} style={styles.readyButton} />
     </CenteredStage>
   );
 }
@@ -71,7 +71,7 @@ export function TurnView({ model: { state, onAdvance, onAnswer } }: { model: One
       header={
         <QuestionHeader questionNumber={roundNumber} questionCount={match.questionCount} answerCount={roundNumber} />
       }
-      footer={advanceLabel !== null && <Button label={advanceLabel} onPress={onAdvance} />}
+      footer={advanceLabel !== null && <AdvanceButton label={advanceLabel} onPress={onAdvance} />}
     >
       {phase === 'handover' && (
         <Handover

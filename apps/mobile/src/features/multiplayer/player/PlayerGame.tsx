@@ -14,7 +14,7 @@ import type { JoinProblem } from './player.rules';
 import { PlayerLobby } from './PlayerLobby';
 import { PlayerQuestion } from './PlayerQuestion';
 import { PlayerReveal } from './PlayerReveal';
-import type { Ticket } from './ticket.repository';
+import type { Ticket } from './ticket.schema';
 import { usePlayerGame, type PlayerGameModel } from './usePlayerGame';
 
 type ExitHandlers = { onRetry: () => void; onShowForm: () => void };

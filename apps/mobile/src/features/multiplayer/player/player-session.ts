@@ -11,7 +11,7 @@ import { PROTOCOL_VERSION } from '../protocol/protocol.constants';
 import type { TextSocket } from '../websocket/websocket.types';
 import { RETRY_DELAY_MS, type HostLocator } from './host-locator';
 import { getCurrentAnswer, INITIAL_PLAYER_STATE, reducePlayer, type PlayerAction } from './player.rules';
-import type { Ticket } from './ticket.repository';
+import type { Ticket } from './ticket.schema';
 
 const JOIN_SEARCH_TIMEOUT_MS = 8000;
 const REJOIN_SEARCH_TIMEOUT_MS = 120_000;

@@ -1,6 +1,6 @@
 import type { PlayerIdentity } from '../multiplayer.types';
 import type { Invitation } from '../protocol/invitation.rules';
-import type { Ticket } from './ticket.repository';
+import type { Ticket } from './ticket.schema';
 
 const REJOIN_OFFER_DURATION_MS = 2 * 60 * 60 * 1000;
 

@@ -8,8 +8,9 @@ import { useOptionalActiveProfile } from '../../profiles/useActiveProfile';
 import type { PlayerIdentity } from '../multiplayer.types';
 import type { Invitation } from '../protocol/invitation.rules';
 import { formatJoinCode, parseJoinCode } from '../protocol/join-code.rules';
-import { getTicketRecord, type Ticket } from './ticket.repository';
+import { getTicketRecord } from './ticket.repository';
 import { createTicket, isRecentTicket } from './ticket.rules';
+import type { Ticket } from './ticket.schema';
 
 export type JoinFormModel = {
   /** What the submitted form led to. `null` while the form shows. */

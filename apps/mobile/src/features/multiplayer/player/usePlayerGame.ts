@@ -10,7 +10,8 @@ import { useRecordGame } from '../useRecordGame';
 import { HostLocator } from './host-locator';
 import { PlayerSession } from './player-session';
 import { canRejoin, type PlayerState } from './player.rules';
-import { getTicketRecord, type Ticket } from './ticket.repository';
+import { getTicketRecord } from './ticket.repository';
+import type { Ticket } from './ticket.schema';
 
 export type PlayerGameModel = PlayerState & {
   ownStanding: Standing | undefined;
