@@ -4,6 +4,7 @@ export { Callout } from './components/Callout';
 export { Card } from './components/Card';
 export { Chip } from './components/Chip';
 export { Dialog } from './components/Dialog';
+export { DoubleTapGuard } from './components/DoubleTapGuard';
 export { EdgeFade } from './components/EdgeFade';
 export { Entrance } from './components/Entrance';
 export { Grid } from './components/Grid';
@@ -41,4 +42,4 @@ export {
 } from './hooks/useUiPreferences';
 export { colors, type ForegroundColor, type Surface } from './tokens/colors';
 export { durationsMs, radii, sizes, spacing } from './tokens/metrics';
-export { fontFamilies, fontSources, textStyles, type TextVariant } from './tokens/typography';
+export { fontFamilies, fontSources, MAX_HEADER_FONT_SCALE, textStyles, type TextVariant } from './tokens/typography';

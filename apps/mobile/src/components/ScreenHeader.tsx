@@ -1,4 +1,4 @@
-import { Row, sizes, Stack, Text } from '@orbitling/ui';
+import { MAX_HEADER_FONT_SCALE, Row, sizes, Stack, Text } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackButton } from './BackButton';
@@ -17,7 +17,11 @@ export function ScreenHeader({ title, kind = 'back', children }: ScreenHeaderPro
       {kind !== 'tab' && <BackButton kind={kind} />}
       <Stack isFlexible>
         {title !== undefined && (
-          <Text variant={kind === 'tab' ? 'display' : 'title'} role="heading" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={kind === 'tab' ? 'display' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

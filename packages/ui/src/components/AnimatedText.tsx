@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { colors, type ForegroundColor } from '../tokens/colors';
-import { textStyles, type TextVariant } from '../tokens/typography';
-import { MAX_FONT_SCALE } from './Text';
+import { getMaxFontScale, textStyles, type TextVariant } from '../tokens/typography';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
@@ -32,7 +31,7 @@ export function AnimatedText(props: AnimatedTextProps): ReactElement {
         readOnly
         tabIndex={-1}
         defaultValue={initialText}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         animatedProps={animatedProps}
         style={[textStyles[variant], styles.input, { color: colors.foreground[color], textAlign: align }]}
       />

@@ -1,6 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { colors, type ForegroundColor, type Surface } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
 import { PressableSurface } from './PressableSurface';
@@ -38,6 +39,7 @@ export function Button(props: ButtonProps): ReactElement {
     isLoading,
     style,
   } = props;
+  const { isLargeText } = useLayout();
   const { surface, color } = APPEARANCES[isDisabled ? 'disabled' : variant];
   return (
     <PressableSurface
@@ -49,7 +51,9 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, styles[size], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors.foreground[color]} />}
-      {LeadingIcon && !isLoading && <LeadingIcon size={22} weight="fill" color={colors.foreground[color]} />}
+      {LeadingIcon && !isLoading && !isLargeText && (
+        <LeadingIcon size={22} weight="fill" color={colors.foreground[color]} />
+      )}
       <Text variant="heading" color={color} align="center">
         {label}
       </Text>

@@ -10,16 +10,19 @@ type ChipProps = {
   label: string;
   onPress: () => void;
   icon?: Icon;
+  /** What a press does, for screen readers, when `label` does not say it. */
+  hint?: string;
   /** Set for a filter or a toggle; omit for a plain action. */
   isSelected?: boolean;
 };
 
-export function Chip({ label, onPress, icon: ChipIcon, isSelected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon: ChipIcon, hint, isSelected }: ChipProps): ReactElement {
   const color = isSelected ? 'primary' : 'default';
   return (
     <PressableSurface
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       surface={isSelected ? 'selected' : 'raised'}
       onPress={onPress}

@@ -1,10 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
 import { colors } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
 import { Button, type ButtonProps } from './Button';
+import { EdgeFade } from './EdgeFade';
 import { Overlay } from './Overlay';
+import { Stack } from './Stack';
 import { Text } from './Text';
 
 type DialogProps = {
@@ -18,6 +21,7 @@ type DialogProps = {
 
 /** A question that closes only by a button. It is open while it is mounted; render it after `Screen`, as its sibling. */
 export function Dialog({ title, description, artwork, confirmAction, cancelAction }: DialogProps): ReactElement {
+  const { isLargeText } = useLayout();
   useAnnouncement(title);
   // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
@@ -26,16 +30,19 @@ export function Dialog({ title, description, artwork, confirmAction, cancelActio
     <Overlay position="center" onBackPress={cancelAction.onPress}>
       <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          {artwork && <View style={styles.artwork}>{artwork}</View>}
+          {artwork && !isLargeText && <View style={styles.artwork}>{artwork}</View>}
           <Text variant="title" role="heading" align="center">
             {title}
           </Text>
-          <Text color="reading" align="center" style={styles.description}>
+          <Text color="reading" align="center">
             {description}
           </Text>
+        </ScrollView>
+        <EdgeFade background="card" />
+        <Stack gap="x2" style={styles.actions}>
           {confirmAction && <Button {...confirmAction} />}
           <Button variant="secondary" {...cancelAction} />
-        </ScrollView>
+        </Stack>
       </View>
     </Overlay>
   );
@@ -50,7 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.background.card,
   },
-  content: { gap: spacing.x2, padding: spacing.x5 },
+  content: { gap: spacing.x2, padding: spacing.x5, paddingBottom: spacing.x4 },
   artwork: { alignItems: 'center' },
-  description: { marginBottom: spacing.x2 },
+  actions: { padding: spacing.x5, paddingTop: 0 },
 });

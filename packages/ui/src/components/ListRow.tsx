@@ -2,6 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { colors, type ForegroundColor } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
 import { PressableSurface } from './PressableSurface';
@@ -14,7 +15,7 @@ type RowContentProps = {
   detail?: string;
   icon?: Icon;
   iconColor?: ForegroundColor;
-  /** A picture, in place of `icon`. */
+  /** A picture, in place of `icon`. With large text it stands above the title. */
   leading?: ReactNode;
   trailing?: ReactNode;
 };
@@ -27,11 +28,13 @@ function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <Row style={styles.row}>
       {RowIcon && <RowIcon size={26} weight="fill" color={colors.foreground[iconColor]} />}
-      {leading}
+      {!isLargeText && leading}
       <Stack gap="x0_5" isFlexible>
+        {isLargeText && leading && <Row>{leading}</Row>}
         <Text variant="bodyStrong" align="left">
           {title}
         </Text>

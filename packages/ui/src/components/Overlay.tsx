@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { useEasedValue } from '../hooks/useEasedValue';
 import { colors } from '../tokens/colors';
 import { durationsMs, spacing } from '../tokens/metrics';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** False inside a screen that another screen covers. Its overlay stays mounted, and must not act on the one above. */
 export const IsScreenFocusedContext = createContext(true);
@@ -52,6 +53,7 @@ export function Overlay({ position, onBackPress, children }: OverlayProps): Reac
       >
         {children}
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Animated.View>
   );
 }

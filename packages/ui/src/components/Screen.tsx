@@ -14,6 +14,7 @@ import { colors } from '../tokens/colors';
 import { sizes, spacing } from '../tokens/metrics';
 import { Backdrop, type BackdropGlow } from './Backdrop';
 import { Confetti } from './Confetti';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EdgeFade } from './EdgeFade';
 import { useIsOverlayOpen } from './Overlay';
 
@@ -82,7 +83,12 @@ export function Screen(props: ScreenProps): ReactElement {
           <View style={styles.body}>{children}</View>
         )}
         {footer && <EdgeFade background="page" />}
-        {footer && <View style={[styles.bounds, styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.bounds, styles.footer, { paddingBottom: footerPadding }]}>
+            {footer}
+            <DoubleTapGuard />
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -4,11 +4,13 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useEasedValue } from '../hooks/useEasedValue';
 import { useIsReducedMotion } from '../hooks/useUiPreferences';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../tokens/typography';
 import { EdgeFade } from './EdgeFade';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -22,13 +24,16 @@ type SheetProps = {
   title: string;
   closeLabel: string;
   onClose: () => void;
+  /** An `IconButton` beside the close button. */
+  headerAction?: ReactNode;
   /** Buttons that stay visible under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A bottom sheet as high as its content. It is open while it is mounted; render it after `Screen`, as its sibling. */
-export function Sheet({ title, closeLabel, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, closeLabel, onClose, headerAction, footer, children }: SheetProps): ReactElement {
+  useAnnouncement(title);
   const paddingBottom = useBottomPadding();
   const offset = useEasedValue(0, { initialValue: useIsReducedMotion() ? 0 : ENTRY_OFFSET });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -53,10 +58,11 @@ export function Sheet({ title, closeLabel, onClose, footer, children }: SheetPro
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            <Row justify="space-between">
-              <Text variant="title" role="heading">
+            <Row gap="x2">
+              <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.title}>
                 {title}
               </Text>
+              {headerAction}
               <IconButton icon={XIcon} label={closeLabel} onPress={onClose} />
             </Row>
           </View>
@@ -81,6 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background.card,
   },
   header: { gap: spacing.x1, paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x2 },
+  title: { flex: 1 },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, type ForegroundColor } from '../tokens/colors';
-import { textStyles, type TextVariant } from '../tokens/typography';
-
-export const MAX_FONT_SCALE = 2;
+import { getMaxFontScale, textStyles, type TextVariant } from '../tokens/typography';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -14,7 +12,7 @@ type TextProps = NativeTextProps & {
 export function Text({ variant = 'body', color = 'default', align, style, ...props }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[textStyles[variant], { color: colors.foreground[color], textAlign: align, flexShrink: 1 }, style]}
     />

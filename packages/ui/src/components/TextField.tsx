@@ -3,9 +3,9 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import { fontFamilies } from '../tokens/typography';
+import { fontFamilies, MAX_FONT_SCALE } from '../tokens/typography';
 import { Stack } from './Stack';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { label: string; error?: string | null };
 

@@ -9,6 +9,8 @@ type Layout = {
   isLandscape: boolean;
   /** A small phone or large text: rows stack and decoration gives way. */
   isCompact: boolean;
+  /** A phone with little height: pictures give way to text. */
+  isShort: boolean;
   isLargeText: boolean;
 };
 
@@ -21,6 +23,7 @@ export function useLayout(): Layout {
     isWide,
     isLandscape: isWide && width > height,
     isCompact: width / fontScale < 350,
+    isShort: !isWide && height < 640,
     isLargeText: fontScale > 1.3,
   };
 }

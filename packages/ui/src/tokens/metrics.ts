@@ -24,4 +24,4 @@ export const sizes = {
   page: 1080,
 } as const;
 
-export const durationsMs = { press: 150, transition: 250, emphasis: 600, toast: 4000 } as const;
+export const durationsMs = { press: 150, transition: 250, doubleTap: 300, emphasis: 600, toast: 4000 } as const;

@@ -1,5 +1,5 @@
 import { getQuestion } from '@orbitling/content';
-import { Entrance, Grid, radii, Row, sizes, spacing, Stack, Text, useLayout } from '@orbitling/ui';
+import { Entrance, Grid, radii, Row, sizes, spacing, Stack, Text, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Illustration } from '../../components/Illustration';
@@ -30,6 +30,7 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { isLandscape, isCompact } = useLayout();
   const { prompt, choices, choiceImageAssets, correctIndex } = getQuestion(item.questionId);
+  useAnnouncement(prompt);
 
   function getChoiceState(choiceIndex: number, position: number): ChoiceState {
     const isSelected = choiceIndex === item.selectedIndex;

@@ -1,5 +1,5 @@
 import { getQuestion } from '@orbitling/content';
-import { Screen, useFeedback } from '@orbitling/ui';
+import { DoubleTapGuard, Screen, useFeedback } from '@orbitling/ui';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReadAloud } from '../read-aloud/useReadAloud';
@@ -71,6 +71,7 @@ export function QuizQuestion({
           onNext={onNext}
         />
       )}
+      <DoubleTapGuard key={`${questionNumber}/${isAnswered}`} />
     </>
   );
 }
