@@ -26,7 +26,7 @@ captureScreen(
     await page.getByText('Saved to your photos').waitFor();
     await saveScreenshot(page, 'certificate-saved');
     await pressButton(page, 'Print');
-    await page.getByText('Printing cancelled').waitFor();
+    await page.getByText('Printing canceled').waitFor();
   },
 );
 

@@ -33,28 +33,37 @@ type PictureScreenProps = {
   children: ReactNode;
 };
 
-/** A large picture with text: edge to edge under a floating header on a phone, and a card above or beside the text on a tablet. */
+/** A large picture with text: edge to edge under a floating header on a phone, and a card where height is scarce or on a tablet. */
 export function PictureScreen(props: PictureScreenProps): ReactElement {
   return useLayout().isWide ? <TabletLayout {...props} /> : <PhoneLayout {...props} />;
 }
 
 function PhoneLayout({ renderPicture, header, footer, contentKey, children }: PictureScreenProps): ReactElement {
-  const { width } = useLayout();
+  const { width, isShort, isLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isOverlayOpen = useIsOverlayOpen();
-  const pictureSize = fitScene({ width, height: Infinity });
-  const topCrop = getTopCrop(pictureSize, insets.top + HEADER_HEIGHT);
+  // The text then scrolls as far as the header, which must be opaque and so cannot float over the picture.
+  const isCard = isShort || isLargeText;
+  const headerHeight = insets.top + HEADER_HEIGHT;
+  const pictureSize = fitScene({ width: isCard ? width - 2 * spacing.screenEdge : width, height: Infinity });
+  const topCrop = getTopCrop(pictureSize, isCard ? 0 : headerHeight);
+  const frameStyle = isCard ? [styles.pictureCard, { marginTop: headerHeight }] : styles.phonePicture;
   return (
-    <View aria-hidden={isOverlayOpen} style={styles.phone}>
+    <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.phone}>
       {header && (
-        <LinearGradient colors={HEADER_SHADE} style={[styles.floatingHeader, { paddingTop: insets.top + spacing.x2 }]}>
+        <LinearGradient
+          colors={HEADER_SHADE}
+          style={[styles.floatingHeader, isCard && styles.opaqueHeader, { paddingTop: insets.top + spacing.x2 }]}
+        >
           {header}
         </LinearGradient>
       )}
       <ScrollView key={contentKey} bounces={false}>
-        <View style={[styles.phonePicture, { marginTop: -topCrop }]}>{renderPicture(pictureSize)}</View>
-        <Stack style={styles.phoneText}>{children}</Stack>
+        <View style={frameStyle}>
+          <View style={{ marginTop: -topCrop }}>{renderPicture(pictureSize)}</View>
+        </View>
+        <Stack style={[styles.phoneText, isShort && styles.shortText]}>{children}</Stack>
       </ScrollView>
       <EdgeFade background="page" />
       <Stack gap="x2" style={[styles.phoneFooter, { paddingBottom }]}>
@@ -93,8 +102,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenEdge,
     paddingBottom: spacing.x2,
   },
+  opaqueHeader: { backgroundColor: colors.background.page },
   phonePicture: { overflow: 'hidden', borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
+  pictureCard: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.card },
   phoneText: { paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
+  shortText: { paddingTop: spacing.x2 },
   phoneFooter: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x1 },
   tabletColumns: { alignSelf: 'center', width: '100%', maxWidth: sizes.page, paddingHorizontal: spacing.screenEdge },
   tabletPicture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.sheet },

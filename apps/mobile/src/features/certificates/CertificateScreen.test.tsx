@@ -20,7 +20,7 @@ test.each([
   ['Save', { photos: 'failing' }, /^Saving didn't work/],
   ['Save', { capture: 'failing' }, /^Saving didn't work/],
   ['Print', { printer: 'failing' }, /^Printing didn't work/],
-  ['Print', { printer: 'cancelled' }, /^Printing cancelled/],
+  ['Print', { printer: 'cancelled' }, /^Printing canceled/],
 ])('%s with %j says %s', async (action, options, expectedMessage) => {
   await renderApp({ ...CERTIFICATE, options });
 

@@ -13,6 +13,8 @@ import { formatLocalDate } from '../../platform/local-date.rules';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { useExternalLinks } from '../parent-gate/useExternalLinks';
 import { useProfileProgress } from '../progress/useProgress';
+import { ReadAloudButton } from '../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../read-aloud/useReadAloud';
 import { FinishButton } from '../rewards/FinishButton';
 import { certificateMessages as messages } from './certificates.messages';
 import { ActionTile } from './components/ActionTile';
@@ -28,6 +30,9 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
   const heading = pass
     ? { title: messages.passed, detail: messages.passDetail(pass.score, pass.xpEarned) }
     : { title: getCourse(courseId).title, detail: issueDetail };
+  const readAloud = useReadAloud([heading.title, pass ? messages.score(pass.score) : issueDetail], {
+    isRequestOnly: !pass,
+  });
 
   function onOpenSettings(): void {
     actions.onDismissDenied();
@@ -40,12 +45,26 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
         width="page"
         glow="blue"
         hasConfetti={pass !== undefined}
-        header={<ScreenHeader kind={pass ? 'close' : 'back'} />}
+        header={
+          <ScreenHeader kind={pass ? 'close' : 'back'}>
+            <ReadAloudButton readAloud={readAloud} />
+          </ScreenHeader>
+        }
         footer={pass && <FinishButton />}
       >
         <ResultLayout heading={<ResultHeading pose="cheer" {...heading} />}>
+          {!certificate && (
+            <>
+              <Callout title={messages.pendingTitle} text={messages.pendingText} />
+              <Button
+                variant="secondary"
+                label={messages.fixName}
+                onPress={() => navigation.navigate('ProfileEditor', { profileId })}
+              />
+            </>
+          )}
           <CertificatePreview courseId={courseId} certificate={certificate} />
-          {certificate ? (
+          {certificate && (
             <Row>
               <ActionTile
                 icon={DownloadSimpleIcon}
@@ -66,15 +85,6 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
                 onPress={() => actions.onShare(certificate)}
               />
             </Row>
-          ) : (
-            <>
-              <Callout title={messages.pendingTitle} text={messages.pendingText} />
-              <Button
-                variant="secondary"
-                label={messages.fixName}
-                onPress={() => navigation.navigate('ProfileEditor', { profileId })}
-              />
-            </>
           )}
         </ResultLayout>
       </Screen>

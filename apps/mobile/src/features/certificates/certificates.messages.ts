@@ -2,11 +2,16 @@ import { RANK_TITLES } from '@orbitling/content';
 import { formatXpEarned } from '../../components/common.messages';
 import { EXAM_QUESTION_COUNT } from '../progress/progress.constants';
 
+function formatScore(score: number): string {
+  return `${score} of ${EXAM_QUESTION_COUNT} correct`;
+}
+
 export const certificateMessages = {
   listTitle: 'Certificates',
   passed: 'Passed',
+  score: formatScore,
   passDetail: (score: number, xpEarned: number): string =>
-    `${score} of ${EXAM_QUESTION_COUNT} correct${xpEarned > 0 ? ` · ${formatXpEarned(xpEarned)}` : ''}`,
+    `${formatScore(score)}${xpEarned > 0 ? ` · ${formatXpEarned(xpEarned)}` : ''}`,
   earnedOn: (date: string): string => `Earned on ${date}`,
   academy: 'ORBITLING SPACE ACADEMY',
   heading: 'Certificate of Discovery',
@@ -21,7 +26,7 @@ export const certificateMessages = {
     share: "Sharing didn't work. Try again.",
   },
   saved: 'Saved to your photos',
-  printCancelled: 'Printing cancelled',
+  printCancelled: 'Printing canceled',
   deniedTitle: 'Photos are switched off',
   deniedText:
     'To save certificates, a grown-up can let Orbitling add photos in the device settings. It never looks at them.',

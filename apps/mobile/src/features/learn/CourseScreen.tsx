@@ -16,7 +16,7 @@ import { useCourse } from './useCourse';
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   const model = useCourse(route.params.courseId);
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const { course, bestScore } = model;
   const nextLesson = model.lessons.find(({ isRead }) => !isRead);
   const examButton = (
@@ -27,6 +27,11 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
       onPress={model.onOpenExam}
     />
   );
+  const summary = (
+    <Text variant="caption" color="reading">
+      {course.summary}
+    </Text>
+  );
   const overview = (
     <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isWide ? 1.1 : 2.1} />}>
       <Row>
@@ -35,12 +40,11 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
           <Text variant="captionStrong" color="primary">
             {messages.courseNumber(course.order)}
           </Text>
-          <Text variant="caption" color="reading">
-            {course.summary}
-          </Text>
+          {!isCompact && summary}
         </Stack>
         <ProgressRing fraction={model.fraction} />
       </Row>
+      {isCompact && summary}
     </Card>
   );
 

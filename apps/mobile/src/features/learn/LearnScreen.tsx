@@ -21,6 +21,7 @@ export function LearnScreen(): ReactElement {
           <Chip
             icon={CertificateIcon}
             label={messages.passedCount(model.passedCount, COURSES.length)}
+            hint={messages.certificatesHint}
             onPress={model.onOpenCertificates}
           />
         </ScreenHeader>

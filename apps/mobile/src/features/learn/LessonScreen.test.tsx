@@ -1,7 +1,7 @@
 import { getGlossaryEntry, getLesson } from '@orbitling/content';
 import { colors } from '@orbitling/ui';
 import { screen } from '@testing-library/react-native';
-import { turnToLastPage } from '../../../test/support/learning-steps';
+import { finishLesson, turnToLastPage } from '../../../test/support/learning-steps';
 import {
   advanceTime,
   doublePress,
@@ -82,8 +82,17 @@ describe('reading aloud', () => {
     ]);
   });
 
+  test('speaks the result for a profile that asks for it', async () => {
+    const { services } = await renderApp({ ...LESSON, scenario: 'auto-read' });
+
+    await finishLesson();
+
+    expect(services.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^Lesson complete/);
+  });
+
   test.each([
     ['the page is turned', () => pressButton('Next')],
+    ['a glossary term is opened', () => pressControl('link', pages[0].glossaryTerms[0])],
     ['the lesson is closed', () => pressButton('Close')],
     ['the app goes to the background', () => setAppState('background')],
   ])('stops when %s', async (_, leavePage) => {

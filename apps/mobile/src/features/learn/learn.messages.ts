@@ -12,6 +12,7 @@ function describeCourse({ isPassed, readLessonCount }: CourseProgress, lessonCou
 export const learnMessages = {
   title: 'Learn',
   passedCount: (passedCount: number, courseCount: number): string => `${passedCount} of ${courseCount}`,
+  certificatesHint: 'Opens your certificates',
   courses: 'Your courses',
   describeCourse,
   courseNumber: (order: number): string => `Course ${order}`,

@@ -12,14 +12,21 @@ import { groupMissesByLesson } from '../../quiz/quiz-result.rules';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { isItemCorrect } from '../../quiz/session.rules';
 import type { Session } from '../../quiz/session.schema';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { examMessages as messages } from '../exam.messages';
 
 export function ExamReview({ session, onRetake }: { session: Session; onRetake: () => void }): ReactElement {
   const score = session.items.filter(isItemCorrect).length;
+  const readAloud = useReadAloud([messages.notYet, messages.score(score), messages.encouragement(score)]);
   return (
     <Screen
       glow="blue"
-      header={<ScreenHeader kind="close" />}
+      header={
+        <ScreenHeader kind="close">
+          <ReadAloudButton readAloud={readAloud} />
+        </ScreenHeader>
+      }
       footer={<Button icon={ArrowClockwiseIcon} label={messages.retake} onPress={onRetake} />}
     >
       <ResultHeading pose="read" title={messages.notYet} detail={messages.score(score)} />

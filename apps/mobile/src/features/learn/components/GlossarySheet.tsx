@@ -1,5 +1,5 @@
 import { getGlossaryEntry } from '@orbitling/content';
-import { radii, Row, Sheet, Text } from '@orbitling/ui';
+import { radii, Sheet, Text } from '@orbitling/ui';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonMessages } from '../../../components/common.messages';
@@ -15,14 +15,16 @@ export function GlossarySheet({ phrase, onClose }: { phrase: string; onClose: ()
   const recordTerm = useRecordDiscovery('glossary-terms');
   useEffect(() => recordTerm(term), [recordTerm, term]);
   return (
-    <Sheet title={capitalizeTerm(term)} closeLabel={commonMessages.close} onClose={onClose}>
+    <Sheet
+      title={capitalizeTerm(term)}
+      headerAction={<ReadAloudButton readAloud={readAloud} />}
+      closeLabel={commonMessages.close}
+      onClose={onClose}
+    >
       <Illustration asset={imageAsset} aspectRatio={1.45} style={styles.picture} />
-      <Row align="flex-start" justify="space-between">
-        <Text variant="reading" color="reading">
-          {definition}
-        </Text>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <Text variant="reading" color="reading">
+        {definition}
+      </Text>
     </Sheet>
   );
 }

@@ -1,4 +1,16 @@
-import { Button, Entrance, IconButton, ListGroup, ListRow, Row, Stack, Text } from '@orbitling/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  Entrance,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  Stack,
+  Text,
+  useAnnouncement,
+  useLayout,
+} from '@orbitling/ui';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
@@ -23,17 +35,31 @@ const TEXT_PART_INDEX = 1;
 
 export function LessonReader({ model }: { model: LessonModel }): ReactElement {
   const { lesson, page, pageIndex, isLastPage, onTurnPage } = model;
+  const { isShort } = useLayout();
   const [openTerm, setOpenTerm] = useState<string | null>(null);
   const [isGoDeeperOpen, setIsGoDeeperOpen] = useState(false);
   const handsOn = useHandsOn(page.handsOnId);
   const readAloud = useReadAloud(page.aside ? [page.title, page.text, page.aside.text] : [page.title, page.text]);
   const spokenIndex = readAloud.position?.partIndex === TEXT_PART_INDEX ? readAloud.position.characterIndex : null;
+  const pageLabel = messages.pageProgress(pageIndex + 1, lesson.pages.length);
+  useAnnouncement(`${pageLabel}. ${page.title}`);
+
+  function stopReading(): void {
+    if (readAloud.isSpeaking) readAloud.onToggle();
+  }
+
+  function onOpenTerm(term: string): void {
+    stopReading();
+    setOpenTerm(term);
+  }
+
+  function onOpenGoDeeper(): void {
+    stopReading();
+    setIsGoDeeperOpen(true);
+  }
 
   const header = (
-    <StepHeader
-      fraction={(pageIndex + 1) / lesson.pages.length}
-      label={messages.pageProgress(pageIndex + 1, lesson.pages.length)}
-    >
+    <StepHeader fraction={(pageIndex + 1) / lesson.pages.length} label={pageLabel}>
       <ReadAloudButton readAloud={readAloud} />
     </StepHeader>
   );
@@ -53,6 +79,7 @@ export function LessonReader({ model }: { model: LessonModel }): ReactElement {
           <Button label={messages.nextPage} onPress={() => onTurnPage(1)} />
         )}
       </Stack>
+      <DoubleTapGuard key={pageIndex} />
     </Row>
   );
 
@@ -69,11 +96,11 @@ export function LessonReader({ model }: { model: LessonModel }): ReactElement {
         >
           {handsOn && <HandsOnControls model={handsOn} isPageSpeaking={readAloud.isSpeaking} />}
           <Entrance>
-            <Stack gap="x2">
-              <Text variant="title" role="heading">
+            <Stack gap={isShort ? 'x0_5' : 'x2'}>
+              <Text variant={isShort ? 'heading' : 'title'} role="heading">
                 {page.title}
               </Text>
-              <PageText page={page} spokenIndex={spokenIndex} onOpenTerm={setOpenTerm} />
+              <PageText page={page} spokenIndex={spokenIndex} onOpenTerm={onOpenTerm} />
             </Stack>
           </Entrance>
           {page.aside && <PageAside {...page.aside} />}
@@ -84,7 +111,7 @@ export function LessonReader({ model }: { model: LessonModel }): ReactElement {
                 iconColor="cyan"
                 title={messages.goDeeper}
                 detail={messages.goDeeperDetail}
-                onPress={() => setIsGoDeeperOpen(true)}
+                onPress={onOpenGoDeeper}
               />
             </ListGroup>
           )}

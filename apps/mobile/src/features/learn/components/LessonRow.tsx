@@ -1,5 +1,5 @@
 import type { LessonSummary } from '@orbitling/content';
-import { colors, PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
+import { colors, PressableSurface, radii, spacing, Stack, Text, useLayout } from '@orbitling/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
@@ -10,11 +10,14 @@ import { learnMessages as messages } from '../learn.messages';
 type LessonRowProps = { lesson: LessonSummary; isRead: boolean; onPress: () => void };
 
 export function LessonRow({ lesson, isRead, onPress }: LessonRowProps): ReactElement {
+  const { isLargeText } = useLayout();
+  const cover = <Illustration asset={lesson.coverAsset} size={80} fit="cover" style={styles.cover} />;
   const status = messages.lessonStatus(lesson.order, isRead, lesson.pageCount);
   return (
     <PressableSurface onPress={onPress} style={styles.row}>
-      <Illustration asset={lesson.coverAsset} size={80} fit="cover" style={styles.cover} />
+      {!isLargeText && cover}
       <Stack gap="x0_5" isFlexible>
+        {isLargeText && cover}
         <Text variant="captionStrong" color={isRead ? 'success' : 'primary'}>
           {status}
         </Text>

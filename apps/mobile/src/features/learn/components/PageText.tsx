@@ -1,5 +1,5 @@
 import type { LessonPage } from '@orbitling/content';
-import { colors, fontFamilies, Text } from '@orbitling/ui';
+import { colors, fontFamilies, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { splitPageText } from '../page-text.rules';
@@ -7,14 +7,15 @@ import { splitPageText } from '../page-text.rules';
 type PageTextProps = { page: LessonPage; spokenIndex: number | null; onOpenTerm: (term: string) => void };
 
 export function PageText({ page, spokenIndex, onOpenTerm }: PageTextProps): ReactElement {
+  const variant = useLayout().isShort ? 'body' : 'reading';
   return (
-    <Text variant="reading" color="reading">
+    <Text variant={variant} color="reading">
       {splitPageText(page.text, page.glossaryTerms ?? [], spokenIndex).map(({ text, term, isSpoken }, index) => {
         const linkProps = term === undefined ? {} : { role: 'link' as const, onPress: () => onOpenTerm(term) };
         return (
           <Text
             key={index}
-            variant="reading"
+            variant={variant}
             color="reading"
             {...linkProps}
             style={[term !== undefined && styles.term, isSpoken && styles.spoken]}
