@@ -4,12 +4,15 @@ import { PictureTile } from '../../components/PictureTile';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useTileColumnCount } from '../../components/useTileColumnCount';
 import { useAppNavigation } from '../../platform/useAppNavigation';
+import { useProgress } from '../progress/useProgress';
 import { FeaturedTile } from './components/FeaturedTile';
 import { FEATURED_MODULE, GRID_MODULES } from './explore.constants';
 import { exploreMessages as messages } from './explore.messages';
+import { getModuleDetail } from './explore.rules';
 
 export function ExploreScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { discoveries } = useProgress();
   const { isLandscape } = useLayout();
   const columnCount = useTileColumnCount();
   const gridModules = isLandscape ? [FEATURED_MODULE, ...GRID_MODULES] : GRID_MODULES;
@@ -19,13 +22,13 @@ export function ExploreScreen(): ReactElement {
         <FeaturedTile module={FEATURED_MODULE} onPress={() => navigation.navigate(FEATURED_MODULE.route)} />
       )}
       <Grid columnCount={columnCount}>
-        {gridModules.map(({ route, imageAsset, title, detail }) => (
+        {gridModules.map((module) => (
           <PictureTile
-            key={route}
-            asset={imageAsset}
-            title={title}
-            detail={detail}
-            onPress={() => navigation.navigate(route)}
+            key={module.route}
+            asset={module.imageAsset}
+            title={module.title}
+            detail={getModuleDetail(module, discoveries)}
+            onPress={() => navigation.navigate(module.route)}
           />
         ))}
       </Grid>
