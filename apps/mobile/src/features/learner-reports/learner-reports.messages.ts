@@ -7,7 +7,7 @@ export const reportMessages = {
   emptyText: 'Each profile gets its own report here.',
   addProfile: 'Add a profile',
   summary: (lessonCount: number, certificateCount: number): string =>
-    `${formatCount(lessonCount, 'lesson')} · ${formatCount(certificateCount, 'certificate')}`,
+    `${formatCount(lessonCount, 'lesson')}\n${formatCount(certificateCount, 'certificate')}`,
   lastActive: (date: string | null): string => (date ? `Last active ${date}` : 'Not started yet'),
   printAll: (certificateCount: number): string => `Print ${formatCount(certificateCount, 'certificate')}`,
   certificates: 'See the certificates',

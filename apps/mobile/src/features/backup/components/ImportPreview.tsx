@@ -1,7 +1,8 @@
 import { getRankTitle } from '@orbitling/content';
-import { Button, ListGroup, Sheet, SwitchRow } from '@orbitling/ui';
+import { Button, Sheet, SwitchRow } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
+import { FlushListGroup } from '../../../components/FlushListGroup';
 import { useRecordSelector } from '../../../platform/records/useRecords';
 import { Avatar } from '../../profiles/Avatar';
 import { getDisplayName, profileMessages } from '../../profiles/profiles.messages';
@@ -38,7 +39,7 @@ export function ImportPreview({ candidates, onAdd, onClose }: ImportPreviewProps
         />
       }
     >
-      <ListGroup>
+      <FlushListGroup>
         {candidates.length > 1 && (
           <SwitchRow
             title={messages.selectAll}
@@ -60,7 +61,7 @@ export function ImportPreview({ candidates, onAdd, onClose }: ImportPreviewProps
             />
           );
         })}
-      </ListGroup>
+      </FlushListGroup>
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ export function AccuracySection({ progress }: { progress: Progress }): ReactElem
         {accuracies.length === 0 && <Text color="muted">{messages.noAnswers}</Text>}
         {accuracies.map(({ category, answerCount, fraction }) => (
           <Stack key={category} gap="x1">
-            <Row justify="space-between">
+            <Row gap="x1" justify="space-between" isWrapping>
               <Text variant="bodyStrong">{CATEGORY_TITLES[category]}</Text>
               <Text variant="caption" color="muted">
                 {messages.topicScore(messages.percent(fraction), answerCount)}
