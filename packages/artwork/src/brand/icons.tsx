@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Earth } from '../parts/bodies/Earth';
 import { Tycho } from '../parts/characters/Tycho';
 import { Frame } from '../parts/core/frames';
 import { Group } from '../parts/core/Group';
 import { Glow } from '../parts/core/paint';
 import { PALETTE } from '../parts/core/palette';
 import { Sky, Sparkle } from '../parts/core/sky';
-import { Earth } from '../parts/bodies/Earth';
 import { OrbitRing } from './OrbitRing';
 
 const FRAME_SIZE = 256;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { Saturn } from '../../parts/bodies/Saturn';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
-import { Specks } from '../jupiter/parts/Specks';
-import { Cassini } from '../saturn/parts/Cassini';
-import { Chunk } from '../saturn/parts/Chunk';
+import { Specks } from '../../parts/scenery/Specks';
+import { Cassini } from '../../parts/spacecraft/Cassini';
 
 const JETS = [
   { x: 92, y: 356, rotation: -18, scale: 0.8 },
@@ -16,9 +16,9 @@ const JETS = [
   { x: 312, y: 360, rotation: 20, scale: 0.8 },
 ];
 
-function Jet(props: TransformProps): ReactElement {
+function Jet(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Gradient colors={['#7CD3FF00', '#9FE4FF66', '#FFFFFFEE']}>
         <path d="M-3 0-48-220H48L3 0Z" />
         <path d="M-2 0-14-190H14L2 0Z" />

@@ -6,12 +6,12 @@ import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Specks } from '../../parts/scenery/Specks';
 import { Hills } from '../../parts/scenery/terrain';
-import { Specks } from '../jupiter/parts/Specks';
 
-function SeafloorVent(props: TransformProps): ReactElement {
+function SeafloorVent(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={-40} radius={56} color={PALETTE.orange} opacity={0.6} />
       <Specks seed={7} x={-12} y={-110} width={24} height={66} count={22} maxRadius={4} color={PALETTE.cyan} />
       <ShadedShape path="M-22 14-7-42H7L22 14Z" color="#6A4A9E" />

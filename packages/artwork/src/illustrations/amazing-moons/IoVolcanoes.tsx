@@ -6,8 +6,8 @@ import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Specks } from '../../parts/scenery/Specks';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
-import { Specks } from '../jupiter/parts/Specks';
 
 const LAVA_POOLS = [
   { x: 50, y: 372, scale: 1 },
@@ -15,9 +15,9 @@ const LAVA_POOLS = [
   { x: 340, y: 410, scale: 1.2 },
 ];
 
-function Plume(props: TransformProps): ReactElement {
+function Plume(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Gradient colors={['#BFE9FFBB', '#7C9BFF11']}>
         <path d="M-122 30C-110-160 110-160 122 30Z" />
       </Gradient>

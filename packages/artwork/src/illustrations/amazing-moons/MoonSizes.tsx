@@ -3,7 +3,7 @@ import { Ganymede } from '../../parts/bodies/Ganymede';
 import { Mercury } from '../../parts/bodies/Mercury';
 import { Moon } from '../../parts/bodies/Moon';
 import { SceneFrame } from '../../parts/core/frames';
-import { type Point } from '../../parts/core/geometry';
+import type { Point } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';

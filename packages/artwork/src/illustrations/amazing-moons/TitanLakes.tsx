@@ -1,26 +1,14 @@
 import type { ReactElement } from 'react';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
-import { Group, type TransformProps } from '../../parts/core/Group';
+import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { HuygensLander } from '../../parts/landers/HuygensLander';
+import { Parachute } from '../../parts/landers/Parachute';
 import { Cloud } from '../../parts/scenery/Cloud';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills, Mountains, Rock } from '../../parts/scenery/terrain';
-import { Parachute } from '../jupiter/parts/Parachute';
-
-function Huygens(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <Parachute />
-      <ShadedShape path="M-38 6-24-14H24L38 6Z" color={PALETTE.lightMetal} />
-      <ShadedShape path="M-40 6H40Q30 28 0 28T-40 6Z" color={PALETTE.midMetal} />
-      <path d="M-39 6H39M-12-14v-6M14-14v-5" fill="none" stroke={PALETTE.gold} strokeWidth={4} />
-      <circle cx={-8} cy={-4} r={4} fill={PALETTE.indigo} />
-    </Group>
-  );
-}
 
 function Rain(): ReactElement {
   const random = createRandom(3);
@@ -59,7 +47,10 @@ export function TitanLakes(): ReactElement {
       {[24, 84, 150, 230, 300, 372].map((x, index) => (
         <Rock key={x} x={x} y={416 + (index % 3) * 9} scale={0.5 + (index % 3) * 0.25} color="#E8B584" />
       ))}
-      <Huygens x={112} y={272} scale={1.1} rotation={7} />
+      <Group x={112} y={272} scale={1.1} rotation={7}>
+        <Parachute />
+        <HuygensLander y={22} scale={0.7} />
+      </Group>
     </SceneFrame>
   );
 }

@@ -17,9 +17,9 @@ const BOOT_PRINTS = [
   { x: 222, y: 419, scale: 0.95 },
 ];
 
-function BootPrint(props: TransformProps): ReactElement {
+function BootPrint(transform: TransformProps): ReactElement {
   return (
-    <Group {...props} rotation={16}>
+    <Group {...transform} rotation={16}>
       <rect x={-22} y={-7} width={46} height={17} rx={8.5} fill={PALETTE.lightMetal} />
       <rect x={-23} y={-9} width={46} height={17} rx={8.5} fill="#6A66B0" />
       <path d="M-14-5V4M-7-6V5M0-6V5M7-6V5M14-5V4" fill="none" stroke={PALETTE.midMetal} strokeWidth={2.6} />

@@ -8,9 +8,9 @@ import { Sphere } from '../../parts/core/Sphere';
 import { GoldStar } from '../../parts/scenery/symbols';
 import { CrateredGround, Hills, Rock } from '../../parts/scenery/terrain';
 
-function Petal(props: TransformProps): ReactElement {
+function Petal(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M14-10Q52-30 94-2 60 22 14 8Z" fill={PALETTE.darkMetal} />
       <path d="M14-10Q52-30 94-2 54 6 14 2Z" fill={PALETTE.white} />
       <path d="M26-6L80-4" fill="none" stroke={PALETTE.metal} strokeWidth={2} />
@@ -18,9 +18,9 @@ function Petal(props: TransformProps): ReactElement {
   );
 }
 
-function LunaCapsule(props: TransformProps): ReactElement {
+function LunaCapsule(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ellipse cx={14} cy={14} rx={96} ry={16} fill={PALETTE.shadow} opacity={0.3} />
       <path
         d="M-16-48L-66-118M16-48L66-118M-8-52L-26-128M8-52L26-128"

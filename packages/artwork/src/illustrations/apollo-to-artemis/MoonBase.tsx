@@ -12,9 +12,9 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CrateredGround } from '../../parts/scenery/terrain';
 import { SolarWing } from '../../parts/spacecraft/hardware';
 
-function Habitat(props: TransformProps): ReactElement {
+function Habitat(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-52 0a52 52 0 0 1 104 0Z" color={PALETTE.white} depth={9} />
       <path d="M-44-26Q0-36 44-26" fill="none" stroke={PALETTE.orange} strokeWidth={4} />
       <path d="M-10 0V-12a10 10 0 0 1 20 0V0Z" fill={PALETTE.indigo} />
@@ -23,9 +23,9 @@ function Habitat(props: TransformProps): ReactElement {
   );
 }
 
-function SolarTower(props: TransformProps): ReactElement {
+function SolarTower(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-12 0 0-14 12 0M0-14V-112" fill="none" stroke={PALETTE.lightMetal} strokeWidth={3} />
       <SolarWing y={-34} rotation={-90} length={74} width={30} panelCount={4} />
     </Group>

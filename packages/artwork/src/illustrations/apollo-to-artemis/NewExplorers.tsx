@@ -10,9 +10,9 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CrateredGround, Hills } from '../../parts/scenery/terrain';
 import { FoilBox, SolarWing } from '../../parts/spacecraft/hardware';
 
-function IndianFlag(props: TransformProps): ReactElement {
+function IndianFlag(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-13-9h26v6h-26Z" fill="#FF7A22" />
       <path d="M-13-3h26v6h-26Z" fill={PALETTE.white} />
       <path d="M-13 3h26v6h-26Z" fill="#1C9A55" />
@@ -21,9 +21,9 @@ function IndianFlag(props: TransformProps): ReactElement {
   );
 }
 
-function VikramLander(props: TransformProps): ReactElement {
+function VikramLander(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-34-40L-58 0-20-28M34-40L58 0 20-28" fill="none" stroke="#E0902B" strokeWidth={4} />
       <path d="M-66 1h16M50 1h16" fill="none" stroke={PALETTE.gold} strokeWidth={5} />
       <path d="M-20-28l-5 14h16l-4-14M20-28l5 14H9l4-14" fill={PALETTE.indigo} />
@@ -41,9 +41,9 @@ function VikramLander(props: TransformProps): ReactElement {
   );
 }
 
-function PragyanRover(props: TransformProps): ReactElement {
+function PragyanRover(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <SolarWing x={-4} y={-28} rotation={-90} length={40} width={40} panelCount={2} />
       <FoilBox y={-24} width={54} height={18} />
       <path d="M-22-7-12-20 0-7M-12-20H10L22-7M24-32v-9" fill="none" stroke={PALETTE.lightMetal} strokeWidth={3} />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
 import { Mottling } from '../../parts/bodies/surface';
 import { Tycho } from '../../parts/characters/Tycho';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
 /** Top to bottom: a prism bends red light least. */

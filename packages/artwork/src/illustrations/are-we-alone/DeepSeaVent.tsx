@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { getBlobPath, scatterPoints } from '../../parts/bodies/shapes';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 function Submarine(transform: TransformProps): ReactElement {
   return (
@@ -104,12 +104,12 @@ export function DeepSeaVent(): ReactElement {
       <Submarine x={80} y={226} rotation={24} />
       <TubeWorms x={76} y={438} />
       <TubeWorms x={322} y={440} scale={0.9} />
-      <ZoomCircle x={312} y={196} radius={66} color="#E0FAF0" target={{ x: 238, y: 350 }}>
+      <Inset x={312} y={196} radius={66} color="#E0FAF0" target={{ x: 238, y: 350 }}>
         <Microbe x={-14} y={-32} rotation={-15} color={PALETTE.coral} />
         <Microbe x={30} y={4} rotation={70} color={PALETTE.violet} />
         <Microbe x={-20} y={28} rotation={200} color="#1FB58A" />
         <Microbe x={-26} y={-2} scale={0.5} color={PALETTE.orange} />
-      </ZoomCircle>
+      </Inset>
     </SceneFrame>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Star } from '../../parts/deep-sky/Star';
+import { Interior } from '../../parts/scenery/Interior';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Interior } from '../constellations/parts/Interior';
 
 function Alien(transform: TransformProps): ReactElement {
   return (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
-import { Group, type TransformProps } from '../../parts/core/Group';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { getPolarPoint } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
+import { Inset } from '../../parts/diagram/Inset';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills, Sea } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 function Frog(transform: TransformProps): ReactElement {
   return (
@@ -71,15 +71,15 @@ export function LifeRecipe(): ReactElement {
       <Frog x={200} y={388} scale={1.45} />
       <Reeds x={28} y={440} />
       <Reeds x={374} y={444} isMirrored />
-      <ZoomCircle x={72} y={188} radius={44} color="#FF9A4F">
+      <Inset x={72} y={188} radius={44} color="#FF9A4F">
         <Sun radius={26} />
-      </ZoomCircle>
-      <ZoomCircle x={200} y={162} radius={44} color={PALETTE.violet}>
+      </Inset>
+      <Inset x={200} y={162} radius={44} color={PALETTE.violet}>
         <Molecule />
-      </ZoomCircle>
-      <ZoomCircle x={328} y={188} radius={44} color="#2450C9">
+      </Inset>
+      <Inset x={328} y={188} radius={44} color="#2450C9">
         <ShadedShape path="M0-31C36 8 22 29 0 29S-36 8 0-31Z" color={PALETTE.cyan} />
-      </ZoomCircle>
+      </Inset>
     </SceneFrame>
   );
 }

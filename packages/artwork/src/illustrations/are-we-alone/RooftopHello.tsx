@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CitySkyline } from '../../parts/scenery/buildings';
 import { Bush, Tree } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
 const QUESTION_MARK_STARS = [
   { x: 212, y: 172 },

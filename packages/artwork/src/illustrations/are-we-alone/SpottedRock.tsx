@@ -6,9 +6,9 @@ import { createRange, getPolarPoint } from '../../parts/core/geometry';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
 import { MarsRover } from '../../parts/landers/MarsRover';
 import { Hills, Mountains, Rock } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 function LeopardSpots(): ReactElement {
   return (
@@ -46,9 +46,9 @@ export function SpottedRock(): ReactElement {
       <Rock x={290} y={404} scale={1.9} color="#C4603F" />
       <path d="M272 384l14-12 14 14 12-6" fill="none" stroke="#F5DCA8" strokeWidth={4} strokeDasharray="0 9" />
       <Rock x={368} y={428} scale={0.8} color="#A8493F" />
-      <ZoomCircle x={300} y={222} radius={72} color="#CC6A42" target={{ x: 290, y: 376 }}>
+      <Inset x={300} y={222} radius={72} color="#CC6A42" target={{ x: 290, y: 376 }}>
         <LeopardSpots />
-      </ZoomCircle>
+      </Inset>
     </SceneFrame>
   );
 }

@@ -9,9 +9,9 @@ import { Arrow } from '../../parts/diagram/Arrow';
 import { FoilBox, SolarWing } from '../../parts/spacecraft/hardware';
 import { RubblePile } from './parts/RubblePile';
 
-function Dart(props: TransformProps): ReactElement {
+function Dart(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Gradient colors={['#7CF3FF00', '#7CF3FFAA']} direction="horizontal">
         <path d="M-130-4-20-13V13L-130 4Z" />
       </Gradient>

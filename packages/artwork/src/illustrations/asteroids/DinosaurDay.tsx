@@ -10,8 +10,8 @@ import { Cloud } from '../../parts/scenery/Cloud';
 import { darkenColor, lightenColor } from '../../parts/scenery/colors';
 import { Palm } from '../../parts/scenery/plants';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Specks } from '../../parts/scenery/Specks';
 import { Hills, Mountains, Sea } from '../../parts/scenery/terrain';
-import { Specks } from '../jupiter/parts/Specks';
 
 function Sauropod({ color, ...transform }: TransformProps & { color: string }): ReactElement {
   return (
@@ -39,9 +39,9 @@ function Sauropod({ color, ...transform }: TransformProps & { color: string }): 
   );
 }
 
-function Fern(props: TransformProps): ReactElement {
+function Fern(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[-56, -28, 0, 28, 56].map((rotation) => (
         <Group key={rotation} rotation={rotation}>
           {createRange(7).map((index) => (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { RayCrater } from '../../parts/bodies/surface';
 import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Specks } from '../jupiter/parts/Specks';
-import { Chunk } from '../saturn/parts/Chunk';
-import { TiledWall } from '../saturn/parts/TiledWall';
-import { SunnyWindow } from './parts/SunnyWindow';
+import { Specks } from '../../parts/scenery/Specks';
+import { SunnyWindow } from '../../parts/scenery/SunnyWindow';
+import { TiledWall } from '../../parts/scenery/TiledWall';
 
 function FlourTray(): ReactElement {
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Asteroid } from '../../parts/bodies/Asteroid';
+import { DebrisRing } from '../../parts/bodies/DebrisRing';
 import { Meteor } from '../../parts/bodies/Meteor';
 import { Sun } from '../../parts/bodies/Sun';
 import { Mottling } from '../../parts/bodies/surface';
@@ -9,7 +10,6 @@ import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
-import { DebrisRing } from './parts/DebrisRing';
 
 const DUST_LANES = [
   { radius: 250, color: '#7A2F7A' },

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Asteroid } from '../../parts/bodies/Asteroid';
+import { DebrisRing } from '../../parts/bodies/DebrisRing';
 import { Jupiter } from '../../parts/bodies/Jupiter';
 import { Mars } from '../../parts/bodies/Mars';
 import { Sun } from '../../parts/bodies/Sun';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { Space } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { Inset } from '../jupiter/parts/Inset';
-import { DebrisRing } from './parts/DebrisRing';
 
 export function RoomyBelt(): ReactElement {
   return (

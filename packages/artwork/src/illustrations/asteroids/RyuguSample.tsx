@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { scatterPoints } from '../../parts/bodies/shapes';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
@@ -8,11 +9,10 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { FoilBox, SolarWing } from '../../parts/spacecraft/hardware';
-import { Chunk } from '../saturn/parts/Chunk';
 
-function Hayabusa2(props: TransformProps): ReactElement {
+function Hayabusa2(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-50-24H50" fill="none" stroke={PALETTE.metal} strokeWidth={3} />
       <SolarWing x={44} y={-24} length={92} width={46} />
       <SolarWing x={-44} y={-24} length={92} width={46} isMirrored />

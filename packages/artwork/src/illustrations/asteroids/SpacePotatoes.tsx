@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Asteroid } from '../../parts/bodies/Asteroid';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { SceneFrame } from '../../parts/core/frames';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
-import { Chunk } from '../saturn/parts/Chunk';
 import { RubblePile } from './parts/RubblePile';
 
 export function SpacePotatoes(): ReactElement {

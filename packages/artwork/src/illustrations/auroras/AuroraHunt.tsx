@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { HANA } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
@@ -8,12 +9,11 @@ import { Space } from '../../parts/core/sky';
 import { Tent } from '../../parts/scenery/buildings';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains, Sea } from '../../parts/scenery/terrain';
-import { HANA } from '../planet-earth/parts/cast';
-import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from '../../parts/space-weather/AuroraCurtain';
 
-function TripodCamera(props: TransformProps): ReactElement {
+function TripodCamera(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-56-20 0M0-56 20 0M0-56V2" fill="none" stroke={PALETTE.metal} strokeWidth={3.5} />
       <rect x={-8} y={-90} width={16} height={10} rx={3} fill={PALETTE.metal} />
       <rect x={-22} y={-84} width={44} height={30} rx={6} fill={PALETTE.metal} />

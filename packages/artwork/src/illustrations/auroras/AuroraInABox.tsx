@@ -10,9 +10,9 @@ import { Sphere } from '../../parts/core/Sphere';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { darkenColor } from '../../parts/scenery/colors';
 
-function Terrella(props: TransformProps): ReactElement {
+function Terrella(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-104} y={-92} width={208} height={180} rx={10} fill="#141048" />
       <Glow radius={104} color={PALETTE.violet} />
       <Gradient colors={['#7CF3FFC0', '#7CF3FF10']} direction="horizontal">

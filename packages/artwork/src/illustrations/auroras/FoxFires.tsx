@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RunningFox } from '../../parts/animals/RunningFox';
 import { scatterPoints } from '../../parts/bodies/shapes';
 import { SceneFrame } from '../../parts/core/frames';
 import { Glow } from '../../parts/core/paint';
@@ -6,8 +7,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
-import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
-import { RunningFox } from './parts/RunningFox';
+import { AuroraCurtain, OXYGEN_RED } from '../../parts/space-weather/AuroraCurtain';
 
 function TailSparks(): ReactElement {
   return (

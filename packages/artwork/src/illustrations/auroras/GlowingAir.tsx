@@ -6,7 +6,7 @@ import { Space } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Mountains } from '../../parts/scenery/terrain';
 import { Airplane } from '../../parts/scenery/vehicles';
-import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from '../../parts/space-weather/AuroraCurtain';
 
 export function GlowingAir(): ReactElement {
   return (

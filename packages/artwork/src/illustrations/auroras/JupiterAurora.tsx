@@ -8,7 +8,7 @@ import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { ParticleSpray } from '../solar-storms/parts/ParticleSpray';
+import { ParticleSpray } from '../../parts/space-weather/ParticleSpray';
 
 const PARTICLE_PATH = 'M314 166C270 110 196 130 186 216';
 

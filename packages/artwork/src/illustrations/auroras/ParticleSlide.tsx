@@ -5,8 +5,8 @@ import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
-import { Magnetosphere } from '../solar-storms/parts/Magnetosphere';
-import { ParticleSpray } from '../solar-storms/parts/ParticleSpray';
+import { Magnetosphere } from '../../parts/space-weather/Magnetosphere';
+import { ParticleSpray } from '../../parts/space-weather/ParticleSpray';
 
 const SLIDE_PATH = 'M190 0C190-44 14-104 0-36M190 0C190 44 14 104 0 36';
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { EmperorPenguin } from '../../parts/animals/EmperorPenguin';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
@@ -6,12 +7,11 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Sea } from '../../parts/scenery/terrain';
-import { EmperorPenguin } from '../planet-earth/parts/EmperorPenguin';
-import { AuroraCurtain, OXYGEN_RED } from './parts/AuroraCurtain';
+import { AuroraCurtain, OXYGEN_RED } from '../../parts/space-weather/AuroraCurtain';
 
-function PenguinChick(props: TransformProps): ReactElement {
+function PenguinChick(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-10-1h6M5-1h6" fill="none" stroke={PALETTE.indigo} strokeWidth={4} />
       <ShadedShape path="M-17-3Q-29-24-13-42H13Q29-24 17-3Q0 2-17-3Z" color="#C4C9E8" />
       <circle cy={-47} r={16} fill="#3B4296" />

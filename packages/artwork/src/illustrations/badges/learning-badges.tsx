@@ -6,7 +6,7 @@ import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sparkle } from '../../parts/core/sky';
-import { Book } from '../../parts/scenery/Book';
+import { Book } from '../../parts/everyday/Book';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Diploma } from '../../parts/scenery/symbols';
 import { Badge } from './parts/Badge';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group } from '../../parts/core/Group';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
-import { type Point, createRange } from '../../parts/core/geometry';
+import { createRange, type Point } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
-import { Interior } from '../constellations/parts/Interior';
+import { Sphere } from '../../parts/core/Sphere';
+import { Interior } from '../../parts/scenery/Interior';
 
 /** Positions as fractions of the balloon's radius. */
 const STICKERS = [

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { Group } from '../../parts/core/Group';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { getPolarPoint } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
+import { GasStream } from '../../parts/deep-sky/GasStream';
 import { Nebula } from '../../parts/deep-sky/Nebula';
 import { Star } from '../../parts/deep-sky/Star';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
-import { GasStream } from '../galaxies/parts/GasStream';
+import { Inset } from '../../parts/diagram/Inset';
 
 const STAR_POSITIONS = [
   { x: 226, y: 240 },
@@ -56,9 +56,9 @@ export function FirstStars(): ReactElement {
       {STAR_POSITIONS.map((position, index) => (
         <Star key={position.x} {...position} radius={index === 0 ? 36 : 18} color="#6FC4FF" hasSpikes glowScale={2.8} />
       ))}
-      <ZoomCircle x={82} y={346} radius={46} target={{ x: 162, y: 350 }}>
+      <Inset x={82} y={346} radius={46} target={{ x: 162, y: 350 }}>
         <HydrogenAtom />
-      </ZoomCircle>
+      </Inset>
     </SceneFrame>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Tycho } from '../../parts/characters/Tycho';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { Cloud } from '../../parts/scenery/Cloud';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Bush } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
 const RAISINS = [
   { x: -28, y: -14 },

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { getPolarPoint } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Starfield } from '../../parts/core/sky';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
 import { Arrow } from '../../parts/diagram/Arrow';
+import { Interior } from '../../parts/scenery/Interior';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Interior } from '../constellations/parts/Interior';
 
 function GalaxyGroup({ spacing }: { spacing: number }): ReactElement {
   return (

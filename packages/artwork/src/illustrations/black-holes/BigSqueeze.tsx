@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
-import { Group, type TransformProps } from '../../parts/core/Group';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
+import { Sphere } from '../../parts/core/Sphere';
 import { BlackHole } from '../../parts/deep-sky/BlackHole';
 import { Arrow } from '../../parts/diagram/Arrow';
-import { Interior } from '../constellations/parts/Interior';
+import { Interior } from '../../parts/scenery/Interior';
 
 function Clamp(): ReactElement {
   return (

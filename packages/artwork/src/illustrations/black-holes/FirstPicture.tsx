@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Confetti } from '../../parts/scenery/Confetti';
-import { Interior } from '../constellations/parts/Interior';
+import { Interior } from '../../parts/scenery/Interior';
 
 function RingImage(transform: TransformProps): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
 import { Sun } from '../../parts/bodies/Sun';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Space, Starfield } from '../../parts/core/sky';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { StarFace } from '../../parts/characters/StarFace';
 import { SceneFrame } from '../../parts/core/frames';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { BlackHole } from '../../parts/deep-sky/BlackHole';
-import { StarFace } from '../life-of-a-star/parts/StarFace';
 
 const NOODLE_COLORS = [PALETTE.orange, PALETTE.gold, '#FFE9A8', PALETTE.gold, '#FFE9A8', PALETTE.gold, PALETTE.orange];
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
+import { Inset } from '../../parts/diagram/Inset';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Observatory } from '../../parts/scenery/instruments';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 const STAR_ORBITS = [
   { angle: 25, length: 49, color: PALETTE.gold },
@@ -47,9 +47,9 @@ export function StarOrbits(): ReactElement {
       <Starfield seed={55} height={320} />
       <path d="M104 366 190 318M296 366 210 318" stroke={PALETTE.orange} strokeWidth={7} opacity={0.35} />
       <path d="M104 366 190 318M296 366 210 318" stroke={PALETTE.gold} strokeWidth={2} />
-      <ZoomCircle x={200} y={218} radius={100} color={PALETTE.night}>
+      <Inset x={200} y={218} radius={100} color={PALETTE.night}>
         <OrbitingStars />
-      </ZoomCircle>
+      </Inset>
       <path d="M206 212 276 144" stroke={PALETTE.white} strokeWidth={1.5} />
       {[30, 150, 260, 380].map((x) => (
         <Cloud key={x} x={x} y={420} scale={1.15} color="#E5A8D6" />

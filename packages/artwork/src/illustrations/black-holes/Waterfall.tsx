@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { RubberDuck } from '../../parts/everyday/RubberDuck';
 import { Cloud } from '../../parts/scenery/Cloud';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Pine } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Mountains } from '../../parts/scenery/terrain';
 
 function Kayak(transform: TransformProps): ReactElement {
@@ -19,17 +20,6 @@ function Kayak(transform: TransformProps): ReactElement {
       <path d="M42-50-6 12" stroke={PALETTE.cream} strokeWidth={4} />
       <path d="M48-58 40-47M-4 10-14 22" stroke={PALETTE.gold} strokeWidth={11} />
       <path fill="none" d="M-66 14q12 6 24 0M14 18q14 6 28 0" stroke={PALETTE.white} strokeWidth={3} />
-    </Group>
-  );
-}
-
-function RubberDuck(transform: TransformProps): ReactElement {
-  return (
-    <Group {...transform}>
-      <ShadedShape path="M-20-14Q-8-6 2-12H14C24 8-18 14-20-14Z" color={PALETTE.gold} depth={2} />
-      <circle cx={9} cy={-19} r={10} fill={PALETTE.gold} />
-      <path d="M17-21 27-17 17-14Z" fill={PALETTE.orange} />
-      <circle cx={12} cy={-21} r={1.8} fill={PALETTE.navy} />
     </Group>
   );
 }
@@ -75,7 +65,7 @@ export function Waterfall(): ReactElement {
       <Pine x={146} y={236} scale={0.5} />
       <River />
       <Kayak x={92} y={288} isMirrored />
-      <RubberDuck x={282} y={286} rotation={18} scale={1.15} />
+      <RubberDuck x={286} y={272} rotation={18} scale={0.48} />
       <Cloud x={290} y={452} scale={0.8} color="#C9D6FF" />
       <Cloud x={366} y={448} scale={0.8} color="#C9D6FF" />
     </SceneFrame>

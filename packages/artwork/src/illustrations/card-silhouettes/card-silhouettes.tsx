@@ -1,11 +1,11 @@
-import { GALAXY_CARDS } from '../cards/parts/galaxy-cards';
-import { MOON_CARDS } from '../cards/parts/moon-cards';
-import { NEBULA_CARDS } from '../cards/parts/nebula-cards';
-import { PLANET_CARDS } from '../cards/parts/planet-cards';
-import { SKY_EVENT_CARDS } from '../cards/parts/sky-event-cards';
-import { SMALL_WORLD_CARDS } from '../cards/parts/small-world-cards';
-import { SPACECRAFT_CARDS } from '../cards/parts/spacecraft-cards';
-import { STAR_CARDS } from '../cards/parts/star-cards';
+import { GALAXY_CARDS } from '../../parts/cards/galaxy-cards';
+import { MOON_CARDS } from '../../parts/cards/moon-cards';
+import { NEBULA_CARDS } from '../../parts/cards/nebula-cards';
+import { PLANET_CARDS } from '../../parts/cards/planet-cards';
+import { SKY_EVENT_CARDS } from '../../parts/cards/sky-event-cards';
+import { SMALL_WORLD_CARDS } from '../../parts/cards/small-world-cards';
+import { SPACECRAFT_CARDS } from '../../parts/cards/spacecraft-cards';
+import { STAR_CARDS } from '../../parts/cards/star-cards';
 import { createSilhouette } from './parts/create-silhouette';
 
 export const Sun = createSilhouette(PLANET_CARDS.sun);

@@ -1,12 +1,12 @@
+import { GALAXY_CARDS } from '../../parts/cards/galaxy-cards';
+import { MOON_CARDS } from '../../parts/cards/moon-cards';
+import { NEBULA_CARDS } from '../../parts/cards/nebula-cards';
+import { PLANET_CARDS } from '../../parts/cards/planet-cards';
+import { SKY_EVENT_CARDS } from '../../parts/cards/sky-event-cards';
+import { SMALL_WORLD_CARDS } from '../../parts/cards/small-world-cards';
+import { SPACECRAFT_CARDS } from '../../parts/cards/spacecraft-cards';
+import { STAR_CARDS } from '../../parts/cards/star-cards';
 import { createCard } from './parts/create-card';
-import { GALAXY_CARDS } from './parts/galaxy-cards';
-import { MOON_CARDS } from './parts/moon-cards';
-import { NEBULA_CARDS } from './parts/nebula-cards';
-import { PLANET_CARDS } from './parts/planet-cards';
-import { SKY_EVENT_CARDS } from './parts/sky-event-cards';
-import { SMALL_WORLD_CARDS } from './parts/small-world-cards';
-import { SPACECRAFT_CARDS } from './parts/spacecraft-cards';
-import { STAR_CARDS } from './parts/star-cards';
 
 export const Sun = createCard(PLANET_CARDS.sun);
 export const Mercury = createCard(PLANET_CARDS.mercury);

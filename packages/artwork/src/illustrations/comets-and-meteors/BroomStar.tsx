@@ -9,9 +9,9 @@ import { Sky, Starfield } from '../../parts/core/sky';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
 
-function Tower(props: TransformProps): ReactElement {
+function Tower(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {createRange(3).map((level) => (
         <Group key={level} y={-level * 42} scale={1 - level * 0.16}>
           <rect x={-32} y={-34} width={64} height={36} fill="#C4475B" />

@@ -6,7 +6,7 @@ import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
-import { Specks } from '../jupiter/parts/Specks';
+import { Specks } from '../../parts/scenery/Specks';
 
 const JET_ANGLES = [-112, -82, -54, -24, 4];
 const ICE_PATCHES = [

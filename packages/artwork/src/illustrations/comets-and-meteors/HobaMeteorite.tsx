@@ -6,8 +6,8 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Specks } from '../../parts/scenery/Specks';
 import { Hills } from '../../parts/scenery/terrain';
-import { Specks } from '../jupiter/parts/Specks';
 
 const DIMPLES = [
   { x: 150, y: 312 },
@@ -19,9 +19,9 @@ const DIMPLES = [
   { x: 262, y: 354 },
 ];
 
-function Acacia(props: TransformProps): ReactElement {
+function Acacia(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0 0V-34L-24-62M0-34 26-64M0-34-2-66" fill="none" stroke="#7A4638" strokeWidth={6} />
       <ShadedShape path="M-62-60Q-56-80-28-80-4-98 26-82 58-82 64-60Z" color="#5DAF5A" />
     </Group>

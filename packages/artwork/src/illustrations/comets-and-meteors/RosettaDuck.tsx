@@ -10,9 +10,9 @@ import { AntennaDish, FoilBox, SolarWing } from '../../parts/spacecraft/hardware
 const NUCLEUS_OUTLINE =
   'M-98 6Q-84-8-60-4T-14-10Q-2-16-6-34T14-68Q40-82 62-68L88-50Q94-34 72-24T56 4Q76 30 58 56T-10 78Q-60 78-80 52T-98 6Z';
 
-function Rosetta(props: TransformProps): ReactElement {
+function Rosetta(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <SolarWing x={16} length={84} width={18} panelCount={5} />
       <SolarWing x={-16} length={84} width={18} panelCount={5} isMirrored />
       <FoilBox width={30} height={34} colors={[PALETTE.midMetal, '#565C9E']} />
@@ -21,9 +21,9 @@ function Rosetta(props: TransformProps): ReactElement {
   );
 }
 
-function Philae(props: TransformProps): ReactElement {
+function Philae(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0 8-24 24h-6M0 8 24 24h6M0 8V28" fill="none" stroke={PALETTE.white} strokeWidth={3} />
       <FoilBox width={28} height={24} colors={[PALETTE.sky, PALETTE.blue]} />
       <path d="M-13-12H13M6-12v-8" fill="none" stroke={PALETTE.gold} strokeWidth={3} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { Earth } from '../../parts/bodies/Earth';
 import { SceneFrame } from '../../parts/core/frames';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
-import { Chunk } from '../saturn/parts/Chunk';
 import { LightStreak } from './parts/LightStreak';
 
 const AIR_LAYER_RADII = [420, 386, 352, 320, 290];

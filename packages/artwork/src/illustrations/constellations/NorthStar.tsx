@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Constellation } from '../../parts/deep-sky/Constellation';
 import { Star } from '../../parts/deep-sky/Star';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Sea } from '../../parts/scenery/terrain';
-import { Constellation } from './parts/Constellation';
 
 const POLARIS = { x: 265, y: 149 };
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Constellation } from '../../parts/deep-sky/Constellation';
 import { House } from '../../parts/scenery/buildings';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills } from '../../parts/scenery/terrain';
-import { Constellation } from './parts/Constellation';
 
 function Hunter(transform: TransformProps): ReactElement {
   return (

@@ -5,21 +5,21 @@ import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
+import { Constellation } from '../../parts/deep-sky/Constellation';
 import { Arrow } from '../../parts/diagram/Arrow';
+import { Inset } from '../../parts/diagram/Inset';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { Constellation } from './parts/Constellation';
-import { ZoomCircle } from './parts/ZoomCircle';
 
 export function SeasonalSky(): ReactElement {
   return (
     <SceneFrame>
       <Space seed={15} tone="blue" />
-      <ZoomCircle x={72} y={178} radius={62} color="#1A3A8F" target={{ x: 150, y: 252 }}>
+      <Inset x={72} y={178} radius={62} color="#1A3A8F" target={{ x: 150, y: 252 }}>
         <Constellation name="orion" scale={0.6} unitsPerDegree={8} />
-      </ZoomCircle>
-      <ZoomCircle x={328} y={366} radius={62} color="#4A1F7A" target={{ x: 250, y: 292 }}>
+      </Inset>
+      <Inset x={328} y={366} radius={62} color="#4A1F7A" target={{ x: 250, y: 292 }}>
         <Constellation name="scorpius" scale={0.6} unitsPerDegree={5.8} />
-      </ZoomCircle>
+      </Inset>
       <OrbitPath x={200} y={272} radius={68} isDashed opacity={0.7} />
       <Sun x={200} y={272} radius={28} />
       <Earth x={144} y={233} radius={23} shading="half" lightAngle={35} />

@@ -5,11 +5,11 @@ import { createRange } from '../../parts/core/geometry';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle, Starfield } from '../../parts/core/sky';
+import { Constellation } from '../../parts/deep-sky/Constellation';
 import { StarCluster } from '../../parts/deep-sky/StarCluster';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Bush, Tree } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills, Rock } from '../../parts/scenery/terrain';
-import { Constellation } from './parts/Constellation';
 
 function MilkyWayBand(): ReactElement {
   return (

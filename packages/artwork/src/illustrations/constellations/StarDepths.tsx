@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
+import { Constellation, projectStars } from '../../parts/deep-sky/Constellation';
 import { Star } from '../../parts/deep-sky/Star';
 import { Arrow } from '../../parts/diagram/Arrow';
-import { Constellation, projectStars } from './parts/Constellation';
-import { Interior } from './parts/Interior';
+import { Interior } from '../../parts/scenery/Interior';
 
 /** Positions along the room in the order of Orion's catalog stars. They increase with distance from Earth. */
 const HANGING_POSITIONS = [258, 332, 198, 352, 380, 364, 274, 300];

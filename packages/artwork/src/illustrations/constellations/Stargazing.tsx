@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Meteor } from '../../parts/bodies/Meteor';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Constellation } from '../../parts/deep-sky/Constellation';
 import { CitySkyline } from '../../parts/scenery/buildings';
 import { Tree } from '../../parts/scenery/plants';
 import { Hills } from '../../parts/scenery/terrain';
-import { Constellation } from './parts/Constellation';
 
 function RedLamp(transform: TransformProps): ReactElement {
   return (

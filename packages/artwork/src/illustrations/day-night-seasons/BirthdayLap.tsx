@@ -12,9 +12,9 @@ import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { Confetti } from '../../parts/scenery/Confetti';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
-function PartyHat(props: TransformProps): ReactElement {
+function PartyHat(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-24 0 0-60 24 0Q0 10-24 0Z" color={PALETTE.pink}>
         <path d="M-24-6 20-22M-16-28 14-40" fill="none" stroke={PALETTE.cream} strokeWidth={6} />
       </ShadedShape>
@@ -23,9 +23,9 @@ function PartyHat(props: TransformProps): ReactElement {
   );
 }
 
-function FinishFlag(props: TransformProps): ReactElement {
+function FinishFlag(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0 0V-92" fill="none" stroke={PALETTE.white} strokeWidth={4} />
       {createRange(15).map((index) => (
         <rect

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SKIN_COLORS } from '../../parts/characters/Head';
 import { Person } from '../../parts/characters/Person';
+import { HANA, LUCAS } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Clip } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Space, Sparkle } from '../../parts/core/sky';
+import { DAY_SKY_COLORS, DaytimeSun } from '../../parts/scenery/daylight';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { HANA, LUCAS } from '../planet-earth/parts/cast';
-import { DAY_SKY_COLORS, DaytimeSun } from '../planet-earth/parts/daylight';
 
 const WINDOW_PATH = 'M-66 56V-10a66 66 0 0 1 132 0V56Z';
 
@@ -53,9 +53,9 @@ function BreakfastRoom(): ReactElement {
   );
 }
 
-function SleepingHead(props: TransformProps): ReactElement {
+function SleepingHead(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <circle cy={-2} r={33} fill={HANA.hairColor} />
       <ellipse cy={5} rx={27} ry={25} fill={SKIN_COLORS.light} />
       <path d="M-29-2Q-26-30 0-30T29-2Q6-4-2-14-12-2-29-2Z" fill={HANA.hairColor} />

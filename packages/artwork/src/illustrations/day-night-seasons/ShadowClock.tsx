@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { LUCAS } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
@@ -7,10 +8,9 @@ import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { DAY_SKY_COLORS, DaytimeSun } from '../../parts/scenery/daylight';
 import { Bush, Tree } from '../../parts/scenery/plants';
 import { Hills, Rock } from '../../parts/scenery/terrain';
-import { LUCAS } from '../planet-earth/parts/cast';
-import { DAY_SKY_COLORS, DaytimeSun } from '../planet-earth/parts/daylight';
 
 const STICK_BASE = { x: 168, y: 330 };
 const EARLIER_STONES = [

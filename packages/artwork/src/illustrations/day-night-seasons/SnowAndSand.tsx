@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { scatterPoints } from '../../parts/bodies/shapes';
 import { Person } from '../../parts/characters/Person';
+import { AMARA, FINN } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
-import { Group, type TransformProps } from '../../parts/core/Group';
+import { Group } from '../../parts/core/Group';
 import { Clip, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { BirdFlock, DAY_SKY_COLORS, DaytimeSun } from '../../parts/scenery/daylight';
 import { Pine } from '../../parts/scenery/plants';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Sailboat } from '../../parts/scenery/Sailboat';
+import { Sandcastle } from '../../parts/scenery/Sandcastle';
+import { SnowFigure } from '../../parts/scenery/SnowFigure';
 import { Mountains, Sea } from '../../parts/scenery/terrain';
-import { AMARA, FINN } from '../planet-earth/parts/cast';
-import { BirdFlock, DAY_SKY_COLORS, DaytimeSun } from '../planet-earth/parts/daylight';
-import { Sailboat } from '../planet-earth/parts/Sailboat';
-import { SnowFigure } from './parts/SnowFigure';
 
 function WinterPanel(): ReactElement {
   return (
@@ -40,23 +40,6 @@ function WinterPanel(): ReactElement {
         <circle key={x} cx={100 + x} cy={150 + y} r={1.2 + weight * 2} fill={PALETTE.white} fillOpacity={0.85} />
       ))}
     </g>
-  );
-}
-
-function Sandcastle(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <path d="M0-66V-92" fill="none" stroke="#8A5240" strokeWidth={2} />
-      <path d="M1-92 20-85 1-78Z" fill={PALETTE.coral} />
-      <ShadedShape
-        path="M-44 0-40-48h7v7h7v-7h7v20h5V-68h7v7h4v-7h6v7h4v-7h7V-28h5V-48h7v7h7v-7h7L44 0Z"
-        color="#F2B155"
-        depth={3}
-      >
-        <path d="M-8 0V-14a8 8 0 0 1 16 0V0Z" fill="#B0703F" />
-        <path d="M0-48v6M-30-28v5M30-28v5" fill="none" stroke="#B0703F" strokeWidth={5} />
-      </ShadedShape>
-    </Group>
   );
 }
 

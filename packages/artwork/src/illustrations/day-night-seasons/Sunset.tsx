@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { AMARA } from '../../parts/characters/person-presets';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { BirdFlock, DaytimeSun } from '../../parts/scenery/daylight';
 import { Pine } from '../../parts/scenery/plants';
 import { Mountains, Sea } from '../../parts/scenery/terrain';
-import { AMARA } from '../planet-earth/parts/cast';
-import { BirdFlock, DaytimeSun } from '../planet-earth/parts/daylight';
 
 function SunReflection(): ReactElement {
   return (

@@ -3,9 +3,9 @@ import { SceneFrame } from '../../parts/core/frames';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
-import { GardenFlower } from './parts/GardenFlower';
-import { HandLamp } from './parts/HandLamp';
-import { SnowFigure } from './parts/SnowFigure';
+import { HandLamp } from '../../parts/everyday/HandLamp';
+import { GardenFlower } from '../../parts/scenery/GardenFlower';
+import { SnowFigure } from '../../parts/scenery/SnowFigure';
 
 export function TwoFlashlights(): ReactElement {
   return (

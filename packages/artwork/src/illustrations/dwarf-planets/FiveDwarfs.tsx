@@ -10,9 +10,9 @@ import { Sphere } from '../../parts/core/Sphere';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { Eris } from './parts/Eris';
 
-function Haumea(props: TransformProps): ReactElement {
+function Haumea(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <OrbitPath radius={82} radiusY={20} half="far" width={3} opacity={0.9} />
       <g transform="scale(1.4 0.8)">
         <Sphere radius={40} color="#DDE3F7">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DebrisRing } from '../../parts/bodies/DebrisRing';
 import { Jupiter } from '../../parts/bodies/Jupiter';
 import { Neptune } from '../../parts/bodies/Neptune';
 import { Pluto } from '../../parts/bodies/Pluto';
@@ -11,7 +12,6 @@ import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { DebrisRing } from '../asteroids/parts/DebrisRing';
 import { Eris } from './parts/Eris';
 
 export function KuiperBelt(): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { Earth } from '../../parts/bodies/Earth';
 import { Pluto } from '../../parts/bodies/Pluto';
 import { Sun } from '../../parts/bodies/Sun';
@@ -7,7 +8,6 @@ import { createRandom, createRange, getPolarPoint } from '../../parts/core/geome
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { Chunk } from '../saturn/parts/Chunk';
 
 const SUN = { x: 10, y: 270 };
 const PLUTO_TRACK_RADIUS = 304;

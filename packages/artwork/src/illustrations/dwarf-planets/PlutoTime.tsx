@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { Person } from '../../parts/characters/Person';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
@@ -6,11 +7,10 @@ import { Group, type TransformProps } from '../../parts/core/Group';
 import { Clip, Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle, Starfield } from '../../parts/core/sky';
-import { Book } from '../../parts/scenery/Book';
+import { Book } from '../../parts/everyday/Book';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Tree } from '../../parts/scenery/plants';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
-import { Chunk } from '../saturn/parts/Chunk';
 
 function EarthDusk(): ReactElement {
   return (
@@ -36,9 +36,9 @@ function EarthDusk(): ReactElement {
   );
 }
 
-function PlutoNoon(props: TransformProps): ReactElement {
+function PlutoNoon(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Sky colors={['#090B2B', '#151A5E', '#4A7FD6', '#4A7FD6']} width={200} />
       <Starfield seed={627} width={200} height={240} starCount={30} />
       <Glow x={130} y={140} radius={38} color={PALETTE.cream} />

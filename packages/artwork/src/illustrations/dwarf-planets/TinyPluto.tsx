@@ -8,7 +8,7 @@ import { createRange } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
-import { type BodyProps } from '../../parts/core/Sphere';
+import type { BodyProps } from '../../parts/core/Sphere';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 

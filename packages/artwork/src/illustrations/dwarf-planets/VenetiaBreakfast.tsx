@@ -6,14 +6,14 @@ import { createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { SunnyWindow } from '../asteroids/parts/SunnyWindow';
-import { Inset } from '../jupiter/parts/Inset';
-import { Specks } from '../jupiter/parts/Specks';
+import { Specks } from '../../parts/scenery/Specks';
+import { SunnyWindow } from '../../parts/scenery/SunnyWindow';
 
-function Newspaper(props: TransformProps): ReactElement {
+function Newspaper(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-52-36 0-28 52-36V32L0 40-52 32Z" color={PALETTE.white} />
       <path
         d="M0-28V40M10-14 42-19M10-3 42-8M10 8 42 3M10 19 42 14M-42 22-10 27"

@@ -3,12 +3,12 @@ import { Earth } from '../../parts/bodies/Earth';
 import { Sun } from '../../parts/bodies/Sun';
 import { Mottling } from '../../parts/bodies/surface';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { Pine } from '../../parts/scenery/plants';
 
 function Campfire(transform: TransformProps): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Astronaut } from '../../parts/characters/Astronaut';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { Star } from '../../parts/deep-sky/Star';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CrateredGround, Mountains } from '../../parts/scenery/terrain';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle, Starfield } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Rock, Sea } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 function Tower(transform: TransformProps): ReactElement {
   return (
@@ -59,9 +59,9 @@ export function Lighthouse(): ReactElement {
       <Tower x={120} y={374} />
       <Rock x={214} y={436} scale={1.3} color="#6A62B8" />
       <Rock x={50} y={410} color="#6A62B8" />
-      <ZoomCircle x={300} y={280} radius={46} target={{ x: 188, y: 200 }}>
+      <Inset x={300} y={280} radius={46} target={{ x: 188, y: 200 }}>
         <Firefly />
-      </ZoomCircle>
+      </Inset>
       <circle cx={188} cy={200} r={2.5} fill="#E6FF7A" />
     </SceneFrame>
   );

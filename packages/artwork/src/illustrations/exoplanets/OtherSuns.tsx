@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle, Starfield } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { Star } from '../../parts/deep-sky/Star';
+import { Inset } from '../../parts/diagram/Inset';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CitySkyline } from '../../parts/scenery/buildings';
 import { Telescope } from '../../parts/scenery/instruments';
 import { Bush } from '../../parts/scenery/plants';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
 function PlanetSystem({ starColor, planetColors }: { starColor: string; planetColors: string[] }): ReactElement {
   return (
@@ -51,15 +51,15 @@ export function OtherSuns(): ReactElement {
       <Sky colors={['#141456', '#4430A5', '#E873A8']} />
       <Starfield seed={41} height={320} />
       <CitySkyline y={424} height={90} color="#33287F" />
-      <ZoomCircle x={68} y={186} radius={44} target={{ x: 140, y: 276 }}>
+      <Inset x={68} y={186} radius={44} target={{ x: 140, y: 276 }}>
         <PlanetSystem starColor={PALETTE.coral} planetColors={[PALETTE.cyan]} />
-      </ZoomCircle>
-      <ZoomCircle x={204} y={188} radius={74} target={{ x: 226, y: 298 }}>
+      </Inset>
+      <Inset x={204} y={188} radius={74} target={{ x: 226, y: 298 }}>
         <PlanetSystem starColor={PALETTE.gold} planetColors={[PALETTE.coral, PALETTE.green, PALETTE.violet]} />
-      </ZoomCircle>
-      <ZoomCircle x={334} y={270} radius={56} target={{ x: 262, y: 322 }}>
+      </Inset>
+      <Inset x={334} y={270} radius={56} target={{ x: 262, y: 322 }}>
         <PlanetSystem starColor={PALETTE.sky} planetColors={[PALETTE.gold, PALETTE.pink]} />
-      </ZoomCircle>
+      </Inset>
       <Sparkle x={140} y={276} radius={7} />
       <Sparkle x={226} y={298} radius={7} />
       <Sparkle x={262} y={322} radius={7} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Mottling } from '../../parts/bodies/surface';
 import { Tycho } from '../../parts/characters/Tycho';
-import { Group } from '../../parts/core/Group';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { getPolarPoint } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { Star } from '../../parts/deep-sky/Star';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { darkenColor, lightenColor } from '../../parts/scenery/colors';

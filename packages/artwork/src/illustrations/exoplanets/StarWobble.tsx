@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Sphere } from '../../parts/core/Sphere';
+import { StarFace } from '../../parts/characters/StarFace';
 import { SceneFrame } from '../../parts/core/frames';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { Star } from '../../parts/deep-sky/Star';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { Pine } from '../../parts/scenery/plants';
 import { Mountains } from '../../parts/scenery/terrain';
-import { StarFace } from '../life-of-a-star/parts/StarFace';
 
 function WobblingStar(): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
-import { Sphere } from '../../parts/core/Sphere';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
+import { Sphere } from '../../parts/core/Sphere';
 import { Arrow } from '../../parts/diagram/Arrow';
 
 function LightCurve(): ReactElement {

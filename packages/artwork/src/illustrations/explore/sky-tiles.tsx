@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Asteroid } from '../../parts/bodies/Asteroid';
 import { Earth } from '../../parts/bodies/Earth';
+import { Moon as MoonGlobe } from '../../parts/bodies/Moon';
 import { Sun } from '../../parts/bodies/Sun';
 import { Person } from '../../parts/characters/Person';
-import { type Point } from '../../parts/core/geometry';
+import type { Point } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
@@ -17,7 +18,6 @@ import { Pine } from '../../parts/scenery/plants';
 import { StarPattern } from '../../parts/scenery/StarPattern';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
 import { ExploreFrame, TILE_SIZE } from './parts/ExploreFrame';
-import { Moon as MoonGlobe } from '../../parts/bodies/Moon';
 
 const ORION_LINES: [number, number][][] = [
   [

@@ -6,6 +6,7 @@ import { createRange } from '../../parts/core/geometry';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Space, Starfield } from '../../parts/core/sky';
+import { MarsRover } from '../../parts/landers/MarsRover';
 import { Sls } from '../../parts/rockets/Sls';
 import { SmokeCloud } from '../../parts/rockets/SmokeCloud';
 import { Cloud } from '../../parts/scenery/Cloud';
@@ -13,7 +14,6 @@ import { Hills, Rock } from '../../parts/scenery/terrain';
 import { ToyRocket } from '../../parts/scenery/vehicles';
 import { Voyager } from '../../parts/spacecraft/Voyager';
 import { ExploreFrame, TILE_SIZE } from './parts/ExploreFrame';
-import { MarsRover } from '../../parts/landers/MarsRover';
 
 function BlueprintGrid(): ReactElement {
   const path = createRange(15)

@@ -9,9 +9,9 @@ import { Space } from '../../parts/core/sky';
 import { Tree } from '../../parts/scenery/plants';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
-function RecordDisc(props: TransformProps): ReactElement {
+function RecordDisc(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow radius={170} color={PALETTE.gold} opacity={0.55} />
       <Gradient colors={['#FFE88A', PALETTE.gold, '#E0862A']} direction="diagonal">
         <circle r={100} />
@@ -27,9 +27,9 @@ function RecordDisc(props: TransformProps): ReactElement {
   );
 }
 
-function Whale(props: TransformProps): ReactElement {
+function Whale(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape
         path="M44 4C44-30-6-28-20-4Q-30 4-36-10L-28-24-42-18-56-24-48-8Q-42 26 6 26 44 26 44 4Z"
         color={PALETTE.sky}
@@ -43,9 +43,9 @@ function Whale(props: TransformProps): ReactElement {
   );
 }
 
-function MusicNotes(props: TransformProps): ReactElement {
+function MusicNotes(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-10 14V-18L18-24V8M-10-11 18-17" fill="none" stroke={PALETTE.pink} strokeWidth={4.5} />
       <circle cx={-16} cy={15} r={8} fill={PALETTE.pink} />
       <circle cx={12} cy={9} r={8} fill={PALETTE.pink} />
@@ -53,9 +53,9 @@ function MusicNotes(props: TransformProps): ReactElement {
   );
 }
 
-function Photograph(props: TransformProps): ReactElement {
+function Photograph(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-32} y={-34} width={64} height={72} rx={5} fill={PALETTE.white} />
       <rect x={-26} y={-28} width={52} height={52} fill={PALETTE.sky} />
       <circle cx={-14} cy={-16} r={6} fill={PALETTE.gold} />

@@ -9,9 +9,9 @@ import { Sky } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
-function Chalkboard(props: TransformProps): ReactElement {
+function Chalkboard(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-118} y={-98} width={236} height={196} rx={12} fill="#B5703F" />
       <rect x={-109} y={-89} width={218} height={178} rx={6} fill="#17595E" />
       <Earth x={10} radius={40} longitude={-80} />
@@ -40,9 +40,9 @@ function Chalkboard(props: TransformProps): ReactElement {
   );
 }
 
-function DeskCalculator(props: TransformProps): ReactElement {
+function DeskCalculator(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-40 0-32-42H32L40 0Z" color={PALETTE.darkMetal} />
       <rect x={-42} y={-54} width={84} height={15} rx={6} fill={PALETTE.indigo} />
       <path d="M-32-46.5H34" stroke={PALETTE.cream} strokeWidth={5} strokeDasharray="1 8" />

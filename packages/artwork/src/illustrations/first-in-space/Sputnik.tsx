@@ -11,9 +11,9 @@ import { Hills } from '../../parts/scenery/terrain';
 import { RadioWaves } from '../../parts/spacecraft/effects';
 import { Sputnik as SputnikPart } from '../../parts/spacecraft/Sputnik';
 
-function Radio(props: TransformProps): ReactElement {
+function Radio(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M20-50 36-92" stroke={PALETTE.lightMetal} strokeWidth={2.5} />
       <ShadedShape path="M-38 0V-36Q-38-54-20-54H20Q38-54 38-36V0Z" color={PALETTE.coral} />
       <circle cx={-13} cy={-27} r={17} fill={PALETTE.cream} />

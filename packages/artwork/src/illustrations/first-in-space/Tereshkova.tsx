@@ -11,9 +11,9 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
 import { VostokHelmet } from './parts/VostokHelmet';
 
-function Parachute(props: TransformProps): ReactElement {
+function Parachute(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-90-90-8 0-45-90M0-90 0 0M45-90 8 0 90-90" fill="none" stroke={PALETTE.white} strokeWidth={1.3} />
       <ShadedShape
         path="M-90-88C-90-180 90-180 90-88Q72-102 54-88 36-102 18-88 0-102-18-88-36-102-54-88-72-102-90-88Z"
@@ -25,9 +25,9 @@ function Parachute(props: TransformProps): ReactElement {
   );
 }
 
-function Cosmonaut(props: TransformProps): ReactElement {
+function Cosmonaut(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path
         d="M-14 36-34 22-33-4M14 36 34 22 33-4M-8 66-14 86-22 100M8 66 18 82 14 100"
         fill="none"

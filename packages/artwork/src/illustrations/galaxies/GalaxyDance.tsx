@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { SceneFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
+import { GasStream } from '../../parts/deep-sky/GasStream';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
-import { GasStream } from './parts/GasStream';
 
 export function GalaxyDance(): ReactElement {
   return (

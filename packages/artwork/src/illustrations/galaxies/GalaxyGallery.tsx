@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group } from '../../parts/core/Group';
 import { Clip, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Starfield } from '../../parts/core/sky';
@@ -9,9 +9,9 @@ import { EllipticalGalaxy } from '../../parts/deep-sky/EllipticalGalaxy';
 import { Nebula } from '../../parts/deep-sky/Nebula';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
 import { StarCluster } from '../../parts/deep-sky/StarCluster';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Interior } from '../../parts/scenery/Interior';
 import { Bush } from '../../parts/scenery/plants';
-import { Interior } from '../constellations/parts/Interior';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
 function Painting({ x, children }: { x: number; children: ReactNode }): ReactElement {
   return (

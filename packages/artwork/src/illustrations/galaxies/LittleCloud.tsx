@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { EllipticalGalaxy } from '../../parts/deep-sky/EllipticalGalaxy';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Palm } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
 
 function DomedHall(transform: TransformProps): ReactElement {

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
+import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { EllipticalGalaxy } from '../../parts/deep-sky/EllipticalGalaxy';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
+import { Inset } from '../../parts/diagram/Inset';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Sea } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 const GALAXY_COLORS = [PALETTE.sky, PALETTE.pink, PALETTE.orange, PALETTE.violet, PALETTE.coral];
 const GOLDEN_ANGLE_DEGREES = 137.5;
@@ -50,9 +50,9 @@ export function SandGrain(): ReactElement {
       <Gradient colors={['#FFD99A', '#E8A070']}>
         <path d="M0 386Q120 374 220 400T400 404V440H0Z" />
       </Gradient>
-      <ZoomCircle x={272} y={218} radius={106} color={PALETTE.night} target={{ x: 128, y: 306 }}>
+      <Inset x={272} y={218} radius={106} color={PALETTE.night} target={{ x: 128, y: 306 }}>
         <DeepField />
-      </ZoomCircle>
+      </Inset>
       <Person
         x={68}
         y={430}

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
+import { StarFace } from '../../parts/characters/StarFace';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
 import { Star } from '../../parts/deep-sky/Star';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Tent } from '../../parts/scenery/buildings';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
-import { StarFace } from '../life-of-a-star/parts/StarFace';
 
 const RIDERS = [
   { anchorX: -92, x: -150, y: 76, color: PALETTE.gold },

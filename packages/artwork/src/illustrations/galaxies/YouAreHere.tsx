@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';

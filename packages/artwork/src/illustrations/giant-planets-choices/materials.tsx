@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { Swirl } from '../../parts/bodies/Swirl';
 import { TileFrame } from '../../parts/core/frames';
 import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sparkle } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Swirl } from '../jupiter/parts/Swirl';
 
 const INGOT_POSITIONS = [
   { x: 56, y: 136 },

@@ -4,13 +4,12 @@ import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
-import { Clip } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Sparkle } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
-import { LIVERY } from '../../parts/rockets/livery';
-import { Book } from '../../parts/scenery/Book';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Apple } from '../../parts/everyday/Apple';
+import { Book } from '../../parts/everyday/Book';
+import { Porthole } from '../../parts/spacecraft/Porthole';
 
 function Locker(transform: TransformProps): ReactElement {
   return (
@@ -21,31 +20,6 @@ function Locker(transform: TransformProps): ReactElement {
       <circle cx={57} cy={15} r={4} fill={PALETTE.coral} />
       <circle cx={57} cy={28} r={4} fill={PALETTE.gold} />
       <path d="M14 48H58" stroke={PALETTE.blue} strokeWidth={5} />
-    </Group>
-  );
-}
-
-function Porthole(transform: TransformProps): ReactElement {
-  return (
-    <Group {...transform}>
-      <circle r={88} fill={PALETTE.white} />
-      <circle r={77} fill={PALETTE.darkMetal} />
-      <circle r={82.5} fill="none" stroke={PALETTE.darkMetal} strokeWidth={4} strokeDasharray="0.1 32.3" />
-      <Clip shape={<circle r={71} />}>
-        <circle r={71} fill={PALETTE.night} />
-        <Sparkle x={-30} y={-46} />
-        <Sparkle x={26} y={-54} radius={3} />
-        <Earth x={26} y={62} radius={96} />
-      </Clip>
-    </Group>
-  );
-}
-
-function Apple(transform: TransformProps): ReactElement {
-  return (
-    <Group {...transform}>
-      <ShadedShape path="M0-12C22-26 28 16 6 19H-6C-28 16-22-26 0-12Z" color={LIVERY.red} />
-      <path d="M0-13Q0-28 14-26 12-14 0-13Z" fill="#1FA463" />
     </Group>
   );
 }
@@ -74,7 +48,11 @@ export function FallingTogether(): ReactElement {
         strokeWidth={4}
       />
       <path d="M4 190H18V290H4" fill="none" stroke={PALETTE.blue} strokeWidth={6} />
-      <Porthole x={298} y={212} />
+      <Porthole x={298} y={212} radius={78} rimColor={PALETTE.white}>
+        <Sparkle x={-42} y={-64} />
+        <Sparkle x={36} y={-76} radius={4} />
+        <Earth x={36} y={86} radius={134} />
+      </Porthole>
       <Person
         x={178}
         y={346}

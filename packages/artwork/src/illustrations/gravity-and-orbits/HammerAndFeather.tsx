@@ -5,10 +5,10 @@ import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
+import { Feather } from '../../parts/everyday/Feather';
+import { Hammer } from '../../parts/everyday/Hammer';
 import { ApolloLander } from '../../parts/landers/ApolloLander';
 import { CrateredGround, Hills } from '../../parts/scenery/terrain';
-import { Feather } from './parts/Feather';
-import { Hammer } from './parts/Hammer';
 
 export function HammerAndFeather(): ReactElement {
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
 import { Person } from '../../parts/characters/Person';
+import { ISAAC_NEWTON } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { getPolarPoint } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
@@ -10,7 +11,7 @@ import { Space, Sparkle } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { DottedTrail } from './parts/DottedTrail';
+import { DottedTrail } from '../../parts/spacecraft/effects';
 
 const ORBIT_RADIUS = 146;
 
@@ -56,18 +57,7 @@ export function NewtonsCannon(): ReactElement {
         ))}
         <Cannon y={-ORBIT_RADIUS} />
       </Group>
-      <Person
-        x={42}
-        y={470}
-        scale={1.05}
-        age="adult"
-        pose="point"
-        outfit="robe"
-        hairStyle="long"
-        hairColor={PALETTE.lightMetal}
-        skinTone="light"
-        clothingColor="#B5456A"
-      />
+      <Person x={42} y={470} scale={1.05} pose="point" {...ISAAC_NEWTON} />
     </SceneFrame>
   );
 }

@@ -9,7 +9,7 @@ import { Sky, Starfield } from '../../parts/core/sky';
 import { Tent } from '../../parts/scenery/buildings';
 import { Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
-import { DottedTrail } from './parts/DottedTrail';
+import { DottedTrail } from '../../parts/spacecraft/effects';
 
 export function SatelliteSpotting(): ReactElement {
   return (

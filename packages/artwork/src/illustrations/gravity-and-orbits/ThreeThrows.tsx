@@ -9,7 +9,7 @@ import { Sphere } from '../../parts/core/Sphere';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Sea } from '../../parts/scenery/terrain';
-import { DottedTrail } from './parts/DottedTrail';
+import { DottedTrail } from '../../parts/spacecraft/effects';
 
 const HAND = { x: 112, y: 196 };
 const LANDING_Y = 366;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
 import { Person } from '../../parts/characters/Person';
+import { ISAAC_NEWTON } from '../../parts/characters/person-presets';
 import { Frame } from '../../parts/core/frames';
 import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
@@ -57,17 +58,7 @@ export function CannonOnEarth(): ReactElement {
 export function IsaacNewton(): ReactElement {
   return (
     <Frame width={120} height={130}>
-      <Person
-        x={46}
-        y={160}
-        age="adult"
-        pose="point"
-        outfit="robe"
-        hairStyle="long"
-        hairColor={PALETTE.lightMetal}
-        skinTone="light"
-        clothingColor="#B5456A"
-      />
+      <Person x={46} y={160} pose="point" {...ISAAC_NEWTON} />
     </Frame>
   );
 }

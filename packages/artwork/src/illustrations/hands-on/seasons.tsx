@@ -7,7 +7,7 @@ import { Clip } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Tree } from '../../parts/scenery/plants';
-import { SnowFigure } from '../day-night-seasons/parts/SnowFigure';
+import { SnowFigure } from '../../parts/scenery/SnowFigure';
 
 const SIZE = { width: 160, height: 84 };
 

@@ -6,10 +6,10 @@ import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { Balloon } from '../../parts/everyday/Balloon';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Tree } from '../../parts/scenery/plants';
 import { Hills } from '../../parts/scenery/terrain';
-import { Balloon } from './parts/Balloon';
 
 function Fence(transform: TransformProps): ReactElement {
   return (

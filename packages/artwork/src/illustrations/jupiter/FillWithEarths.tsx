@@ -39,9 +39,9 @@ function EarthPile(): ReactElement {
   );
 }
 
-function Bucket(props: TransformProps): ReactElement {
+function Bucket(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-22-20Q-64-4-18 12" fill="none" stroke={PALETTE.metal} strokeWidth={3} />
       <ShadedShape path="M-25-22H25L18 24H-18Z" color={PALETTE.coral} />
       <ellipse cy={-22} rx={26} ry={7} fill="#8E2F63" stroke="#FFB0A3" strokeWidth={3} />

@@ -10,9 +10,9 @@ import { Cloud } from '../../parts/scenery/Cloud';
 import { Bush, Pine } from '../../parts/scenery/plants';
 import { Hills, Mountains } from '../../parts/scenery/terrain';
 
-function Binoculars(props: TransformProps): ReactElement {
+function Binoculars(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[-5, 5].map((y) => (
         <Group key={y} y={y}>
           <path d="M-8-3 14-5V5L-8 3Z" fill={PALETTE.metal} />

@@ -6,9 +6,9 @@ import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
+import { WoodenTelescope } from '../../parts/everyday/WoodenTelescope';
 import { House } from '../../parts/scenery/buildings';
-import { Inset } from './parts/Inset';
-import { WoodenTelescope } from './parts/WoodenTelescope';
 
 const MOON_OFFSETS = [-58, -36, 38, 56];
 

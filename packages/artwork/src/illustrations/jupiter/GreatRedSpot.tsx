@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
+import { Swirl } from '../../parts/bodies/Swirl';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Hills } from '../../parts/scenery/terrain';
-import { Swirl } from './parts/Swirl';
 
 const BAND_COLORS = [
   '#DD9C68',
@@ -31,9 +31,9 @@ const EDDIES = [
   { x: 330, y: 404, scale: 1.1 },
 ];
 
-function Vortex(props: TransformProps): ReactElement {
+function Vortex(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-190 10C-130-10-110-104 0-104S130-30 250-10C130 10 110 102 0 102S-120 20-190 10Z" fill="#C9744F" />
       {VORTEX_COLORS.map((color, index) => (
         <ellipse

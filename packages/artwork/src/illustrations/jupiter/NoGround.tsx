@@ -6,10 +6,10 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
 import { Arrow } from '../../parts/diagram/Arrow';
+import { Parachute } from '../../parts/landers/Parachute';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { Specks } from '../../parts/scenery/Specks';
 import { Hills } from '../../parts/scenery/terrain';
-import { Parachute } from './parts/Parachute';
-import { Specks } from './parts/Specks';
 
 const CLOUD_LAYERS = [
   { y: 150, color: '#FFF0D6' },
@@ -17,9 +17,9 @@ const CLOUD_LAYERS = [
   { y: 206, color: '#DB8A5C' },
 ];
 
-function DescentProbe(props: TransformProps): ReactElement {
+function DescentProbe(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Parachute y={2} scale={0.76} />
       <Sphere y={10} radius={22} color={PALETTE.lightMetal}>
         <rect x={-100} y={-8} width={200} height={34} fill={PALETTE.gold} />

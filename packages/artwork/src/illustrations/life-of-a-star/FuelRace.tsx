@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Group, type TransformProps } from '../../parts/core/Group';
+import { StarFace } from '../../parts/characters/StarFace';
 import { SceneFrame } from '../../parts/core/frames';
 import type { Point } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Mountains } from '../../parts/scenery/terrain';
-import { StarFace } from './parts/StarFace';
 
 function Wheel(transform: TransformProps): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';

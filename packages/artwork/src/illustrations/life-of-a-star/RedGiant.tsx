@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Mottling } from '../../parts/bodies/surface';
-import { Group } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CrateredGround, Mountains, Rock } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 export function RedGiant(): ReactElement {
   return (
@@ -29,10 +29,10 @@ export function RedGiant(): ReactElement {
       </Gradient>
       <ShadedShape path="M0 440V290L20 280 36 300 42 360 62 372 84 440Z" color="#4A1A55" depth={10} />
       <Rock x={360} y={436} scale={1.6} color="#4A1A55" />
-      <ZoomCircle x={62} y={142} radius={22}>
+      <Inset x={62} y={142} radius={22}>
         <Glow radius={8} color={PALETTE.gold} />
         <circle r={1.6} fill={PALETTE.cream} />
-      </ZoomCircle>
+      </Inset>
     </SceneFrame>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sparkle, Starfield } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
+import { Interior } from '../../parts/scenery/Interior';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Interior } from '../constellations/parts/Interior';
 
 function StarWindow(): ReactElement {
   return (

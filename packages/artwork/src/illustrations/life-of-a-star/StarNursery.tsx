@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { getBlobPath } from '../../parts/bodies/shapes';
 import { Tycho } from '../../parts/characters/Tycho';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Starfield } from '../../parts/core/sky';
 import { Nebula } from '../../parts/deep-sky/Nebula';

@@ -6,9 +6,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
 import { Nebula } from '../../parts/deep-sky/Nebula';
 import { Star } from '../../parts/deep-sky/Star';
+import { Inset } from '../../parts/diagram/Inset';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 const RIBBON_PATH = 'M76 160C200 120 300 220 220 270S60 380 200 400 380 330 400 270';
 
@@ -60,16 +60,16 @@ export function Stardust(): ReactElement {
       <Glow x={196} y={310} radius={130} color={PALETTE.gold} opacity={0.55} />
       <Person x={196} y={420} scale={2} pose="cheer" hairStyle="puffs" skinTone="dark" clothingColor={PALETTE.sky} />
       <Sparkle x={196} y={326} radius={14} color={PALETTE.cream} />
-      <ZoomCircle x={66} y={306} radius={36} color={PALETTE.blue}>
+      <Inset x={66} y={306} radius={36} color={PALETTE.blue}>
         <Bone />
-      </ZoomCircle>
-      <ZoomCircle x={334} y={324} radius={36} color="#FFD9E4">
+      </Inset>
+      <Inset x={334} y={324} radius={36} color="#FFD9E4">
         <ShadedShape path="M0-26C30 6 18 24 0 24S-30 6 0-26Z" color="#F0435A" />
-      </ZoomCircle>
-      <ZoomCircle x={312} y={170} radius={36} color="#146E78">
+      </Inset>
+      <Inset x={312} y={170} radius={36} color="#146E78">
         <ShadedShape path="M-18 18Q-26-22 22-22 24 24-18 18Z" color={PALETTE.green} />
         <path d="M-22 22 10-10" stroke={PALETTE.cream} strokeWidth={2.5} />
-      </ZoomCircle>
+      </Inset>
     </SceneFrame>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { getBlobPath } from '../../parts/bodies/shapes';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Bush } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
 
 const GAS_SHELLS = [

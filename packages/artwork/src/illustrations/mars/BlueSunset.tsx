@@ -9,9 +9,9 @@ import { Sky } from '../../parts/core/sky';
 import { Mesa } from '../../parts/landers/sites/MarsDesert';
 import { Hills, Rock } from '../../parts/scenery/terrain';
 
-function DustDevil(props: TransformProps): ReactElement {
+function DustDevil(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {createRange(22).map((index) => (
         <ellipse
           key={index}

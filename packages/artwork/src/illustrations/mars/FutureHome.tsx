@@ -8,9 +8,9 @@ import { Sky, Starfield } from '../../parts/core/sky';
 import { MarsDesert, Mesa } from '../../parts/landers/sites/MarsDesert';
 import { SolarWing } from '../../parts/spacecraft/hardware';
 
-function TomatoPlant(props: TransformProps): ReactElement {
+function TomatoPlant(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0 0V-52" fill="none" stroke="#1C9A65" strokeWidth={3} />
       <path d="M0-12Q-22-12-22-30-2-30 0-12ZM0-24Q22-24 22-42 2-42 0-24ZM0-42Q-16-46-12-64 4-58 0-42Z" fill="#25B574" />
       <path d="M9-14h.1M-9-37h.1" fill="none" stroke="#F0443F" strokeWidth={9} />
@@ -20,9 +20,9 @@ function TomatoPlant(props: TransformProps): ReactElement {
 
 const DOME_PATH = 'M-112 0a112 118 0 0 1 224 0Z';
 
-function Greenhouse(props: TransformProps): ReactElement {
+function Greenhouse(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={-40} radius={170} color={PALETTE.cream} opacity={0.6} />
       <Gradient colors={['#BDF3FFDD', '#F3FFD6']}>
         <path d={DOME_PATH} />

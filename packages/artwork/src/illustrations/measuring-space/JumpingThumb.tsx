@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { SKIN_COLORS } from '../../parts/characters/Head';
 import { Person } from '../../parts/characters/Person';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
+import { Inset } from '../../parts/diagram/Inset';
 import { Cloud } from '../../parts/scenery/Cloud';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Bush, Tree } from '../../parts/scenery/plants';
+import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
-import { ZoomCircle } from '../constellations/parts/ZoomCircle';
 
 function Thumb(transform: TransformProps): ReactElement {
   return (
@@ -29,12 +29,12 @@ function Thumb(transform: TransformProps): ReactElement {
 function EyeView({ x, thumbX }: { x: number; thumbX: number }): ReactElement {
   return (
     <g>
-      <ZoomCircle x={x} y={208} radius={88} color="#8FD8FF" target={{ x: 200, y: 340 }}>
+      <Inset x={x} y={208} radius={88} color="#8FD8FF" target={{ x: 200, y: 340 }}>
         <Cloud x={-44} y={-42} scale={0.45} />
         <Hills x={-100} y={42} width={200} height={20} depth={70} />
         <Tree y={36} scale={0.9} />
         <Thumb x={thumbX} y={16} />
-      </ZoomCircle>
+      </Inset>
     </g>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Venus } from '../../parts/bodies/Venus';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
+import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Cactus } from '../../parts/scenery/Cactus';
 import { RadioDish } from '../../parts/scenery/instruments';
 import { Hills, Mountains, Rock } from '../../parts/scenery/terrain';
 
@@ -25,14 +26,6 @@ function Waves({ color, ...transform }: TransformProps & { color: string }): Rea
   );
 }
 
-function Cactus(transform: TransformProps): ReactElement {
-  return (
-    <Group {...transform}>
-      <path fill="none" d="M0 0V-62M0-22Q-18-20-18-44M0-32Q17-30 17-52" stroke="#1E8577" strokeWidth={11} />
-    </Group>
-  );
-}
-
 export function RadarEcho(): ReactElement {
   return (
     <SceneFrame>
@@ -44,8 +37,8 @@ export function RadarEcho(): ReactElement {
       <RadioDish x={92} y={424} scale={1.45} elevation={42} />
       <Waves x={166} y={262} rotation={-38} color={PALETTE.gold} />
       <Waves x={284} y={222} rotation={138} scale={0.85} color={PALETTE.cyan} opacity={0.8} />
-      <Cactus x={350} y={428} />
-      <Cactus x={290} y={408} scale={0.5} />
+      <Cactus x={350} y={428} scale={0.8} />
+      <Cactus x={290} y={408} scale={0.4} />
       <Rock x={230} y={430} color="#B8605C" scale={0.7} />
     </SceneFrame>
   );

@@ -35,9 +35,9 @@ function CoolingCrust(): ReactElement {
     </g>
   );
 }
-function LavaFountain(props: TransformProps): ReactElement {
+function LavaFountain(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={-24} radius={80} color={PALETTE.orange} />
       <path d="M-16 0Q-10-30-30-48-8-46-6-30-8-60 2-78 10-56 7-32 14-50 30-50 12-30 16 0Z" fill={PALETTE.orange} />
       <path d="M-8 0Q-2-24 1-50 6-24 9 0Z" fill={PALETTE.cream} />

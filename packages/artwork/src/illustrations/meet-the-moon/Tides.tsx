@@ -2,32 +2,17 @@ import type { ReactElement } from 'react';
 import { Moon } from '../../parts/bodies/Moon';
 import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Palm } from '../../parts/scenery/plants';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Sandcastle } from '../../parts/scenery/Sandcastle';
 import { GoldStar } from '../../parts/scenery/symbols';
 import { Sea } from '../../parts/scenery/terrain';
 
 const SHORELINE = 'M400 306Q330 306 286 326T196 356 130 396 40 440';
-
-function Sandcastle(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <path d="M0-62V-84" fill="none" stroke={PALETTE.white} strokeWidth={2} />
-      <path d="M0-85L18-78 0-72Z" fill={PALETTE.coral} />
-      <ShadedShape
-        color="#F0B45E"
-        path="M-42 0-38-42h6v6h6v-6h6v16h6V-64h7v6h4v-6h6v6h4v-6h7v38h6V-42h6v6h6v-6h6L42 0Z"
-      />
-      <path d="M-8 0V-12a8 8 0 0 1 16 0V0ZM-3-46h6v9h-6Z" fill="#A8683F" />
-    </Group>
-  );
-}
 
 export function Tides(): ReactElement {
   return (
@@ -52,7 +37,7 @@ export function Tides(): ReactElement {
       <Arrow from={{ x: 52, y: 322 }} to={{ x: 128, y: 346 }} bend={8} color={PALETTE.white} width={6} />
       <Arrow from={{ x: 18, y: 366 }} to={{ x: 82, y: 388 }} bend={8} color={PALETTE.white} width={6} />
       <Palm x={380} y={340} scale={1.35} />
-      <Sandcastle x={214} y={394} scale={1.05} />
+      <Sandcastle x={214} y={394} />
       <Person
         x={308}
         y={408}

@@ -1,24 +1,11 @@
 import type { ReactElement } from 'react';
 import { Mercury } from '../../parts/bodies/Mercury';
 import { SceneFrame } from '../../parts/core/frames';
-import { Group, type TransformProps } from '../../parts/core/Group';
+import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Starfield } from '../../parts/core/sky';
-
-type ThermometerProps = TransformProps & { color: string; columnHeight: number };
-
-function Thermometer({ color, columnHeight, ...transform }: ThermometerProps): ReactElement {
-  return (
-    <Group {...transform}>
-      <path d="M0 0V-124" fill="none" stroke={PALETTE.white} strokeWidth={24} />
-      <circle r={22} fill={PALETTE.white} />
-      <path d={`M0 0V${-columnHeight}`} fill="none" stroke={color} strokeWidth={12} />
-      <circle r={16} fill={color} />
-      <path d="M5-40h6M5-60h6M5-80h6M5-100h6" fill="none" stroke={PALETTE.darkMetal} strokeWidth={2} />
-    </Group>
-  );
-}
+import { Thermometer } from '../../parts/diagram/Thermometer';
 
 export function HotAndCold(): ReactElement {
   return (
@@ -36,8 +23,8 @@ export function HotAndCold(): ReactElement {
           <circle r={112} />
         </Gradient>
       </Group>
-      <Thermometer x={44} y={318} color="#F0443F" columnHeight={122} />
-      <Thermometer x={356} y={318} color={PALETTE.sky} columnHeight={22} />
+      <Thermometer x={44} y={318} color="#F0443F" columnHeight={83} scale={1.35} />
+      <Thermometer x={356} y={318} color={PALETTE.sky} columnHeight={16} scale={1.35} />
     </SceneFrame>
   );
 }

@@ -7,9 +7,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { AntennaDish, FoilBox, SolarWing } from '../../parts/spacecraft/hardware';
 
-function PlanetaryOrbiter(props: TransformProps): ReactElement {
+function PlanetaryOrbiter(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <SolarWing x={22} length={84} width={22} panelCount={3} />
       <path d="M-14-16L-28-34M-22 12L-58 28" fill="none" stroke={PALETTE.metal} strokeWidth={2.4} />
       <AntennaDish x={-28} y={-32} rotation={-36} scale={0.36} />
@@ -21,9 +21,9 @@ function PlanetaryOrbiter(props: TransformProps): ReactElement {
   );
 }
 
-function MioOrbiter(props: TransformProps): ReactElement {
+function MioOrbiter(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-64 4H64M-40 24 40-16M0-14V-26" fill="none" stroke={PALETTE.lightMetal} strokeWidth={1.2} />
       <ellipse cy={-27} rx={12} ry={4} fill={PALETTE.white} />
       <rect x={-24} y={-15} width={48} height={30} rx={3} fill={PALETTE.lightMetal} />

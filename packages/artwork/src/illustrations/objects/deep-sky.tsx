@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Sun as SunPart } from '../../parts/bodies/Sun';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 import { BlackHole as BlackHolePart } from '../../parts/deep-sky/BlackHole';
 import { Nebula as NebulaPart } from '../../parts/deep-sky/Nebula';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
 import { Star } from '../../parts/deep-sky/Star';
-import { ObjectTile } from './parts/ObjectTile';
 
 export function Sun(): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { Io as IoPart } from '../../parts/bodies/Io';
 import { Moon as MoonPart } from '../../parts/bodies/Moon';
 import { Titan as TitanPart } from '../../parts/bodies/Titan';
 import { Triton as TritonPart } from '../../parts/bodies/Triton';
-import { ObjectTile } from './parts/ObjectTile';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 
 export function Moon(): ReactElement {
   return (

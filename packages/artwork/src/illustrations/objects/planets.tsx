@@ -7,7 +7,7 @@ import { Neptune as NeptunePart } from '../../parts/bodies/Neptune';
 import { Saturn as SaturnPart } from '../../parts/bodies/Saturn';
 import { Uranus as UranusPart } from '../../parts/bodies/Uranus';
 import { Venus as VenusPart } from '../../parts/bodies/Venus';
-import { ObjectTile } from './parts/ObjectTile';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 
 export function Mercury(): ReactElement {
   return (

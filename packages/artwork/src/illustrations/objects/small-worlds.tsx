@@ -4,7 +4,7 @@ import { Ceres as CeresPart } from '../../parts/bodies/Ceres';
 import { Comet as CometPart } from '../../parts/bodies/Comet';
 import { Meteor as MeteorPart } from '../../parts/bodies/Meteor';
 import { Pluto as PlutoPart } from '../../parts/bodies/Pluto';
-import { ObjectTile } from './parts/ObjectTile';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 
 export function Pluto(): ReactElement {
   return (

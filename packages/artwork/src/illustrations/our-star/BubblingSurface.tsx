@@ -7,7 +7,7 @@ import { Clip, Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
-import { PlasmaLoop } from './parts/PlasmaLoop';
+import { PlasmaLoop } from '../../parts/space-weather/PlasmaLoop';
 
 const SURFACE_PATH = 'M0 250Q200 200 400 250V440H0Z';
 /** Corners of a hexagon, in grid steps from its center. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { FINN } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
@@ -7,11 +8,10 @@ import { Space } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
 import { House } from '../../parts/scenery/buildings';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { BirdFlock, DaytimeSun } from '../../parts/scenery/daylight';
+import { GardenFlower } from '../../parts/scenery/GardenFlower';
 import { Pine, Tree } from '../../parts/scenery/plants';
 import { Hills } from '../../parts/scenery/terrain';
-import { GardenFlower } from '../day-night-seasons/parts/GardenFlower';
-import { FINN } from '../planet-earth/parts/cast';
-import { BirdFlock, DaytimeSun } from '../planet-earth/parts/daylight';
 
 const DAYLIGHT_BANDS = [
   { radius: 232, color: '#2B3AA8' },

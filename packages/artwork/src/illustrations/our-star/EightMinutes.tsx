@@ -12,9 +12,9 @@ import { Airplane } from '../../parts/scenery/vehicles';
 
 const MINUTE_HAND_TIP = getPolarPoint(56, 8 * 6 - 90);
 
-function Stopwatch(props: TransformProps): ReactElement {
+function Stopwatch(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-70V-88M-11-90H11M52-54l8-8" fill="none" stroke={PALETTE.lightMetal} strokeWidth={11} />
       <circle r={76} fill={PALETTE.coral} />
       <circle r={64} fill={PALETTE.cream} />

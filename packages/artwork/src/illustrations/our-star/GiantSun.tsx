@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
 import { Person } from '../../parts/characters/Person';
+import { LUCAS } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
@@ -8,7 +9,6 @@ import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { LUCAS } from '../planet-earth/parts/cast';
 
 const GUMBALL_RADIUS = 5.6;
 const GLOBE_RADIUS = 116;
@@ -16,9 +16,9 @@ const GUMBALLS = createRange(17)
   .flatMap((row) => createRange(21).map((column) => ({ x: (column - 10 + (row % 2) / 2) * 11.4, y: 106 - row * 10 })))
   .filter(({ x, y }) => Math.hypot(x, y) < GLOBE_RADIUS - 9 && y > Math.abs(x) * 0.2 - 52);
 
-function EarthGumball(props: TransformProps): ReactElement {
+function EarthGumball(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <circle r={GUMBALL_RADIUS} fill="#2B86F0" />
       <path d="M-4-2Q-1-6 1-3T-1 1 0 4Q-4 2-4-2ZM2 0Q6-2 5 2T2 0Z" fill="#6FEA9C" />
     </Group>

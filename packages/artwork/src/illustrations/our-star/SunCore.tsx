@@ -8,7 +8,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
 import { Arrow } from '../../parts/diagram/Arrow';
-import { WedgeCutaway } from '../planet-earth/parts/WedgeCutaway';
+import { WedgeCutaway } from '../../parts/diagram/WedgeCutaway';
 
 const LAYERS = [
   { radius: 112, color: '#F0502F' },

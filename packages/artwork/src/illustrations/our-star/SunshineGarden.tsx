@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { AMARA } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { DAY_SKY_COLORS, DaytimeSun } from '../../parts/scenery/daylight';
+import { GardenFlower } from '../../parts/scenery/GardenFlower';
 import { Tree } from '../../parts/scenery/plants';
 import { Hills } from '../../parts/scenery/terrain';
-import { GardenFlower } from '../day-night-seasons/parts/GardenFlower';
-import { AMARA } from '../planet-earth/parts/cast';
-import { DAY_SKY_COLORS, DaytimeSun } from '../planet-earth/parts/daylight';
 
 export function SunshineGarden(): ReactElement {
   return (

@@ -37,9 +37,9 @@ function EclipseGlasses(): ReactElement {
   );
 }
 
-function Pyramid(props: TransformProps): ReactElement {
+function Pyramid(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-60 0 0-62 60 0Z" fill="#8A4C8C" />
       <path d="M18 0 0-62 60 0Z" fill="#5E3580" />
     </Group>

@@ -23,9 +23,9 @@ const AIR_BANDS = [
   { top: 346, color: '#CDF2FF' },
 ];
 
-function HotAirBalloon(props: TransformProps): ReactElement {
+function HotAirBalloon(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-9 38-6 52M9 38 6 52" fill="none" stroke="#8A5240" strokeWidth={1.5} />
       <ShadedShape path="M-10 40C-52 6-38-38 0-38S52 6 10 40Z" color={PALETTE.coral}>
         <ellipse rx={22} ry={44} fill={PALETTE.cream} />

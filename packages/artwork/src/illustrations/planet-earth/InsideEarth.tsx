@@ -5,7 +5,7 @@ import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
-import { WedgeCutaway } from './parts/WedgeCutaway';
+import { WedgeCutaway } from '../../parts/diagram/WedgeCutaway';
 
 const LAYERS = [
   { radius: 138, color: '#8A5240' },
@@ -16,9 +16,9 @@ const LAYERS = [
   { radius: 29, color: '#FFF8D0' },
 ];
 
-function PeachHalf(props: TransformProps): ReactElement {
+function PeachHalf(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-32Q6-58 34-52 26-30 0-32Z" fill={PALETTE.green} />
       <path d="M0-30C40-48 56 20 0 40-56 20-40-48 0-30Z" fill="#FFC56B" stroke={PALETTE.coral} strokeWidth={5} />
       <path d="M0-15C18-14 17 12 0 21-17 12-18-14 0-15Z" fill="#A34A3A" stroke="#FF9A4D" strokeWidth={4} />

@@ -14,9 +14,9 @@ const ZONES = [
   { radius: 206, color: '#F0603F' },
 ];
 
-function DryEarth(props: TransformProps): ReactElement {
+function DryEarth(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path
         d="M-16-46q-7-8 0-15t0-15M2-50q-7-8 0-15t0-15M20-45q-7-8 0-15t0-13"
         fill="none"
@@ -36,9 +36,9 @@ function DryEarth(props: TransformProps): ReactElement {
   );
 }
 
-function FrozenEarth(props: TransformProps): ReactElement {
+function FrozenEarth(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-22 26-17 48-10 32-3 58 4 34 12 50 20 28Z" fill="#BFE6FF" />
       <Earth radius={36} lightAngle={190} hasClouds={false} />
       <circle r={36} fill="#E6F6FF" opacity={0.76} />
@@ -46,9 +46,9 @@ function FrozenEarth(props: TransformProps): ReactElement {
   );
 }
 
-function Snowflake(props: TransformProps): ReactElement {
+function Snowflake(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[0, 60, 120].map((rotation) => (
         <Group key={rotation} rotation={rotation}>
           <path d="M0-11V11M-3-9 0-6 3-9M-3 9 0 6 3 9" fill="none" stroke="#CFEFFF" strokeWidth={1.6} />

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { BlueWhale } from '../../parts/animals/BlueWhale';
+import { Fish } from '../../parts/animals/Fish';
 import { SceneFrame } from '../../parts/core/frames';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { BirdFlock, DAY_SKY_COLORS, DaytimeSun } from '../../parts/scenery/daylight';
 import { Palm } from '../../parts/scenery/plants';
+import { Sailboat } from '../../parts/scenery/Sailboat';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { BlueWhale } from './parts/BlueWhale';
-import { BirdFlock, DAY_SKY_COLORS, DaytimeSun } from './parts/daylight';
-import { Sailboat } from './parts/Sailboat';
 
 const FISH_POSITIONS = [
   { x: 296, y: 372 },
@@ -19,16 +19,6 @@ const FISH_POSITIONS = [
   { x: 366, y: 340 },
 ];
 const WATER_PATH = `M0 200${'q12.5 8 25 0t25 0'.repeat(8)}`;
-
-function Fish(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <path d="M-12 0Q-2-12 8-2L15-7V7L8 2Q-2 12-12 0Z" fill={PALETTE.gold} />
-      <path d="M0-5V5" fill="none" stroke={PALETTE.orange} strokeWidth={3} />
-      <circle cx={-6} cy={-1} r={1.4} fill={PALETTE.night} />
-    </Group>
-  );
-}
 
 function Seabed(): ReactElement {
   return (
@@ -75,7 +65,7 @@ export function OceanWorld(): ReactElement {
       <Seabed />
       <BlueWhale x={186} y={304} scale={1.02} rotation={3} />
       {FISH_POSITIONS.map((position) => (
-        <Fish key={position.y} {...position} scale={0.9} />
+        <Fish key={position.y} {...position} color={PALETTE.gold} scale={0.6} isMirrored />
       ))}
       {[3, 5, 7].map((radius) => (
         <circle

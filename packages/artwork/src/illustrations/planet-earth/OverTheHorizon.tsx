@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { HANA } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Clip, Glow, Gradient } from '../../parts/core/paint';
@@ -7,18 +8,17 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { BirdFlock } from '../../parts/scenery/daylight';
 import { Bush } from '../../parts/scenery/plants';
+import { Sailboat } from '../../parts/scenery/Sailboat';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Rock, Sea } from '../../parts/scenery/terrain';
-import { HANA } from './parts/cast';
-import { BirdFlock } from './parts/daylight';
-import { Sailboat } from './parts/Sailboat';
 
 const SEA_PATH = 'M0 246Q220 214 400 292V440H0Z';
 
-function Lighthouse(props: TransformProps): ReactElement {
+function Lighthouse(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={-132} radius={50} color="#FFF0A8" />
       <ShadedShape path="M-26 0-15-118H15L26 0Z" color={PALETTE.white} depth={8}>
         <path d="M-30-98H30V-76H-30ZM-30-52H30V-30H-30Z" fill={PALETTE.coral} />

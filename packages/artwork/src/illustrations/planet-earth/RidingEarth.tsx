@@ -3,6 +3,7 @@ import { Earth } from '../../parts/bodies/Earth';
 import { Moon } from '../../parts/bodies/Moon';
 import { Sun } from '../../parts/bodies/Sun';
 import { Person } from '../../parts/characters/Person';
+import { AMARA, FINN } from '../../parts/characters/person-presets';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group } from '../../parts/core/Group';
@@ -12,7 +13,6 @@ import { Space } from '../../parts/core/sky';
 import { CitySkyline, House } from '../../parts/scenery/buildings';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Palm, Pine, Tree } from '../../parts/scenery/plants';
-import { AMARA, FINN } from './parts/cast';
 import { OnGlobe } from './parts/OnGlobe';
 
 export function RidingEarth(): ReactElement {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { EmperorPenguin } from '../../parts/animals/EmperorPenguin';
 import { Earth } from '../../parts/bodies/Earth';
 import { Person } from '../../parts/characters/Person';
+import { AMARA, FINN, HANA, LUCAS } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
@@ -10,10 +12,8 @@ import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { House } from '../../parts/scenery/buildings';
 import { Palm, Pine, Tree } from '../../parts/scenery/plants';
-import { AMARA, FINN, HANA, LUCAS } from './parts/cast';
-import { EmperorPenguin } from './parts/EmperorPenguin';
+import { Sailboat } from '../../parts/scenery/Sailboat';
 import { OnGlobe } from './parts/OnGlobe';
-import { Sailboat } from './parts/Sailboat';
 
 const GLOBE_RADIUS = 86;
 const CHILDREN = [

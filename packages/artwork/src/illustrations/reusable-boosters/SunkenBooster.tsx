@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Fish } from '../../parts/animals/Fish';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
@@ -10,21 +11,9 @@ import { Hull } from '../../parts/rockets/Hull';
 import { LIVERY } from '../../parts/rockets/livery';
 import { Vehicle } from '../../parts/rockets/Vehicle';
 import { Cloud } from '../../parts/scenery/Cloud';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { GoldStar } from '../../parts/scenery/symbols';
 import { Hills, Rock } from '../../parts/scenery/terrain';
 import { Airplane } from '../../parts/scenery/vehicles';
-
-function Fish({ color, ...transform }: TransformProps & { color: string }): ReactElement {
-  return (
-    <Group {...transform}>
-      <ShadedShape path="M20 0Q6-20-14-3L-25-11V11L-14 3Q6 20 20 0Z" color={color} depth={2}>
-        <path d="M2-14Q-2 0 2 14" fill="none" stroke={PALETTE.white} strokeWidth={4} />
-      </ShadedShape>
-      <circle cx={11} cy={-2} r={2} fill={PALETTE.night} />
-    </Group>
-  );
-}
 
 function Seaweed(transform: TransformProps): ReactElement {
   return (

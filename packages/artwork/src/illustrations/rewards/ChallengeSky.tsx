@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Frame } from '../../parts/core/frames';
+import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
-import { Group } from '../../parts/core/Group';
 import { Sparkle, Starfield } from '../../parts/core/sky';
 
 const MOON = { cx: 312, cy: 318, radius: 160 };

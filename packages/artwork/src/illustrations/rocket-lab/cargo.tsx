@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Astronaut } from '../../parts/characters/Astronaut';
 import { Tycho } from '../../parts/characters/Tycho';
 import { TileFrame } from '../../parts/core/frames';
+import { TeddyBear } from '../../parts/everyday/TeddyBear';
 import { MarsRover } from '../../parts/landers/MarsRover';
-import { TeddyBear } from './parts/props';
 
 export function CargoTeddy(): ReactElement {
   return (

@@ -4,8 +4,9 @@ import { Frame, TileFrame } from '../../parts/core/frames';
 import { Clip, Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { SoundingBalloon } from '../../parts/scenery/SoundingBalloon';
 import { ToyRocket } from '../../parts/scenery/vehicles';
-import { AuroraCurtain, SoundingBalloon } from './parts/props';
+import { AuroraPatch } from '../../parts/space-weather/AuroraPatch';
 
 /** The nozzle is at (80, 50) and is 40 wide. */
 export function Flame(): ReactElement {
@@ -66,7 +67,7 @@ export function WeatherBalloon(): ReactElement {
 export function Aurora(): ReactElement {
   return (
     <Frame width={400} height={200} density={1.5}>
-      <AuroraCurtain y={177} />
+      <AuroraPatch y={177} />
     </Frame>
   );
 }

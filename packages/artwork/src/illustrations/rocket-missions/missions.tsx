@@ -8,16 +8,18 @@ import { Frame } from '../../parts/core/frames';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Space, Starfield } from '../../parts/core/sky';
+import { TeddyBear } from '../../parts/everyday/TeddyBear';
 import { CloudBank } from '../../parts/rockets/CloudBank';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { SoundingBalloon } from '../../parts/scenery/SoundingBalloon';
 import { Mountains } from '../../parts/scenery/terrain';
 import { ToyRocket } from '../../parts/scenery/vehicles';
+import { AuroraPatch } from '../../parts/space-weather/AuroraPatch';
 import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
 import { DottedTrail, RadioWaves } from '../../parts/spacecraft/effects';
 import { Hubble } from '../../parts/spacecraft/Hubble';
 import { InternationalSpaceStation } from '../../parts/spacecraft/InternationalSpaceStation';
 import { Satellite } from '../../parts/spacecraft/Satellite';
-import { AuroraCurtain, SoundingBalloon, TeddyBear } from '../rocket-lab/parts/props';
 
 const SIZE = { width: 300, height: 200 };
 
@@ -70,7 +72,7 @@ export function Aurora(): ReactElement {
   return (
     <MissionFrame>
       <Space {...SIZE} seed={7} tone="teal" />
-      <AuroraCurtain y={140} scale={0.76} />
+      <AuroraPatch y={140} scale={0.76} />
       <Mountains y={196} width={300} height={48} depth={10} />
       <ToyRocket x={160} y={72} scale={0.85} rotation={-12} color={PALETTE.violet} />
     </MissionFrame>

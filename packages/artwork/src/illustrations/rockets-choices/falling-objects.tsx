@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TileFrame } from '../../parts/core/frames';
-import { Feather } from '../gravity-and-orbits/parts/Feather';
-import { Hammer } from '../gravity-and-orbits/parts/Hammer';
+import { Feather } from '../../parts/everyday/Feather';
+import { Hammer } from '../../parts/everyday/Hammer';
 
 export function RockHammer(): ReactElement {
   return (

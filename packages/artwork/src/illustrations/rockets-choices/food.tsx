@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TileFrame } from '../../parts/core/frames';
-import { createRange, getPolarPoint } from '../../parts/core/geometry';
+import { createRange } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { LIVERY } from '../../parts/rockets/livery';
@@ -22,24 +22,6 @@ export function Waffle(): ReactElement {
             rx={4}
             fill="#D48A3E"
           />
-        ))}
-      </Group>
-    </TileFrame>
-  );
-}
-
-const SPRINKLE_COLORS = [PALETTE.white, PALETTE.gold, PALETTE.cyan];
-
-export function Donut(): ReactElement {
-  return (
-    <TileFrame>
-      <Group x={100} y={100}>
-        <circle r={50} fill="none" stroke="#E8A85C" strokeWidth={54} />
-        <circle cx={-1} cy={-3} r={49} fill="none" stroke={PALETTE.pink} strokeWidth={42} />
-        {createRange(15).map((index) => (
-          <Group key={index} {...getPolarPoint(41 + (index % 2) * 16, index * 24)} rotation={index * 67}>
-            <path d="M-4 0H4" stroke={SPRINKLE_COLORS[index % SPRINKLE_COLORS.length]} strokeWidth={4} />
-          </Group>
         ))}
       </Group>
     </TileFrame>

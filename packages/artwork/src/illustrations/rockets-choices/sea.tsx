@@ -3,6 +3,7 @@ import { TileFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
 import { DroneShip } from '../../parts/rockets/DroneShip';
 import { Palm } from '../../parts/scenery/plants';
+import { Sailboat as SailboatPart } from '../../parts/scenery/Sailboat';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 
 function SeaTile({ children }: { children: ReactNode }): ReactElement {
@@ -20,10 +21,7 @@ function SeaTile({ children }: { children: ReactNode }): ReactElement {
 export function Sailboat(): ReactElement {
   return (
     <SeaTile>
-      <path d="M102 20V130" stroke={PALETTE.cream} strokeWidth={4} />
-      <ShadedShape path="M96 24V118H34Z" color={PALETTE.white} />
-      <ShadedShape path="M108 36Q156 70 160 118H108Z" color={PALETTE.gold} />
-      <ShadedShape path="M28 126H174L152 162H50Z" color={PALETTE.coral} />
+      <SailboatPart x={98} y={158} scale={1.45} />
     </SeaTile>
   );
 }

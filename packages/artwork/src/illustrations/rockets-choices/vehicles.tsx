@@ -4,9 +4,9 @@ import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { ExhaustFlame } from '../../parts/rockets/ExhaustFlame';
 import { GenericRocket } from '../../parts/rockets/GenericRocket';
+import { Locomotive } from '../../parts/scenery/Locomotive';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Airplane } from '../../parts/scenery/vehicles';
-import { Locomotive } from '../todays-rockets/parts/Locomotive';
 
 export function Rocket(): ReactElement {
   return (

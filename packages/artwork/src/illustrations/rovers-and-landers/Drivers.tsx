@@ -11,9 +11,9 @@ import { MarsRover } from '../../parts/landers/MarsRover';
 import { Rock } from '../../parts/scenery/terrain';
 import { DottedTrail, RadioWaves } from '../../parts/spacecraft/effects';
 
-function RouteScreen(props: TransformProps): ReactElement {
+function RouteScreen(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-170} y={-100} width={340} height={200} rx={16} fill={PALETTE.night} />
       <Gradient colors={['#F5A070', '#D4623F']}>
         <rect x={-161} y={-91} width={322} height={182} rx={9} />

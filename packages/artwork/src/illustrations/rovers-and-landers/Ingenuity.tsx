@@ -5,12 +5,12 @@ import { PALETTE } from '../../parts/core/palette';
 import { MarsHelicopter } from '../../parts/landers/MarsHelicopter';
 import { MarsRover } from '../../parts/landers/MarsRover';
 import { DottedTrail } from '../../parts/spacecraft/effects';
-import { MarsDesert } from './parts/MarsDesert';
+import { MarsPanorama } from './parts/MarsPanorama';
 
 export function Ingenuity(): ReactElement {
   return (
     <SceneFrame>
-      <MarsDesert horizonY={326} seed={15} skyColors={['#B5563F', '#E8925A', '#FFE2A8']} />
+      <MarsPanorama horizonY={326} seed={15} skyColors={['#B5563F', '#E8925A', '#FFE2A8']} />
       <path
         d="M130 372q30-10 60 0t60 0M170 388q30-10 60 0t60 0 60 0M250 356q30-10 60 0t60 0"
         fill="none"

@@ -4,31 +4,20 @@ import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
+import { HuygensLander } from '../../parts/landers/HuygensLander';
 import { VeneraLander } from '../../parts/landers/VeneraLander';
-import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { CrateredGround, Hills } from '../../parts/scenery/terrain';
 import { DottedTrail } from '../../parts/spacecraft/effects';
 import { SolarWing } from '../../parts/spacecraft/hardware';
 import { Porthole } from '../../parts/spacecraft/Porthole';
 import { SolarRover } from './parts/SolarRover';
 
-function Hopper(props: TransformProps): ReactElement {
+function Hopper(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-28-18V18M0-22V22M28-18V18" stroke={PALETTE.gold} strokeWidth={3} />
       <SolarWing x={-33} length={64} width={26} panelCount={4} />
       <ellipse cy={-13} rx={32} ry={6} fill={PALETTE.lightMetal} />
-    </Group>
-  );
-}
-
-function Huygens(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <path d="M-14-50V-66M16-50V-62" stroke={PALETTE.white} strokeWidth={5} />
-      <ShadedShape path="M-54-24-38-52H38L54-24Z" color={PALETTE.lightMetal} />
-      <ShadedShape path="M-60-26H60Q44 4 0 4T-60-26Z" color={PALETTE.gold} />
-      <circle cx={16} cy={-38} r={7} fill={PALETTE.navy} />
     </Group>
   );
 }
@@ -54,7 +43,7 @@ export function ManyWorlds(): ReactElement {
       </Porthole>
       <Porthole x={292} y={344} radius={66} colors={['#B5502F', '#FFB050']}>
         <Hills x={-100} y={24} width={200} depth={80} height={20} seed={6} color="#7A3F38" />
-        <Huygens y={46} />
+        <HuygensLander y={46} />
         <path d="M-66 54h10M52 58h12M-26 68h8" stroke="#E8B890" strokeWidth={13} />
       </Porthole>
     </SceneFrame>

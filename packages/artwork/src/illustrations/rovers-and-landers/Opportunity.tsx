@@ -4,7 +4,7 @@ import { createRandom, createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Hills, Rock } from '../../parts/scenery/terrain';
 import { DottedTrail } from '../../parts/spacecraft/effects';
-import { MarsDesert } from './parts/MarsDesert';
+import { MarsPanorama } from './parts/MarsPanorama';
 import { SolarRover } from './parts/SolarRover';
 
 function DustWall({ color, seed, ...transform }: TransformProps & { color: string; seed: number }): ReactElement {
@@ -22,7 +22,7 @@ function DustWall({ color, seed, ...transform }: TransformProps & { color: strin
 export function Opportunity(): ReactElement {
   return (
     <SceneFrame>
-      <MarsDesert horizonY={300} seed={12} skyColors={['#6A2F70', '#D9705A', '#FFC07A']} />
+      <MarsPanorama horizonY={300} seed={12} skyColors={['#6A2F70', '#D9705A', '#FFC07A']} />
       <DustWall x={226} y={286} seed={1} color="#C2664F" />
       <DustWall x={282} y={286} seed={2} color="#96464C" />
       <DustWall x={340} y={286} seed={3} color="#66304F" />

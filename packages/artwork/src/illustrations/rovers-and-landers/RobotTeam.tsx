@@ -7,11 +7,11 @@ import { MarsRover } from '../../parts/landers/MarsRover';
 import { DottedTrail, RadioWaves } from '../../parts/spacecraft/effects';
 import { AntennaDish, FoilBox, SolarFan } from '../../parts/spacecraft/hardware';
 import { Satellite } from '../../parts/spacecraft/Satellite';
-import { MarsDesert } from './parts/MarsDesert';
+import { MarsPanorama } from './parts/MarsPanorama';
 
-function StationaryLander(props: TransformProps): ReactElement {
+function StationaryLander(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ellipse rx={60} ry={6} fill={PALETTE.shadow} opacity={0.25} />
       <path d="M-20-26-38-2h-7M20-26 38-2h7M0-26V2M-6 2H6" fill="none" stroke={PALETTE.lightMetal} strokeWidth={4} />
       <FoilBox y={-32} width={54} height={22} />
@@ -28,7 +28,7 @@ function StationaryLander(props: TransformProps): ReactElement {
 export function RobotTeam(): ReactElement {
   return (
     <SceneFrame>
-      <MarsDesert horizonY={300} seed={3} skyColors={[PALETTE.night, '#4A2380', '#C9608A', '#FFC890']} />
+      <MarsPanorama horizonY={300} seed={3} skyColors={[PALETTE.night, '#4A2380', '#C9608A', '#FFC890']} />
       <Starfield seed={6} height={150} starCount={40} />
       <RadioWaves x={246} y={184} rotation={106} />
       <Satellite x={256} y={152} rotation={16} scale={0.72} />

@@ -5,12 +5,12 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sparkle } from '../../parts/core/sky';
 import { MarsRover } from '../../parts/landers/MarsRover';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { MarsDesert } from './parts/MarsDesert';
+import { MarsPanorama } from './parts/MarsPanorama';
 
 export function RoverTools(): ReactElement {
   return (
     <SceneFrame>
-      <MarsDesert horizonY={280} seed={9} />
+      <MarsPanorama horizonY={280} seed={9} />
       <ellipse cx={160} cy={386} rx={130} ry={10} fill={PALETTE.shadow} opacity={0.25} />
       <ShadedShape path="M312 392 322 300Q340 268 376 276L410 300V392Z" color="#B5504A" depth={8}>
         <path

@@ -7,11 +7,11 @@ import { MarsRover } from '../../parts/landers/MarsRover';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ThrusterPlume } from '../../parts/spacecraft/effects';
 import { FoilBox, Truss } from '../../parts/spacecraft/hardware';
-import { MarsDesert } from './parts/MarsDesert';
+import { MarsPanorama } from './parts/MarsPanorama';
 
-function DescentStage(props: TransformProps): ReactElement {
+function DescentStage(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[false, true].map((isMirrored) => (
         <Group key={String(isMirrored)} isMirrored={isMirrored}>
           <ThrusterPlume x={74} y={18} rotation={-24} scale={1.7} />
@@ -30,7 +30,7 @@ function DescentStage(props: TransformProps): ReactElement {
 export function SkyCrane(): ReactElement {
   return (
     <SceneFrame>
-      <MarsDesert horizonY={380} seed={6} />
+      <MarsPanorama horizonY={380} seed={6} />
       <ellipse cx={200} cy={418} rx={90} ry={9} fill={PALETTE.shadow} opacity={0.25} />
       <Cloud x={50} y={442} scale={1.2} color="#F8BE90" />
       <Cloud x={352} y={442} scale={1.2} isMirrored color="#F8BE90" />

@@ -9,9 +9,9 @@ import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { Hubble } from '../../parts/spacecraft/Hubble';
 import { Satellite } from '../../parts/spacecraft/Satellite';
 
-function CubeSat(props: TransformProps): ReactElement {
+function CubeSat(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-14-16-40M0-14 20-38" stroke={PALETTE.lightMetal} strokeWidth={1.6} />
       <path d="M0-20 18-11 0-2-18-11Z" fill={PALETTE.gold} />
       <path d="M-18-11 0-2V20L-18 11Z" fill={PALETTE.sky} />

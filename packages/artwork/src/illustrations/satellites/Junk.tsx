@@ -9,9 +9,9 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
 import { AntennaDish, FoilBox, SolarWing } from '../../parts/spacecraft/hardware';
 
-function Screw(props: TransformProps): ReactElement {
+function Screw(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-5 0H5V26L0 33-5 26Z" fill={PALETTE.metal} />
       <path d="M-7 9 7 6M-7 16 7 13M-7 23 7 20" stroke={PALETTE.white} strokeWidth={2.2} />
       <path d="M-12 2Q-12-9-2-9V-4H2V-9Q12-9 12 2Z" fill={PALETTE.white} />
@@ -19,9 +19,9 @@ function Screw(props: TransformProps): ReactElement {
   );
 }
 
-function SpentStage(props: TransformProps): ReactElement {
+function SpentStage(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-50-4H-62Q-68-14-86-16V16Q-68 14-62 4H-50Z" fill={PALETTE.darkMetal} />
       <ShadedShape path="M-44-24H54V24H-44Q-58 20-58 0T-44-24Z" color={PALETTE.lightMetal} depth={8}>
         <path d="M-38-24V24M-38-10H30M-6-24V24" stroke={PALETTE.darkMetal} strokeWidth={1.6} />

@@ -19,9 +19,9 @@ const TRANSMITTERS = [
   { x: 352, y: 176, rotation: 42 },
 ];
 
-function MapPhone(props: TransformProps): ReactElement {
+function MapPhone(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-56} y={-94} width={112} height={196} rx={18} fill={PALETTE.navy} />
       <Clip shape={<rect x={-49} y={-87} width={98} height={182} rx={12} />}>
         <rect x={-50} y={-90} width={100} height={190} fill="#C4F0C0" />

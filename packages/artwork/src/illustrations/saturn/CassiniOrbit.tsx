@@ -4,7 +4,7 @@ import { Saturn } from '../../parts/bodies/Saturn';
 import { Titan } from '../../parts/bodies/Titan';
 import { SceneFrame } from '../../parts/core/frames';
 import { Space } from '../../parts/core/sky';
-import { Cassini } from './parts/Cassini';
+import { Cassini } from '../../parts/spacecraft/Cassini';
 
 export function CassiniOrbit(): ReactElement {
   return (

@@ -4,9 +4,9 @@ import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
 import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
+import { RubberDuck } from '../../parts/everyday/RubberDuck';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { RubberDuck } from './parts/RubberDuck';
-import { TiledWall } from './parts/TiledWall';
+import { TiledWall } from '../../parts/scenery/TiledWall';
 
 const BUBBLES = [
   { x: 52, y: 180, radius: 15 },

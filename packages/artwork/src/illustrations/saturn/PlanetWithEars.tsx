@@ -4,8 +4,8 @@ import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { Candle } from '../../parts/everyday/Candle';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Candle } from './parts/Candle';
 
 const INK_COLOR = '#74403C';
 
@@ -31,9 +31,9 @@ function Parchment({ children, ...transform }: TransformProps & { children: Reac
   );
 }
 
-function Quill(props: TransformProps): ReactElement {
+function Quill(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M0-30C-30-70-20-110 4-134 24-96 22-60 0-30Z" color={PALETTE.white} />
       <path d="M0-20 2-112" fill="none" stroke={PALETTE.midMetal} strokeWidth={2} />
       <ShadedShape path="M-10-24H10V-14Q26-10 24 14H-24Q-26-10-10-14Z" color="#3A4294" />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { Swirl } from '../../parts/bodies/Swirl';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange, getPolarPoint } from '../../parts/core/geometry';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
-import { Swirl } from '../jupiter/parts/Swirl';
 
 const BAND_COLORS = ['#F8DDA0', '#E5B96F', '#FBE3A9', '#DDB273', '#C9B287'];
 const HEXAGON_LAYERS = [

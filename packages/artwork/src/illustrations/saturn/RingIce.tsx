@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { Saturn } from '../../parts/bodies/Saturn';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
 import { Gradient } from '../../parts/core/paint';
 import { Space, Sparkle } from '../../parts/core/sky';
-import { Chunk } from './parts/Chunk';
 
 const CHUNK_COUNT = 330;
 

@@ -2,25 +2,12 @@ import type { ReactElement } from 'react';
 import { Saturn } from '../../parts/bodies/Saturn';
 import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { Inset } from '../../parts/diagram/Inset';
+import { Cactus } from '../../parts/scenery/Cactus';
 import { Telescope } from '../../parts/scenery/instruments';
 import { Hills, Rock } from '../../parts/scenery/terrain';
-import { Inset } from '../jupiter/parts/Inset';
-
-function Cactus(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <path
-        d="M0 0V-78M0-28H-10Q-20-28-20-40V-54M0-40H10Q20-40 20-50V-64"
-        fill="none"
-        stroke="#23707F"
-        strokeWidth={12}
-      />
-    </Group>
-  );
-}
 
 export function StarParty(): ReactElement {
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../parts/bodies/Chunk';
 import { Saturn } from '../../parts/bodies/Saturn';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
@@ -7,9 +8,8 @@ import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
+import { Inset } from '../../parts/diagram/Inset';
 import { House } from '../../parts/scenery/buildings';
-import { Inset } from '../jupiter/parts/Inset';
-import { Chunk } from './parts/Chunk';
 
 function IceLayer(): ReactElement {
   const random = createRandom(6);

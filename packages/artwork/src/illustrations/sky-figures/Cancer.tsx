@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Group } from '../../parts/core/Group';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 import { Pincer } from './parts/anatomy';
 import { createDisc, createLimb, createOutline } from './parts/curves';
-import { Beads, Eye, Strokes, Symmetric } from './parts/details';
+import { Beads, Eye, Strokes } from './parts/details';
 import { FarSide, FigureFrame, Shape } from './parts/Figure';
 
 const SHELL = [createOutline('0,-48 44,-41 76,-12 67,26 36,54 0,61 -36,54 -67,26 -76,-12 -44,-41')];
@@ -25,7 +26,7 @@ export function Cancer(): ReactElement {
   return (
     <FigureFrame>
       <Group x={200} y={180}>
-        <Symmetric>
+        <MirroredPair>
           <FarSide>
             <Shape tone="coral" paths={LEGS} />
           </FarSide>
@@ -33,13 +34,13 @@ export function Cancer(): ReactElement {
           <Pincer tone="coral" x={123} y={-34} rotation={-4} scale={1.08} />
           <Shape tone="pearl" paths={EYEBALL} />
           <Eye x={24} y={-70} scale={1.3} />
-        </Symmetric>
+        </MirroredPair>
         <Shape tone="coral" paths={SHELL} />
 
-        <Symmetric>
+        <MirroredPair>
           <Strokes curves={['58,-14 48,14 26,36']} />
           <Beads tone="gold" curve="62,4,2.5 50,28,3.5 28,45,3 8,50,2.5" count={5} />
-        </Symmetric>
+        </MirroredPair>
         <Strokes kind="ink" width={2.2} curves={['-15,-10 -6,-2 6,-2 15,-10']} />
       </Group>
     </FigureFrame>

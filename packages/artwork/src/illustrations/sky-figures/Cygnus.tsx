@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Group } from '../../parts/core/Group';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 import { Wing } from './parts/anatomy';
 import { createLimb, createOutline } from './parts/curves';
-import { Eye, Feathers, Strokes, Symmetric } from './parts/details';
+import { Eye, Feathers, Strokes } from './parts/details';
 import { FigureFrame, Shape } from './parts/Figure';
 
 const BODY = [
@@ -17,17 +18,17 @@ export function Cygnus(): ReactElement {
   return (
     <FigureFrame>
       <Group x={215} y={202} rotation={45.5}>
-        <Symmetric>
+        <MirroredPair>
           <Wing tone="pearl" tipTone="cyan" x={6} y={0} />
-        </Symmetric>
+        </MirroredPair>
         <Feathers tone="cyan" roots="-2,52" tips="-34,104 -4,124 26,106" count={5} width={18} />
         <Shape tone="amber" paths={BEAK} />
         <Shape tone="pearl" paths={BODY} />
 
-        <Symmetric>
+        <MirroredPair>
           <Eye x={6} y={-189} scale={0.6} />
           <Strokes curves={['12,-6 14,22 6,52']} />
-        </Symmetric>
+        </MirroredPair>
       </Group>
     </FigureFrame>
   );

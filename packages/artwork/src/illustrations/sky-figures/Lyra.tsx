@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Group } from '../../parts/core/Group';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 import { createLimb, createOutline } from './parts/curves';
-import { Beads, Strokes, Symmetric } from './parts/details';
+import { Beads, Strokes } from './parts/details';
 import { FigureFrame, Shape } from './parts/Figure';
 
 const ARM = [createLimb('20,304,20 64,276,18 84,222,14 62,164,11 48,122,9 58,90,8 78,82,6 88,96,5 78,106,4')];
@@ -18,10 +19,10 @@ export function Lyra(): ReactElement {
         <Shape tone="amber" paths={FOOT} />
         <Shape tone="amber" paths={CROSSBAR} />
 
-        <Symmetric>
+        <MirroredPair>
           <Shape tone="gold" paths={ARM} />
           <Beads tone="cyan" curve="66,270,5 83,222,5 62,166,3.5" count={5} />
-        </Symmetric>
+        </MirroredPair>
         <Shape tone="amber" paths={SOUND_BOX} />
 
         <Strokes

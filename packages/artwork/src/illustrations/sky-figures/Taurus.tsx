@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Group } from '../../parts/core/Group';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 import { Hoof } from './parts/anatomy';
 import { createDisc, createLimb, createOutline } from './parts/curves';
-import { Eye, Feathers, Strokes, Symmetric } from './parts/details';
+import { Eye, Feathers, Strokes } from './parts/details';
 import { FarSide, FigureFrame, Shape } from './parts/Figure';
 
 const BODY = [createOutline('186,132 232,106 282,90 326,108 360,130 368,190 356,240 310,256 258,242 210,212')];
@@ -38,17 +39,17 @@ export function Taurus(): ReactElement {
       <Shape tone="pearl" paths={HORNS} />
 
       <Group x={188} y={163} rotation={-48}>
-        <Symmetric>
+        <MirroredPair>
           <Feathers tone="gold" roots="28,-14" tips="68,-4" count={1} width={21} />
-        </Symmetric>
+        </MirroredPair>
         <Shape tone="gold" paths={HEAD} />
         <Shape tone="coral" paths={MUZZLE} />
 
         <Feathers tone="amber" roots="-8,-42 8,-42" tips="-16,-18 0,-12 16,-18" count={3} width={14} />
-        <Symmetric>
+        <MirroredPair>
           <Eye x={17} y={-1} scale={1.1} />
           <Strokes kind="ink" width={4} curves={['12,38 9,43']} />
-        </Symmetric>
+        </MirroredPair>
       </Group>
     </FigureFrame>
   );

@@ -2,26 +2,13 @@ import type { ReactElement } from 'react';
 import { TileFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
 import { Sphere } from '../../parts/core/Sphere';
+import { RubberDuck } from '../../parts/everyday/RubberDuck';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { RubberDuck } from '../saturn/parts/RubberDuck';
 
 export function Duck(): ReactElement {
   return (
     <TileFrame>
       <RubberDuck x={94} y={106} scale={1.7} />
-    </TileFrame>
-  );
-}
-
-export function Kite(): ReactElement {
-  return (
-    <TileFrame>
-      <path d="M82 140C70 180 50 150 26 184" fill="none" stroke={PALETTE.cream} strokeWidth={3} />
-      <path d="M132 12 62 52 116 60Z" fill={PALETTE.gold} />
-      <path d="M132 12 166 86 116 60Z" fill={PALETTE.coral} />
-      <path d="M62 52 82 142 116 60Z" fill={PALETTE.sky} />
-      <path d="M166 86 82 142 116 60Z" fill={PALETTE.violet} />
-      <path d="M46 154 62 178 44 178 64 154Z" fill={PALETTE.pink} />
     </TileFrame>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { FINN } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
+import { HandLamp } from '../../parts/everyday/HandLamp';
 import { CitySkyline } from '../../parts/scenery/buildings';
 import { Hills } from '../../parts/scenery/terrain';
-import { AuroraCurtain, OXYGEN_RED } from '../auroras/parts/AuroraCurtain';
-import { HandLamp } from '../day-night-seasons/parts/HandLamp';
-import { FINN } from '../planet-earth/parts/cast';
+import { AuroraCurtain, OXYGEN_RED } from '../../parts/space-weather/AuroraCurtain';
 
-function PowerPylon(props: TransformProps): ReactElement {
+function PowerPylon(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path
         d="M-26 0-6-150 0-166 6-150 26 0M-34-136H34M-40-108H40M-24-8 17-52-13-84 10-108M24-8-17-52 13-84-10-108M-34-136 0-152 34-136M-40-108 0-126 40-108"
         fill="none"
@@ -24,9 +24,9 @@ function PowerPylon(props: TransformProps): ReactElement {
   );
 }
 
-function ElectricSpark(props: TransformProps): ReactElement {
+function ElectricSpark(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow radius={36} color={PALETTE.gold} opacity={1} />
       <path d="M6-20-11 3H-1L-6 20 11-4H1Z" fill="#FFF8D0" />
     </Group>

@@ -5,8 +5,8 @@ import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
-import { Magnetosphere } from './parts/Magnetosphere';
-import { ParticleSpray } from './parts/ParticleSpray';
+import { Magnetosphere } from '../../parts/space-weather/Magnetosphere';
+import { ParticleSpray } from '../../parts/space-weather/ParticleSpray';
 
 export function MagneticShield(): ReactElement {
   return (

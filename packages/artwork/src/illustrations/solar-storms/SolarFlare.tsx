@@ -6,8 +6,8 @@ import { Group } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
-import { PlasmaLoop } from '../our-star/parts/PlasmaLoop';
-import { ParticleSpray } from './parts/ParticleSpray';
+import { ParticleSpray } from '../../parts/space-weather/ParticleSpray';
+import { PlasmaLoop } from '../../parts/space-weather/PlasmaLoop';
 
 export function SolarFlare(): ReactElement {
   return (

@@ -3,7 +3,7 @@ import { Earth } from '../../parts/bodies/Earth';
 import { Sun } from '../../parts/bodies/Sun';
 import { SceneFrame } from '../../parts/core/frames';
 import { Space } from '../../parts/core/sky';
-import { ParticleSpray } from './parts/ParticleSpray';
+import { ParticleSpray } from '../../parts/space-weather/ParticleSpray';
 import { PlasmaCloud } from './parts/PlasmaCloud';
 
 export function StormCloud(): ReactElement {

@@ -6,8 +6,8 @@ import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
+import { DAY_SKY_COLORS } from '../../parts/scenery/daylight';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { DAY_SKY_COLORS } from '../planet-earth/parts/daylight';
 
 const SPOT_COUNTS = [1, 5, 14, 5, 1];
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Asteroid } from '../../parts/bodies/Asteroid';
 import { Sun } from '../../parts/bodies/Sun';
 import { Person } from '../../parts/characters/Person';
+import { AMARA } from '../../parts/characters/person-presets';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { Clip } from '../../parts/core/paint';
@@ -9,7 +10,6 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky, Space } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { AMARA } from '../planet-earth/parts/cast';
 
 const WINDOW_PATH = 'M22 330V230C22 60 378 60 378 230V330Q200 304 22 330Z';
 const BUTTON_COLORS = [PALETTE.coral, PALETTE.gold, PALETTE.green];

@@ -10,9 +10,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Star } from '../../parts/deep-sky/Star';
 
-function TychoInScarf(props: TransformProps): ReactElement {
+function TychoInScarf(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Tycho pose="puzzled" />
       <path d="M-46 42Q0 66 46 42M30 54Q56 70 58 98" fill="none" stroke={PALETTE.coral} strokeWidth={20} />
       <path d="M-24 44-28 60M4 47V62M44 76l14-7" fill="none" stroke={PALETTE.cream} strokeWidth={5} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
 import { Person } from '../../parts/characters/Person';
+import { HANA } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Group, type TransformProps } from '../../parts/core/Group';
@@ -9,16 +10,15 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { DAY_SKY_COLORS } from '../../parts/scenery/daylight';
 import { Bush, Pine, Tree } from '../../parts/scenery/plants';
 import { Bus } from '../../parts/scenery/vehicles';
-import { HANA } from '../planet-earth/parts/cast';
-import { DAY_SKY_COLORS } from '../planet-earth/parts/daylight';
 
 const PENTAGON_PATH = 'M0-15 14-5 9 12H-9L-14-5Z';
 
-function GlowingBall(props: TransformProps): ReactElement {
+function GlowingBall(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ellipse cy={42} rx={40} ry={7} fill={PALETTE.shadow} opacity={0.2} />
       <Glow radius={100} color="#FFF08A" opacity={1} />
       <Clip shape={<circle r={42} />}>
@@ -39,9 +39,9 @@ function GlowingBall(props: TransformProps): ReactElement {
   );
 }
 
-function SeedCloseUp(props: TransformProps): ReactElement {
+function SeedCloseUp(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-18 30 12 84 20 30Z" fill={PALETTE.white} opacity={0.6} />
       <circle r={36} fill={PALETTE.navy} stroke={PALETTE.white} strokeWidth={5} />
       <Earth radius={19} lightAngle={170} />

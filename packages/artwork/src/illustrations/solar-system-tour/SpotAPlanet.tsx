@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Person } from '../../parts/characters/Person';
+import { AMARA } from '../../parts/characters/person-presets';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRange } from '../../parts/core/geometry';
 import { Glow } from '../../parts/core/paint';
@@ -8,7 +9,6 @@ import { Sky, Sparkle, Starfield } from '../../parts/core/sky';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
 import { CitySkyline } from '../../parts/scenery/buildings';
 import { Bush } from '../../parts/scenery/plants';
-import { AMARA } from '../planet-earth/parts/cast';
 
 function RoofTerrace(): ReactElement {
   return (

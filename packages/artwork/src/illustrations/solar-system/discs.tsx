@@ -9,8 +9,8 @@ import { Pluto } from '../../parts/bodies/Pluto';
 import { Saturn } from '../../parts/bodies/Saturn';
 import { Uranus } from '../../parts/bodies/Uranus';
 import { Venus } from '../../parts/bodies/Venus';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 import { Clip } from '../../parts/core/paint';
-import { ObjectTile } from '../objects/parts/ObjectTile';
 
 /** The app adds the night side and the rings at run time. */
 const UNSHADED = { radius: 80, shading: 'none' } as const;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Asteroid } from '../../parts/bodies/Asteroid';
 import { Comet } from '../../parts/bodies/Comet';
 import { Frame } from '../../parts/core/frames';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 import { Glow, Gradient } from '../../parts/core/paint';
-import { ObjectTile } from '../objects/parts/ObjectTile';
 
 const HALLEY_OUTLINE =
   'M-96 4C-98-34-62-52-30-40-8-32 6-58 44-58 82-58 100-24 96 10 92 48 56 62 22 52-2 44-14 40-40 46-74 52-94 34-96 4Z';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Crater, CraterField, Mottling, RayCrater, SurfacePatch } from '../../parts/bodies/surface';
+import { ObjectTile } from '../../parts/core/ObjectTile';
 import { Sphere } from '../../parts/core/Sphere';
-import { ObjectTile } from '../objects/parts/ObjectTile';
 
 const CRATER_COLORS = { rim: '#FFFFFF47', wall: '#2A167059', floor: '#FFFFFF2E' };
 

@@ -4,13 +4,14 @@ import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
+import { TeddyBear } from '../../parts/everyday/TeddyBear';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { StationInterior } from '../../parts/spacecraft/StationInterior';
 import { EarthWindow } from './parts/EarthWindow';
 
-function SleepingFace(props: TransformProps): ReactElement {
+function SleepingFace(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <circle r={34} fill={SKIN_COLORS.brown} />
       <path d="M-35 0C-42-48 42-48 35 0Q24-8 18-20-8-8-35 0Z" fill={DEFAULT_HAIR_COLOR} />
       <path d="M-20 5q7 7 14 0M6 5q7 7 14 0M-5 21q5 4 10 0" fill="none" stroke={PALETTE.night} strokeWidth={2.4} />
@@ -19,9 +20,9 @@ function SleepingFace(props: TransformProps): ReactElement {
   );
 }
 
-function SleepingBag(props: TransformProps): ReactElement {
+function SleepingBag(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-82 90H82M-74 170H74" stroke={PALETTE.metal} strokeWidth={16} />
       <ShadedShape
         path="M-50 0C-50-66 50-66 50 0Q70 60 56 160 50 214 0 214T-56 160Q-70 60-50 0Z"
@@ -42,19 +43,6 @@ function SleepingBag(props: TransformProps): ReactElement {
   );
 }
 
-function TeddyBear(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
-      <path d="M-22 14 0 22 22 12M-14 46 0 28 16 44M-13-14h0M13-14h0" fill="none" stroke="#C9803F" strokeWidth={13} />
-      <ellipse cy={27} rx={14} ry={17} fill="#E8A055" />
-      <circle r={17} fill="#E8A055" />
-      <circle cy={5} r={7} fill={PALETTE.cream} />
-      <circle cy={30} r={8} fill={PALETTE.cream} />
-      <path d="M-7-4h0M7-4h0M-1 3h2" stroke={PALETTE.night} strokeWidth={4} />
-    </Group>
-  );
-}
-
 export function Bedtime(): ReactElement {
   return (
     <SceneFrame>
@@ -62,7 +50,7 @@ export function Bedtime(): ReactElement {
       <Glow x={300} y={200} radius={140} color={PALETTE.orange} opacity={0.4} />
       <EarthWindow x={304} y={196} radius={64} />
       <SleepingBag x={118} y={176} />
-      <TeddyBear x={290} y={328} rotation={-28} scale={1.15} />
+      <TeddyBear x={298} y={344} rotation={-28} scale={0.5} />
     </SceneFrame>
   );
 }

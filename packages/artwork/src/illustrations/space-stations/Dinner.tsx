@@ -8,9 +8,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { StationInterior } from '../../parts/spacecraft/StationInterior';
 
-function WaterBall(props: TransformProps): ReactElement {
+function WaterBall(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Gradient colors={['#C9FAFF', '#2FA0F5']} direction="diagonal">
         <path d="M-21 1C-22-11-12-20 0-20S20-12 21-1 13 19 1 20-20 13-21 1Z" />
       </Gradient>
@@ -20,9 +20,9 @@ function WaterBall(props: TransformProps): ReactElement {
   );
 }
 
-function DrinkPouch(props: TransformProps): ReactElement {
+function DrinkPouch(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-30V-48L-12-58" fill="none" stroke={PALETTE.white} strokeWidth={4} />
       <ShadedShape path="M-22-32H22Q17 0 22 32H-22Q-17 0-22-32Z" color={PALETTE.lightMetal}>
         <path d="M0-14Q16 8 0 12-16 8 0-14Z" fill={PALETTE.blue} />
@@ -32,9 +32,9 @@ function DrinkPouch(props: TransformProps): ReactElement {
   );
 }
 
-function Tortilla(props: TransformProps): ReactElement {
+function Tortilla(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {createRange(8).map((index) => (
         <Group key={index} {...getPolarPoint(33, 195 + index * 21.5)}>
           <circle r={9} fill={index % 3 === 1 ? '#F0384A' : PALETTE.green} />

@@ -6,9 +6,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { StationInterior } from '../../parts/spacecraft/StationInterior';
 import { EarthWindow } from './parts/EarthWindow';
 
-function Treadmill(props: TransformProps): ReactElement {
+function Treadmill(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M104-8 120-130H84" fill="none" stroke={PALETTE.lightMetal} strokeWidth={10} />
       <rect x={-124} y={-14} width={248} height={28} rx={14} fill={PALETTE.navy} />
       <path d="M-108 0H110" stroke={PALETTE.darkMetal} strokeWidth={14} strokeDasharray="0.1 26.9" />

@@ -3,23 +3,14 @@ import { Person } from '../../parts/characters/Person';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
+import { Apple } from '../../parts/everyday/Apple';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { StationInterior } from '../../parts/spacecraft/StationInterior';
 import { EarthWindow } from './parts/EarthWindow';
 
-function Apple(props: TransformProps): ReactElement {
+function Pencil(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
-      <ShadedShape path="M0-12C22-24 26 14 6 18H-6C-26 14-22-24 0-12Z" color="#FF4F5E" />
-      <path d="M0-13Q0-28 14-26 12-15 0-13Z" fill={PALETTE.green} />
-      <path d="M-12-4q1-5 5-6" stroke={PALETTE.white} strokeWidth={2.5} fill="none" />
-    </Group>
-  );
-}
-
-function Pencil(props: TransformProps): ReactElement {
-  return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-26} y={-4.5} width={12} height={9} rx={3} fill={PALETTE.pink} />
       <rect x={-18} y={-4.5} width={36} height={9} fill={PALETTE.gold} />
       <path d="M18-4.5 30 0 18 4.5Z" fill={PALETTE.cream} />
@@ -28,9 +19,9 @@ function Pencil(props: TransformProps): ReactElement {
   );
 }
 
-function Sock(props: TransformProps): ReactElement {
+function Sock(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-9-24H9V4L20 10Q26 22 12 22L-9 12Z" color={PALETTE.white} depth={3}>
         <path d="M-9-17H9M-9-8H9" stroke={PALETTE.coral} strokeWidth={4} />
       </ShadedShape>

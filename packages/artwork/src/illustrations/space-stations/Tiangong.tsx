@@ -9,9 +9,9 @@ import { DottedTrail } from '../../parts/spacecraft/effects';
 import { Porthole } from '../../parts/spacecraft/Porthole';
 import { Tiangong as TiangongPart } from '../../parts/spacecraft/Tiangong';
 
-function Lettuce(props: TransformProps): ReactElement {
+function Lettuce(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[-56, 56, -28, 28, 0].map((rotation, index) => (
         <Group key={rotation} rotation={rotation}>
           <path d="M0 0C-34-30-16-62 0-62S34-30 0 0Z" fill={index < 2 || index === 4 ? '#7BE87A' : '#2FB870'} />

@@ -11,9 +11,9 @@ import { FoilBox, SolarWing, StationModule } from '../../parts/spacecraft/hardwa
 const PUZZLE_PIECE_PATH = 'M0 0H28C18-24 58-24 48 0H76V64Q76 76 64 76H0V48C24 58 24 18 0 28Z';
 const PIECE_COLORS = [PALETTE.pink, PALETTE.sky, PALETTE.orange, PALETTE.green];
 
-function GalaxyPuzzle(props: TransformProps): ReactElement {
+function GalaxyPuzzle(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {PIECE_COLORS.map((color, index) => {
         const piece = <path d={PUZZLE_PIECE_PATH} transform={`rotate(${index * 90})`} />;
         return (
@@ -33,9 +33,9 @@ function GalaxyPuzzle(props: TransformProps): ReactElement {
   );
 }
 
-function Chandra(props: TransformProps): ReactElement {
+function Chandra(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[90, 270].map((rotation) => (
         <SolarWing key={rotation} x={26} rotation={rotation} length={56} width={18} />
       ))}
@@ -47,9 +47,9 @@ function Chandra(props: TransformProps): ReactElement {
   );
 }
 
-function Gaia(props: TransformProps): ReactElement {
+function Gaia(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ellipse cy={14} rx={54} ry={16} fill={PALETTE.gold} />
       <ellipse cy={11} rx={54} ry={15} fill={PALETTE.lightMetal} />
       <path d="M-54 11H54M-34 0 34 23M34 0-34 23" stroke={PALETTE.midMetal} />
@@ -59,9 +59,9 @@ function Gaia(props: TransformProps): ReactElement {
   );
 }
 
-function Roman(props: TransformProps): ReactElement {
+function Roman(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <SolarWing x={-44} y={-22} length={68} width={18} />
       <StationModule width={84} height={34} />
       <FoilBox x={-36} width={20} height={38} />

@@ -10,9 +10,9 @@ import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
 
-function Hatch(props: TransformProps): ReactElement {
+function Hatch(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-8} y={-66} width={16} height={132} rx={8} fill={PALETTE.gold} />
       <rect x={2} y={-62} width={5} height={124} rx={2.5} fill={PALETTE.orange} />
       <circle r={13} fill={PALETTE.coral} />

@@ -9,9 +9,9 @@ import { StationInterior } from '../../parts/spacecraft/StationInterior';
 
 const LIMBS_PATH = 'M-14-94-32-76-40-54M14-94 32-80 46-96M-9-54-13-8M9-54 13-8';
 
-function CoolingGarment(props: TransformProps): ReactElement {
+function CoolingGarment(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-42-47-44-42M51-102 54-107M0-106v6" stroke={SKIN_COLORS.dark} strokeWidth={11} />
       <path d="M-40-45-35-42M49-104 45-109" stroke={SKIN_COLORS.dark} strokeWidth={4.5} />
       <path d="M-13-3h-7M13-3h7" stroke={PALETTE.metal} strokeWidth={9} />
@@ -43,9 +43,9 @@ const FINGERTIPS = [
   { x: 48, y: -38 },
 ];
 
-function HeatedGlove(props: TransformProps): ReactElement {
+function HeatedGlove(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {FINGERTIPS.map(({ x, y }) => (
         <path key={x} d={`M${x * 0.4} 30L${x} ${y}`} stroke={PALETTE.white} strokeWidth={23} />
       ))}

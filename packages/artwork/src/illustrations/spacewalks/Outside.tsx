@@ -2,27 +2,11 @@ import type { ReactElement } from 'react';
 import { Sun } from '../../parts/bodies/Sun';
 import { Astronaut } from '../../parts/characters/Astronaut';
 import { SceneFrame } from '../../parts/core/frames';
-import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Starfield } from '../../parts/core/sky';
 import { LightRays } from '../../parts/diagram/LightRays';
-
-function Thermometer({
-  color,
-  columnHeight,
-  ...transform
-}: TransformProps & { color: string; columnHeight: number }): ReactElement {
-  return (
-    <Group {...transform}>
-      <path d="M0 0V-84" stroke={PALETTE.white} strokeWidth={20} />
-      <circle r={18} fill={PALETTE.white} />
-      <circle r={12} fill={color} />
-      <path d={`M0 0V${-columnHeight}`} stroke={color} strokeWidth={9} />
-      <path d="M5-36H9M5-52H9M5-68H9" stroke={PALETTE.darkMetal} strokeWidth={2} />
-    </Group>
-  );
-}
+import { Thermometer } from '../../parts/diagram/Thermometer';
 
 export function Outside(): ReactElement {
   return (

@@ -9,9 +9,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { StationModule, Truss } from '../../parts/spacecraft/hardware';
 
-function Diver(props: TransformProps): ReactElement {
+function Diver(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path
         d="M-20 0-48-8-70-22M-20 4-46 14-72 10M18 4 34 24 56 24"
         fill="none"

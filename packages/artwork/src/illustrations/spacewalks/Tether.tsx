@@ -7,9 +7,9 @@ import { Space } from '../../parts/core/sky';
 import { EarthHorizon } from '../../parts/spacecraft/EarthHorizon';
 import { SolarWing, Truss } from '../../parts/spacecraft/hardware';
 
-function Wrench(props: TransformProps): ReactElement {
+function Wrench(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0 22V-8" stroke={PALETTE.lightMetal} strokeWidth={8} />
       <path d="M-7-24C-18-4 18-4 7-24" fill="none" stroke={PALETTE.lightMetal} strokeWidth={7} />
       <path d="M0 8V22" stroke={PALETTE.coral} strokeWidth={9} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TileFrame } from '../../parts/core/frames';
-import { Constellation } from '../constellations/parts/Constellation';
+import { Constellation } from '../../parts/deep-sky/Constellation';
 
 export function Orion(): ReactElement {
   return (

@@ -21,9 +21,9 @@ function Blossom({ color, ...transform }: TransformProps & { color: string }): R
   );
 }
 
-function Toadstool(props: TransformProps): ReactElement {
+function Toadstool(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-12-56H12L18-8Q0 6-18-8Z" color={PALETTE.cream} />
       <ShadedShape path="M-50-54Q-44-102 0-102T50-54Q0-40-50-54Z" color={PALETTE.coral} depth={7} />
       <path d="M-26-70h.1M0-86h.1M22-68h.1" fill="none" stroke={PALETTE.white} strokeWidth={13} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TileFrame } from '../../parts/core/frames';
 import { Group } from '../../parts/core/Group';
 import { PALETTE } from '../../parts/core/palette';
+import { Sailboat as SailboatPart } from '../../parts/scenery/Sailboat';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Bus } from '../../parts/scenery/vehicles';
 
@@ -58,10 +59,7 @@ export function Bicycle(): ReactElement {
 export function Sailboat(): ReactElement {
   return (
     <TileFrame>
-      <path d="M102 24V140" fill="none" stroke={PALETTE.metal} strokeWidth={5} />
-      <ShadedShape path="M94 32Q44 70 34 126H94Z" color={PALETTE.white} />
-      <ShadedShape path="M110 46Q154 76 162 126H110Z" color={PALETTE.gold} />
-      <ShadedShape path="M22 136H180Q166 174 136 174H62Q34 170 22 136Z" color={PALETTE.coral} depth={8} />
+      <SailboatPart x={98} y={170} scale={1.6} />
       <path
         d="M20 176q13 10 27 0 13 10 27 0 13 10 27 0 13 10 27 0 13 10 27 0 13 10 27 0"
         fill="none"

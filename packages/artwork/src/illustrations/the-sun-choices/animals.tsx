@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { BlueWhale } from '../../parts/animals/BlueWhale';
+import { EmperorPenguin } from '../../parts/animals/EmperorPenguin';
+import { RunningFox } from '../../parts/animals/RunningFox';
 import { TileFrame } from '../../parts/core/frames';
 import { PALETTE } from '../../parts/core/palette';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { RunningFox } from '../auroras/parts/RunningFox';
-import { BlueWhale } from '../planet-earth/parts/BlueWhale';
-import { EmperorPenguin } from '../planet-earth/parts/EmperorPenguin';
 
 function Backdrop(): ReactElement {
   return (

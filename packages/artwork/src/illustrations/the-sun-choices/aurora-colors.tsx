@@ -3,7 +3,7 @@ import { TileFrame } from '../../parts/core/frames';
 import { Clip } from '../../parts/core/paint';
 import { Space } from '../../parts/core/sky';
 import { Mountains } from '../../parts/scenery/terrain';
-import { AuroraCurtain } from '../auroras/parts/AuroraCurtain';
+import { AuroraCurtain } from '../../parts/space-weather/AuroraCurtain';
 
 function AuroraTile({ color }: { color: string }): ReactElement {
   return (

@@ -3,11 +3,11 @@ import { TileFrame } from '../../parts/core/frames';
 import { Group } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
+import { HandLamp } from '../../parts/everyday/HandLamp';
+import { GardenFlower } from '../../parts/scenery/GardenFlower';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { SnowFigure } from '../../parts/scenery/SnowFigure';
 import { Rock } from '../../parts/scenery/terrain';
-import { GardenFlower } from '../day-night-seasons/parts/GardenFlower';
-import { HandLamp } from '../day-night-seasons/parts/HandLamp';
-import { SnowFigure } from '../day-night-seasons/parts/SnowFigure';
 
 export function Sunflower(): ReactElement {
   return (

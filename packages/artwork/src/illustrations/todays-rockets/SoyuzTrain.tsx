@@ -7,10 +7,10 @@ import { Sky } from '../../parts/core/sky';
 import { LIVERY } from '../../parts/rockets/livery';
 import { Soyuz } from '../../parts/rockets/Soyuz';
 import { Cloud } from '../../parts/scenery/Cloud';
+import { Locomotive } from '../../parts/scenery/Locomotive';
 import { Bush } from '../../parts/scenery/plants';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills, Rock } from '../../parts/scenery/terrain';
-import { Locomotive } from './parts/Locomotive';
 
 function Camel(transform: TransformProps): ReactElement {
   return (

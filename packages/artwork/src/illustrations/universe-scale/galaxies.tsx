@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { GALAXY_CARDS } from '../../parts/cards/galaxy-cards';
 import { PALETTE } from '../../parts/core/palette';
 import { EllipticalGalaxy } from '../../parts/deep-sky/EllipticalGalaxy';
 import { Nebula } from '../../parts/deep-sky/Nebula';
 import { SpiralGalaxy } from '../../parts/deep-sky/SpiralGalaxy';
-import { GALAXY_CARDS } from '../cards/parts/galaxy-cards';
 import { CardSubject } from './parts/CardSubject';
 import { GlowFrame } from './parts/GlowFrame';
 import { Specks } from './parts/Specks';

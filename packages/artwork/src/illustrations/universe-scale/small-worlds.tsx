@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { getBlobPath } from '../../parts/bodies/shapes';
+import { SMALL_WORLD_CARDS } from '../../parts/cards/small-world-cards';
 import { Group } from '../../parts/core/Group';
 import { Clip } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { MarsRover } from '../../parts/landers/MarsRover';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { SMALL_WORLD_CARDS } from '../cards/parts/small-world-cards';
 import { Ball } from './parts/Ball';
 import { CardSubject } from './parts/CardSubject';
 import { CenteredFrame } from './parts/CenteredFrame';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { NEBULA_CARDS } from '../../parts/cards/nebula-cards';
 import { Group } from '../../parts/core/Group';
 import { Glow, Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
@@ -6,7 +7,6 @@ import { Sparkle } from '../../parts/core/sky';
 import { Nebula } from '../../parts/deep-sky/Nebula';
 import { Star } from '../../parts/deep-sky/Star';
 import { StarCluster } from '../../parts/deep-sky/StarCluster';
-import { NEBULA_CARDS } from '../cards/parts/nebula-cards';
 import { CardSubject } from './parts/CardSubject';
 import { CenteredFrame } from './parts/CenteredFrame';
 import { GlowFrame } from './parts/GlowFrame';

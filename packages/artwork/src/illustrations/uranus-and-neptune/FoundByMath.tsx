@@ -10,7 +10,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { OrbitPath } from '../../parts/diagram/OrbitPath';
-import { Candle } from '../saturn/parts/Candle';
+import { Candle } from '../../parts/everyday/Candle';
 
 function Chalkboard(): ReactElement {
   return (

@@ -7,15 +7,15 @@ import { Group, type TransformProps } from '../../parts/core/Group';
 import { Glow } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
+import { WoodenTelescope } from '../../parts/everyday/WoodenTelescope';
 import { Bush, Tree } from '../../parts/scenery/plants';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
+import { Specks } from '../../parts/scenery/Specks';
 import { Hills } from '../../parts/scenery/terrain';
-import { Specks } from '../jupiter/parts/Specks';
-import { WoodenTelescope } from '../jupiter/parts/WoodenTelescope';
 
-function Townhouse(props: TransformProps): ReactElement {
+function Townhouse(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-4-150 8-174H62V-190H76V-174H84L94-150Z" fill="#2B2F73" />
       <ShadedShape path="M0 0V-150H90V0Z" color="#7C7BB8" />
       {createRange(9).map((index) => (

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Earth } from '../../parts/bodies/Earth';
 import { Neptune } from '../../parts/bodies/Neptune';
+import { Swirl } from '../../parts/bodies/Swirl';
 import { SceneFrame } from '../../parts/core/frames';
 import { Group, type TransformProps } from '../../parts/core/Group';
 import { Gradient } from '../../parts/core/paint';
 import { PALETTE } from '../../parts/core/palette';
 import { Space, Sparkle } from '../../parts/core/sky';
-import { Specks } from '../jupiter/parts/Specks';
-import { Swirl } from '../jupiter/parts/Swirl';
+import { Specks } from '../../parts/scenery/Specks';
 
-function Cutaway(props: TransformProps): ReactElement {
+function Cutaway(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-136A136 136 0 0 1 0 136C-64 110-64-110 0-136Z" fill="#BDEBFF" />
       <Gradient colors={['#FFD36B', '#FF7E9E', '#7A4FE0', '#2F6FE0']} direction="radial">
         <path d="M0-112A112 112 0 0 1 0 112C-52 92-52-92 0-112Z" />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Swirl } from '../../parts/bodies/Swirl';
 import { Tycho } from '../../parts/characters/Tycho';
 import { SceneFrame } from '../../parts/core/frames';
 import { createRandom, createRange } from '../../parts/core/geometry';
@@ -8,13 +9,12 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky, Starfield } from '../../parts/core/sky';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Hills } from '../../parts/scenery/terrain';
-import { Swirl } from '../jupiter/parts/Swirl';
 
 const BAND_COLORS = ['#8CCBF7', '#62A8F5', '#4A8DF0', '#356CD9', '#274CB0'];
 
-function Hat(props: TransformProps): ReactElement {
+function Hat(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ShadedShape path="M-24 10C-26-32 26-32 24 10Z" color={PALETTE.coral}>
         <path d="M-26-2H26M-26-13H26" fill="none" stroke={PALETTE.cream} strokeWidth={4} />
       </ShadedShape>

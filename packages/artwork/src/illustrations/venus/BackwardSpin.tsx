@@ -7,9 +7,9 @@ import { PALETTE } from '../../parts/core/palette';
 import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 
-function Snail(props: TransformProps): ReactElement {
+function Snail(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-30 0Q-12-10 14-10V-22a8 8 0 0 1 16 0V-10Q30 2 16 2Z" fill={PALETTE.green} />
       <path d="M19-28l-3-11M26-28l4-11" fill="none" stroke={PALETTE.green} strokeWidth={2.5} />
       <path d="M16-40h.1M30-40h.1" fill="none" stroke={PALETTE.white} strokeWidth={8} />

@@ -7,11 +7,11 @@ import { Sky } from '../../parts/core/sky';
 import { Sphere } from '../../parts/core/Sphere';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { FoilBox } from '../../parts/spacecraft/hardware';
-import { CloudBank } from './parts/CloudBank';
+import { CloudLayer } from './parts/CloudLayer';
 
-function VegaBalloon(props: TransformProps): ReactElement {
+function VegaBalloon(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-34 52L0 96 34 52M0 96V176" fill="none" stroke="#7C4A6B" strokeWidth={2} />
       <Sphere radius={64} color={PALETTE.white}>
         <ellipse rx={34} ry={100} fill="none" stroke={PALETTE.metal} strokeWidth={2.5} />
@@ -30,12 +30,12 @@ export function CloudBalloon(): ReactElement {
     <SceneFrame>
       <Sky colors={['#C9683F', '#E8924A', '#FFC46E', '#FFC65C']} />
       <Glow x={50} y={150} radius={150} color={PALETTE.cream} opacity={1} />
-      <CloudBank y={92} color="#F7BE6A" isOverhead />
-      <CloudBank y={44} color="#E39A52" isOverhead />
-      <CloudBank y={304} color="#FFF0C2" />
-      <CloudBank y={346} color="#FFD680" />
-      <CloudBank y={392} color="#F5AE55" />
-      <CloudBank y={434} color="#DB8348" />
+      <CloudLayer y={92} color="#F7BE6A" isOverhead />
+      <CloudLayer y={44} color="#E39A52" isOverhead />
+      <CloudLayer y={304} color="#FFF0C2" />
+      <CloudLayer y={346} color="#FFD680" />
+      <CloudLayer y={392} color="#F5AE55" />
+      <CloudLayer y={434} color="#DB8348" />
       <Cloud x={350} y={240} scale={0.8} color={PALETTE.cream} />
       <Cloud x={44} y={270} scale={0.6} color={PALETTE.cream} />
       <path

@@ -6,7 +6,7 @@ import { Gradient } from '../../parts/core/paint';
 import { Space } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { Mountains } from '../../parts/scenery/terrain';
-import { CloudBank } from './parts/CloudBank';
+import { CloudLayer } from './parts/CloudLayer';
 import { RockyPlain } from './parts/RockyPlain';
 
 function TrappedHeat({ x }: { x: number }): ReactElement {
@@ -23,9 +23,9 @@ export function HeatTrap(): ReactElement {
     <SceneFrame>
       <Space seed={73} tone="ember" />
       <Sun x={44} y={112} radius={44} />
-      <CloudBank y={180} color="#FFF0C2" />
-      <CloudBank y={208} color="#FFD680" />
-      <CloudBank y={240} color="#FFB257" />
+      <CloudLayer y={180} color="#FFF0C2" />
+      <CloudLayer y={208} color="#FFD680" />
+      <CloudLayer y={240} color="#FFB257" />
       <Gradient colors={['#FF8A3D00', '#FF6B4B']}>
         <rect y={240} width={400} height={150} />
       </Gradient>

@@ -7,7 +7,7 @@ import { Sky } from '../../parts/core/sky';
 import { Arrow } from '../../parts/diagram/Arrow';
 import { VeneraLander } from '../../parts/landers/VeneraLander';
 import { Hills } from '../../parts/scenery/terrain';
-import { CloudBank } from './parts/CloudBank';
+import { CloudLayer } from './parts/CloudLayer';
 import { RockyPlain } from './parts/RockyPlain';
 
 const PRESSURE_ANGLES = [180, 215, 325, 360];
@@ -16,8 +16,8 @@ export function Venera(): ReactElement {
   return (
     <SceneFrame>
       <Sky colors={['#8F4A26', '#E09A2F', '#FFD470', '#FFD470']} />
-      <CloudBank y={92} color="#C47A2C" isOverhead />
-      <CloudBank y={48} color="#A35C2B" isOverhead />
+      <CloudLayer y={92} color="#C47A2C" isOverhead />
+      <CloudLayer y={48} color="#A35C2B" isOverhead />
       <Hills y={300} height={50} seed={7} color="#D98A3A" />
       <RockyPlain y={312} />
       <ellipse cx={204} cy={380} rx={112} ry={14} fill={PALETTE.shadow} opacity={0.35} />

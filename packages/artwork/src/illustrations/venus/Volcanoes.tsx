@@ -5,7 +5,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sky } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Mountains } from '../../parts/scenery/terrain';
-import { CloudBank } from './parts/CloudBank';
+import { CloudLayer } from './parts/CloudLayer';
 import { RockyPlain } from './parts/RockyPlain';
 
 const LAVA_PATH = 'M208 226Q200 250 180 264T168 300 120 336 176 372 130 440M222 226Q232 254 258 268T296 318';
@@ -26,9 +26,9 @@ export function Volcanoes(): ReactElement {
   return (
     <SceneFrame>
       <Sky colors={['#C9552F', '#F08A35', '#FFC65C', '#FFC65C']} />
-      <CloudBank y={128} color="#E57E38" isOverhead />
-      <CloudBank y={90} color="#C45C35" isOverhead />
-      <CloudBank y={44} color="#9C4238" isOverhead />
+      <CloudLayer y={128} color="#E57E38" isOverhead />
+      <CloudLayer y={90} color="#C45C35" isOverhead />
+      <CloudLayer y={44} color="#9C4238" isOverhead />
       <Mountains y={316} height={62} peakCount={4} seed={6} hasSnow={false} color="#D9793F" />
       <Cloud x={272} y={184} scale={0.8} color="#B5655A" />
       <Cloud x={230} y={210} scale={0.5} color="#C9785A" />

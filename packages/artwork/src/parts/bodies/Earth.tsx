@@ -1,6 +1,6 @@
 import { geoCircle, geoOrthographic, geoPath } from 'd3-geo';
-import { feature } from 'topojson-client';
 import type { ReactElement } from 'react';
+import { feature } from 'topojson-client';
 import { Group } from '../core/Group';
 import { PALETTE } from '../core/palette';
 import { Sphere, type BodyProps } from '../core/Sphere';

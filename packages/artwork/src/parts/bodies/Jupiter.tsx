@@ -19,7 +19,7 @@ const BANDS: CloudBand[] = [
 
 function GreatRedSpot(): ReactElement {
   return (
-    <Group x={22} y={38} rotation={-3}>
+    <Group x={22} y={38} rotation={-3} scale={0.7}>
       <path d="M-52 1C-30 0-28-19 0-19S30-2 48 0C30 4 26 17 0 17S-30 4-52 1Z" fill="#FFF0D6" />
       <ellipse rx={22} ry={14} fill="#DF5238" />
       <ellipse rx={15} ry={8.8} fill="#F47F56" />

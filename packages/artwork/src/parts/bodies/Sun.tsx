@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { getPolarPoint } from '../core/geometry';
 import { Group } from '../core/Group';
 import { Clip, Glow, Gradient } from '../core/paint';
-import { PALETTE } from '../core/palette';
 import type { BodyProps } from '../core/Sphere';
 import { getBlobPath } from './shapes';
 import { Mottling } from './surface';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type Point } from '../core/geometry';
+import type { Point } from '../core/geometry';
 import { Group, type TransformProps } from '../core/Group';
 import { Clip, Gradient } from '../core/paint';
 import { PALETTE } from '../core/palette';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Group, type TransformProps } from '../core/Group';
 import { Glow } from '../core/paint';
 import { PALETTE } from '../core/palette';
-import { Book } from '../scenery/Book';
+import { Book } from '../everyday/Book';
 import { TychoFace, type TychoPose } from './TychoFace';
 
 /** Degrees by which each solar panel is raised above the horizontal. */

@@ -1,4 +1,4 @@
-import { type LimbAngles } from './Limb';
+import type { LimbAngles } from './Limb';
 
 /** Left and right are the viewer's. */
 export type Skeleton = {

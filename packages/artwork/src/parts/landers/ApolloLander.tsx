@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 const DARK_FOIL = '#E0902B';
 const BLANKET = '#37336F';
 
-function Leg(props: TransformProps): ReactElement {
+function Leg(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <g fill="none">
         <path d="M36-26L62-25M36-50L50-52 36-26" stroke={DARK_FOIL} strokeWidth={2.2} />
         <path d="M50-52L72-3" stroke={PALETTE.metal} strokeWidth={2.6} />
@@ -69,9 +69,9 @@ function AscentStage(): ReactElement {
 }
 
 /** The Apollo Lunar Module, 164 × 122 units. The origin is on the ground under its center. */
-export function ApolloLander(props: TransformProps): ReactElement {
+export function ApolloLander(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <AscentStage />
       <DescentStage />
     </Group>

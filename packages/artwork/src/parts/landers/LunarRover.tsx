@@ -24,9 +24,9 @@ function UmbrellaAntenna(): ReactElement {
 }
 
 /** The Apollo Lunar Roving Vehicle facing right, 140 × 90 units. The origin is on the ground under its center. */
-export function LunarRover(props: TransformProps): ReactElement {
+export function LunarRover(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path
         d="M50-26V-70M17-24L20-46V-60M63-28V-42M-56-44V-58M-50-44L-48-55"
         fill="none"

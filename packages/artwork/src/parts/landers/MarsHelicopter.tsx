@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Group, type TransformProps } from '../core/Group';
 import { PALETTE } from '../core/palette';
 
-function Rotor(props: TransformProps): ReactElement {
+function Rotor(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ellipse rx={62} ry={7} fill={PALETTE.white} opacity={0.2} />
       <path d="M0 0Q-18-8-60 0-20 5 0 0 18 8 60 0 20-5 0 0Z" fill="#3D4192" />
       <circle r={3.4} fill={PALETTE.lightMetal} />
@@ -13,9 +13,9 @@ function Rotor(props: TransformProps): ReactElement {
 }
 
 /** Ingenuity, 124 × 74 units. The origin is between its feet. */
-export function MarsHelicopter(props: TransformProps): ReactElement {
+export function MarsHelicopter(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-6-32L-18-5M6-32L18-5" stroke={PALETTE.darkMetal} strokeWidth={1.6} />
       <path d="M-8-34L-15-32-34 0M8-34L15-32 34 0" fill="none" stroke="#3D4192" strokeWidth={2} />
       <path d="M0-32V-68M8-70V-77" stroke={PALETTE.metal} strokeWidth={2.6} />

@@ -41,9 +41,9 @@ function RobotArm(): ReactElement {
 const WHEEL_POSITIONS = [-44, -2, 42];
 
 /** Perseverance facing right, 170 × 110 units. The origin is on the ground under its center. */
-export function MarsRover(props: TransformProps): ReactElement {
+export function MarsRover(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {WHEEL_POSITIONS.map((x) => (
         <RoverWheel key={x} x={x + 10} y={-15} scale={0.92} opacity={0.6} />
       ))}

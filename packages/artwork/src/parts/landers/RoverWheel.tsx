@@ -3,9 +3,9 @@ import { Group, type TransformProps } from '../core/Group';
 import { PALETTE } from '../core/palette';
 
 /** A spoked wheel of radius 13 around the origin. */
-export function RoverWheel(props: TransformProps): ReactElement {
+export function RoverWheel(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <circle r={12} fill={PALETTE.indigo} />
       <circle r={12} fill="none" stroke={PALETTE.indigo} strokeWidth={2} strokeDasharray="0.8 3.9" />
       <circle r={8.5} fill="none" stroke={PALETTE.darkMetal} strokeWidth={1.6} />

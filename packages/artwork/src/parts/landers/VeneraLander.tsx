@@ -26,9 +26,9 @@ function SpiralAntenna(): ReactElement {
 }
 
 /** Venera 13, 104 × 115 units. The origin is on the ground under its center. */
-export function VeneraLander(props: TransformProps): ReactElement {
+export function VeneraLander(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <LandingRing />
       <circle cy={-48} r={29} fill="#D9C3C4" />
       <circle cx={-4} cy={-51} r={24.5} fill={PALETTE.cream} />

@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FOIL_SHADE, FoilBox, SolarWing } from './hardware';
 
 /** The cruise stack, 195 × 135 units around the origin: transfer module, planetary orbiter, and Mio in its sunshield. */
-export function BepiColombo(props: TransformProps): ReactElement {
+export function BepiColombo(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={48} radius={26} color={PALETTE.sky} />
       <Gradient colors={[PALETTE.cyan, '#4CC3FF00']}>
         <path d="M-11 36H-4L-1 74H-15ZM4 36H11L15 74H1Z" />

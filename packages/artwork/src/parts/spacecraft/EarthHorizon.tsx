@@ -6,9 +6,9 @@ import { PALETTE } from '../core/palette';
 const HORIZON_RADIUS = 520;
 
 /** Earth's limb from low orbit, 480 units wide and 200 deep. The origin is the top of the curve. */
-export function EarthHorizon(props: TransformProps): ReactElement {
+export function EarthHorizon(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[26, 15, 6].map((altitude) => (
         <circle
           key={altitude}

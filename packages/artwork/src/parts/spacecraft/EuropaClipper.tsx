@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { FoilBox, SolarWing, StationModule } from './hardware';
 
 /** 195 × 85 units around the origin, with radar antennas on its wings. */
-export function EuropaClipper(props: TransformProps): ReactElement {
+export function EuropaClipper(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[false, true].map((isMirrored) => (
         <Group key={String(isMirrored)} isMirrored={isMirrored}>
           <path d="M38-16V-27M31-27H45M70-16V-27M63-27H77M54-42V42" stroke={PALETTE.lightMetal} strokeWidth={1.4} />

@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { FoilBox, SolarWing } from './hardware';
 
 /** 170 × 125 units around the origin. The aperture faces right. */
-export function Hubble(props: TransformProps): ReactElement {
+export function Hubble(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M0-44V44" stroke={PALETTE.metal} strokeWidth={3} />
       {[-50, 50].map((y) => (
         <SolarWing key={y} x={-41} y={y} length={80} width={24} panelCount={4} />

@@ -6,9 +6,9 @@ import { SolarWing, StationModule, Truss } from './hardware';
 const ARRAY_COLORS = ['#FFC45C', '#D9702E'];
 const ARRAY_OFFSETS = [-86, -64, 64, 86];
 
-function ArrayPair(props: TransformProps): ReactElement {
+function ArrayPair(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[-4.6, 4.6].flatMap((x) =>
         [90, 270].map((rotation) => (
           <SolarWing
@@ -28,9 +28,9 @@ function ArrayPair(props: TransformProps): ReactElement {
 }
 
 /** 190 × 125 units around the origin. */
-export function InternationalSpaceStation(props: TransformProps): ReactElement {
+export function InternationalSpaceStation(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[-34, -26, 26, 34].map((x) => (
         <SolarWing
           key={x}

@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { FoilBox, SolarWing } from './hardware';
 
 /** 195 × 115 units around the origin, with cross-shaped wings and a long magnetometer boom. */
-export function Juice(props: TransformProps): ReactElement {
+export function Juice(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M4 18 14 44 6 70M-36-40H36M0-40V-20" fill="none" stroke={PALETTE.lightMetal} strokeWidth={1.8} />
       <circle cx={6} cy={70} r={3.5} fill={PALETTE.gold} />
       {[0, 180].map((rotation) => (

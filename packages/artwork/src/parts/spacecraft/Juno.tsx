@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { FOIL_SHADE, SolarWing } from './hardware';
 
 /** Seen from the front, with three wings that reach 98 units from the origin. */
-export function Juno(props: TransformProps): ReactElement {
+export function Juno(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[30, 150].map((rotation) => (
         <Group key={rotation} rotation={rotation}>
           <SolarWing x={19} length={74} width={25} panelCount={4} />

@@ -14,9 +14,9 @@ const SEGMENT_CENTERS = createRange(6).flatMap((index) => [
 const SUNSHIELD_COLORS = ['#E06FC0', '#A673E0', '#D6A6F2', '#A99BE8', '#E9E2FF'];
 
 /** The 18 segments of the primary mirror, 95 units across. */
-export function JwstMirror(props: TransformProps): ReactElement {
+export function JwstMirror(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {SEGMENT_CENTERS.map((center, index) => (
         <Group key={index} {...center}>
           <path
@@ -30,9 +30,9 @@ export function JwstMirror(props: TransformProps): ReactElement {
 }
 
 /** 190 × 145 units around the origin. The Sun belongs below the sunshield. */
-export function Jwst(props: TransformProps): ReactElement {
+export function Jwst(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <FoilBox y={66} width={32} height={16} />
       {SUNSHIELD_COLORS.map((color, index) => (
         <Group key={color} y={50 - index * 4.5}>

@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FoilBox, SolarFan } from './hardware';
 
 /** 195 × 80 units around the origin. */
-export function Lucy(props: TransformProps): ReactElement {
+export function Lucy(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <SolarFan x={-57} />
       <SolarFan x={57} />
       <path d="M-57 0H57M0-16V-28" stroke={PALETTE.lightMetal} strokeWidth={3} />

@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FOIL_SHADE } from './hardware';
 
 /** 165 × 110 units around the origin. The dish points up. */
-export function NewHorizons(props: TransformProps): ReactElement {
+export function NewHorizons(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect x={-86} y={4} width={50} height={20} rx={3} fill="#565CA3" />
       <path d="M-87 4H-48M-87 11H-48M-87 18H-48M-87 25H-48" stroke={PALETTE.darkMetal} strokeWidth={2.4} />
       <rect x={-48} y={-1} width={7} height={30} rx={3} fill={PALETTE.metal} />

@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { FoilBox, SolarWing } from './hardware';
 
 /** 155 × 150 units around the origin. The heat shield faces left. */
-export function ParkerSolarProbe(props: TransformProps): ReactElement {
+export function ParkerSolarProbe(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-50-74V74M36 0H90" stroke={PALETTE.metal} strokeWidth={1.6} />
       <circle cx={72} r={3} fill={PALETTE.white} />
       <circle cx={90} r={3.5} fill={PALETTE.gold} />

@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FoilBox } from './hardware';
 
 /** 180 × 125 units around the origin. The dish points up. */
-export function Pioneer(props: TransformProps): ReactElement {
+export function Pioneer(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-16 6-68 22-16 16M16 6 68 22 16 16M2 20 14 66" fill="none" stroke={PALETTE.metal} strokeWidth={1.6} />
       <circle cx={14} cy={66} r={3.5} fill={PALETTE.white} />
       {[false, true].map((isMirrored) => (

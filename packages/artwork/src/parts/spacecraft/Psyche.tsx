@@ -5,9 +5,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FoilBox, SolarWing, Truss } from './hardware';
 
 /** 190 × 95 units around the origin, with cross-shaped wings and a Hall thruster plume. */
-export function Psyche(props: TransformProps): ReactElement {
+export function Psyche(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={36} radius={26} color={PALETTE.sky} />
       <Gradient colors={[PALETTE.cyan, '#4CC3FF00']}>
         <path d="M-5 22H5L11 62H-11Z" />

@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FoilBox, SolarWing } from './hardware';
 
 /** 185 × 95 units around the origin. The dish points down. */
-export function Satellite(props: TransformProps): ReactElement {
+export function Satellite(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[false, true].map((isMirrored) => (
         <Group key={String(isMirrored)} isMirrored={isMirrored}>
           <path d="M29-10 18 0 29 10" fill="none" stroke={PALETTE.metal} strokeWidth={2} />

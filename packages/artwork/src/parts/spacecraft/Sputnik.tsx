@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { Sphere } from '../core/Sphere';
 
 /** A sphere of radius 34 at (-45, 0), with antennas that trail to x = 95. */
-export function Sputnik(props: TransformProps): ReactElement {
+export function Sputnik(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <path d="M-36-16 95-22M-36 16 95 22" stroke={PALETTE.midMetal} strokeWidth={1.8} />
       <Sphere x={-45} radius={34} color={PALETTE.metal} haloColor={PALETTE.sky}>
         <path d="M-6-100Q-46 0-6 100" fill="none" stroke={PALETTE.darkMetal} strokeWidth={5} />

@@ -7,9 +7,9 @@ import { Sky } from '../core/sky';
 
 const INDICATOR_COLORS = [PALETTE.coral, PALETTE.gold, PALETTE.green];
 
-function FloorLocker(props: TransformProps): ReactElement {
+function FloorLocker(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <rect width={88} height={40} rx={9} fill={PALETTE.white} fillOpacity={0.18} />
       <path d="M12 20V12H44V20" fill="none" stroke={PALETTE.metal} strokeWidth={3.5} />
       {INDICATOR_COLORS.map((color, index) => (

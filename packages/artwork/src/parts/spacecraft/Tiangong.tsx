@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { SolarWing, StationModule, Truss } from './hardware';
 
 /** 180 × 135 units around the origin. */
-export function Tiangong(props: TransformProps): ReactElement {
+export function Tiangong(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {[false, true].map((isMirrored) => (
         <Group key={String(isMirrored)} y={-12} isMirrored={isMirrored}>
           <Truss x={56} length={24} />

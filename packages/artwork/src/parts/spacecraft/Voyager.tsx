@@ -4,9 +4,9 @@ import { PALETTE } from '../core/palette';
 import { AntennaDish, FOIL_SHADE, FoilBox, StationModule, Truss } from './hardware';
 
 /** 185 × 150 units around the origin. The dish points up. */
-export function Voyager(props: TransformProps): ReactElement {
+export function Voyager(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Truss x={-8} y={10} rotation={128} length={82} width={4} />
       <Truss x={16} y={8} rotation={6} length={60} />
       <Truss x={-16} y={10} rotation={172} length={34} />

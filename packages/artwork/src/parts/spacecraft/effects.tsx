@@ -39,9 +39,9 @@ export function DottedTrail({ path, color = PALETTE.gold }: { path: string; colo
 }
 
 /** A thruster plume, 60 units long, that points down from the origin. */
-export function ThrusterPlume(props: TransformProps): ReactElement {
+export function ThrusterPlume(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Glow y={8} radius={20} color={PALETTE.gold} />
       <Gradient colors={[PALETTE.white, '#FFC83DCC', '#FF8A3D00']}>
         <path d="M-4 0H4L13 60H-13Z" />

@@ -41,10 +41,10 @@ export function SolarWing({
 }
 
 /** A ten-sided folding array of radius 40. */
-export function SolarFan(props: TransformProps): ReactElement {
+export function SolarFan(transform: TransformProps): ReactElement {
   const corners = createRange(10).map((index) => getPolarPoint(40, index * 36));
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Gradient colors={CELL_COLORS} direction="diagonal">
         <polygon points={corners.map(({ x, y }) => `${x},${y}`).join(' ')} />
       </Gradient>
@@ -58,9 +58,9 @@ export function SolarFan(props: TransformProps): ReactElement {
 }
 
 /** An antenna of radius 50, seen from the side and above. It points up from the origin. */
-export function AntennaDish(props: TransformProps): ReactElement {
+export function AntennaDish(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <Gradient colors={[PALETTE.metal, PALETTE.darkMetal]} direction="horizontal">
         <path d="M-50-24Q-34 2 0 2T50-24Z" />
       </Gradient>

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
+import { Chunk } from '../../../parts/bodies/Chunk';
 import { scatterPoints } from '../../../parts/bodies/shapes';
 import { Group, type TransformProps } from '../../../parts/core/Group';
 import { PALETTE } from '../../../parts/core/palette';
 import { darkenColor } from '../../../parts/scenery/colors';
-import { Chunk } from '../../saturn/parts/Chunk';
 
 const STONE_COLORS = ['#9C93B5', '#7E759E', '#B9AEC2'];
 
 /** A heap of stones of radius 100 around the origin. */
-export function RubblePile(props: TransformProps): ReactElement {
+export function RubblePile(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <circle r={88} fill="#4A3F78" />
       {scatterPoints(3, 110, 92)
         .reverse()

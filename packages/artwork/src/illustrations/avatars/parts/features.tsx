@@ -1,18 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Group, type TransformProps } from '../../../parts/core/Group';
+import { MirroredPair } from '../../../parts/core/MirroredPair';
 import { PALETTE } from '../../../parts/core/palette';
 
 export const FEATURE_COLOR = '#1B1540';
-
-/** Draws `children` and their reflection in the y axis. */
-export function Symmetric({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <>
-      {children}
-      <Group isMirrored>{children}</Group>
-    </>
-  );
-}
 
 export function Eyes({ x = 11, y = -3, radius = 3.8 }: { x?: number; y?: number; radius?: number }): ReactElement {
   return (
@@ -29,9 +20,9 @@ export function Eyes({ x = 11, y = -3, radius = 3.8 }: { x?: number; y?: number;
 
 export function Cheeks({ x = 17, y = 6 }: { x?: number; y?: number }): ReactElement {
   return (
-    <Symmetric>
+    <MirroredPair>
       <ellipse cx={x} cy={y} rx={4} ry={2.7} fill="#FF7E9E" opacity={0.65} />
-    </Symmetric>
+    </MirroredPair>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { CARD_SIZE, type CardArt } from '../../../parts/cards/card-art';
 import { Frame } from '../../../parts/core/frames';
-import { CARD_SIZE, type CardArt } from '../../cards/parts/card-art';
 
 /** Sets every pixel to white and maps alpha 0.45–0.55 to 0–1, which removes halos and glows. */
 const ALPHA_THRESHOLD_MATRIX = '0 0 0 0 1  0 0 0 0 1  0 0 0 0 1  0 0 0 10 -4.5';

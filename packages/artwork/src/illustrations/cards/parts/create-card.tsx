@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { CARD_SIZE, type CardArt } from '../../../parts/cards/card-art';
 import { Frame } from '../../../parts/core/frames';
-import { CARD_SIZE, type CardArt } from './card-art';
 
 export function createCard({ background, subject, foreground }: CardArt): () => ReactElement {
   return function Card(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Mottling } from '../../../parts/bodies/surface';
 import { PALETTE } from '../../../parts/core/palette';
-import { type BodyProps, Sphere } from '../../../parts/core/Sphere';
+import { Sphere, type BodyProps } from '../../../parts/core/Sphere';
 
 export function Eris(props: BodyProps): ReactElement {
   return (

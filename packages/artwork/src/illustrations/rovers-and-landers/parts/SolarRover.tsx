@@ -5,9 +5,9 @@ import { RoverWheel } from '../../../parts/landers/RoverWheel';
 import { FoilBox } from '../../../parts/spacecraft/hardware';
 
 /** A solar-powered rover facing right, 130 × 100 units. The origin is on the ground under its center. */
-export function SolarRover(props: TransformProps): ReactElement {
+export function SolarRover(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       <ellipse rx={66} ry={6} fill={PALETTE.shadow} opacity={0.25} />
       <FoilBox y={-37} width={66} height={24} />
       <path d="M-66-46-46-62H44L64-46Z" fill="#2A46C4" />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { createRange } from '../../../parts/core/geometry';
 import { Group } from '../../../parts/core/Group';
 import { PALETTE } from '../../../parts/core/palette';
@@ -45,15 +45,5 @@ export function Eye({ x, y, scale }: { x: number; y: number; scale?: number }): 
       <ellipse rx={3.8} ry={4.4} fill={PALETTE.deepShadow} />
       <circle cx={-1} cy={-1.5} r={1.3} fill={PALETTE.white} />
     </Group>
-  );
-}
-
-/** Draws `children` and their reflection across x = 0. */
-export function Symmetric({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <>
-      <Group isMirrored>{children}</Group>
-      {children}
-    </>
   );
 }

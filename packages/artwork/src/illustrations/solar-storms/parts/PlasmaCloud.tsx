@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Group, type TransformProps } from '../../../parts/core/Group';
 import { Gradient } from '../../../parts/core/paint';
-import { ParticleSpray } from './ParticleSpray';
+import { ParticleSpray } from '../../../parts/space-weather/ParticleSpray';
 
 const SHELLS = [
   { scale: 1, color: '#FF5E8A' },
@@ -10,9 +10,9 @@ const SHELLS = [
 ];
 
 /** A coronal mass ejection that reaches 230 along the positive x axis from the origin. */
-export function PlasmaCloud(props: TransformProps): ReactElement {
+export function PlasmaCloud(transform: TransformProps): ReactElement {
   return (
-    <Group {...props}>
+    <Group {...transform}>
       {SHELLS.map(({ scale, color }) => (
         <Group key={scale} scale={scale}>
           <Gradient colors={[`${color}20`, `${color}60`, `${color}E0`]} direction="horizontal">

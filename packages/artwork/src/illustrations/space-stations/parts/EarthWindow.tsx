@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Sun } from '../../../parts/bodies/Sun';
-import { type Point } from '../../../parts/core/geometry';
+import type { Point } from '../../../parts/core/geometry';
 import { Group } from '../../../parts/core/Group';
 import { Starfield } from '../../../parts/core/sky';
 import { EarthHorizon } from '../../../parts/spacecraft/EarthHorizon';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { CARD_SIZE } from '../../../parts/cards/card-art';
 import { Group, type TransformProps } from '../../../parts/core/Group';
-import { CARD_SIZE } from '../../cards/parts/card-art';
 
 /** Moves the center of a star card's layers to the origin. */
 export function CardSubject({ children, ...transform }: TransformProps & { children: ReactNode }): ReactElement {
