@@ -34,12 +34,6 @@ test.each([
 });
 
 describe('a walk on Mars', () => {
-  // Reanimated removes a frame callback on a timer, and starts no frame loop while a stale callback remains.
-  afterEach(async () => {
-    screen.unmount();
-    await advanceTime(100);
-  });
-
   test('a visit counts toward the achievements', async () => {
     const { getSavedProgress } = await renderMars();
 

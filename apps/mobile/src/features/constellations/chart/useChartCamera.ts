@@ -63,5 +63,5 @@ export function useChartCamera(night: Night): ChartCamera {
     }
 
     return { azimuth, altitude, scale, minute, gesture: Gesture.Simultaneous(pan, pinch), moveTo, zoomBy };
-  }, [altitude, azimuth, isReducedMotion, minute, scale]);
+  }, [altitude, animateValue, azimuth, isReducedMotion, minute, scale]);
 }
