@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
+import { DOUBLE_TAP_WINDOW_MS, PREVIEW_DURATION_MS } from '../../src/features/multiplayer/multiplayer.constants';
 import { getButton, openApp, pressButton, type Launch } from './app';
 import { getShownQuestion } from './learning-steps';
 
 export const HOST_GAME = { route: 'HostGame', params: { topic: 'planets', questionCount: 5 } };
+
+/** `pauseAt` rejects a time that has passed when the call arrives. */
+const PAUSE_OFFSET_MS = 10 * 60 * 1000;
 
 /** Opens another tab, which acts as another phone on the same Wi-Fi. */
 export async function openDevice(page: Page, device: string, launch: Launch): Promise<Page> {
@@ -10,6 +14,24 @@ export async function openDevice(page: Page, device: string, launch: Launch): Pr
   await devicePage.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(devicePage, { device, seed: device, ...launch });
   return devicePage;
+}
+
+/** Stops the timers of every tab, so that no deadline or heartbeat depends on the machine's speed. Open the tabs first. */
+export async function pauseClock(page: Page): Promise<void> {
+  await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+}
+
+/** Presses a button that ends a phase. The clock must be paused. */
+export async function pressAdvanceButton(page: Page, name: string | RegExp): Promise<void> {
+  await getButton(page, name).waitFor();
+  await page.clock.fastForward(DOUBLE_TAP_WINDOW_MS);
+  await pressButton(page, name);
+}
+
+/** Opens the next question from the lobby or the leaderboard. The clock must be paused. */
+export async function openNextQuestion(hostPage: Page): Promise<void> {
+  await pressAdvanceButton(hostPage, /^(Start the game|Next question)$/);
+  await hostPage.clock.fastForward(PREVIEW_DURATION_MS);
 }
 
 export function getJoinCode(hostPage: Page): Promise<string> {
