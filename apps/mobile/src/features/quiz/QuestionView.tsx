@@ -28,7 +28,7 @@ export function QuestionView({
   readAloud,
   onSelect,
 }: QuestionViewProps): ReactElement {
-  const { isLandscape, isCompact } = useLayout();
+  const { isLandscape, isCompact, isLargeText } = useLayout();
   const { prompt, choices, choiceImageAssets, correctIndex } = getQuestion(item.questionId);
   useAnnouncement(prompt);
 
@@ -55,7 +55,7 @@ export function QuestionView({
         </Row>
       </Stack>
       <Stack role="radiogroup" aria-label={prompt} isFlexible={isLandscape}>
-        <Grid columnCount={choiceImageAssets ? 2 : 1} gap="x2">
+        <Grid columnCount={choiceImageAssets && !isLargeText ? 2 : 1} gap="x2">
           {item.choiceOrder.map((choiceIndex, position) => (
             <ChoiceButton
               key={choiceIndex}

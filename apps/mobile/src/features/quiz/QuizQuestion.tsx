@@ -67,6 +67,7 @@ export function QuizQuestion({
           item={item}
           xpIfCorrect={xpPerCorrectAnswer}
           nextLabel={questionNumber === questionCount ? messages.seeResult : messages.next}
+          readAloud={readAloud}
           onLayout={() => scrollRef.current?.scrollToEnd()}
           onNext={onNext}
         />

@@ -1,4 +1,4 @@
-import { Button, Pill, Row, spacing, Text } from '@orbitling/ui';
+import { Button, Pill, Row, spacing, Text, useLayout } from '@orbitling/ui';
 import { AirplaneTiltIcon } from 'phosphor-react-native/src/icons/AirplaneTilt';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
@@ -13,6 +13,7 @@ import { profileMessages as messages } from '../profiles.messages';
 
 export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
   const navigation = useAppNavigation();
+  const { isShort } = useLayout();
   return (
     <PictureScreen
       header={
@@ -38,10 +39,10 @@ export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
         </>
       }
     >
-      <Text variant="display" role="heading" align="center">
+      <Text variant={isShort ? 'title' : 'display'} role="heading" align="center">
         {messages.welcomeTitle}
       </Text>
-      <Text variant="reading" color="reading" align="center">
+      <Text variant={isShort ? 'body' : 'reading'} color="reading" align="center">
         {messages.welcomeText}
       </Text>
       <Row gap="x1" justify="center" isWrapping style={styles.promises}>

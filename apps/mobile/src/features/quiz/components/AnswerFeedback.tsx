@@ -19,6 +19,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatXpEarned } from '../../../components/common.messages';
 import { Mascot } from '../../../components/Mascot';
 import { createScript } from '../../read-aloud/read-aloud.rules';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
+import type { ReadAloud } from '../../read-aloud/useReadAloud';
 import { getCorrectChoice, getFeedbackScript } from '../question-script.rules';
 import { quizMessages as messages } from '../quiz.messages';
 import { isItemCorrect } from '../session.rules';
@@ -28,11 +30,19 @@ type AnswerFeedbackProps = {
   item: SessionItem;
   xpIfCorrect: number | undefined;
   nextLabel: string;
+  readAloud: ReadAloud;
   onLayout: () => void;
   onNext: () => void;
 };
 
-export function AnswerFeedback({ item, xpIfCorrect, nextLabel, onLayout, onNext }: AnswerFeedbackProps): ReactElement {
+export function AnswerFeedback({
+  item,
+  xpIfCorrect,
+  nextLabel,
+  readAloud,
+  onLayout,
+  onNext,
+}: AnswerFeedbackProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const isOverlayOpen = useIsOverlayOpen();
   const { isCompact } = useLayout();
@@ -46,12 +56,16 @@ export function AnswerFeedback({ item, xpIfCorrect, nextLabel, onLayout, onNext 
         </Entrance>
       )}
       <Row>
-        <Text variant="title" color={isCorrect ? 'success' : 'streak'}>
-          {isCorrect ? messages.correct : messages.wrong}
-        </Text>
-        {isCorrect && xpIfCorrect !== undefined && (
-          <Pill size="small" color="primary" text={formatXpEarned(xpIfCorrect)} />
-        )}
+        <Row isFlexible isWrapping>
+          <Text variant="title" color={isCorrect ? 'success' : 'streak'}>
+            {isCorrect ? messages.correct : messages.wrong}
+          </Text>
+          {isCorrect && xpIfCorrect !== undefined && (
+            <Pill size="small" color="primary" text={formatXpEarned(xpIfCorrect)} />
+          )}
+        </Row>
+        {/* On a small screen the prompt's button has scrolled out of view. */}
+        {isCompact && <ReadAloudButton readAloud={readAloud} />}
       </Row>
       <ScrollView>
         {/* On a small screen the panel can cover the choice that is marked correct. */}
