@@ -12,12 +12,14 @@ const PIECE_COLORS = [primary, success, information, pink, violet, streak, infor
 const PIECE_COUNT = 32;
 const BURST_DURATION_MS = 1400;
 const FIELD_HEIGHT = 280;
+/** The part of the width along each edge in which pieces rest, clear of a centered title. */
+const EDGE_FRACTIONS = { compact: 0.06, regular: 0.12 };
 
 function Piece({ index, progress }: { index: number; progress: SharedValue<number> }): ReactElement {
-  const { width } = useLayout();
+  const { width, isCompact } = useLayout();
   const point = getScatterPoint(index);
   const side = index % 2 === 0 ? -1 : 1;
-  const finalX = side * width * (0.3 + point.x * 0.2);
+  const finalX = side * width * (0.5 - point.x * EDGE_FRACTIONS[isCompact ? 'compact' : 'regular']);
   const finalY = (point.y - 0.45) * FIELD_HEIGHT;
   const flightStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 4),
@@ -48,5 +50,13 @@ export function Confetti(): ReactElement {
 
 const styles = StyleSheet.create({
   field: { overflow: 'hidden', pointerEvents: 'none' },
-  piece: { position: 'absolute', left: '50%', top: FIELD_HEIGHT / 2, width: 12, height: 6, borderRadius: 2 },
+  piece: {
+    position: 'absolute',
+    left: '50%',
+    top: FIELD_HEIGHT / 2,
+    marginLeft: -6,
+    width: 12,
+    height: 6,
+    borderRadius: 2,
+  },
 });
