@@ -12,8 +12,8 @@ import { VeneraLander } from '../../parts/landers/VeneraLander';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Rock } from '../../parts/scenery/terrain';
-import { Shards, Slab, Volcano } from './parts/formations';
-import { MessengerProbe } from './parts/probes';
+import { Shards, Slab, Volcano } from '../../parts/scenery/formations';
+import { MessengerProbe } from '../../parts/landers/grounded-probes';
 import { SpriteFrame } from './parts/SpriteFrame';
 
 export function Eagle(): ReactElement {

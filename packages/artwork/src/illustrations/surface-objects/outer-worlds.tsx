@@ -5,8 +5,8 @@ import { PALETTE } from '../../parts/core/palette';
 import { Sparkle } from '../../parts/core/sky';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { ShadedShape } from '../../parts/scenery/ShadedShape';
-import { Plume, Shards, Slab, Volcano } from './parts/formations';
-import { DragonflyDrone, HuygensProbe } from './parts/probes';
+import { Plume, Shards, Slab, Volcano } from '../../parts/scenery/formations';
+import { DragonflyDrone, HuygensProbe } from '../../parts/landers/grounded-probes';
 import { SpriteFrame } from './parts/SpriteFrame';
 
 export function Pele(): ReactElement {

@@ -6,7 +6,7 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Ball } from './parts/Ball';
 import { CenteredFrame } from './parts/CenteredFrame';
 import { Eye } from './parts/Eye';
-import { MirroredPair } from './parts/MirroredPair';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 
 const INSECT_COLOR = '#3A2560';
 const INSECT_LIMB_COLOR = '#A792D9';

@@ -9,7 +9,7 @@ import { ShadedShape } from '../../parts/scenery/ShadedShape';
 import { Ball } from './parts/Ball';
 import { CenteredFrame } from './parts/CenteredFrame';
 import { Eye } from './parts/Eye';
-import { MirroredPair } from './parts/MirroredPair';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 import { RadialCopies } from './parts/RadialCopies';
 import { Specks } from './parts/Specks';
 

@@ -6,7 +6,7 @@ import { PALETTE } from '../../parts/core/palette';
 import { darkenColor } from '../../parts/scenery/colors';
 import { Ball } from './parts/Ball';
 import { CenteredFrame } from './parts/CenteredFrame';
-import { MirroredPair } from './parts/MirroredPair';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 import { RadialCopies } from './parts/RadialCopies';
 
 export function WaterMolecule(): ReactElement {

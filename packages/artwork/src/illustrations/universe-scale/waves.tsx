@@ -6,7 +6,7 @@ import { Sparkle } from '../../parts/core/sky';
 import { lightenColor } from '../../parts/scenery/colors';
 import { Ball } from './parts/Ball';
 import { CenteredFrame } from './parts/CenteredFrame';
-import { MirroredPair } from './parts/MirroredPair';
+import { MirroredPair } from '../../parts/core/MirroredPair';
 
 const WAVELENGTH = 90;
 

@@ -14,8 +14,8 @@ import { Mesa } from '../../parts/landers/sites/MarsDesert';
 import { VeneraLander } from '../../parts/landers/VeneraLander';
 import { Cloud } from '../../parts/scenery/Cloud';
 import { Hills, Mountains, Rock } from '../../parts/scenery/terrain';
-import { Plume, Shards, Slab, Volcano } from '../surface-objects/parts/formations';
-import { HuygensProbe, MessengerProbe } from '../surface-objects/parts/probes';
+import { Plume, Shards, Slab, Volcano } from '../../parts/scenery/formations';
+import { HuygensProbe, MessengerProbe } from '../../parts/landers/grounded-probes';
 import { WorldCard } from './parts/WorldCard';
 
 export function Moon(): ReactElement {

@@ -1,9 +1,9 @@
 // Each probe has its origin on the ground under its center.
 import type { ReactElement } from 'react';
-import { Group, type TransformProps } from '../../../parts/core/Group';
-import { Glow } from '../../../parts/core/paint';
-import { PALETTE } from '../../../parts/core/palette';
-import { ShadedShape } from '../../../parts/scenery/ShadedShape';
+import { Group, type TransformProps } from '../core/Group';
+import { Glow } from '../core/paint';
+import { PALETTE } from '../core/palette';
+import { ShadedShape } from '../scenery/ShadedShape';
 
 /** Huygens under its sinking parachute, 170 × 170 units. */
 export function HuygensProbe(props: TransformProps): ReactElement {

@@ -1,9 +1,9 @@
 // Each formation has its origin at the center of its base.
 import type { ReactElement } from 'react';
-import { createRandom, createRange } from '../../../parts/core/geometry';
-import { Group, type TransformProps } from '../../../parts/core/Group';
-import { Glow, Gradient } from '../../../parts/core/paint';
-import { PALETTE } from '../../../parts/core/palette';
+import { createRandom, createRange } from '../core/geometry';
+import { Group, type TransformProps } from '../core/Group';
+import { Glow, Gradient } from '../core/paint';
+import { PALETTE } from '../core/palette';
 
 type FormationProps = TransformProps & { color: string; accentColor: string };
 
