@@ -11,6 +11,7 @@ import { useChallengeState } from './useChallengeState';
 
 // Not `Mascot`, whose animation would keep running while Home is mounted behind other screens.
 const MASCOT_ASSETS = { ready: 'mascot/wave', 'in-progress': 'mascot/think', done: 'mascot/cheer' };
+const MASCOT_SIZE = 146;
 
 /** `isPrimary` gives the card its screen's solid button. */
 export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): ReactElement {
@@ -18,7 +19,7 @@ export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): React
   const { isLargeText } = useLayout();
   const { status, answerCount } = useChallengeState();
   return (
-    <Row gap="x1" style={styles.card}>
+    <Row gap="x1" justify="space-between" style={styles.card}>
       {!isLargeText && <Illustration asset="rewards/challenge-sky" fit="cover" style={StyleSheet.absoluteFill} />}
       <Stack align="flex-start" style={styles.content}>
         <Stack gap="x1" style={styles.summary}>
@@ -46,7 +47,7 @@ export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): React
           />
         )}
       </Stack>
-      {!isLargeText && <Illustration asset={MASCOT_ASSETS[status]} size={146} style={styles.mascot} />}
+      {!isLargeText && <Illustration asset={MASCOT_ASSETS[status]} size={MASCOT_SIZE} style={styles.mascot} />}
     </Row>
   );
 }
@@ -58,7 +59,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.background.feature,
   },
-  content: { flexGrow: 1, width: 170 },
+  content: { flexShrink: 1 },
   summary: { alignSelf: 'stretch' },
-  mascot: { flexShrink: 1, marginTop: -spacing.x3, marginRight: -spacing.x2 },
+  // The mascot takes the remaining width, so that the button's label never wraps for it.
+  mascot: { flex: 1, maxWidth: MASCOT_SIZE, marginTop: -spacing.x3, marginRight: -spacing.x2 },
 });

@@ -12,7 +12,7 @@ export const challengeMessages = {
   actions: { ready: `Play · ${XP_AWARDS.dailyChallenge} XP`, 'in-progress': 'Keep flying' },
   progress: (answerCount: number): string => `${answerCount} of ${CHALLENGE_QUESTION_COUNT} answered`,
   earned: `${XP_AWARDS.dailyChallenge} XP earned`,
-  comeBack: 'Five new questions land tomorrow',
+  comeBack: 'Five new questions\nland tomorrow',
 };
 
 export const pictureMessages = {
