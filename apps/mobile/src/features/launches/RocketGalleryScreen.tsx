@@ -19,7 +19,7 @@ export function RocketGalleryScreen({ navigation, route }: ScreenProps<'RocketGa
   const { isWide } = useLayout();
   const height = formatLength(rocket.heightMeters, usePreferences().unitSystem);
   const readAloud = useReadAloud([rocket.name, rocket.story]);
-  useAnnouncement(`${rocket.name}, ${height} ${messages.height}`);
+  useAnnouncement(messages.announcement(rocket.name, height));
 
   return (
     <SceneScreen

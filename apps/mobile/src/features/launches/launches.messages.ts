@@ -49,8 +49,9 @@ export const launchesMessages = {
 export const galleryMessages = {
   title: 'Rocket gallery',
   invitation: (rocketCount: number): string => `${rocketCount} rockets side by side`,
-  scaleNote: 'Illustrations, to scale',
+  scaleNote: 'Scale illustration',
   height: 'tall',
+  announcement: (name: string, height: string): string => `${name}, ${height} tall`,
   busCount: (count: number): string => formatCount(count, 'bus', 'buses'),
   busLabel: 'end to end',
   showLaunches: (count: number): string => `See ${formatLaunchCount(count)}`,

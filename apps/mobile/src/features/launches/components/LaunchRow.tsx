@@ -1,4 +1,4 @@
-import { colors, PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
+import { colors, PressableSurface, radii, spacing, Stack, Text, useLayout } from '@orbitling/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,9 +9,10 @@ import { RocketThumbnail } from './RocketThumbnail';
 type LaunchRowProps = { launch: Launch; onOpen: (launchId: string) => void };
 
 export const LaunchRow = memo(function LaunchRow({ launch, onOpen }: LaunchRowProps): ReactElement {
+  const { isCompact } = useLayout();
   return (
     <PressableSurface onPress={() => onOpen(launch.id)} style={styles.row}>
-      <RocketThumbnail asset={launch.vehicleImageAsset} size={72} />
+      <RocketThumbnail asset={launch.vehicleImageAsset} size={isCompact ? 48 : 72} />
       <Stack gap="x0_5" isFlexible>
         <Text variant="captionStrong" color="primary">
           {formatLaunchDate(launch)}

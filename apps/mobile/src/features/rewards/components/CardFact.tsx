@@ -1,5 +1,5 @@
 import type { StarCard } from '@orbitling/content';
-import { radii, Row, spacing, Stack, Text } from '@orbitling/ui';
+import { radii, Row, spacing, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -12,7 +12,8 @@ import { RarityStars } from './RarityStars';
 const MIN_THUMBNAIL_CARD_WIDTH = 280;
 
 export function CardFact({ card, width }: { card: StarCard; width: number }): ReactElement {
-  const hasThumbnail = width >= MIN_THUMBNAIL_CARD_WIDTH;
+  const { isLargeText } = useLayout();
+  const hasThumbnail = width >= MIN_THUMBNAIL_CARD_WIDTH && !isLargeText;
   return (
     <CardFrame rarity={card.rarity} size="large">
       <Stack gap="x2" align="center" justify="center" style={styles.fact}>
