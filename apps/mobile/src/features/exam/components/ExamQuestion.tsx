@@ -13,7 +13,7 @@ import type { ExamModel } from '../useExam';
 
 export function ExamQuestion({ course, model }: { course: Course; model: ExamModel }): ReactElement {
   const { session } = model;
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const item = getCurrentItem(session);
   const readAloud = useReadAloud(getQuestionScript(item));
   const questionNumber = session.currentIndex + 1;
@@ -22,7 +22,7 @@ export function ExamQuestion({ course, model }: { course: Course; model: ExamMod
   const banner = (
     <Card surface="feature">
       <Row>
-        <Illustration asset={`patches/${course.id}`} size={72} />
+        <Illustration asset={`patches/${course.id}`} size={isWide ? 180 : 72} />
         <Stack gap="x0_5" isFlexible>
           <Text variant="captionStrong" color="primary">
             {messages.title}
