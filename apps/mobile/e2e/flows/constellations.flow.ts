@@ -1,18 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton, getControl, openApp, test } from '../support/app';
-import { dragFinger } from '../support/hands-on-steps';
+import { dragFinger, getBoundingBox, type Coordinates } from '../support/touch-steps';
 
 /** Reads the position of the next star from its hint, then turns hints off so that only the canvas takes input. */
-async function locateNextStar(page: Page): Promise<[x: number, y: number]> {
+async function locateNextStar(page: Page): Promise<Coordinates> {
   const hints = getControl(page, 'checkbox', 'Hints');
   await hints.setChecked(true);
-  const box = await getButton(page, 'Join the next star').boundingBox();
-  if (!box) throw new Error('The hint has no bounding box');
+  const box = await getBoundingBox(getButton(page, 'Join the next star'));
   await hints.setChecked(false);
   return [box.x + box.width / 2, box.y + box.height / 2];
 }
 
-test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('a drag brings Orion to the middle of the chart, where a tap opens it', async ({ page }) => {
   await openApp(page, { route: 'Constellations' });

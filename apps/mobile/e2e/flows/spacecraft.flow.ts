@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getControl, openApp, pressButton, test } from '../support/app';
-import { dragAcross } from '../support/sky-steps';
+import { dragAcross } from '../support/touch-steps';
 
 /** Positions at the flows' viewport size. */
 const GLOBE_CENTER = { x: 175, y: 240, width: 40, height: 40 };

@@ -1,7 +1,7 @@
 import { WORLD_MESSAGES } from '../../src/features/surface-walk/worlds.messages';
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { dragFinger } from '../support/hands-on-steps';
+import { dragFinger } from '../support/touch-steps';
 import { getWalkLaunch, waitForTerrain } from '../support/walk-steps';
 
 captureScreen('worlds-jupiter', { scenario: 'world-walker', route: 'Worlds' }, async (page) => {

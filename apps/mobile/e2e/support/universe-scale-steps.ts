@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from './app';
-import { dragAcross } from './sky-steps';
+import { dragAcross } from './touch-steps';
 
 /** Drags the slider to `fraction` of its width. */
 export function slideZoom(page: Page, fraction: number): Promise<void> {
