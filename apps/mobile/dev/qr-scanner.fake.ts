@@ -27,7 +27,13 @@ export function createFakeQrScanner({ options }: FakeContext): FakeQrScanner {
     }, [onError, onScan]);
     return createElement(
       Text,
-      { variant: 'caption', color: 'muted', align: 'center', style: { margin: 'auto', padding: 2 * spacing.x8 } },
+      {
+        variant: 'caption',
+        color: 'muted',
+        align: 'center',
+        allowFontScaling: false,
+        style: { margin: 'auto', padding: 2 * spacing.x8 },
+      },
       'The preview has no camera. Press F2 to show it a QR code.',
     );
   }

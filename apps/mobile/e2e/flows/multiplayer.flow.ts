@@ -6,7 +6,7 @@ import {
   openDevice,
   openNextQuestion,
   pauseClock,
-  pressAdvanceButton,
+  pressNewButton,
   pressAnswer,
 } from '../support/multiplayer-steps';
 
@@ -33,9 +33,22 @@ test('a host, a profile that types the code and a guest who scans it play to the
     await Promise.all([pressAnswer(mia, true), pressAnswer(guest, false)]);
     await expect(mia.getByText('+1,000 points', { exact: true })).toBeVisible();
     await expect(guest.getByText('2nd place')).toBeVisible();
-    await pressAdvanceButton(host, buttonName);
+    await pressNewButton(host, buttonName);
   }
 
   for (const device of [host, mia, guest]) await expect(device.getByText('Mia wins!')).toBeVisible();
   await expect(getButton(mia, 'See your new badge')).toBeVisible();
+});
+
+test('a double tap on "Ready" does not answer the question', async ({ page }) => {
+  const entrants = ['Mia', 'Kenji'].map((name) => ({ id: name, name, avatarId: 0, isProfile: false }));
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, { route: 'OneDeviceGame', params: { topic: 'planets', questionCount: 2, entrants } });
+  await getButton(page, 'Ready').waitFor();
+  await pauseClock(page);
+
+  // The button's center lies in the gap between two answers.
+  await getButton(page, 'Ready').dblclick({ position: { x: 40, y: 20 } });
+
+  await expect(page.getByRole('timer')).toBeVisible();
 });

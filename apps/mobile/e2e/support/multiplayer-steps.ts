@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
-import { DOUBLE_TAP_WINDOW_MS, PREVIEW_DURATION_MS } from '../../src/features/multiplayer/multiplayer.constants';
+import { PREVIEW_DURATION_MS } from '../../src/features/multiplayer/multiplayer.constants';
 import { getButton, openApp, pressButton, type Launch } from './app';
 import { getShownQuestion } from './learning-steps';
 
 export const HOST_GAME = { route: 'HostGame', params: { topic: 'planets', questionCount: 5 } };
 
+/** Longer than a transition and than a `DoubleTapGuard`. */
+export const SETTLE_DURATION_MS = 400;
 /** `pauseAt` rejects a time that has passed when the call arrives. */
 const PAUSE_OFFSET_MS = 10 * 60 * 1000;
 
@@ -21,16 +23,16 @@ export async function pauseClock(page: Page): Promise<void> {
   await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
 }
 
-/** Presses a button that ends a phase. The clock must be paused. */
-export async function pressAdvanceButton(page: Page, name: string | RegExp): Promise<void> {
+/** Presses a button that has just mounted. The clock must be paused. */
+export async function pressNewButton(page: Page, name: string | RegExp): Promise<void> {
   await getButton(page, name).waitFor();
-  await page.clock.fastForward(DOUBLE_TAP_WINDOW_MS);
+  await page.clock.fastForward(SETTLE_DURATION_MS);
   await pressButton(page, name);
 }
 
 /** Opens the next question from the lobby or the leaderboard. The clock must be paused. */
 export async function openNextQuestion(hostPage: Page): Promise<void> {
-  await pressAdvanceButton(hostPage, /^(Start the game|Next question)$/);
+  await pressNewButton(hostPage, /^(Start the game|Next question)$/);
   await hostPage.clock.fastForward(PREVIEW_DURATION_MS);
 }
 

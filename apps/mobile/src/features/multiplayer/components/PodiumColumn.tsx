@@ -46,11 +46,11 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
       <Stack align="center" gap="x0_5">
         {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
         <PlayerAvatar player={standing} size={avatarSize * scale} />
-        <StageText variant="bodyStrong" size={16} align="center" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <StageText variant="bodyStrong" size={16} align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {name}
         </StageText>
         <PlayerStatus isAway={isAway} isOwn={isOwn} />
-        <StageText variant="caption" size={14} color="reading">
+        <StageText variant="caption" size={14} color="reading" maxFontSizeMultiplier={1.5}>
           {formatNumber(score)}
         </StageText>
       </Stack>

@@ -1,10 +1,9 @@
-import { radii, Screen, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
+import { Button, radii, Screen, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
 import { quizMessages } from '../../quiz/quiz.messages';
-import { AdvanceButton } from '../components/AdvanceButton';
 import { ExplanationCard } from '../components/ExplanationCard';
 import { LandscapeColumns } from '../components/LandscapeColumns';
 import { Leaderboard } from '../components/Leaderboard';
@@ -80,7 +79,7 @@ export function HostRound({ state, onAdvance }: { state: HostState; onAdvance: (
       width="page"
       glow={phase === 'preview' ? 'violet' : 'corner'}
       header={<QuestionHeader {...progress} answerCount={progress.questionNumber} />}
-      footer={advanceLabel !== null && <AdvanceButton label={advanceLabel} onPress={onAdvance} />}
+      footer={advanceLabel !== null && <Button label={advanceLabel} onPress={onAdvance} />}
     >
       {phase === 'preview' && <QuestionPreview {...progress} {...countdown} prompt={question.prompt} />}
       {phase === 'question' && (

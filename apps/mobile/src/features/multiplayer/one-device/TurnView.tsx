@@ -1,10 +1,9 @@
-import { Screen, useAnnouncement } from '@orbitling/ui';
+import { Button, DoubleTapGuard, Screen, useAnnouncement } from '@orbitling/ui';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../profiles/Avatar';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
-import { AdvanceButton } from '../components/AdvanceButton';
 import { AnswerOutcome } from '../components/AnswerOutcome';
 import { CenteredStage } from '../components/CenteredStage';
 import { Leaderboard } from '../components/Leaderboard';
@@ -51,7 +50,7 @@ function Handover({ standing: { name, avatarId }, roundLabel, onReady }: Handove
         </StageText>
         <NameHeading text={name} />
       </View>
-      <AdvanceButton icon={PlayIcon} label={messages.ready} onPress={onReady} style={styles.readyButton} />
+      <Button icon={PlayIcon} label={messages.ready} onPress={onReady} style={styles.readyButton} />
     </CenteredStage>
   );
 }
@@ -71,7 +70,7 @@ export function TurnView({ model: { state, onAdvance, onAnswer } }: { model: One
       header={
         <QuestionHeader questionNumber={roundNumber} questionCount={match.questionCount} answerCount={roundNumber} />
       }
-      footer={advanceLabel !== null && <AdvanceButton label={advanceLabel} onPress={onAdvance} />}
+      footer={advanceLabel !== null && <Button label={advanceLabel} onPress={onAdvance} />}
     >
       {phase === 'handover' && (
         <Handover
@@ -95,6 +94,7 @@ export function TurnView({ model: { state, onAdvance, onAnswer } }: { model: One
         </AnswerOutcome>
       )}
       {phase === 'leaderboard' && <Leaderboard standings={getStandings(players)} />}
+      <DoubleTapGuard />
     </Screen>
   );
 }
