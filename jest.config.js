@@ -39,6 +39,8 @@ function createScreenProject(platform, testMatch) {
 // `*.test.ts` runs in plain Node. `*.test.tsx` renders with React Native, and the acceptance checks do so twice.
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core free, which halves the speed on two.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
