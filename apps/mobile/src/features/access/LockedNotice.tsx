@@ -2,9 +2,11 @@ import { ListGroup, ListRow, sizes, spacing, Stack, Text } from '@orbitling/ui';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { PlanetIcon } from 'phosphor-react-native/src/icons/Planet';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Mascot } from '../../components/Mascot';
 import { useAppNavigation } from '../../platform/useAppNavigation';
+import { ReadAloudButton } from '../read-aloud/ReadAloudButton';
+import { useReadAloud } from '../read-aloud/useReadAloud';
 import { accessMessages as messages } from './access.messages';
 import { useEntitlement } from './useEntitlement';
 
@@ -14,6 +16,7 @@ type LockedNoticeProps = { mascotSize: number; onOpenCertificates?: () => void }
 export function LockedNotice({ mascotSize, onOpenCertificates }: LockedNoticeProps): ReactElement {
   const navigation = useAppNavigation();
   const { status } = useEntitlement();
+  const readAloud = useReadAloud([messages.lockedTitle, messages.lockedText], { isRequestOnly: true });
   return (
     <Stack gap="x4" style={styles.notice}>
       <Stack gap="x1" align="center">
@@ -24,6 +27,9 @@ export function LockedNotice({ mascotSize, onOpenCertificates }: LockedNoticePro
         <Text color="reading" align="center">
           {messages.lockedText}
         </Text>
+        <View style={styles.readAloud}>
+          <ReadAloudButton readAloud={readAloud} />
+        </View>
       </Stack>
       <ListGroup>
         {onOpenCertificates && (
@@ -48,4 +54,5 @@ export function LockedNotice({ mascotSize, onOpenCertificates }: LockedNoticePro
 
 const styles = StyleSheet.create({
   notice: { alignSelf: 'center', width: '100%', maxWidth: sizes.column, marginBottom: spacing.x2 },
+  readAloud: { position: 'absolute', top: spacing.x3, right: 0 },
 });

@@ -52,6 +52,14 @@ describe('the access check', () => {
     expect(screen.getByText('Tycho is taking a rest')).toBeOnTheScreen();
   });
 
+  test('reads its notice aloud on request', async () => {
+    const { services } = await renderApp({ options: { billing: 'expired' } });
+
+    await pressButton('Read aloud');
+
+    expect(services.speechSynthesizer.spokenTexts).toEqual([expect.stringContaining('Your progress is safe')]);
+  });
+
   test('lets a lesson in progress finish', async () => {
     const app = await renderApp({ route: 'Lesson', params: { lessonId: 'mars' } });
 

@@ -1,4 +1,4 @@
-import { colors, PressableSurface, radii, Row, spacing, Stack, Text, useLayout } from '@orbitling/ui';
+import { colors, PressableSurface, radii, spacing, Text, useLayout } from '@orbitling/ui';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,20 +22,20 @@ export function PlanOption({ product: { plan, displayPrice }, isSelected, onSele
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       {!isCompact && <PlanArtwork plan={plan} size={48} />}
-      <Row gap="x1" justify="space-between" isFlexible isWrapping>
+      <View style={[styles.summary, !isLargeText && styles.inlineSummary]}>
         <View style={styles.title}>
           <Text variant="heading">{PLAN_TITLES[plan]}</Text>
           <Text variant="caption" color="muted">
             {PLAN_MESSAGES[plan].detail}
           </Text>
         </View>
-        <Stack gap="x0_5" align={isLargeText ? 'flex-start' : 'flex-end'}>
+        <View style={isLargeText ? styles.inlinePrice : styles.stackedPrice}>
           <Text variant="bodyStrong">{displayPrice}</Text>
           <Text variant="caption" color="muted">
             {PLAN_MESSAGES[plan].period}
           </Text>
-        </Stack>
-      </Row>
+        </View>
+      </View>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         {isSelected && <CheckIcon size={14} weight="bold" color={colors.foreground.onPrimary} />}
       </View>
@@ -56,7 +56,11 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   selectedOption: { borderColor: colors.foreground.primary },
+  summary: { flex: 1, gap: spacing.x1 },
+  inlineSummary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   title: { flexShrink: 1 },
+  inlinePrice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.x2 },
+  stackedPrice: { alignItems: 'flex-end', gap: spacing.x0_5 },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',
