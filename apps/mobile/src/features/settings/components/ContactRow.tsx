@@ -5,6 +5,9 @@ import publisher from '../../../../publisher.json';
 import { useExternalLinks } from '../../parent-gate/useExternalLinks';
 import { settingsMessages as messages } from '../settings.messages';
 
+/** A zero-width space lets the address wrap before the `@` in large text. */
+const DISPLAYED_EMAIL = publisher.contactEmail.replace('@', '\u200B@');
+
 export function ContactRow(): ReactElement {
   const { openUrl } = useExternalLinks();
   return (
@@ -12,7 +15,7 @@ export function ContactRow(): ReactElement {
       icon={EnvelopeSimpleIcon}
       iconColor="cyan"
       title={messages.contact}
-      detail={publisher.contactEmail}
+      detail={DISPLAYED_EMAIL}
       onPress={() => openUrl(`mailto:${publisher.contactEmail}`)}
     />
   );
