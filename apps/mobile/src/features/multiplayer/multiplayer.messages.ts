@@ -15,7 +15,7 @@ export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description:
   'not-found': { title: 'Game not found', description: "Compare your code with the one on the host's screen." },
   unreachable: {
     title: 'Game not found',
-    description: `Check the code, and use the same ${WI_FI} as the host. If this ${WI_FI} blocks games, try a phone's hotspot or play on one device.`,
+    description: `Check the code, and use the same ${WI_FI} as the host. If it blocks games, try a phone's hotspot.`,
   },
   'lobby-full': {
     title: 'This game is full',

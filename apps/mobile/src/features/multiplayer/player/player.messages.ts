@@ -2,7 +2,7 @@ import { formatCount } from '../../../platform/number-format.rules';
 
 export const playerMessages = {
   rejoinTitle: 'Back to your game',
-  rejoinDetail: (code: string): string => `Your seat in ${code} is saved`,
+  rejoinDetail: (code: string): string => `Game ${code} has your seat saved`,
   scan: 'Scan the QR code',
   scanDetail: 'Or type the join code below',
   scanHint: "Point the camera at the QR code on the host's screen.",
