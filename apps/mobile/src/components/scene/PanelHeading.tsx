@@ -1,4 +1,4 @@
-import { Row, Stack, Text } from '@orbitling/ui';
+import { MAX_HEADER_FONT_SCALE, Row, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { ReadAloudButton } from '../../features/read-aloud/ReadAloudButton';
 import type { ReadAloud } from '../../features/read-aloud/useReadAloud';
@@ -14,18 +14,25 @@ type PanelHeadingProps = {
 
 /** The first row of a `SceneScreen`'s panel. */
 export function PanelHeading({ title, detail, readAloud, children }: PanelHeadingProps): ReactElement {
+  const { isLargeText } = useLayout();
+  const detailText = (
+    <Text variant="caption" color="muted">
+      {detail}
+    </Text>
+  );
   return (
-    <Row gap="x2">
-      <Stack gap="x0_5" isFlexible>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
-      </Stack>
-      {readAloud && <ReadAloudButton readAloud={readAloud} />}
-      {children}
-    </Row>
+    <Stack gap="x0_5">
+      <Row gap="x2">
+        <Stack gap="x0_5" isFlexible>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {title}
+          </Text>
+          {!isLargeText && detailText}
+        </Stack>
+        {readAloud && <ReadAloudButton readAloud={readAloud} />}
+        {children}
+      </Row>
+      {isLargeText && detailText}
+    </Stack>
   );
 }

@@ -1,6 +1,5 @@
 import {
   colors,
-  EdgeFade,
   radii,
   Row,
   spacing,
@@ -12,42 +11,29 @@ import {
   type Size,
 } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../BackButton';
+import { ScenePanel, type ScenePanelProps } from './ScenePanel';
 
-const SIDE_PANEL_WIDTH = 400;
-
-type SceneScreenProps = {
+type SceneScreenProps = ScenePanelProps & {
   /** Draws the scene, once its size is known. */
   renderScene: (size: Size) => ReactNode;
   /** Float at the top, opposite the back button. */
   actions?: ReactNode;
   /** Float over the bottom of the scene. */
   controls?: ReactNode;
-  /** Stays visible under the panel's scrolling content. */
-  panelFooter?: ReactNode;
-  /** A fixed share of the screen's height keeps the scene still when the panel's content changes. */
-  panelHeightFraction?: number;
-  /** The panel scrolls back to its top when this changes. */
-  panelKey?: string;
-  refreshControl?: ScrollViewProps['refreshControl'];
-  /** The content of the detail panel: under the scene in portrait, beside it in landscape. */
-  children?: ReactNode;
 };
 
 /** A full-screen scene with floating controls and an optional detail panel. */
-export function SceneScreen(props: SceneScreenProps): ReactElement {
-  const { renderScene, actions, controls, panelFooter, panelHeightFraction, refreshControl, children } = props;
-  const { isLandscape, height: screenHeight } = useLayout();
+export function SceneScreen({ renderScene, actions, controls, ...panelProps }: SceneScreenProps): ReactElement {
+  const { isLandscape } = useLayout();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isOverlayOpen = useIsOverlayOpen();
   const { width, height, onLayout } = useMeasuredSize();
-  const hasBottomPanel = Boolean(children) && !isLandscape;
-  const panelStyle = isLandscape
-    ? [styles.sidePanel, { paddingTop: insets.top }]
-    : [styles.bottomPanel, panelHeightFraction ? { height: screenHeight * panelHeightFraction } : styles.fittedPanel];
+  const hasPanel = Boolean(panelProps.children);
+  const hasBottomPanel = hasPanel && !isLandscape;
 
   return (
     // A collapsable view detaches and reattaches its native children whenever aria-hidden changes.
@@ -67,15 +53,7 @@ export function SceneScreen(props: SceneScreenProps): ReactElement {
           {controls}
         </Stack>
       </View>
-      {children && (
-        <View style={[styles.panel, panelStyle, { paddingBottom }]}>
-          <ScrollView key={props.panelKey} refreshControl={refreshControl} contentContainerStyle={styles.panelContent}>
-            {children}
-          </ScrollView>
-          <EdgeFade background="card" />
-          {panelFooter && <Stack style={styles.panelFooter}>{panelFooter}</Stack>}
-        </View>
-      )}
+      {hasPanel && <ScenePanel {...panelProps} />}
     </View>
   );
 }
@@ -87,10 +65,4 @@ const styles = StyleSheet.create({
   sceneBehindPanel: { marginBottom: -radii.sheet },
   floating: { paddingHorizontal: spacing.screenEdge, pointerEvents: 'box-none' },
   actions: { flexShrink: 1 },
-  panel: { overflow: 'hidden', backgroundColor: colors.background.card },
-  bottomPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  fittedPanel: { maxHeight: '46%' },
-  sidePanel: { width: SIDE_PANEL_WIDTH },
-  panelContent: { gap: spacing.x3, paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
-  panelFooter: { paddingHorizontal: spacing.screenEdge },
 });

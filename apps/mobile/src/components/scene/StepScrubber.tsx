@@ -1,7 +1,7 @@
-import { AnimatedText, colors, radii, Row, sizes, Slider, spacing, Stack } from '@orbitling/ui';
+import { Row, Slider, Stack } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { SliderReadout } from './SliderReadout';
 
 const READOUT_TEXT_WIDTH = 64;
 
@@ -22,7 +22,6 @@ type StepScrubberProps = {
 /** A slider through named steps, with the current step's name beside it. */
 export function StepScrubber(props: StepScrubberProps): ReactElement {
   const { label, stepLabels, index, settledIndex, onSlideStart, onSlideEnd, leading } = props;
-  const { fontScale } = useWindowDimensions();
   const stepLabel = useDerivedValue(() => stepLabels[index.get()] ?? '');
   return (
     <Row>
@@ -39,24 +38,7 @@ export function StepScrubber(props: StepScrubberProps): ReactElement {
           onSlideEnd={onSlideEnd}
         />
       </Stack>
-      <Stack justify="center" style={styles.readout}>
-        <AnimatedText
-          text={stepLabel}
-          label={label}
-          variant="captionStrong"
-          align="center"
-          style={{ width: READOUT_TEXT_WIDTH * Math.min(fontScale, 2) }}
-        />
-      </Stack>
+      <SliderReadout text={stepLabel} label={label} textWidth={READOUT_TEXT_WIDTH} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  readout: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.x2,
-    borderRadius: radii.pill,
-    backgroundColor: colors.background.raised,
-  },
-});

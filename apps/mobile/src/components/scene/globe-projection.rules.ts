@@ -17,6 +17,9 @@ export type GlobeView = SurfacePoint & {
 /** The screen's directions in the globe's frame. `front` points at the viewer. */
 type ViewAxes = { right: Vector; up: Vector; front: Vector };
 
+/** `isVisible` is false when the globe hides the point. */
+type ProjectedPoint = Point & { isVisible: boolean };
+
 /** In the globe's frame: x points to latitude 0 and longitude 0, y to 90° east, z to the north pole. */
 export function toGlobeVector({ latitude, longitude }: SurfacePoint): Vector {
   'worklet';
@@ -68,22 +71,24 @@ export function getGlobeUniforms(view: GlobeView, subsolarPoint: SurfacePoint): 
 }
 
 /**
- * `distanceRatio` is the point's distance from the globe's center, in radii: above 1 for an orbit. `isVisible` is false
- * when the globe hides the point.
+ * Projects unit vectors, with the axes of `view` computed once. `distanceRatio` is their distance from the globe's
+ * center, in radii: above 1 for an orbit.
  */
-export function projectSurfacePoint(
-  point: SurfacePoint,
-  view: GlobeView,
-  distanceRatio: number = 1,
-): Point & { isVisible: boolean } {
+export function createGlobeProjection(view: GlobeView, distanceRatio: number): (vector: Vector) => ProjectedPoint {
   'worklet';
   const { right, up, front } = getViewAxes(view);
-  const vector = toGlobeVector(point);
-  const discX = getDotProduct(vector, right) * distanceRatio;
-  const discY = getDotProduct(vector, up) * distanceRatio;
-  return {
-    x: view.centerX + discX * view.radius,
-    y: view.centerY - discY * view.radius,
-    isVisible: getDotProduct(vector, front) >= 0 || Math.hypot(discX, discY) > 1,
+  return (vector) => {
+    const discX = getDotProduct(vector, right) * distanceRatio;
+    const discY = getDotProduct(vector, up) * distanceRatio;
+    return {
+      x: view.centerX + discX * view.radius,
+      y: view.centerY - discY * view.radius,
+      isVisible: getDotProduct(vector, front) >= 0 || Math.hypot(discX, discY) > 1,
+    };
   };
+}
+
+export function projectSurfacePoint(point: SurfacePoint, view: GlobeView, distanceRatio: number = 1): ProjectedPoint {
+  'worklet';
+  return createGlobeProjection(view, distanceRatio)(toGlobeVector(point));
 }
