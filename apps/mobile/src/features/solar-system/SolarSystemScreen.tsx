@@ -16,7 +16,7 @@ import { SolarSystemScene } from './scene/SolarSystemScene';
 import { solarSystemMessages as messages } from './solar-system.messages';
 import { useSolarSystem } from './useSolarSystem';
 
-const DETAILS_HEIGHT_FRACTION = 0.445;
+const DETAILS_HEIGHT_FRACTION = 0.47;
 
 export function SolarSystemScreen(): ReactElement {
   const {
@@ -31,10 +31,9 @@ export function SolarSystemScreen(): ReactElement {
     onToggleScale,
   } = useSolarSystem();
   const navigation = useAppNavigation();
-  const { isCompact, isLargeText } = useLayout();
+  const { isLargeText } = useLayout();
   const [isListOpen, setIsListOpen] = useState(false);
   const mapControls = <MapControls timeline={timeline} onZoom={camera.multiplyZoom} />;
-  const areControlsInPanel = isCompact && selectedBody !== undefined;
 
   function openList(): void {
     timeline.onPause();
@@ -46,13 +45,7 @@ export function SolarSystemScreen(): ReactElement {
       <SceneScreen
         renderScene={(size) => (
           <>
-            <SolarSystemScene
-              size={size}
-              model={model}
-              camera={camera}
-              controlRowCount={areControlsInPanel ? 1 : 2}
-              onSelectBody={onSelectBody}
-            />
+            <SolarSystemScene size={size} model={model} camera={camera} onSelectBody={onSelectBody} />
             <ScaleNote isTrueScale={isTrueScale} />
           </>
         )}
@@ -67,12 +60,8 @@ export function SolarSystemScreen(): ReactElement {
             <IconButton icon={ListBulletsIcon} label={commonMessages.showList} onPress={openList} />
           </>
         }
-        controls={
-          <>
-            {!areControlsInPanel && mapControls}
-            <TimelineBar timeline={timeline} />
-          </>
-        }
+        controls={<TimelineBar timeline={timeline} />}
+        isPanelExpandable
         panelHeightFraction={selectedBody && DETAILS_HEIGHT_FRACTION}
         panelKey={selectedBody?.id}
         panelFooter={
@@ -90,11 +79,11 @@ export function SolarSystemScreen(): ReactElement {
             body={selectedBody}
             ephemeris={model.ephemeris}
             timeline={timeline}
-            controls={areControlsInPanel && mapControls}
+            controls={mapControls}
             onClose={onClearSelection}
           />
         ) : (
-          <BodyPicker visitedIds={visitedIds} onSelectBody={onSelectBody} />
+          <BodyPicker visitedIds={visitedIds} controls={mapControls} onSelectBody={onSelectBody} />
         )}
       </SceneScreen>
       {isListOpen && (

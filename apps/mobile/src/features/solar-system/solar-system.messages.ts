@@ -23,8 +23,6 @@ export const solarSystemMessages = {
   date: 'Date on the map',
   speeds: { day: '1 day / sec', week: '1 week / sec', month: '1 month / sec', year: '1 year / sec' },
   shortSpeeds: { day: 'Days', week: 'Weeks', month: 'Months', year: 'Years' },
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   showAll: 'Show the whole Solar System',
   nextVisit: 'Jump to its next visit',
   visited: 'Visited',

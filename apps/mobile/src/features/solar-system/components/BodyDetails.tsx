@@ -31,7 +31,6 @@ type BodyDetailsProps = {
   body: Body;
   ephemeris: Ephemeris;
   timeline: Timeline;
-  /** Map controls that do not fit over the scene. */
   controls: ReactNode;
   onClose: () => void;
 };

@@ -1,8 +1,7 @@
-import { Chip, IconButton, Row, useLayout } from '@orbitling/ui';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { Chip, Row, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ZoomButtons } from '../../../components/scene/ZoomButtons';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 import { NEXT_SPEEDS } from '../timeline.rules';
 import type { Timeline } from '../useTimeline';
@@ -22,20 +21,16 @@ export function MapControls({ timeline, onZoom }: MapControlsProps): ReactElemen
   }
 
   return (
-    <Row gap={gap} justify="space-between" isWrapping={isLargeText} style={styles.controls}>
+    <Row gap={gap} justify="space-between" isWrapping={isLargeText}>
       <Row gap={gap} style={styles.chips}>
         <Chip label={(isCompact ? messages.shortSpeeds : messages.speeds)[speed]} onPress={playNextSpeed} />
         <Chip label={messages.today} onPress={onShowToday} />
       </Row>
-      <Row gap={gap}>
-        <IconButton icon={MinusIcon} label={messages.zoomOut} onPress={() => onZoom(1 / ZOOM_STEP_RATIO)} />
-        <IconButton icon={PlusIcon} label={messages.zoomIn} onPress={() => onZoom(ZOOM_STEP_RATIO)} />
-      </Row>
+      <ZoomButtons stepRatio={ZOOM_STEP_RATIO} onZoom={onZoom} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { pointerEvents: 'box-none' },
   chips: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ import type { SceneModel } from './scene.types';
 import { COMET_TAILS_ASSET } from './sprite-drawing';
 import type { SceneCamera } from './useSceneCamera';
 
-const CONTROL_ROW_HEIGHT = sizes.touchTarget + spacing.x2;
+const TIMELINE_INSET = radii.sheet + spacing.x3 + sizes.touchTarget;
 const IMAGE_ASSETS = [
   ...Object.values(APPEARANCES).map(({ style }) => style.imageAsset),
   ...MAJOR_MOONS.map(({ imageAsset }) => imageAsset),
@@ -44,13 +44,10 @@ type SolarSystemSceneProps = {
   size: Size;
   model: SceneModel;
   camera: SceneCamera;
-  /** The rows of controls that cover the bottom of the scene. */
-  controlRowCount: number;
   onSelectBody: (bodyId: BodyId) => void;
 };
 
-export function SolarSystemScene(props: SolarSystemSceneProps): ReactElement {
-  const { size, model, camera, controlRowCount, onSelectBody } = props;
+export function SolarSystemScene({ size, model, camera, onSelectBody }: SolarSystemSceneProps): ReactElement {
   const { frameState, viewport } = camera;
   const { width } = size;
   // The canvas is as high as the screen, so that it is not resized when the panel's height changes.
@@ -60,7 +57,7 @@ export function SolarSystemScene(props: SolarSystemSceneProps): ReactElement {
   const images = useSceneImages(IMAGE_ASSETS);
 
   const top = useSceneTopInset() + spacing.x4;
-  const bottom = useEasedValue(size.height - radii.sheet - spacing.x1 - controlRowCount * CONTROL_ROW_HEIGHT, {
+  const bottom = useEasedValue(size.height - TIMELINE_INSET, {
     durationMs: useIsReducedMotion() ? 0 : durationsMs.emphasis,
   });
   useAnimatedReaction(

@@ -14,6 +14,12 @@ test('a label moves above its sprite rather than cover another one', () => {
   expect(earthLabel.y).toBeLessThan(EARTH.y - EARTH.radius);
 });
 
+test('a label moves above its sprite rather than almost touch another label', () => {
+  const [, marsLabel] = layOutLabels([EARTH, { ...EARTH, name: 'Mars', x: 249 }], VIEWPORT);
+
+  expect(marsLabel.y).toBeLessThan(EARTH.y);
+});
+
 test('a label in the upper half of the viewport is above its sprite', () => {
   expect(layOutLabels([{ ...EARTH, y: 200 }], VIEWPORT)[0].y).toBeLessThan(200 - EARTH.radius);
 });

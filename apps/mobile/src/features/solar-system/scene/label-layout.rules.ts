@@ -3,6 +3,7 @@ import type { Label, Sprite, Viewport } from './scene.types';
 
 const LABEL_HEIGHT = 20;
 const LABEL_GAP = 3;
+const MIN_LABEL_SPACING = 8;
 /** An estimate, so that the layout needs no font. */
 const CHARACTER_WIDTH = 6.3;
 const LABEL_PADDING = 8;
@@ -24,7 +25,7 @@ function isAvailable(box: Box, occupiedBoxes: Box[], viewport: Viewport): boolea
   return !occupiedBoxes.some((other) => areBoxesOverlapping(box, other));
 }
 
-/** Earlier sprites have priority. A label that would cover a sprite or another label on every side is left out. */
+/** Earlier sprites have priority. A label that would cover a sprite or crowd another label on every side is left out. */
 export function layOutLabels(sprites: Sprite[], viewport: Viewport): Label[] {
   'worklet';
   const occupiedBoxes = sprites.map(({ x, y, radius }) => ({ x, y, width: 2 * radius, height: 2 * radius }));
@@ -38,7 +39,12 @@ export function layOutLabels(sprites: Sprite[], viewport: Viewport): Label[] {
       const y = sprite.y + outwardSign * side.y * (sprite.radius + LABEL_GAP + halfHeight);
       const box = { x, y, width: 2 * halfWidth, height: 2 * halfHeight };
       if (!isAvailable(box, occupiedBoxes, viewport)) continue;
-      occupiedBoxes.push(box);
+      occupiedBoxes.push({
+        x,
+        y,
+        width: box.width + 2 * MIN_LABEL_SPACING,
+        height: box.height + 2 * MIN_LABEL_SPACING,
+      });
       labels.push({ text: sprite.name, x, y });
       break;
     }
