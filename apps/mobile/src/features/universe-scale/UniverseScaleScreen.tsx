@@ -44,6 +44,7 @@ export function UniverseScaleScreen(): ReactElement {
           <IconButton icon={ListBulletsIcon} label={commonMessages.showList} onPress={() => setIsListOpen(true)} />
         }
         controls={!isReducedMotion && tourButton}
+        isPanelExpandable
         panelHeightFraction={panelFraction}
         panelKey={selectedObject?.id ?? region.title}
         panelFooter={<ZoomControls model={model} />}

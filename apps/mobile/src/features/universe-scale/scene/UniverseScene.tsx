@@ -5,6 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { GestureArea } from '../../../components/scene/GestureArea';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { StatusBarScrim } from '../../../components/scene/StatusBarScrim';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { usePreferences } from '../../settings/usePreferences';
 import { OBJECTS } from '../catalog.rules';
@@ -14,11 +15,11 @@ import { universeScaleMessages as messages } from '../universe-scale.messages';
 import type { Viewport } from '../universe-scale.types';
 import type { UniverseScale } from '../useUniverseScale';
 import { BASE_FONT_SIZE } from './annotation-drawing';
+import { DaylightBackdrop } from './DaylightBackdrop';
 import { recordFrame } from './drawing-context';
 import { drawObjects } from './object-drawing';
 import { RegionBackdrop } from './RegionBackdrop';
 import { drawRings, drawRuler } from './ruler-drawing';
-import { TopShade } from './TopShade';
 import { useNearbyImages } from './useNearbyImages';
 import { useZoomGesture } from './useZoomGesture';
 
@@ -65,8 +66,9 @@ export function UniverseScene({ width, height, model }: Size & { model: Universe
     <GestureArea gesture={Gesture.Race(zoomGesture, tap)}>
       <SceneCanvas description={messages.scene(selectedObject?.name ?? region.title)}>
         <RegionBackdrop zoom={zoom} viewport={viewport} />
+        <DaylightBackdrop zoom={zoom} viewport={viewport} />
         <Picture picture={objectsPicture} />
-        <TopShade width={width} height={topInset + sizes.touchTarget} />
+        <StatusBarScrim width={width} height={topInset + 2 * sizes.touchTarget} />
         <Picture picture={rulerPicture} />
       </SceneCanvas>
     </GestureArea>
