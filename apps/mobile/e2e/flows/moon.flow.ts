@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { openApp, test } from '../support/app';
+import { getButton, openApp, test } from '../support/app';
 import { chooseCity } from '../support/sky-steps';
-import { dragAcross } from '../support/touch-steps';
+import { dragAcross, dragFinger, getBoundingBox } from '../support/touch-steps';
 
 /** A strip across the middle of the Moon at the flows' viewport size. */
 const MOON_STRIP = { x: 70, y: 240, width: 250, height: 50 };
@@ -33,6 +33,15 @@ test('the drawn first quarter is lit on the right in London and on the left in S
   await chooseCity(page, 'Sydney');
 
   await expect.poll(() => getLitSide(page)).toBe('left');
+});
+
+test('dragging the handle up shows more of the panel', async ({ page }) => {
+  await openApp(page, { route: 'Moon' });
+  const { x, y } = await getBoundingBox(getButton(page, 'Show more details'));
+
+  await dragFinger(page, [x + 20, y + 20], [x + 20, y - 100]);
+
+  await expect(page.getByText('Coming up')).toBeInViewport();
 });
 
 test('a far-side marker can be tapped after the globe is spun', async ({ page }) => {

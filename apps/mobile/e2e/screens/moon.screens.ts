@@ -8,6 +8,7 @@ captureScreen('moon-solar-eclipse', { route: 'Moon' }, async (page) => {
   await saveScreenshot(page, 'moon-calendar');
   await pressButton(page, '18 January, Waxing gibbous');
   await saveScreenshot(page, 'moon-gibbous');
+  await pressButton(page, 'Show more details');
   await pressButton(page, 'Full Moon');
   await saveScreenshot(page, 'moon-coming-up');
   await pressButton(page, 'Next lunar eclipse');

@@ -68,6 +68,7 @@ function TonightSky({ night: initialNight, location, describeEntry }: Tonight): 
       )}
       actions={actions}
       controls={controls}
+      isPanelExpandable
       panelKey={target?.id}
       panelFooter={puzzleButton}
       panelHeightFraction={PANEL_HEIGHT_FRACTION}

@@ -11,8 +11,6 @@ export const constellationMessages = {
   search: 'Search the sky',
   turnOnNightMode: 'Turn on red night mode',
   turnOffNightMode: 'Turn off red night mode',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   time: 'Time of night',
   shownTime: 'Time on the chart',
   upTonight: 'Up tonight',

@@ -46,6 +46,7 @@ export function MeteorShowersScreen(): ReactElement {
         )}
         actions={<ObserverLocationChip />}
         controls={scrubber}
+        isPanelExpandable
         panelHeightFraction={0.44}
         panelKey={selectedForecast.shower.id}
         panelFooter={footer}

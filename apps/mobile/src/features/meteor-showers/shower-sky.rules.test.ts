@@ -3,7 +3,7 @@ import { projectDirection } from '../../components/scene/sky-projection.rules';
 import { getShowerForecast } from './shower-forecast.rules';
 import { getUpcomingPeaks } from './shower-peaks.rules';
 import { createSkyNight, getShowerView, toDirection } from './shower-sky.rules';
-import { getConstellationSegments } from './shower-stars.repository';
+import { getConstellationSegments } from './shower-stars.rules';
 
 const NOW = new Date('2027-08-10');
 const PEAKS = getUpcomingPeaks(NOW);

@@ -1,8 +1,9 @@
-import { Button, IconButton, ListGroup, SectionTitle, Text } from '@orbitling/ui';
+import { Button, IconButton, SectionTitle, Text } from '@orbitling/ui';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { useState, type ReactElement } from 'react';
+import { FlushListGroup } from '../../components/FlushListGroup';
 import { LessonLink } from '../../components/LessonLink';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { StepScrubber } from '../../components/scene/StepScrubber';
@@ -63,6 +64,7 @@ export function MoonScreen(): ReactElement {
         )}
         actions={actions}
         controls={scrubber}
+        isPanelExpandable
         panelHeightFraction={0.43}
         panelFooter={<Button label={messages.exploreSurface} icon={MagnifyingGlassPlusIcon} onPress={openMap} />}
       >
@@ -73,10 +75,10 @@ export function MoonScreen(): ReactElement {
         />
         <UpcomingEvents now={now} location={location} onChooseDate={onChooseDate} onOpenEclipse={setEclipsedBody} />
         <SectionTitle>{messages.learnMore}</SectionTitle>
-        <ListGroup>
+        <FlushListGroup>
           <LessonLink lessonId="meet-the-moon" />
           <LessonLink lessonId="phases-and-eclipses" />
-        </ListGroup>
+        </FlushListGroup>
         <Text variant="caption" color="muted">
           {messages.credit(location.cityName)}
         </Text>

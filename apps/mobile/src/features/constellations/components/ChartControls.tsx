@@ -1,24 +1,11 @@
-import {
-  AnimatedText,
-  Button,
-  Callout,
-  colors,
-  IconButton,
-  radii,
-  Row,
-  sizes,
-  Slider,
-  spacing,
-  Stack,
-  useLayout,
-} from '@orbitling/ui';
+import { Button, Callout, Row, sizes, Slider, Stack, useLayout } from '@orbitling/ui';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
-import { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassMinus';
-import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { SliderReadout } from '../../../components/scene/SliderReadout';
+import { ZoomButtons } from '../../../components/scene/ZoomButtons';
 import { observerLocationMessages } from '../../observer-location/observer-location.messages';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
 import type { ChartCamera } from '../chart/useChartCamera';
@@ -27,7 +14,8 @@ import type { Night } from '../constellations.types';
 import { formatNightTime, getStepMinutes, TIME_STEP_MINUTES } from '../night.rules';
 import { NightModeButton } from './NightMode';
 
-const ZOOM_FACTOR = 1.6;
+const ZOOM_STEP_RATIO = 1.6;
+const TIME_TEXT_WIDTH = 64;
 
 type ChartControlsProps = {
   night: Night;
@@ -41,7 +29,7 @@ type ChartControlsProps = {
 export function ChartControls(props: ChartControlsProps): ReactElement {
   const { night, location, camera, onSettleTime, onOpenList, onOpenPuzzles } = props;
   const { minute, zoomBy } = camera;
-  const { isCompact, isLargeText } = useLayout();
+  const { isCompact } = useLayout();
   // The UI thread cannot format a time in a time zone.
   const stepTimes = useMemo(
     () => getStepMinutes(night).map((stepMinute) => formatNightTime(night, stepMinute, location)),
@@ -53,14 +41,7 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
     <Stack gap="x2" style={styles.controls}>
       <Row justify="space-between" style={styles.floatingRow}>
         <NightModeButton />
-        <Row gap="x2">
-          <IconButton
-            icon={MagnifyingGlassMinusIcon}
-            label={messages.zoomOut}
-            onPress={() => zoomBy(1 / ZOOM_FACTOR)}
-          />
-          <IconButton icon={MagnifyingGlassPlusIcon} label={messages.zoomIn} onPress={() => zoomBy(ZOOM_FACTOR)} />
-        </Row>
+        <ZoomButtons stepRatio={ZOOM_STEP_RATIO} onZoom={zoomBy} />
       </Row>
       {!night.isDark && (
         <Callout
@@ -68,19 +49,18 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
           text={observerLocationMessages.noDarkSkyText(location.cityName)}
         />
       )}
-      <Row gap="x2" style={styles.timeBar}>
-        <AnimatedText text={time} label={messages.shownTime} style={isLargeText ? styles.largeTime : styles.time} />
+      <Row>
         <Stack isFlexible>
           <Slider
             label={messages.time}
             value={minute}
-            color="violet"
             minimum={0}
             maximum={night.durationMinutes}
             formatValue={(value) => formatNightTime(night, value, location)}
             onSlideEnd={onSettleTime}
           />
         </Stack>
+        <SliderReadout text={time} label={messages.shownTime} textWidth={TIME_TEXT_WIDTH} />
       </Row>
       <Row gap="x2" isWrapping>
         <Button
@@ -106,13 +86,5 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
 const styles = StyleSheet.create({
   controls: { alignSelf: 'center', width: '100%', maxWidth: sizes.column, pointerEvents: 'box-none' },
   floatingRow: { pointerEvents: 'box-none' },
-  timeBar: {
-    paddingLeft: spacing.x4,
-    paddingRight: spacing.x3,
-    borderRadius: radii.button,
-    backgroundColor: colors.background.card,
-  },
-  time: { width: 84 },
-  largeTime: { width: 160 },
   button: { flexGrow: 1 },
 });

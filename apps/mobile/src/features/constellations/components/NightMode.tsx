@@ -4,30 +4,28 @@ import { StatusBar } from 'expo-status-bar';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useRecord, useRecords } from '../../../platform/records/useRecords';
 import { constellationMessages as messages } from '../constellations.messages';
-import { NIGHT_MODE_RECORD } from '../constellations.repository';
+import { useNightMode } from '../useNightMode';
 
 // Before Android 10 (API level 29), `mixBlendMode` is ignored and an opaque filter would hide the screen.
 const HAS_BLEND_MODES = Platform.OS !== 'android' || Platform.Version >= 29;
 
 export function NightModeButton(): ReactElement {
-  const records = useRecords();
-  const isOn = useRecord(NIGHT_MODE_RECORD);
+  const { isOn, onToggle } = useNightMode();
   return (
     <IconButton
       icon={EyeIcon}
       weight="fill"
       isPrimary={isOn}
       label={isOn ? messages.turnOffNightMode : messages.turnOnNightMode}
-      onPress={() => records.write(NIGHT_MODE_RECORD, !isOn)}
+      onPress={onToggle}
     />
   );
 }
 
 /** Wraps a screen. In night mode it turns all of it red and hides the status bar, which cannot be tinted. */
 export function NightModeFilter({ children }: { children: ReactNode }): ReactElement {
-  const isOn = useRecord(NIGHT_MODE_RECORD);
+  const { isOn } = useNightMode();
   const isFocused = useIsFocused();
   return (
     <View style={styles.screen}>

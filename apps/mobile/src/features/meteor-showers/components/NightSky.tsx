@@ -5,7 +5,7 @@ import { interpolate, useDerivedValue, type DerivedValue } from 'react-native-re
 import { projectDirection } from '../../../components/scene/sky-projection.rules';
 import { StarPoints } from '../../../components/scene/StarPoints';
 import { projectVisibleStars, type ShowerView } from '../shower-sky.rules';
-import { getConstellationSegments, STAR_LAYERS, type StarLayer } from '../shower-stars.repository';
+import { getConstellationSegments, STAR_LAYERS, type StarLayer } from '../shower-stars.rules';
 
 const NIGHT_COLORS = ['#090B2B', '#171C63', '#33459F'];
 const TWILIGHT_COLORS = ['#3B5BC4', '#9A8BDB', '#FFC48A'];

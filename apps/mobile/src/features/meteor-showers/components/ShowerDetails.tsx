@@ -1,9 +1,10 @@
-import { Callout, ListGroup, ListRow, StatRow, Text, useAnnouncement, type ForegroundColor } from '@orbitling/ui';
+import { Callout, ListRow, StatRow, Text, useAnnouncement, type ForegroundColor } from '@orbitling/ui';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import type { ReactElement } from 'react';
 import { Countdown } from '../../../components/Countdown';
+import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { PhaseIcon } from '../../moon/PhaseIcon';
@@ -60,7 +61,7 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
           { value: formatSpeed(shower.speedKmPerSecond, unitSystem), label: messages.speed },
         ]}
       />
-      <ListGroup>
+      <FlushListGroup>
         <ListRow
           leading={<PhaseIcon cycleAngle={moonPhase.cycleAngle} latitude={location.latitude} size={PICTURE_SIZE} />}
           title={messages.moonTitle(moonPhase.illuminatedFraction)}
@@ -76,7 +77,7 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
           title={messages.activePeriod(getActivePeriod(forecast), location)}
           detail={messages.peakTime(instant, location)}
         />
-      </ListGroup>
+      </FlushListGroup>
     </>
   );
 }

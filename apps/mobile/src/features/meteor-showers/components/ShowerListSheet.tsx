@@ -1,6 +1,7 @@
-import { ListGroup, ListRow, Pill, Sheet, Text } from '@orbitling/ui';
+import { ListRow, Pill, Sheet, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
+import { FlushListGroup } from '../../../components/FlushListGroup';
 import { PhaseIcon } from '../../moon/PhaseIcon';
 import { meteorShowersMessages as messages } from '../meteor-showers.messages';
 import type { ShowerForecast } from '../meteor-showers.types';
@@ -31,7 +32,7 @@ export function ShowerListSheet({
       <Text variant="caption" color="muted">
         {messages.listHint}
       </Text>
-      <ListGroup>
+      <FlushListGroup>
         {forecasts.map((forecast) => (
           <ListRow
             key={forecast.shower.id}
@@ -46,7 +47,7 @@ export function ShowerListSheet({
             onPress={() => selectShower(forecast.shower.id)}
           />
         ))}
-      </ListGroup>
+      </FlushListGroup>
     </Sheet>
   );
 }

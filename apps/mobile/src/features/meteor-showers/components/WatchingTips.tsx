@@ -1,5 +1,6 @@
-import { ListGroup, Text } from '@orbitling/ui';
+import { Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
+import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
@@ -11,9 +12,9 @@ export function WatchingTips(): ReactElement {
     <>
       <PanelHeading title={messages.howToWatch} detail={messages.howToWatchDetail} readAloud={readAloud} />
       <Text color="reading">{messages.watchingTips}</Text>
-      <ListGroup>
+      <FlushListGroup>
         <LessonLink lessonId="comets-and-meteors" />
-      </ListGroup>
+      </FlushListGroup>
       <Text variant="caption" color="muted">
         {messages.credit}
       </Text>

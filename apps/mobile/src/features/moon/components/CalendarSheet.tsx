@@ -1,4 +1,15 @@
-import { colors, IconButton, PressableSurface, radii, Row, Sheet, sizes, spacing, Text } from '@orbitling/ui';
+import {
+  colors,
+  IconButton,
+  PressableSurface,
+  radii,
+  Row,
+  Sheet,
+  sizes,
+  spacing,
+  Text,
+  useLayout,
+} from '@orbitling/ui';
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -31,6 +42,7 @@ export function CalendarSheet({
   onChooseDate,
   onClose,
 }: CalendarSheetProps): ReactElement {
+  const { isCompact } = useLayout();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(selectedDate)));
   const monthStart = toLocalDate(month);
   const days = useMemo(() => getCalendarDays(monthStart, location), [location, monthStart]);
@@ -53,7 +65,7 @@ export function CalendarSheet({
         </Text>
         <IconButton icon={CaretRightIcon} label={messages.nextMonth} onPress={() => setMonth(addMonths(month, 1))} />
       </Row>
-      <View style={styles.grid}>
+      <View style={[styles.grid, isCompact && styles.edgeToEdgeGrid]}>
         {messages.weekdayInitials.map((initial, index) => (
           <Text key={index} aria-hidden variant="captionStrong" color="muted" align="center" style={styles.weekday}>
             {initial}
@@ -80,8 +92,9 @@ export function CalendarSheet({
 }
 
 const styles = StyleSheet.create({
-  // The grid reaches into the sheet's padding, so that a day is 44 points wide on the smallest phone.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.x1, marginHorizontal: -14 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.x1, marginHorizontal: -spacing.x3 },
+  // Seven 48-point days need 336 points, so a narrower phone gives them all of its width.
+  edgeToEdgeGrid: { marginHorizontal: -spacing.screenEdge },
   weekday: { width: `${COLUMN_PERCENT}%` },
   day: {
     alignItems: 'center',

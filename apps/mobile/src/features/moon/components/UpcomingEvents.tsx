@@ -1,17 +1,7 @@
-import {
-  Grid,
-  ListGroup,
-  ListRow,
-  PressableSurface,
-  radii,
-  SectionTitle,
-  spacing,
-  Stack,
-  Text,
-  useLayout,
-} from '@orbitling/ui';
+import { Grid, ListRow, PressableSurface, radii, SectionTitle, spacing, Stack, Text, useLayout } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { FlushListGroup } from '../../../components/FlushListGroup';
 import { RowThumbnail } from '../../../components/LessonLink';
 import type { LocalDate } from '../../../platform/local-date.rules';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
@@ -62,7 +52,7 @@ export function UpcomingEvents({ now, location, onChooseDate, onOpenEclipse }: U
           </PressableSurface>
         ))}
       </Grid>
-      <ListGroup>
+      <FlushListGroup>
         <ListRow
           leading={<RowThumbnail asset={getEclipseAsset(lunarEclipse)} />}
           title={messages.nextLunarEclipse}
@@ -75,7 +65,7 @@ export function UpcomingEvents({ now, location, onChooseDate, onOpenEclipse }: U
           detail={messages.solarEclipseHint(location.cityName)}
           onPress={() => onOpenEclipse('sun')}
         />
-      </ListGroup>
+      </FlushListGroup>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { FeatureDetails } from './components/FeatureDetails';
 import { FeatureListSheet } from './components/FeatureListSheet';
 import { MapOverview } from './components/MapOverview';
 import { MapScene } from './components/MapScene';
-import type { FeatureKind } from './moon-features.repository';
+import type { FeatureKind } from './moon-features.rules';
 import { moonMapMessages as messages } from './moon-map.messages';
 import { useMoonMap } from './useMoonMap';
 
@@ -35,6 +35,7 @@ export function MoonMapScreen(): ReactElement {
             <Chip label={messages.farSide} onPress={() => onShowSide('far')} />
           </Row>
         }
+        isPanelExpandable
         panelHeightFraction={0.4}
         panelKey={selectedFeature?.id}
         panelFooter={selectedFeature && <Button label={messages.nextPlace} onPress={onSelectNext} />}

@@ -1,7 +1,8 @@
 import { areBoxesOverlapping, type Box } from '../../../components/scene/box.rules';
 import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
 import {
-  projectSurfacePoint,
+  createGlobeProjection,
+  toGlobeVector,
   type GlobeView,
   type SurfacePoint,
 } from '../../../components/scene/globe-projection.rules';
@@ -23,8 +24,9 @@ function getLabelBox({ x, y, labelWidth }: Point & { labelWidth: number }): Box 
 /** The marker at `selectedIndex` always has its label. Those nearest the center have one where it covers nothing. */
 export function layOutMarkers(markers: readonly Marker[], view: GlobeView, selectedIndex: number): MarkerLayout[] {
   'worklet';
+  const projectVector = createGlobeProjection(view, 1);
   const layouts = markers.map((marker, index) => {
-    const { x, y, isVisible } = projectSurfacePoint(marker, view);
+    const { x, y, isVisible } = projectVector(toGlobeVector(marker));
     const labelOrder = index === selectedIndex ? -1 : Math.hypot(x - view.centerX, y - view.centerY);
     return { x, y, isVisible, hasLabel: index === selectedIndex, labelWidth: marker.labelWidth, labelOrder };
   });

@@ -1,5 +1,5 @@
 import type { ForegroundColor } from '@orbitling/ui';
-import type { FeatureKind } from './moon-features.repository';
+import type { FeatureKind } from './moon-features.rules';
 
 export const KIND_APPEARANCES: Record<FeatureKind, { color: ForegroundColor; imageAsset: string; lessonId: string }> = {
   sea: { color: 'information', imageAsset: 'real-views/sea-of-crises', lessonId: 'meet-the-moon' },

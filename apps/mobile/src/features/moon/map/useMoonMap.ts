@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useGlobeCamera, type GlobeCamera } from '../../../components/scene/useGlobeCamera';
 import { useProgress } from '../../progress/useProgress';
 import { useRecordDiscovery } from '../../progress/useRecordActivity';
-import { MOON_FEATURES, type MoonFeature } from './moon-features.repository';
+import { MOON_FEATURES, type MoonFeature } from './moon-features.rules';
 
 const FEATURE_ZOOMS = { phone: 2.2, tablet: 1.4 };
 const SIDE_LONGITUDES = { near: 0, far: 180 };

@@ -1,9 +1,10 @@
-import { ListGroup, SectionTitle, Text, useAnnouncement } from '@orbitling/ui';
+import { SectionTitle, Text, useAnnouncement } from '@orbitling/ui';
 import type { ReactElement } from 'react';
+import { FlushListGroup } from '../../../../components/FlushListGroup';
 import { LessonLink } from '../../../../components/LessonLink';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
-import { getNearbyFeatures, type MoonFeature } from '../moon-features.repository';
+import { getNearbyFeatures, type MoonFeature } from '../moon-features.rules';
 import { KIND_APPEARANCES } from '../moon-map.constants';
 import { moonMapMessages as messages } from '../moon-map.messages';
 import { FeatureList } from './FeatureList';
@@ -23,9 +24,9 @@ export function FeatureDetails({ feature, visitedIds, onSelectFeature }: Feature
     <>
       <PanelHeading title={feature.name} detail={feature.detail} readAloud={readAloud} />
       <Text color="reading">{feature.story}</Text>
-      <ListGroup>
+      <FlushListGroup>
         <LessonLink lessonId={KIND_APPEARANCES[feature.kind].lessonId} />
-      </ListGroup>
+      </FlushListGroup>
       <SectionTitle>{messages.nearby}</SectionTitle>
       <FeatureList
         features={getNearbyFeatures(feature, NEARBY_COUNT)}

@@ -1,7 +1,8 @@
-import { ListGroup, ListRow, Pill } from '@orbitling/ui';
+import { ListRow, Pill } from '@orbitling/ui';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
-import type { MoonFeature } from '../moon-features.repository';
+import { FlushListGroup } from '../../../../components/FlushListGroup';
+import type { MoonFeature } from '../moon-features.rules';
 import { KIND_APPEARANCES } from '../moon-map.constants';
 import { moonMapMessages as messages } from '../moon-map.messages';
 
@@ -13,7 +14,7 @@ type FeatureListProps = {
 
 export function FeatureList({ features, visitedIds, onSelectFeature }: FeatureListProps): ReactElement {
   return (
-    <ListGroup>
+    <FlushListGroup>
       {features.map((feature) => (
         <ListRow
           key={feature.id}
@@ -25,6 +26,6 @@ export function FeatureList({ features, visitedIds, onSelectFeature }: FeatureLi
           onPress={() => onSelectFeature(feature)}
         />
       ))}
-    </ListGroup>
+    </FlushListGroup>
   );
 }

@@ -1,7 +1,7 @@
 import { SegmentedControl, Sheet } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { commonMessages } from '../../../../components/common.messages';
-import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind, type MoonFeature } from '../moon-features.repository';
+import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind, type MoonFeature } from '../moon-features.rules';
 import { moonMapMessages as messages } from '../moon-map.messages';
 import { FeatureList } from './FeatureList';
 

@@ -6,7 +6,7 @@ import { CanvasLabel } from '../../../../components/scene/CanvasLabel';
 import { TranslatedGroup } from '../../../../components/scene/TranslatedGroup';
 import { ORIGIN } from '../../../../platform/point.rules';
 import { LABEL_OFFSET, type MarkerLayout } from '../markers.rules';
-import type { FeatureKind, MoonFeature } from '../moon-features.repository';
+import type { FeatureKind, MoonFeature } from '../moon-features.rules';
 import { KIND_APPEARANCES } from '../moon-map.constants';
 
 const SELECTED_TRANSFORM = [{ scale: 1.4 }];

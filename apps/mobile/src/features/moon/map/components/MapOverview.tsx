@@ -1,18 +1,21 @@
-import { ListGroup, ListRow } from '@orbitling/ui';
+import { ListRow } from '@orbitling/ui';
 import type { ReactElement } from 'react';
+import { FlushListGroup } from '../../../../components/FlushListGroup';
 import { RowThumbnail } from '../../../../components/LessonLink';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
-import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind } from '../moon-features.repository';
+import { useReadAloud } from '../../../read-aloud/useReadAloud';
+import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind } from '../moon-features.rules';
 import { KIND_APPEARANCES } from '../moon-map.constants';
 import { moonMapMessages as messages } from '../moon-map.messages';
 
 type MapOverviewProps = { visitedIds: readonly string[]; onOpenKind: (kind: FeatureKind) => void };
 
 export function MapOverview({ visitedIds, onOpenKind }: MapOverviewProps): ReactElement {
+  const readAloud = useReadAloud([messages.title, messages.hint], { isRequestOnly: visitedIds.length > 0 });
   return (
     <>
-      <PanelHeading title={messages.title} detail={messages.hint} />
-      <ListGroup>
+      <PanelHeading title={messages.title} detail={messages.hint} readAloud={readAloud} />
+      <FlushListGroup>
         {FEATURE_KINDS.map((kind) => {
           const features = getFeaturesOfKind(kind);
           const visitedCount = features.filter(({ id }) => visitedIds.includes(id)).length;
@@ -26,7 +29,7 @@ export function MapOverview({ visitedIds, onOpenKind }: MapOverviewProps): React
             />
           );
         })}
-      </ListGroup>
+      </FlushListGroup>
     </>
   );
 }

@@ -13,7 +13,7 @@ import type { GlobeCamera } from '../../../../components/scene/useGlobeCamera';
 import { useGlobeView } from '../../../../components/scene/useGlobeView';
 import { MoonGlobe } from '../../MoonGlobe';
 import { layOutMarkers } from '../markers.rules';
-import { MOON_FEATURES, type MoonFeature } from '../moon-features.repository';
+import { MOON_FEATURES, type MoonFeature } from '../moon-features.rules';
 import { moonMapMessages as messages } from '../moon-map.messages';
 import { FeatureMarker } from './FeatureMarker';
 

@@ -1,4 +1,4 @@
-import { getNearbyFeatures, MOON_FEATURES } from './moon-features.repository';
+import { getNearbyFeatures, MOON_FEATURES } from './moon-features.rules';
 
 test.each([
   ['apollo-11', 'sea-of-tranquility'],
