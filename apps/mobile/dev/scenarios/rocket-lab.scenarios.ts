@@ -32,6 +32,14 @@ function createScenario(lab: RocketLab): Scenario {
 export const ROCKET_LAB_SCENARIOS: Record<string, Scenario> = {
   /** Mia has won three missions, and her saved designs lead to every outcome. */
   'rocket-engineer': createScenario(ENGINEER_LAB),
-  /** The same, with manual staging. */
-  'rocket-pilot': createScenario({ ...ENGINEER_LAB, paintId: 'blue', isStagingManual: true }),
+  /** The same, with manual staging and a rocket that reaches the aurora. */
+  'rocket-pilot': createScenario({
+    ...ENGINEER_LAB,
+    paintId: 'blue',
+    isStagingManual: true,
+    designs: {
+      ...ENGINEER_LAB.designs,
+      aurora: { stageCount: 2, fuelPercent: 25, payloadKg: 8000, cargoId: 'telescope' },
+    },
+  }),
 };

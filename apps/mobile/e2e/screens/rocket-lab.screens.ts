@@ -56,6 +56,10 @@ captureScreen('rocket-flight-station', createFlightLaunch('station', 'rocket-pil
   await stepToCue(page, 'release');
 });
 
+captureScreen('rocket-flight-aurora', createFlightLaunch('aurora', 'rocket-pilot'), (page) =>
+  stepToCue(page, 'release'),
+);
+
 captureScreen('rocket-result-overshot', createFlightLaunch('balloon'), async (page) => {
   await saveScreenshot(page, 'rocket-flight-countdown');
   await pressButton(page, 'Play');

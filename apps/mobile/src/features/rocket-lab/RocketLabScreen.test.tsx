@@ -72,6 +72,15 @@ test('trying the hint flies the corrected rocket', async () => {
   expect(screen.getByText('Mission complete')).toBeOnTheScreen();
 });
 
+test('the hint after a win opens the builder with the cargo of the next star', async () => {
+  await renderFlight('clouds');
+  await pressButton('Skip');
+
+  await pressButton('Try it');
+
+  expect(screen.getByRole('adjustable', { name: 'Cargo weight' })).toHaveAccessibilityValue({ text: /^1,000\skg/ });
+});
+
 test('after a win the builder opens on the next mission', async () => {
   await renderBuilder('station');
   await pressButton('Launch');
@@ -91,6 +100,16 @@ test('dropping a full stage by hand loses the mission', async () => {
   await pressButton('Skip');
 
   expect(screen.getByText('Fell short of the goal')).toBeOnTheScreen();
+});
+
+test('the next stage cannot be dropped while the previous one falls away', async () => {
+  await renderFlight('station', { scenario: 'rocket-pilot' });
+  await pressNext();
+  await pressNext();
+
+  await pressButton('Drop stage');
+
+  expect(screen.getByRole('button', { name: 'Drop stage' })).toBeDisabled();
 });
 
 test('with reduced motion the flight waits for the player', async () => {

@@ -12,11 +12,13 @@ export type Mission = {
   id: string;
   title: string;
   briefing: string;
+  /** Replaces the outcome as the title of a winning result. */
+  winTitle?: string;
   goal: Goal;
   cargoId: CargoId;
   /** The payload that earns each star. The first is the least that the mission accepts. */
   starPayloadsKg: readonly number[];
-  /** The green zone of the speed gauge, in m/s. It is an estimate, because losses depend on the design. */
+  /** The delta-v that usually wins, in m/s. It is an estimate, because losses depend on the design. */
   deltaVRange: readonly [minimum: number, maximum: number];
 };
 

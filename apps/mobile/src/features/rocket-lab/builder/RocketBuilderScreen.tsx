@@ -1,4 +1,4 @@
-import { Button, Chip } from '@orbitling/ui';
+import { Button, Chip, Text, useLayout } from '@orbitling/ui';
 import { RocketLaunchIcon } from 'phosphor-react-native/src/icons/RocketLaunch';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import { useState, type ReactElement } from 'react';
@@ -13,10 +13,12 @@ import { BriefingSheet } from './components/BriefingSheet';
 import { DesignControls } from './components/DesignControls';
 import { DesignGauges } from './components/DesignGauges';
 import { HangarScene } from './components/HangarScene';
+import { StarPayloads } from './components/StarPayloads';
 import { useBuilder } from './useBuilder';
 
 function Builder({ mission }: { mission: Mission }): ReactElement {
   const { unitSystem } = usePreferences();
+  const { isLandscape } = useLayout();
   const builder = useBuilder(mission);
   const { design, liveDesign, options } = builder;
   const [isBriefingOpen, setIsBriefingOpen] = useState(builder.isFirstVisit);
@@ -36,7 +38,13 @@ function Builder({ mission }: { mission: Mission }): ReactElement {
         panelHeightFraction={0.5}
         panelFooter={<Button label={messages.launch} icon={RocketLaunchIcon} onPress={builder.onLaunch} />}
       >
+        {isLandscape && (
+          <Text variant="title" role="heading">
+            {mission.title}
+          </Text>
+        )}
         <DesignControls builder={builder} />
+        <StarPayloads mission={mission} />
       </SceneScreen>
       {isBriefingOpen && <BriefingSheet mission={mission} onClose={() => setIsBriefingOpen(false)} />}
     </>

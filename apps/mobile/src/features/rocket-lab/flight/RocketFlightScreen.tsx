@@ -7,7 +7,7 @@ import type { Design } from '../rocket-lab.schema';
 import { useRocketLab } from '../useRocketLab';
 import { FlightView } from './components/FlightView';
 
-export function RocketFlightScreen({ route }: ScreenProps<'RocketFlight'>): ReactElement {
+export function RocketFlightScreen({ route, navigation }: ScreenProps<'RocketFlight'>): ReactElement {
   const mission = getMission(route.params.missionId);
   const { lab, getDesign, saveDesign, saveResult } = useRocketLab();
   const [result, setResult] = useState<FlightResult | null>(null);
@@ -22,6 +22,15 @@ export function RocketFlightScreen({ route }: ScreenProps<'RocketFlight'>): Reac
     setResult(null);
   }
 
-  if (result) return <ResultView result={result} isStagingManual={lab.isStagingManual} onLaunch={launchDesign} />;
+  function editDesign(design: Design): void {
+    saveDesign(mission, design);
+    navigation.popTo('RocketBuilder', { missionId: mission.id });
+  }
+
+  if (result) {
+    return (
+      <ResultView result={result} isStagingManual={lab.isStagingManual} onLaunch={launchDesign} onEdit={editDesign} />
+    );
+  }
   return <FlightView mission={mission} design={getDesign(mission)} options={lab} onFinish={showResult} />;
 }

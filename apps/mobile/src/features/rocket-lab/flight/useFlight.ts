@@ -38,8 +38,10 @@ export type FlightSetup = {
 export type FlightModel = {
   playback: Playback;
   cueKind: CueKind;
+  stageIndex: number;
   /** True while the player has a stage left to drop. */
   hasStageButton: boolean;
+  /** False while the previous stage falls away, so that a repeated or late tap does not drop a full one. */
   canDropStage: boolean;
   isTankEmpty: boolean;
   onDropStage: () => void;
@@ -73,6 +75,7 @@ export function useFlight({ mission, design, options, onFinish }: FlightSetup): 
   const { passedCues } = playback;
   const cueKind = passedCues.at(-1)?.kind ?? 'three';
   const stageIndex = filterCues(passedCues, 'separation').length;
+  const isAscending = filterCues(passedCues, 'liftoff').length > 0 && filterCues(passedCues, 'release').length === 0;
 
   function finishFlight(): void {
     if (isFinished.current) return;
@@ -106,8 +109,9 @@ export function useFlight({ mission, design, options, onFinish }: FlightSetup): 
   return {
     playback,
     cueKind,
+    stageIndex,
     hasStageButton: isStagingManual && stageIndex < design.stageCount - 1,
-    canDropStage: filterCues(passedCues, 'liftoff').length > 0 && filterCues(passedCues, 'release').length === 0,
+    canDropStage: isAscending && cueKind !== 'separation',
     isTankEmpty:
       passedCues.filter(({ kind }) => kind === 'burnout' || kind === 'separation').at(-1)?.kind === 'burnout',
     onDropStage: dropStage,

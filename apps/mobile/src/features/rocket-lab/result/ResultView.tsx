@@ -14,17 +14,24 @@ import { HeightComparison } from './components/HeightComparison';
 import { HintCard } from './components/HintCard';
 import { VerdictCard } from './components/VerdictCard';
 import { getHint } from './hint.rules';
-import { formatReason, HINT_TEXTS, resultMessages as messages, OUTCOME_TITLES } from './result.messages';
+import { formatReason, formatTitle, HINT_TEXTS, resultMessages as messages } from './result.messages';
 import type { FlightResult } from './result.types';
 
-type ResultViewProps = { result: FlightResult; isStagingManual: boolean; onLaunch: (design: Design) => void };
+type ResultViewProps = {
+  result: FlightResult;
+  isStagingManual: boolean;
+  onLaunch: (design: Design) => void;
+  /** Opens the builder on `design`. The hint after a win leaves the fuel for the player to work out. */
+  onEdit: (design: Design) => void;
+};
 
-export function ResultView({ result, isStagingManual, onLaunch }: ResultViewProps): ReactElement {
+export function ResultView({ result, isStagingManual, onLaunch, onEdit }: ResultViewProps): ReactElement {
   const { mission, design, flight, verdict } = result;
   const navigation = useAppNavigation();
   const playFeedback = useFeedback();
   const isWon = verdict === 'won';
-  const title = OUTCOME_TITLES[flight.outcome];
+  const onTryDesign = isWon ? onEdit : onLaunch;
+  const title = formatTitle(result);
   const hint = useMemo(() => getHint(result, isStagingManual), [isStagingManual, result]);
   const readAloud = useReadAloud([
     title,
@@ -63,7 +70,7 @@ export function ResultView({ result, isStagingManual, onLaunch }: ResultViewProp
       footer={footer}
     >
       <Columns leading={<VerdictCard result={result} />}>
-        {hint && <HintCard kind={hint.kind} onTry={() => onLaunch(hint.design)} />}
+        {hint && <HintCard kind={hint.kind} onTry={() => onTryDesign(hint.design)} />}
         <HeightComparison flight={flight} />
         <RocketLessons />
       </Columns>

@@ -18,7 +18,7 @@ const DRAWN_HEIGHT = { minimum: 0.35 * EARTH_RADIUS, maximum: 14 * EARTH_RADIUS 
 
 type Circle = Point & { radius: number };
 
-/** In `CHART_UNITS`. */
+/** In `CHART_UNITS`. A goal that has no altitude or lies outside the chart is `null`. */
 export type PathChart = { points: Point[]; highestPoint: Point } & (
   | { view: 'sky' | 'horizon'; goalBand: { top: number; bottom: number } | null }
   | { view: 'space'; earth: Circle; goalRadius: number | null }
@@ -72,12 +72,13 @@ function createGlobeChart({ states }: Flight, goal: Goal): PathChart {
     y: CHART_UNITS.height / 2 + (y - (top + bottom) / 2) * scale,
   });
   const goalAltitudes = getGoalAltitudes(goal);
+  const goalRadius = toRadius(goalAltitudes?.minimum ?? Infinity) * scale;
   return {
     view: 'space',
     points: positions.map(toPoint),
     highestPoint: toPoint(toPosition(highestState)),
     earth: { ...toPoint(ORIGIN), radius: EARTH_RADIUS * scale },
-    goalRadius: goalAltitudes && toRadius(goalAltitudes.minimum) * scale,
+    goalRadius: goalRadius < CHART_UNITS.width ? goalRadius : null,
   };
 }
 

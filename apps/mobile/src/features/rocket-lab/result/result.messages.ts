@@ -3,7 +3,7 @@ import { formatAltitude } from '../rocket-lab.messages';
 import type { Outcome } from '../simulation/simulation.types';
 import type { FlightResult, HintKind } from './result.types';
 
-export const OUTCOME_TITLES: Record<Outcome, string> = {
+const OUTCOME_TITLES: Record<Outcome, string> = {
   'too-heavy': 'Too heavy to lift off',
   'fell-short': 'Up and back down',
   space: 'You reached space',
@@ -31,6 +31,10 @@ export const HINT_TEXTS: Record<HintKind, string> = {
 
 export function formatApogee(meters: number, unitSystem: UnitSystem): string {
   return meters === Infinity ? 'No limit' : formatAltitude(meters, unitSystem);
+}
+
+export function formatTitle({ mission: { winTitle }, flight: { outcome }, verdict }: FlightResult): string {
+  return verdict === 'won' && winTitle ? winTitle : OUTCOME_TITLES[outcome];
 }
 
 export function formatReason({ mission: { goal }, flight: { outcome }, verdict }: FlightResult): string {

@@ -9,7 +9,6 @@ export function getStage({ stages }: Vehicle, stageIndex: number): Stage {
 }
 
 function getExhaustSpeed(stage: Stage): number {
-  'worklet';
   return stage.vacuumSpecificImpulse * STANDARD_GRAVITY;
 }
 
@@ -38,7 +37,6 @@ export function getThrustToWeightRatio(vehicle: Vehicle): number {
 
 /** The rocket equation in a vacuum, over `propellantMass` in the stage at `stageIndex` and every stage above it. */
 export function getRemainingDeltaV(vehicle: Vehicle, stageIndex: number, propellantMass: number): number {
-  'worklet';
   let deltaV = 0;
   for (let index = stageIndex; index < vehicle.stages.length; index++) {
     const stage = getStage(vehicle, index);
@@ -49,7 +47,6 @@ export function getRemainingDeltaV(vehicle: Vehicle, stageIndex: number, propell
 }
 
 export function getTotalDeltaV(vehicle: Vehicle): number {
-  'worklet';
   return getRemainingDeltaV(vehicle, 0, getStage(vehicle, 0).propellantMass);
 }
 

@@ -1,4 +1,4 @@
-import { colors, radii, Row, spacing, Text } from '@orbitling/ui';
+import { colors, radii, Row, spacing, Text, useLayout } from '@orbitling/ui';
 import type { Icon } from 'phosphor-react-native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
@@ -9,12 +9,14 @@ import Svg, { Path } from 'react-native-svg';
 import { useSmoothedValue } from '../../../../components/scene/useSmoothedValue';
 import { getGaugeZone, type GaugeScale } from '../gauge.rules';
 
+/** Points on a phone. A tablet multiplies them by `TABLET_ZOOM`. */
 const DIAL_SIZE = 76;
-const DIAL_HEIGHT = 52;
 const CENTER = DIAL_SIZE / 2;
 const ARC_WIDTH = 10;
 const ARC_RADIUS = CENTER - ARC_WIDTH / 2;
 const HUB_SIZE = 26;
+const DIAL_HEIGHT = CENTER + HUB_SIZE / 2;
+const TABLET_ZOOM = 1.7;
 
 type GaugeProps = { label: string; description: string; icon: Icon; value: DerivedValue<number>; scale: GaugeScale };
 
@@ -30,6 +32,9 @@ function getArcPath(startFraction: number, endFraction: number): string {
 /** A dial whose hub is a check while the needle is in the green zone, and a cross outside it. */
 export function Gauge({ label, description, icon: GaugeIcon, value, scale }: GaugeProps): ReactElement {
   const { goodMinimum, goodMaximum, maximum } = scale;
+  const { isWide } = useLayout();
+  const zoom = isWide ? TABLET_ZOOM : 1;
+  const dialSize = { width: DIAL_SIZE * zoom, height: DIAL_HEIGHT * zoom };
   const needleValue = useSmoothedValue(value);
   const isGood = useDerivedValue(() => getGaugeZone(value.get(), scale) === 'good');
   const needleStyle = useAnimatedStyle(() => ({
@@ -39,8 +44,8 @@ export function Gauge({ label, description, icon: GaugeIcon, value, scale }: Gau
 
   return (
     <View accessible role="img" aria-label={description} style={styles.gauge}>
-      <View style={styles.dial}>
-        <Svg width={DIAL_SIZE} height={DIAL_HEIGHT} fill="none" strokeWidth={ARC_WIDTH}>
+      <View style={dialSize}>
+        <Svg {...dialSize} viewBox={`0 0 ${DIAL_SIZE} ${DIAL_HEIGHT}`} fill="none" strokeWidth={ARC_WIDTH}>
           <Path d={getArcPath(0, 1)} stroke={colors.foreground.error} />
           <Path d={getArcPath(goodMinimum / maximum, goodMaximum / maximum)} stroke={colors.foreground.success} />
         </Svg>
@@ -48,15 +53,15 @@ export function Gauge({ label, description, icon: GaugeIcon, value, scale }: Gau
           <View style={styles.needle} />
         </Animated.View>
         <View style={styles.hub}>
-          <XCircleIcon size={HUB_SIZE} weight="fill" color={colors.foreground.error} />
+          <XCircleIcon size={HUB_SIZE * zoom} weight="fill" color={colors.foreground.error} />
         </View>
         <Animated.View style={[styles.hub, checkStyle]}>
-          <CheckCircleIcon size={HUB_SIZE} weight="fill" color={colors.foreground.success} />
+          <CheckCircleIcon size={HUB_SIZE * zoom} weight="fill" color={colors.foreground.success} />
         </Animated.View>
       </View>
       <Row gap="x1">
-        <GaugeIcon size={16} weight="fill" color={colors.foreground.primary} />
-        <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+        <GaugeIcon size={16 * zoom} weight="fill" color={colors.foreground.primary} />
+        <Text variant={isWide ? 'heading' : 'captionStrong'} maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
       </Row>
@@ -71,11 +76,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.background.label,
   },
-  dial: { width: DIAL_SIZE, height: DIAL_HEIGHT },
-  needleFrame: { position: 'absolute', alignItems: 'center', width: DIAL_SIZE, height: DIAL_SIZE },
+  needleFrame: { position: 'absolute', alignItems: 'center', width: '100%', aspectRatio: 1 },
   needle: {
-    width: 6,
-    height: CENTER,
+    width: '8%',
+    height: '50%',
     borderWidth: 1,
     borderRadius: radii.pill,
     borderColor: colors.background.page,
@@ -83,8 +87,8 @@ const styles = StyleSheet.create({
   },
   hub: {
     position: 'absolute',
-    top: CENTER - HUB_SIZE / 2,
-    left: CENTER - HUB_SIZE / 2,
+    bottom: 0,
+    alignSelf: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.background.page,
   },

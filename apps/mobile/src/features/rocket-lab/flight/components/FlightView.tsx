@@ -1,4 +1,4 @@
-import { Chip, colors, radii, spacing, Text, useLayout } from '@orbitling/ui';
+import { Chip, colors, DoubleTapGuard, radii, spacing, Text, useLayout } from '@orbitling/ui';
 import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,6 +38,12 @@ export function FlightView(setup: FlightSetup): ReactElement {
       </Text>
     </View>
   );
+  const footer = (
+    <View>
+      <FlightButtons model={model} />
+      <DoubleTapGuard key={model.stageIndex} />
+    </View>
+  );
 
   return (
     <SceneScreen
@@ -56,7 +62,7 @@ export function FlightView(setup: FlightSetup): ReactElement {
       )}
       actions={actions}
       controls={caption}
-      panelFooter={<FlightButtons model={model} />}
+      panelFooter={footer}
     >
       <Telemetry frame={playback.frame} />
       {isLandscape && <FlightLog cues={playback.passedCues} />}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { Illustration } from '../../../../components/Illustration';
-import type { Point } from '../../../../platform/point.rules';
+import { getPolarPoint, type Point } from '../../../../platform/point.rules';
 import { usePreferences } from '../../../settings/usePreferences';
 import { CARGO_ASSETS } from '../../design.constants';
 import { CHART_UNITS, createPathChart, type PathChart } from '../path-chart.rules';
@@ -15,6 +15,9 @@ const GOAL_STROKE = { stroke: colors.foreground.success, strokeWidth: 2, strokeD
 /** The width of the globe's picture, with its halo, in radii of its disc. */
 const GLOBE_PICTURE_RADII = 2.5;
 const MARKER_RADIUS = 19;
+const MOON_SIZE = 56;
+/** Radians along the goal's circle, so that the cargo marker does not cover the Moon. */
+const MOON_ANGLE = 0.17;
 
 /** Positions a square of `size` chart units around `center`. */
 function getSquareStyle(center: Point, size: number): ViewStyle {
@@ -30,8 +33,9 @@ function getSquareStyle(center: Point, size: number): ViewStyle {
 function GoalOutline({ chart }: { chart: PathChart }): ReactElement | null {
   if (chart.view === 'space') {
     const { earth, goalRadius } = chart;
-    const isVisible = goalRadius !== null && goalRadius < CHART_UNITS.width;
-    return isVisible ? <Circle cx={earth.x} cy={earth.y} r={goalRadius} fill="none" {...GOAL_STROKE} /> : null;
+    return goalRadius === null ? null : (
+      <Circle cx={earth.x} cy={earth.y} r={goalRadius} fill="none" {...GOAL_STROKE} />
+    );
   }
   if (!chart.goalBand) return null;
   const { top, bottom } = chart.goalBand;
@@ -46,6 +50,12 @@ function GoalOutline({ chart }: { chart: PathChart }): ReactElement | null {
       {...GOAL_STROKE}
     />
   );
+}
+
+function GoalMoon({ chart }: { chart: PathChart }): ReactElement | null {
+  if (chart.view !== 'space' || chart.goalRadius === null) return null;
+  const center = getPolarPoint(chart.earth, chart.goalRadius, MOON_ANGLE);
+  return <Illustration asset="objects/moon" style={getSquareStyle(center, MOON_SIZE)} />;
 }
 
 /** The flight path in gold, the goal in green and the cargo at the highest point. */
@@ -81,6 +91,7 @@ export function PathPicture({ result: { flight, mission, design } }: { result: F
           strokeWidth={2.5}
         />
       </Svg>
+      {mission.goal.kind === 'apogee' && <GoalMoon chart={chart} />}
       <Illustration asset={CARGO_ASSETS[design.cargoId]} style={getSquareStyle(highestPoint, 1.6 * MARKER_RADIUS)} />
       <Text variant="caption" color="reading" allowFontScaling={false} style={styles.caption}>
         {messages.pathCaption}
