@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { WORLD_MESSAGES } from '../../src/features/surface-walk/worlds.messages';
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
@@ -35,4 +36,13 @@ captureScreen('walk-all-found', { ...getWalkLaunch('moon'), scenario: 'world-wal
   await saveScreenshot(page, 'walk-looking-up');
   await pressButton(page, 'Field guide');
   await pressButton(page, 'Apollo flag');
+});
+
+captureScreen('walk-load-failed', { route: 'Worlds' }, async (page) => {
+  const terrainRequest = new Promise<Route>((resolve) => void page.route(/terrain(\/|%2F)titan/, resolve));
+  await pressButton(page, 'Titan');
+  await page.getByText('Coming in to land').waitFor();
+  await saveScreenshot(page, 'walk-loading');
+  await (await terrainRequest).fulfill({ body: 'not an image' });
+  await page.getByText('We missed the landing').waitFor();
 });

@@ -3,7 +3,6 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Illustration } from '../../components/Illustration';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { Compass } from './components/Compass';
@@ -11,6 +10,8 @@ import { GuideSheet } from './components/GuideSheet';
 import { JumpButton } from './components/JumpButton';
 import { JumpComparison } from './components/JumpComparison';
 import { KeyboardControls } from './components/KeyboardControls';
+import { LoadFailure } from './components/LoadFailure';
+import { LoadingWorld } from './components/LoadingWorld';
 import { LookArea } from './components/LookArea';
 import { ObjectSheet } from './components/ObjectSheet';
 import { WalkHint } from './components/WalkHint';
@@ -20,10 +21,9 @@ import { WorldScene } from './scene/WorldScene';
 import { surfaceWalkMessages as messages } from './surface-walk.messages';
 import type { World } from './surface-walk.types';
 import { useSurfaceWalk } from './useSurfaceWalk';
-import { useWorldAssets, type WorldAssets } from './useWorldAssets';
+import { useWorldAssets } from './useWorldAssets';
+import type { WorldAssets } from './world-assets.service';
 import { getWorld } from './worlds.constants';
-
-const LOADING_GLOBE_SIZE = 180;
 
 function Walk({ world, assets }: { world: World; assets: WorldAssets }): ReactElement {
   const walk = useSurfaceWalk(world, assets.terrain);
@@ -72,23 +72,19 @@ function Walk({ world, assets }: { world: World; assets: WorldAssets }): ReactEl
   );
 }
 
+function WorldLoader({ world }: { world: World }): ReactElement {
+  const { assets, hasFailed, onRetry } = useWorldAssets(world);
+  if (hasFailed) return <LoadFailure world={world} onRetry={onRetry} />;
+  return assets ? <Walk world={world} assets={assets} /> : <LoadingWorld world={world} />;
+}
+
 export function SurfaceWalkScreen({ route, navigation }: ScreenProps<'SurfaceWalk'>): ReactElement {
-  const world = getWorld(route.params.worldId);
-  const assets = useWorldAssets(world);
+  const { worldId } = route.params;
 
   // The iOS back swipe would take over a drag to the right, on the scene or on the pad.
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  if (assets) return <Walk world={world} assets={assets} />;
-  return (
-    <SceneScreen
-      renderScene={() => (
-        <Stack isFlexible align="center" justify="center">
-          <Illustration asset={`objects/${world.id}`} size={LOADING_GLOBE_SIZE} />
-        </Stack>
-      )}
-    />
-  );
+  return <WorldLoader key={worldId} world={getWorld(worldId)} />;
 }
 
 const styles = StyleSheet.create({

@@ -41,8 +41,9 @@ export const surfaceWalkMessages = {
     'Tap the compass to travel one step at a time. On a keyboard, walk with the arrows or W, A, S and D, look up and down with E and Q, and jump with the space bar.',
   illustrationNote:
     'This is an illustration and is not to scale. The real places are far apart, and the Sun and planets are drawn larger.',
-  close: 'Close',
   keepWalking: 'Keep walking',
   anotherWorld: 'Pick another world',
-  loadFailed: 'This world didn’t load. Go back and try again.',
+  loading: 'Coming in to land',
+  loadFailedTitle: 'We missed the landing',
+  loadFailedText: 'This world didn’t load. Everything you found is still saved.',
 };

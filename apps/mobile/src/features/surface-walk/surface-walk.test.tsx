@@ -8,12 +8,15 @@ import { TERRAIN_SHADER_SOURCE } from './scene/terrain-shader.constants';
 const LEVEL_TERRAIN_IMAGE = { readPixels: () => new Uint8Array(256 * 256 * 4) };
 const WALK_TO_ROVER_MS = 3000;
 
-beforeAll(() => {
-  jest.spyOn(jest.requireMock('@shopify/react-native-skia'), 'useImage').mockReturnValue(LEVEL_TERRAIN_IMAGE);
+let loadData;
+
+beforeEach(() => {
+  loadData = jest.spyOn(jest.requireMock('@shopify/react-native-skia'), 'loadData');
+  loadData.mockResolvedValue(LEVEL_TERRAIN_IMAGE);
 });
 
-function renderMars() {
-  return renderApp({ route: 'SurfaceWalk', params: { worldId: 'mars' } });
+function renderMars(setup) {
+  return renderApp({ route: 'SurfaceWalk', params: { worldId: 'mars' }, ...setup });
 }
 
 async function holdKey({ hardwareKeyboard }, code) {
@@ -33,7 +36,32 @@ test.each([
   expect(Skia.RuntimeEffect.Make(source)).not.toBeNull();
 });
 
+describe('a world that fails to load', () => {
+  test('an image that cannot be decoded shows the failure', async () => {
+    loadData.mockResolvedValueOnce(null);
+
+    await renderMars();
+
+    expect(screen.getByText('We missed the landing')).toBeOnTheScreen();
+  });
+
+  test('trying again after a failed read starts the walk', async () => {
+    loadData.mockRejectedValueOnce(new Error('Read failed'));
+    await renderMars();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'Jump' })).toBeOnTheScreen();
+  });
+});
+
 describe('a walk on Mars', () => {
+  test('a profile that reads automatically hears the name of the world', async () => {
+    const { services } = await renderMars({ scenario: 'auto-read' });
+
+    expect(services.speechSynthesizer.spokenTexts.at(-1)).toMatch(/^Mars/);
+  });
+
   test('a visit counts toward the achievements', async () => {
     const { getSavedProgress } = await renderMars();
 

@@ -4,6 +4,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useIsScreenActive } from '../../platform/useIsScreenActive';
 import { useRecordDiscovery } from '../progress/useRecordActivity';
+import { useReadAloud } from '../read-aloud/useReadAloud';
 import { formatLength } from '../settings/units.rules';
 import { usePreferences } from '../settings/usePreferences';
 import { findReachedObject, getGroundDistance, takeGuidedStep } from './compass.rules';
@@ -64,6 +65,7 @@ export function useSurfaceWalk(world: World, terrain: Terrain): SurfaceWalk {
   }
 
   useEffect(() => recordWorld(world.id), [recordWorld, world.id]);
+  useReadAloud([world.name, world.tagline]);
   useAnnouncement(stepReport);
   useAnimatedReaction(
     () => findReachedObject(walker.get(), missingObjects),

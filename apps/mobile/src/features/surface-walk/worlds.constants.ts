@@ -71,7 +71,7 @@ export const WORLDS: World[] = [
     ...WORLD_MESSAGES.io,
     lessonId: 'amazing-moons',
     gravity: 1.8,
-    temperatureCelsius: -130,
+    temperatureCelsius: -145,
     sunDistanceAu: 5.2,
     liquidLevel: LAKE_LEVEL,
     objects: [

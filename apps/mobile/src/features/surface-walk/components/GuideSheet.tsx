@@ -1,9 +1,10 @@
 import { Callout, colors, ListRow, Sheet, StatRow, Text } from '@orbitling/ui';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
+import { commonMessages } from '../../../components/common.messages';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink, RowThumbnail } from '../../../components/LessonLink';
-import { StoryRow } from '../../../components/scene/StoryRow';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatTemperature } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -36,10 +37,13 @@ export function GuideSheet({ world, target, onSelectObject, onClose }: GuideShee
   }
 
   return (
-    <Sheet title={world.name} closeLabel={messages.close} onClose={onClose}>
-      <StoryRow readAloud={readAloud} align="flex-start">
-        <Text color="reading">{description}</Text>
-      </StoryRow>
+    <Sheet
+      title={world.name}
+      closeLabel={commonMessages.close}
+      onClose={onClose}
+      headerAction={<ReadAloudButton readAloud={readAloud} />}
+    >
+      <Text color="reading">{description}</Text>
       <StatRow stats={stats} />
       <Text variant="heading" role="heading">
         {messages.thingsToFind}

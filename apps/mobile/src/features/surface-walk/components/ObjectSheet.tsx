@@ -2,9 +2,10 @@ import { Button, radii, Sheet, spacing, Text, useAnnouncement, useLayout } from 
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonMessages } from '../../../components/common.messages';
 import { Illustration } from '../../../components/Illustration';
-import { StoryRow } from '../../../components/scene/StoryRow';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { SCENERY } from '../scene/scenery.constants';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
@@ -31,7 +32,13 @@ export function ObjectSheet({ world, object, onClose }: ObjectSheetProps): React
   );
 
   return (
-    <Sheet title={object.name} closeLabel={messages.close} onClose={onClose} footer={footer}>
+    <Sheet
+      title={object.name}
+      closeLabel={commonMessages.close}
+      onClose={onClose}
+      headerAction={<ReadAloudButton readAloud={readAloud} />}
+      footer={footer}
+    >
       <LinearGradient colors={[skyColors.zenith, skyColors.horizon]} style={styles.picture}>
         <View style={[styles.ground, { backgroundColor: groundColors.lowland }]} />
         <Illustration asset={object.imageAsset} size={isCompact ? 130 : 210} />
@@ -39,11 +46,9 @@ export function ObjectSheet({ world, object, onClose }: ObjectSheetProps): React
           <FoundStars world={world} />
         </FloatingLabel>
       </LinearGradient>
-      <StoryRow readAloud={readAloud} align="flex-start">
-        <Text variant={isCompact ? 'body' : 'reading'} color="reading">
-          {object.fact}
-        </Text>
-      </StoryRow>
+      <Text variant={isCompact ? 'body' : 'reading'} color="reading">
+        {object.fact}
+      </Text>
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { recordPicture } from '../../../components/scene/picture-recording';
 import { compileShader, drawWithShader } from '../../../components/scene/shader-drawing';
 import type { World } from '../surface-walk.types';
-import type { WorldAssets } from '../useWorldAssets';
+import type { WorldAssets } from '../world-assets.service';
 import type { Camera } from './camera.rules';
 import { SCENERY } from './scenery.constants';
 import { TERRAIN_SHADER_SOURCE } from './terrain-shader.constants';

@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import type { SurfaceObject, Walker, World } from '../surface-walk.types';
-import type { WorldAssets } from '../useWorldAssets';
+import type { WorldAssets } from '../world-assets.service';
 import { getCamera, getRenderScale } from './camera.rules';
 import { SkyLayer } from './SkyLayer';
 import { TargetMarker } from './TargetMarker';
