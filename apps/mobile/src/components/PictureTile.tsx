@@ -1,12 +1,19 @@
-import { PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { colors, PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Illustration } from './Illustration';
 
-type PictureTileProps = { asset: string; title: string; detail?: string; onPress: () => void };
+type PictureTileProps = {
+  asset: string;
+  title: string;
+  detail?: string;
+  /** Floats over the picture's top left corner. */
+  badge?: ReactNode;
+  onPress: () => void;
+};
 
 /** A cell of a `Grid`: a picture over a title. */
-export function PictureTile({ asset, title, detail, onPress }: PictureTileProps): ReactElement {
+export function PictureTile({ asset, title, detail, badge, onPress }: PictureTileProps): ReactElement {
   return (
     <PressableSurface onPress={onPress} style={styles.tile}>
       <Illustration asset={asset} aspectRatio={1.5} />
@@ -18,11 +25,21 @@ export function PictureTile({ asset, title, detail, onPress }: PictureTileProps)
           </Text>
         )}
       </Stack>
+      {badge && <View style={styles.badge}>{badge}</View>}
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: radii.card, overflow: 'hidden' },
+  badge: {
+    position: 'absolute',
+    top: spacing.x2,
+    left: spacing.x2,
+    paddingHorizontal: spacing.x2,
+    paddingVertical: spacing.x1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background.label,
+  },
   caption: { paddingLeft: spacing.x3, paddingRight: spacing.x0_5, paddingTop: spacing.x2, paddingBottom: spacing.x3 },
 });
