@@ -11,7 +11,7 @@ export const certificateMessages = {
   passed: 'Passed',
   score: formatScore,
   passDetail: (score: number, xpEarned: number): string =>
-    `${formatScore(score)}${xpEarned > 0 ? ` · ${formatXpEarned(xpEarned)}` : ''}`,
+    `${formatScore(score)}${xpEarned > 0 ? ` · ${formatXpEarned(xpEarned).replace(' ', '\u00A0')}` : ''}`,
   earnedOn: (date: string): string => `Earned on ${date}`,
   academy: 'ORBITLING SPACE ACADEMY',
   heading: 'Certificate of Discovery',

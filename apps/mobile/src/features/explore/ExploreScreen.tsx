@@ -13,12 +13,13 @@ import { getModuleDetail } from './explore.rules';
 export function ExploreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { discoveries } = useProgress();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isLargeText } = useLayout();
   const columnCount = useTileColumnCount();
-  const gridModules = isLandscape ? [FEATURED_MODULE, ...GRID_MODULES] : GRID_MODULES;
+  const hasFeaturedTile = !isLandscape && !isLargeText;
+  const gridModules = hasFeaturedTile ? GRID_MODULES : [FEATURED_MODULE, ...GRID_MODULES];
   return (
     <Screen width="page" header={<ScreenHeader kind="tab" title={messages.title} />}>
-      {!isLandscape && (
+      {hasFeaturedTile && (
         <FeaturedTile module={FEATURED_MODULE} onPress={() => navigation.navigate(FEATURED_MODULE.route)} />
       )}
       <Grid columnCount={columnCount}>

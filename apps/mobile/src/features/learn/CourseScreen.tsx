@@ -16,7 +16,7 @@ import { useCourse } from './useCourse';
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   const model = useCourse(route.params.courseId);
-  const { isWide, isCompact } = useLayout();
+  const { isLandscape, isCompact } = useLayout();
   const { course, bestScore } = model;
   const nextLesson = model.lessons.find(({ isRead }) => !isRead);
   const examButton = (
@@ -33,7 +33,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
     </Text>
   );
   const overview = (
-    <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isWide ? 1.1 : 2.1} />}>
+    <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isLandscape ? 1.1 : 2.1} />}>
       <Row>
         <Illustration asset={`patches/${course.id}`} size={56} />
         <Stack gap="x0_5" isFlexible>
@@ -64,7 +64,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
         )
       }
     >
-      <Columns leading={overview}>
+      <Columns isLandscapeOnly leading={overview}>
         <SectionTitle>{messages.lessons}</SectionTitle>
         {model.lessons.map((lesson) => (
           <LessonRow

@@ -1,5 +1,5 @@
 import { COURSES, getGlossary } from '@orbitling/content';
-import { Chip, ListGroup, ListRow, Screen, SectionTitle, useLayout } from '@orbitling/ui';
+import { Chip, Grid, ListGroup, ListRow, Screen, SectionTitle, useLayout } from '@orbitling/ui';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import type { ReactElement } from 'react';
@@ -12,7 +12,7 @@ import { useLearn } from './useLearn';
 
 export function LearnScreen(): ReactElement {
   const model = useLearn();
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   return (
     <Screen
       width="page"
@@ -27,16 +27,18 @@ export function LearnScreen(): ReactElement {
         </ScreenHeader>
       }
     >
-      <Columns leading={<NextStepCard aspectRatio={isWide ? 1 : undefined} />}>
+      <Columns isLandscapeOnly leading={<NextStepCard aspectRatio={isLandscape ? 1 : undefined} />}>
         <SectionTitle>{messages.courses}</SectionTitle>
-        {model.courses.map(({ course, progress }) => (
-          <CourseRow
-            key={course.id}
-            course={course}
-            progress={progress}
-            onPress={() => model.onOpenCourse(course.id)}
-          />
-        ))}
+        <Grid columnCount={isWide && !isLandscape ? 2 : 1}>
+          {model.courses.map(({ course, progress }) => (
+            <CourseRow
+              key={course.id}
+              course={course}
+              progress={progress}
+              onPress={() => model.onOpenCourse(course.id)}
+            />
+          ))}
+        </Grid>
         <ListGroup>
           <ListRow
             icon={BookOpenTextIcon}

@@ -28,7 +28,7 @@ export function QuestionView({
   readAloud,
   onSelect,
 }: QuestionViewProps): ReactElement {
-  const { isLandscape, isCompact, isLargeText } = useLayout();
+  const { isWide, isLandscape, isCompact, isLargeText } = useLayout();
   const { prompt, choices, choiceImageAssets, correctIndex } = getQuestion(item.questionId);
   useAnnouncement(prompt);
 
@@ -41,7 +41,7 @@ export function QuestionView({
   }
 
   return (
-    <Entrance style={isLandscape ? styles.columns : styles.column}>
+    <Entrance style={isLandscape ? styles.columns : [styles.column, isWide && styles.centered]}>
       <Stack isFlexible={isLandscape}>
         {banner}
         {imageAsset !== undefined && !isCompact && (
@@ -76,6 +76,7 @@ export function QuestionView({
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', gap: spacing.x3, width: '100%', maxWidth: sizes.column },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   columns: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.x10 },
   picture: { borderRadius: radii.card },
 });
