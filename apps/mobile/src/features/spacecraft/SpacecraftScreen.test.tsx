@@ -18,6 +18,24 @@ test('offline with no cache, the station asks for a connection', async () => {
   expect(screen.getByText('Connect to the internet to see live data.')).toBeOnTheScreen();
 });
 
+test('a cached position is not called the current one', async () => {
+  await renderApp({ scenario: 'cached-feeds', route: 'Spacecraft', options: { network: 'offline' } });
+
+  expect(screen.getByRole('heading', { name: /^Last seen over/ })).toBeOnTheScreen();
+});
+
+test('reading aloud goes on when the station reaches another region', async () => {
+  const { services } = await renderApp({ route: 'Spacecraft', now: '2027-01-08T10:30' });
+  const { children: initialTitle } = screen.getByRole('heading', { name: /^Over/ }).props;
+  await pressButton('Read aloud');
+  services.options.setState({ station: 'fixed' });
+
+  await advanceTime(6000);
+
+  expect(screen.queryByText(initialTitle)).toBeNull();
+  expect(services.speechSynthesizer.isSpeaking()).toBe(true);
+});
+
 test('the station is not requested while the probes are shown', async () => {
   const { services } = await openProbes();
 

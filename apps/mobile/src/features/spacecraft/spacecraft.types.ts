@@ -15,8 +15,6 @@ export type Probe = {
   story: string;
   imageAsset: string;
   lessonId: string;
-  /** Turns the map pin clockwise from the direction away from the Sun, so that neighbors stay apart. */
-  pinTurnDegrees: number;
   /** In order of date, from the launch. */
   milestones: Milestone[];
 };

@@ -2,23 +2,16 @@ import { colors } from '@orbitling/ui';
 import { Circle, Group, Oval, RadialGradient, type SkFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
-import { CanvasLabel } from '../../../components/scene/CanvasLabel';
 import { Sprite } from '../../../components/scene/Sprite';
-import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
-import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 import { getRangeFraction } from '../../../platform/interpolation.rules';
-import { getPolarPoint, ORIGIN } from '../../../platform/point.rules';
+import { ORIGIN } from '../../../platform/point.rules';
 import type { MapLayout } from './map-layout.rules';
-import { MAP_UNITS_PER_AU } from './map-projection.rules';
+import { MapLabel } from './MapLabel';
 import { probeMapMessages as messages } from './probe-map.messages';
 import type { MapBody } from './probe-map.types';
 
-/** Both Voyagers crossed the heliopause near 120 au. */
-const HELIOSPHERE_RADIUS = 120 * MAP_UNITS_PER_AU;
 const HELIOSPHERE_COLORS = ['#9B7BFF00', '#7B8CFF24', '#6FC4FF59', '#6FC4FF00'];
 const HELIOSPHERE_STOPS = [0.2, 0.75, 0.98, 1];
-const HELIOSPHERE_LABEL_DIRECTION = -135 * RADIANS_PER_DEGREE;
 const SUN_GLOW_COLORS = ['#FFB03DA0', '#FF8A3D28', '#FF8A3D00'];
 const ORBIT_OPACITY = 0.3;
 /** In points. A larger orbit is far outside the scene, or looks like a straight line. */
@@ -29,17 +22,15 @@ type BodyProps = LayoutProps & { body: MapBody; index: number };
 
 export function Heliosphere({ layout, font }: LayoutProps & { font: SkFont | null }): ReactElement {
   const center = useDerivedValue(() => ({ x: layout.get().sun.x, y: layout.get().sun.y }));
-  const radius = useDerivedValue(() => HELIOSPHERE_RADIUS * layout.get().scale);
+  const radius = useDerivedValue(() => layout.get().heliosphere.radius);
   const opacity = useDerivedValue(() => (radius.get() < MAX_ORBIT_RADIUS ? 1 : 0));
-  const labelPoint = useDerivedValue(() => getPolarPoint(center.get(), radius.get(), HELIOSPHERE_LABEL_DIRECTION));
+  const labelCenter = useDerivedValue(() => layout.get().heliosphere.label);
   return (
     <Group opacity={opacity}>
       <Circle c={center} r={radius}>
         <RadialGradient c={center} r={radius} colors={HELIOSPHERE_COLORS} positions={HELIOSPHERE_STOPS} />
       </Circle>
-      <TranslatedGroup point={labelPoint}>
-        <CanvasLabel text={messages.heliosphere} font={font} top={-LABEL_HEIGHT / 2} />
-      </TranslatedGroup>
+      <MapLabel text={messages.heliosphere} center={labelCenter} font={font} />
     </Group>
   );
 }
@@ -82,21 +73,18 @@ export function BodyOrbit({ layout, body, index }: BodyProps): ReactElement {
 
 export function BodyMarker({ layout, body, index, font }: BodyProps & { font: SkFont | null }): ReactElement {
   const { id, name, size } = body;
-  const bodyLayout = useDerivedValue(() => layout.get().bodies[index]);
-  const scale = useDerivedValue(() => bodyLayout.get()?.scale ?? 1);
-  const point = useDerivedValue(() => bodyLayout.get() ?? ORIGIN);
-  const pictureTransform = useDerivedValue(() => [{ scale: scale.get() }]);
-  const labelTransform = useDerivedValue(() => [{ translateY: (size * scale.get()) / 2 }]);
-  const opacity = useDerivedValue((): number => (bodyLayout.get()?.isVisible ? 1 : 0));
-  const labelOpacity = useDerivedValue(() => (bodyLayout.get()?.hasLabel ? 1 : 0));
+  const transform = useDerivedValue(() => {
+    const { x = 0, y = 0, scale = 1 } = layout.get().bodies[index] ?? {};
+    return [{ translateX: x }, { translateY: y }, { scale }];
+  });
+  const opacity = useDerivedValue(() => (layout.get().bodies[index]?.isVisible ? 1 : 0));
+  const labelCenter = useDerivedValue(() => layout.get().bodies[index]?.label ?? null);
   return (
-    <TranslatedGroup point={point} opacity={opacity}>
-      <Group transform={pictureTransform}>
+    <>
+      <Group transform={transform} opacity={opacity}>
         <Sprite asset={`objects/${id}`} width={size} />
       </Group>
-      <Group transform={labelTransform} opacity={labelOpacity}>
-        <CanvasLabel text={name} font={font} top={0} />
-      </Group>
-    </TranslatedGroup>
+      <MapLabel text={name} center={labelCenter} font={font} />
+    </>
   );
 }

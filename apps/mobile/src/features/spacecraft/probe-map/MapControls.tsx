@@ -6,7 +6,7 @@ import { PlayPauseButton } from '../../../components/scene/PlayPauseButton';
 import { StepScrubber } from '../../../components/scene/StepScrubber';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
-import { MAX_ZOOM, MIN_ZOOM } from './camera.rules';
+import { getCameraRadius, MAX_ZOOM, MIN_ZOOM } from './camera.rules';
 import { KILOMETERS_PER_MAP_UNIT } from './map-projection.rules';
 import { probeMapMessages as messages } from './probe-map.messages';
 import type { Journey } from './probe-map.types';
@@ -17,16 +17,16 @@ export function ZoomControls({ zoom, onStepZoom }: Pick<ProbeMap, 'zoom' | 'onSt
   const { unitSystem } = usePreferences();
 
   function formatZoom(value: number): string {
-    return messages.mapWidth(formatDistance(2 * Math.exp(value) * KILOMETERS_PER_MAP_UNIT, unitSystem));
+    return messages.mapWidth(formatDistance(2 * getCameraRadius(value) * KILOMETERS_PER_MAP_UNIT, unitSystem));
   }
 
   return (
     <Row>
-      <IconButton icon={MagnifyingGlassPlusIcon} label={messages.zoomIn} onPress={() => onStepZoom(-1)} />
+      <IconButton icon={MagnifyingGlassMinusIcon} label={messages.zoomOut} onPress={() => onStepZoom(-1)} />
       <Stack isFlexible>
         <Slider label={messages.zoom} value={zoom} minimum={MIN_ZOOM} maximum={MAX_ZOOM} formatValue={formatZoom} />
       </Stack>
-      <IconButton icon={MagnifyingGlassMinusIcon} label={messages.zoomOut} onPress={() => onStepZoom(1)} />
+      <IconButton icon={MagnifyingGlassPlusIcon} label={messages.zoomIn} onPress={() => onStepZoom(1)} />
     </Row>
   );
 }

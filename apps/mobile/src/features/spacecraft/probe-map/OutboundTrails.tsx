@@ -1,6 +1,6 @@
 import { colors } from '@orbitling/ui';
 import { Group, Path, Skia } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { getRangeFraction } from '../../../platform/interpolation.rules';
 import { PROBES } from '../probes.repository';
@@ -15,11 +15,10 @@ const TRAIL_OPACITY = 0.55;
 /** Points per map unit. The trails fade out before they would clutter the inner planets. */
 const FADE_SCALES = { hidden: 0.12, shown: 0.04 };
 
-/** The paths so far of the probes that are leaving the Solar System. */
+/** The paths so far of the probes that are leaving the Solar System. They grow too slowly to follow `now`. */
 export function OutboundTrails({ layout, now }: { layout: DerivedValue<MapLayout>; now: Date }): ReactElement {
-  const paths = useMemo(
-    () => OUTBOUND_PROBES.map((probe) => Skia.Path.Polygon(createJourney(probe, now).samples, false)),
-    [now],
+  const [paths] = useState(() =>
+    OUTBOUND_PROBES.map((probe) => Skia.Path.Polygon(createJourney(probe, now).samples, false)),
   );
   const transform = useDerivedValue(() => {
     const { sun, scale } = layout.get();

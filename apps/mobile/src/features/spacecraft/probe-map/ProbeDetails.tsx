@@ -16,15 +16,15 @@ type ProbeDetailsProps = Pick<ProbeMap, 'onSelectProbe' | 'onSelectStop'> & { jo
 
 export function ProbeDetails({ journey, onSelectProbe, onSelectStop }: ProbeDetailsProps): ReactElement {
   const { probe, stops } = journey;
-  const { isLargeText } = useLayout();
-  const readAloud = useReadAloud([probe.name, probe.story]);
+  const { isCompact } = useLayout();
+  const readAloud = useReadAloud([probe.name, probe.tagline, probe.story]);
   const nextProbe = PROBES[(PROBES.indexOf(probe) + 1) % PROBES.length] ?? null;
   useAnnouncement(probe.name);
 
   const summary = (
     <>
       <Row>
-        {!isLargeText && <Illustration asset={probe.imageAsset} size={68} />}
+        {!isCompact && <Illustration asset={probe.imageAsset} size={68} />}
         <Stack isFlexible>
           <PanelHeading title={probe.name} detail={probe.tagline} readAloud={readAloud} />
         </Stack>

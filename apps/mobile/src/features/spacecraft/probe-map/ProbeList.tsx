@@ -1,9 +1,10 @@
-import { Grid, ListRow, Pill, useLayout } from '@orbitling/ui';
+import { Grid, ListRow, Pill, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useProgress } from '../../progress/useProgress';
+import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
 import { PROBES } from '../probes.repository';
@@ -15,6 +16,8 @@ export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Prob
   const { isWide, isLandscape } = useLayout();
   const { unitSystem } = usePreferences();
   const visitedIds = useProgress().discoveries.probes ?? [];
+  const title = messages.title(PROBES.length);
+  const readAloud = useReadAloud([title, messages.introduction], { isRequestOnly: true });
 
   const rows = PROBES.map((probe) => {
     const reading = getProbeReading(probe.id, now);
@@ -35,8 +38,11 @@ export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Prob
 
   return (
     <>
-      <PanelHeading title={messages.title(PROBES.length)} detail={messages.note} />
+      <PanelHeading title={title} detail={messages.introduction} readAloud={readAloud} />
       <FlushListGroup>{isWide && !isLandscape ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
+      <Text variant="caption" color="muted">
+        {messages.note}
+      </Text>
     </>
   );
 }

@@ -9,11 +9,11 @@ import { findTappedMarkerIndex } from '../../../components/scene/hit-test.rules'
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { StarBackdrop } from '../../../components/scene/StarBackdrop';
 import { StatusBarScrim } from '../../../components/scene/StatusBarScrim';
-import { useSceneDisc } from '../../../components/scene/useSceneDisc';
 import { clampValue } from '../../../platform/interpolation.rules';
 import { PROBES } from '../probes.repository';
 import { MAX_ZOOM, MIN_ZOOM } from './camera.rules';
-import { JOURNEY_PIN_DIRECTION, JourneyPin, JourneyTrail } from './JourneyDrawing';
+import { JourneyPin } from './JourneyPin';
+import { JourneyTrail } from './JourneyTrail';
 import { layOutMap } from './map-layout.rules';
 import { BodyMarker, BodyOrbit, Heliosphere, Sun } from './MapBodies';
 import { OutboundTrails } from './OutboundTrails';
@@ -21,11 +21,12 @@ import { getProbePins } from './pins.rules';
 import { probeMapMessages as messages } from './probe-map.messages';
 import { ProbePin } from './ProbePin';
 import { ScaleBar } from './ScaleBar';
+import { useMapViewport } from './useMapViewport';
 import type { ProbeMap } from './useProbeMap';
 
 export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactElement {
   const { now, model, journey, frame, replay, zoom, camera, onSelectProbe } = map;
-  const disc = useSceneDisc(size);
+  const viewport = useMapViewport(size);
   const font = useLabelFont();
   const playFeedback = useFeedback();
   const probePins = useMemo(() => getProbePins(PROBES, now), [now]);
@@ -33,10 +34,9 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
   const nowMs = now.getTime();
 
   const layout = useDerivedValue(() => {
-    const journeyFrame = frame.get();
-    if (!journeyFrame) return layOutMap(model, { camera: camera.get(), disc, timeMs: nowMs, pins });
-    const { x, y, timeMs } = journeyFrame;
-    return layOutMap(model, { camera: camera.get(), disc, timeMs, pins: [{ x, y, direction: JOURNEY_PIN_DIRECTION }] });
+    const journeyPoint = frame.get();
+    const content = journeyPoint ? { timeMs: journeyPoint.timeMs, pins: [], journeyPoint } : { timeMs: nowMs, pins };
+    return layOutMap(model, { camera: camera.get(), viewport, ...content });
   });
 
   function selectPin(index: number): void {
@@ -48,7 +48,7 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
 
   const pinch = Gesture.Pinch()
     .enabled(!journey)
-    .onChange(({ scaleChange }) => zoom.set(clampValue(zoom.get() - Math.log(scaleChange), MIN_ZOOM, MAX_ZOOM)));
+    .onChange(({ scaleChange }) => zoom.set(clampValue(zoom.get() + Math.log(scaleChange), MIN_ZOOM, MAX_ZOOM)));
   const tap = Gesture.Tap()
     .enabled(!journey)
     .onEnd(({ x, y }) => scheduleOnRN(selectPin, findTappedMarkerIndex(layout.get().pins, { x, y })));
@@ -57,7 +57,7 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
     <GestureArea gesture={Gesture.Race(pinch, tap)}>
       <SceneCanvas description={journey ? messages.journeyScene(journey.probe.name) : messages.overviewScene}>
         <StarBackdrop {...size} />
-        <Heliosphere layout={layout} font={journey ? null : font} />
+        <Heliosphere layout={layout} font={font} />
         {model.bodies.map((body, index) => (
           <BodyOrbit key={body.id} layout={layout} body={body} index={index} />
         ))}
@@ -75,24 +75,18 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
             journey={journey}
             layout={layout}
             position={replay.position}
-            sceneWidth={size.width}
+            frame={frame}
+            bounds={viewport.bounds}
             font={font}
           />
         ) : (
-          probePins.map(({ probe, pin }, index) => (
-            <ProbePin
-              key={probe.id}
-              layout={layout}
-              index={index}
-              probe={probe}
-              direction={pin.direction}
-              font={font}
-            />
+          probePins.map(({ probe }, index) => (
+            <ProbePin key={probe.id} layout={layout} index={index} probe={probe} font={font} />
           ))
         )}
         <StatusBarScrim width={size.width} />
       </SceneCanvas>
-      <ScaleBar layout={layout} />
+      <ScaleBar layout={layout} box={viewport.scaleBar} />
     </GestureArea>
   );
 }

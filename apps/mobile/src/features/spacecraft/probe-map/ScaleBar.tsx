@@ -1,8 +1,8 @@
 import { AnimatedText, colors, radii, spacing } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
+import type { Box } from '../../../components/scene/box.rules';
 import { formatDistance } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
 import type { MapLayout } from './map-layout.rules';
@@ -10,24 +10,15 @@ import { KILOMETERS_PER_MAP_UNIT } from './map-projection.rules';
 import { probeMapMessages as messages } from './probe-map.messages';
 
 const BAR_WIDTH = 60;
-const TEXT_WIDTH = 96;
 
-export function ScaleBar({ layout }: { layout: DerivedValue<MapLayout> }): ReactElement {
+export function ScaleBar({ layout, box }: { layout: DerivedValue<MapLayout>; box: Box }): ReactElement {
   const { unitSystem } = usePreferences();
-  const { fontScale } = useWindowDimensions();
-  const top = useSceneTopInset() + spacing.x4;
   const text = useDerivedValue(() =>
     formatDistance(Number(((BAR_WIDTH / layout.get().scale) * KILOMETERS_PER_MAP_UNIT).toPrecision(2)), unitSystem),
   );
   return (
-    <View style={[styles.scale, { top }]}>
-      <AnimatedText
-        text={text}
-        label={messages.scaleBar}
-        variant="caption"
-        color="muted"
-        style={{ width: TEXT_WIDTH * Math.min(fontScale, 2) }}
-      />
+    <View style={[styles.scale, { top: box.y - box.height / 2, left: box.x - box.width / 2, width: box.width }]}>
+      <AnimatedText text={text} label={messages.scaleBar} variant="caption" color="muted" />
       <View style={styles.bar} />
     </View>
   );
@@ -36,7 +27,6 @@ export function ScaleBar({ layout }: { layout: DerivedValue<MapLayout> }): React
 const styles = StyleSheet.create({
   scale: {
     position: 'absolute',
-    left: spacing.screenEdge,
     padding: spacing.x1_5,
     paddingTop: spacing.x0_5,
     borderRadius: radii.small,

@@ -2,18 +2,25 @@ import { interpolateValue } from '../../../platform/interpolation.rules';
 import type { Point } from '../../../platform/point.rules';
 import type { MapCamera } from './probe-map.types';
 
-/**
- * A zoom is the natural logarithm of the camera's radius. The levels frame the Moon, Webb, Mars, Jupiter, Pluto and
- * Voyager 1.
- */
-export const MIN_ZOOM = Math.log(0.5);
-export const INITIAL_ZOOM = Math.log(33_000);
-export const MAX_ZOOM = Math.log(48_000);
-const ZOOM_LEVELS = [MIN_ZOOM, Math.log(2.6), Math.log(270), Math.log(950), Math.log(6500), INITIAL_ZOOM, MAX_ZOOM];
+/** A zoom grows as the view closes in. It is the negative natural logarithm of the camera's radius. */
+function toZoom(cameraRadius: number): number {
+  return -Math.log(cameraRadius);
+}
+
+export function getCameraRadius(zoom: number): number {
+  'worklet';
+  return Math.exp(-zoom);
+}
+
+export const MIN_ZOOM = toZoom(48_000);
+export const INITIAL_ZOOM = toZoom(33_000);
+export const MAX_ZOOM = toZoom(0.5);
+/** After the first two, the levels frame New Horizons, Jupiter, Mars, Webb and the Moon. */
+const ZOOM_LEVELS = [MIN_ZOOM, INITIAL_ZOOM, ...[12_000, 950, 270, 2.6].map(toZoom), MAX_ZOOM];
 const ZOOM_TOLERANCE = 0.1;
 const SUN_CENTERED_RADIUS = 250;
 
-/** The next level beyond `zoom`. `direction` is 1 to zoom out and −1 to zoom in. */
+/** The next level beyond `zoom`. `direction` is 1 to zoom in and −1 to zoom out. */
 export function getNextZoom(zoom: number, direction: 1 | -1): number {
   const levels = ZOOM_LEVELS.filter((level) => (level - zoom) * direction > ZOOM_TOLERANCE);
   return direction === 1 ? Math.min(MAX_ZOOM, ...levels) : Math.max(MIN_ZOOM, ...levels);
@@ -22,7 +29,7 @@ export function getNextZoom(zoom: number, direction: 1 | -1): number {
 /** Centered on Earth when close, and on the Sun once Earth's whole orbit fits. */
 export function getOverviewCamera(zoom: number, earth: Point): MapCamera {
   'worklet';
-  const radius = Math.exp(zoom);
+  const radius = getCameraRadius(zoom);
   const earthWeight = Math.max(0, 1 - (radius / SUN_CENTERED_RADIUS) ** 2);
   return { x: earth.x * earthWeight, y: earth.y * earthWeight, radius };
 }

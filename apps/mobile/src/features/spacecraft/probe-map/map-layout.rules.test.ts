@@ -1,30 +1,37 @@
+import { areBoxesOverlapping } from '../../../components/scene/box.rules';
 import { PROBES } from '../probes.repository';
 import { getNextZoom, getOverviewCamera, INITIAL_ZOOM, MAX_ZOOM, MIN_ZOOM } from './camera.rules';
 import { layOutMap } from './map-layout.rules';
 import { createMapModel } from './map-model.rules';
 import { getBodyPoint } from './map-projection.rules';
 import { getProbePins } from './pins.rules';
+import { BADGE_RADIUS, getSquareBox } from './placement.rules';
 
 const NOW = new Date('2027-01-08T10:00Z');
 const MODEL = createMapModel(NOW);
-const DISC = { centerX: 0, centerY: 0, radius: 160 };
+const VIEWPORT = {
+  bounds: { x: 0, y: 0, width: 380, height: 340 },
+  radius: 160,
+  scaleBar: { x: -120, y: -145, width: 108, height: 32 },
+};
+const INNER_PLANETS_ZOOM = -5.6;
 
-function layOutOverview(zoom, now = NOW, probes = PROBES) {
+function layOutOverview(zoom, now = NOW) {
   const camera = getOverviewCamera(zoom, getBodyPoint(MODEL.ephemeris, 'earth', now.getTime()));
-  const pins = getProbePins(probes, now).map(({ pin }) => pin);
-  return layOutMap(MODEL, { camera, disc: DISC, timeMs: now.getTime(), pins });
+  const pins = getProbePins(PROBES, now).map(({ pin }) => pin);
+  return layOutMap(MODEL, { camera, viewport: VIEWPORT, timeMs: now.getTime(), pins });
 }
 
 test('the closest zoom is centered on Earth', () => {
-  const [earth] = layOutOverview(MIN_ZOOM).bodies;
+  const [earth] = layOutOverview(MAX_ZOOM).bodies;
 
   expect(Math.hypot(earth.x, earth.y)).toBeLessThan(1);
 });
 
 test('the widest zoom holds Voyager 1 until the end of its table', () => {
-  const [{ anchor }] = layOutOverview(MAX_ZOOM, new Date('2049-11-01')).pins;
+  const [{ anchor }] = layOutOverview(MIN_ZOOM, new Date('2049-11-01')).pins;
 
-  expect(Math.hypot(anchor.x, anchor.y)).toBeLessThan(DISC.radius);
+  expect(Math.hypot(anchor.x, anchor.y)).toBeLessThan(VIEWPORT.radius);
 });
 
 test('the initial zoom shows the pins of the five probes that are leaving the Solar System', () => {
@@ -35,10 +42,16 @@ test('the initial zoom shows the pins of the five probes that are leaving the So
   expect(visibleIds).toEqual(['voyager-1', 'voyager-2', 'pioneer-10', 'pioneer-11', 'new-horizons']);
 });
 
-test('a pin that would cover an earlier one is hidden', () => {
-  const { pins } = layOutOverview(INITIAL_ZOOM, NOW, [PROBES[0], PROBES[0]]);
+test.each(['2027-01-08', '2027-07-01', '2028-03-01'])('on %s no badge covers the Sun or a planet', (date) => {
+  const { sun, bodies, pins } = layOutOverview(INNER_PLANETS_ZOOM, new Date(date));
+  const badges = pins.filter(({ isVisible }) => isVisible).map((pin) => getSquareBox(pin, 2 * BADGE_RADIUS));
 
-  expect(pins.map(({ isVisible }) => isVisible)).toEqual([true, false]);
+  const coveredBodies = [getSquareBox(sun, sun.size), ...bodies].filter((body) =>
+    badges.some((badge) => areBoxesOverlapping(badge, body)),
+  );
+
+  expect(badges.length).toBeGreaterThan(1);
+  expect(coveredBodies).toEqual([]);
 });
 
 test('a probe past the end of its table has no pin', () => {

@@ -1,55 +1,63 @@
-import type { GlobeView } from '../../../components/scene/globe-projection.rules';
+import { areBoxesOverlapping, type Box } from '../../../components/scene/box.rules';
+import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 import { clampValue } from '../../../platform/interpolation.rules';
 import { getPolarPoint, type Point } from '../../../platform/point.rules';
 import { getBodyPoint, MAP_UNITS_PER_AU } from './map-projection.rules';
-import type { MapCamera, MapModel } from './probe-map.types';
+import {
+  BADGE_LABEL_DISTANCE,
+  getSquareBox,
+  isBoxFree,
+  PIN_LENGTH,
+  placeBadge,
+  placeLabel,
+  type BadgePlacement,
+  type PlacementArea,
+} from './placement.rules';
+import { probeMapMessages } from './probe-map.messages';
+import type { MapBody, MapCamera, MapModel, MapPin, MapViewport } from './probe-map.types';
 
-/** Lengths are in points. */
-export const PIN_LENGTH = 42;
-const PIN_SPACING = { x: 48, y: 30 };
-const BODY_SPACING = { x: 28, y: 16 };
-const LABEL_SPACING = { x: 50, y: 24 };
-const PIN_LABEL_OFFSET = 30;
-const UPWARD_PIN_SINE = -0.3;
+/** Both Voyagers crossed the heliopause near 120 au. */
+const HELIOSPHERE_RADIUS = 120 * MAP_UNITS_PER_AU;
+const HELIOSPHERE_NAME = probeMapMessages.heliosphere;
+const HELIOSPHERE_LABEL_DIRECTIONS = [-135, -45, 180].map((degrees) => degrees * RADIANS_PER_DEGREE);
 /** In camera radii. */
 const MIN_PIN_SUN_DISTANCE = 0.27;
 /** In a smaller camera, a probe keeps its pin however close to the Sun it is. */
 const CLOSE_UP_CAMERA_RADIUS = 3.5 * MAP_UNITS_PER_AU;
+const MAX_BADGE_COUNT = 6;
+/** The remaining lengths are in points. */
 const MIN_BODY_ORBIT_RADIUS = 24;
 const MIN_LABEL_ORBIT_RADIUS = 48;
 const SUN_SIZE = 38;
-
-/** A probe's point on the map, and the direction of its pin in radians. */
-export type MapPin = Point & { direction: number };
+export const PIN_DOT_SIZE = 7;
+/** Holds the selected probe's badge and a stop's title on either side of it. */
+const JOURNEY_PIN_SIZE = 2 * BADGE_LABEL_DISTANCE + LABEL_HEIGHT;
 
 type MapView = {
   camera: MapCamera;
-  /** The part of the scene that the camera's circle fills. */
-  disc: Pick<GlobeView, 'centerX' | 'centerY' | 'radius'>;
+  viewport: MapViewport;
   timeMs: number;
   pins: readonly MapPin[];
+  /** The selected probe's point on the map. */
+  journeyPoint?: Point;
 };
 
 /** `focus` is the body that it orbits. */
-type UnlabeledBody = Point & { scale: number; isVisible: boolean; label: Point; focus: Point; orbitRadius: number };
-type BodyLayout = UnlabeledBody & { hasLabel: boolean };
+type BodyPicture = Box & { name: string; scale: number; isVisible: boolean; focus: Point; orbitRadius: number };
 
-/** The point is the center of the pin's picture, and `anchor` is the probe's position. */
-type PinLayout = Point & { anchor: Point; label: Point; hasDot: boolean; isVisible: boolean };
+/** The point is the center of the badge, and `anchor` is the probe's position. */
+type PinLayout = BadgePlacement & { anchor: Point; hasDot: boolean; isVisible: boolean };
 
 export type MapLayout = {
   /** Points per map unit. */
   scale: number;
   sun: Point & { size: number };
+  heliosphere: { radius: number; label: Point | null };
   /** In the order of the model's bodies. */
-  bodies: BodyLayout[];
+  bodies: (BodyPicture & { label: Point | null })[];
   pins: PinLayout[];
 };
-
-function isClear(point: Point, others: readonly Point[], spacing: Point): boolean {
-  'worklet';
-  return others.every(({ x, y }) => Math.abs(x - point.x) >= spacing.x || Math.abs(y - point.y) >= spacing.y);
-}
 
 export function toScenePoint(mapPoint: Point, origin: Point, scale: number): Point {
   'worklet';
@@ -62,68 +70,69 @@ function getPictureScale(orbitRadius: number): number {
   return clampValue((orbitRadius / 100) ** 0.25, 0.4, 1.4);
 }
 
-/** From the center of a pin's picture down to the center of its label, which stays clear of the pin's line. */
-export function getPinLabelOffset(direction: number): number {
+function layOutPicture({ name, size, orbit }: MapBody, point: Point, focus: Point, mapScale: number): BodyPicture {
   'worklet';
-  return Math.sin(direction) < UPWARD_PIN_SINE ? -PIN_LABEL_OFFSET : PIN_LABEL_OFFSET;
+  const orbitRadius = orbit.semiMajorAxisAu * MAP_UNITS_PER_AU * mapScale;
+  const scale = getPictureScale(orbitRadius);
+  const isVisible = orbitRadius >= MIN_BODY_ORBIT_RADIUS;
+  return { ...getSquareBox(point, size * scale), name, scale, isVisible, focus, orbitRadius };
 }
 
-/** A pin is hidden under the scene's top controls, and where it would cover an earlier pin. */
-function layOutPins({ camera, disc, pins }: MapView, sun: Point, scale: number): PinLayout[] {
+/** A probe whose badge finds no free position keeps only its dot. */
+function layOutPins(area: PlacementArea, view: MapView, sun: Point, scale: number): PinLayout[] {
   'worklet';
+  const { camera, viewport, pins } = view;
   const minSunDistance = camera.radius < CLOSE_UP_CAMERA_RADIUS ? 0 : camera.radius * MIN_PIN_SUN_DISTANCE;
-  const shownPoints: Point[] = [];
-  return pins.map((pin) => {
-    const anchor = toScenePoint(pin, sun, scale);
-    const point = getPolarPoint(anchor, PIN_LENGTH, pin.direction);
-    const label = { x: point.x, y: point.y + getPinLabelOffset(pin.direction) };
-    const hasDot = Math.hypot(pin.x, pin.y) >= minSunDistance;
-    const isBelowControls = point.y >= disc.centerY - disc.radius;
-    const isVisible =
-      hasDot && isBelowControls && [point, label].every((part) => isClear(part, shownPoints, PIN_SPACING));
-    if (isVisible) shownPoints.push(point, label);
-    return { ...point, anchor, label, hasDot, isVisible };
+  const dots = pins.map((pin) => {
+    const anchor = getSquareBox(toScenePoint(pin, sun, scale), PIN_DOT_SIZE);
+    const isInView = areBoxesOverlapping(anchor, viewport.bounds) && !areBoxesOverlapping(anchor, viewport.scaleBar);
+    return { name: pin.name, anchor, hasDot: isInView && Math.hypot(pin.x, pin.y) >= minSunDistance };
+  });
+  for (const { anchor, hasDot } of dots) {
+    if (hasDot && isBoxFree(area, anchor)) area.occupiedBoxes.push(anchor);
+  }
+
+  let badgeCount = 0;
+  return dots.map(({ name, anchor, hasDot }) => {
+    const badge = hasDot && badgeCount < MAX_BADGE_COUNT ? placeBadge(area, name, anchor, sun) : null;
+    if (badge) badgeCount += 1;
+    return { ...(badge ?? { ...anchor, label: anchor }), anchor, hasDot, isVisible: badge !== null };
   });
 }
 
-/** A body has a label where it covers no pin, no other body and no earlier label. */
-function addLabels(bodies: readonly UnlabeledBody[], pins: readonly PinLayout[], sun: Point): BodyLayout[] {
+function placeBodyLabel(area: PlacementArea, { name, x, y, height, orbitRadius }: BodyPicture): Point | null {
   'worklet';
-  const occupiedPoints = [sun, ...pins.flatMap((pin) => (pin.isVisible ? [pin, pin.label] : []))];
-  return bodies.map((body) => {
-    const otherBodies = bodies.filter((other) => other !== body && other.isVisible);
-    const hasLabel =
-      body.orbitRadius >= MIN_LABEL_ORBIT_RADIUS &&
-      isClear(body.label, occupiedPoints, LABEL_SPACING) &&
-      isClear(body.label, otherBodies, BODY_SPACING);
-    if (hasLabel) occupiedPoints.push(body.label);
-    return { ...body, hasLabel };
-  });
+  if (orbitRadius < MIN_LABEL_ORBIT_RADIUS) return null;
+  const distance = Math.ceil((height + LABEL_HEIGHT) / 2) + 1;
+  const centers = [distance, -distance].map((offset) => ({ x, y: y + offset }));
+  return placeLabel(area, name, centers);
 }
 
+/** Pictures are fixed. Badges take the free space first, and then labels. */
 export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLayout {
   'worklet';
-  const { camera, disc, timeMs } = view;
-  const scale = disc.radius / camera.radius;
-  const sun = { x: disc.centerX - camera.x * scale, y: disc.centerY - camera.y * scale };
+  const { camera, viewport, timeMs, journeyPoint } = view;
+  const { bounds } = viewport;
+  const scale = viewport.radius / camera.radius;
+  const sun = { x: bounds.x - camera.x * scale, y: bounds.y - camera.y * scale };
+  const sunSize = SUN_SIZE * getPictureScale(MAP_UNITS_PER_AU * scale);
   const earth = toScenePoint(getBodyPoint(ephemeris, 'earth', timeMs), sun, scale);
-  const pins = layOutPins(view, sun, scale);
-
-  const unlabeledBodies = bodies.map(({ id, size, orbit }) => {
-    const { x, y } = toScenePoint(getBodyPoint(ephemeris, id, timeMs), sun, scale);
-    const orbitRadius = orbit.semiMajorAxisAu * MAP_UNITS_PER_AU * scale;
-    const pictureScale = getPictureScale(orbitRadius);
-    return {
-      x,
-      y,
-      orbitRadius,
-      scale: pictureScale,
-      focus: id === 'moon' ? earth : sun,
-      label: { x, y: y + (size * pictureScale + LABEL_SPACING.y) / 2 },
-      isVisible: orbitRadius >= MIN_BODY_ORBIT_RADIUS,
-    };
+  const pictures = bodies.map((body) => {
+    const point = toScenePoint(getBodyPoint(ephemeris, body.id, timeMs), sun, scale);
+    return layOutPicture(body, point, body.id === 'moon' ? earth : sun, scale);
   });
 
-  const sunSize = SUN_SIZE * getPictureScale(MAP_UNITS_PER_AU * scale);
-  return { scale, sun: { ...sun, size: sunSize }, bodies: addLabels(unlabeledBodies, pins, sun), pins };
+  const visiblePictures = pictures.filter(({ isVisible }) => isVisible);
+  const area = { bounds, occupiedBoxes: [viewport.scaleBar, getSquareBox(sun, sunSize), ...visiblePictures] };
+  if (journeyPoint) {
+    const { x, y } = toScenePoint(journeyPoint, sun, scale);
+    area.occupiedBoxes.push(getSquareBox({ x: x + PIN_LENGTH, y }, JOURNEY_PIN_SIZE));
+  }
+  const pins = layOutPins(area, view, sun, scale);
+  const labeledBodies = pictures.map((picture) => ({ ...picture, label: placeBodyLabel(area, picture) }));
+  const radius = HELIOSPHERE_RADIUS * scale;
+  const edgePoints = HELIOSPHERE_LABEL_DIRECTIONS.map((direction) => getPolarPoint(sun, radius, direction));
+  const heliosphere = { radius, label: placeLabel(area, HELIOSPHERE_NAME, edgePoints) };
+
+  return { scale, sun: { ...sun, size: sunSize }, heliosphere, bodies: labeledBodies, pins };
 }

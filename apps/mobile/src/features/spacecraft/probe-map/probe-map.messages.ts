@@ -2,6 +2,7 @@ import { formatLocalDate } from '../../../platform/local-date.rules';
 
 export const probeMapMessages = {
   title: (probeCount: number): string => `${probeCount} space probes`,
+  introduction: 'These robots explore space for us. Tap one to follow its journey.',
   note: 'Positions are calculated. Pictures are illustrations, not to scale.',
   overviewScene: 'A map of the Solar System with the space probes. They are also in the list.',
   journeyScene: (name: string): string => `A map of the journey of ${name}. Its stops are also in the list.`,
@@ -13,7 +14,7 @@ export const probeMapMessages = {
   scaleBar: 'Map scale',
   listDistance: (distance: string): string => `${distance} from Earth`,
   listPathEnd: (date: string): string => `Known path ends ${date}`,
-  visited: 'Read',
+  visited: 'Visited',
   allProbes: 'All probes',
   nextProbe: 'Next probe',
   distance: 'From Earth right now, calculated',

@@ -1,3 +1,4 @@
+import type { Box } from '../../../components/scene/box.rules';
 import type { Point } from '../../../platform/point.rules';
 import type { Ephemeris } from '../../solar-system/ephemeris/position.rules';
 import type { BodyId } from '../../solar-system/solar-system.types';
@@ -5,6 +6,18 @@ import type { Probe, Trajectory } from '../spacecraft.types';
 
 /** The circle of the map that fits the scene. A map unit is one million kilometers. */
 export type MapCamera = Point & { radius: number };
+
+/** In points. */
+export type MapViewport = {
+  /** The part of the scene between its floating controls. */
+  bounds: Box;
+  /** Of the disc at the center of `bounds` that the camera's circle fills. */
+  radius: number;
+  scaleBar: Box;
+};
+
+/** A probe's point on the map, and the text of its label. */
+export type MapPin = Point & { name: string };
 
 export type MapBody = {
   id: Exclude<BodyId, 'sun'>;

@@ -24,7 +24,7 @@ export type ProbeMap = {
   camera: DerivedValue<MapCamera>;
   onSelectProbe: (probe: Probe | null) => void;
   onSelectStop: (index: number) => void;
-  /** `direction` is 1 to zoom out and −1 to zoom in. */
+  /** `direction` is 1 to zoom in and −1 to zoom out. */
   onStepZoom: (direction: 1 | -1) => void;
 };
 

@@ -1,8 +1,6 @@
 import { Pill, Row, StatRow, Text } from '@orbitling/ui';
 import { secondsInHour } from 'date-fns/constants';
-import type { ReactElement, ReactNode } from 'react';
-import { FlushListGroup } from '../../../components/FlushListGroup';
-import { LessonLink } from '../../../components/LessonLink';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance, formatSpeed } from '../../settings/units.rules';
@@ -11,10 +9,16 @@ import type { StationFix } from '../spacecraft.schema';
 import { findRegionName } from './regions.rules';
 import { formatLatitude, formatLongitude, stationMessages as messages } from './station.messages';
 
-export function StationDetails({ fix, status }: { fix: StationFix; status: ReactNode }): ReactElement {
+type StationDetailsProps = { fix: StationFix; isLive: boolean; status: ReactNode };
+
+export function StationDetails({ fix, isLive, status }: StationDetailsProps): ReactElement {
   const { unitSystem } = usePreferences();
-  const title = messages.over(findRegionName(fix));
-  const readAloud = useReadAloud([messages.name, title, messages.story], { isRequestOnly: true });
+  const regionName = findRegionName(fix);
+  const title = isLive ? messages.over(regionName) : messages.lastSeenOver(regionName);
+  // Speech stops when its text changes, so a new title waits until the speech ends.
+  const [spokenTitle, setSpokenTitle] = useState(title);
+  const readAloud = useReadAloud([messages.name, spokenTitle, messages.story], { isRequestOnly: true });
+  if (spokenTitle !== title && !readAloud.isSpeaking) setSpokenTitle(title);
   const speedStats = fix.velocity
     ? [{ value: formatSpeed(fix.velocity / secondsInHour, unitSystem), label: messages.speed }]
     : [];
@@ -39,10 +43,6 @@ export function StationDetails({ fix, status }: { fix: StationFix; status: React
       <Text variant="caption" color="muted">
         {messages.trackNote}
       </Text>
-      <FlushListGroup>
-        <LessonLink lessonId="space-stations" />
-        <LessonLink lessonId="satellites" />
-      </FlushListGroup>
     </>
   );
 }

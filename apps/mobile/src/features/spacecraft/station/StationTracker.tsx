@@ -2,6 +2,8 @@ import { Chip, Row } from '@orbitling/ui';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FlushListGroup } from '../../../components/FlushListGroup';
+import { LessonLink } from '../../../components/LessonLink';
 import { SceneScreen } from '../../../components/scene/SceneScreen';
 import { FeedRefreshButton } from '../../feeds/FeedRefreshButton';
 import { FeedRefreshControl } from '../../feeds/FeedRefreshControl';
@@ -15,6 +17,7 @@ import { useStation } from './useStation';
 
 export function StationTracker({ actions }: { actions: ReactNode }): ReactElement {
   const { feed, camera, onFindStation } = useStation();
+  const isLive = feed.status === 'live';
   const controls = feed.payload && (
     <Row justify="space-between" style={styles.controls}>
       <Chip icon={MapPinIcon} label={messages.findStation} onPress={onFindStation} />
@@ -24,9 +27,7 @@ export function StationTracker({ actions }: { actions: ReactNode }): ReactElemen
 
   return (
     <SceneScreen
-      renderScene={(size) => (
-        <StationScene size={size} camera={camera} fixes={feed.payload} isLive={feed.status === 'live'} />
-      )}
+      renderScene={(size) => <StationScene size={size} camera={camera} fixes={feed.payload} isLive={isLive} />}
       actions={actions}
       controls={controls}
       panelHeightFraction={0.38}
@@ -34,7 +35,11 @@ export function StationTracker({ actions }: { actions: ReactNode }): ReactElemen
     >
       {feed.status === 'loading' && <FeedSkeleton blockHeights={[48, 26, 68, 68]} />}
       {feed.status === 'unavailable' && <FeedUnavailable hasArtwork={false} onRetry={feed.onRefresh} />}
-      {feed.payload && <StationDetails fix={feed.payload.latest} status={<FeedStatus feed={feed} />} />}
+      {feed.payload && <StationDetails fix={feed.payload.latest} isLive={isLive} status={<FeedStatus feed={feed} />} />}
+      <FlushListGroup>
+        <LessonLink lessonId="space-stations" />
+        <LessonLink lessonId="satellites" />
+      </FlushListGroup>
     </SceneScreen>
   );
 }

@@ -1,5 +1,5 @@
 import {
-  projectSurfacePoint,
+  createGlobeProjection,
   toGlobeVector,
   toSurfacePoint,
   type GlobeView,
@@ -58,18 +58,18 @@ export function getGroundPoint({ position, direction }: StationOrbit, offsetSeco
   return { latitude, longitude: wrapDegrees(longitude - EARTH_DEGREES_PER_SECOND * offsetSeconds) };
 }
 
-/** Starts at the latest fix. A negative `durationSeconds` gives the track behind the station. */
-export function getGroundTrack(orbit: StationOrbit, durationSeconds: number): SurfacePoint[] {
+/** Unit vectors from the latest fix on. A negative `durationSeconds` gives the track behind the station. */
+export function getGroundTrack(orbit: StationOrbit, durationSeconds: number): Vector[] {
   const stepCount = Math.ceil(Math.abs(durationSeconds) / TRACK_STEP_SECONDS);
   return Array.from({ length: stepCount + 1 }, (_, index) =>
-    getGroundPoint(orbit, (durationSeconds * index) / stepCount),
+    toGlobeVector(getGroundPoint(orbit, (durationSeconds * index) / stepCount)),
   );
 }
 
 /** The start and the end of each segment of `track` that Earth does not hide, at the station's height. */
-export function projectTrack(track: readonly SurfacePoint[], view: GlobeView): Point[] {
+export function projectTrack(track: readonly Vector[], view: GlobeView): Point[] {
   'worklet';
-  const points = track.map((point) => projectSurfacePoint(point, view, ORBIT_RADIUS_RATIO));
+  const points = track.map(createGlobeProjection(view, ORBIT_RADIUS_RATIO));
   return points.flatMap((start, index) => {
     const end = points[index + 1];
     return start.isVisible && end?.isVisible ? [start, end] : [];

@@ -5,6 +5,7 @@ export const stationMessages = {
   scene: 'A globe of Earth with day and night. Drag to turn it.',
   findStation: 'Find the station',
   over: (regionName: string | null): string => `Over ${regionName ?? 'Earth'}`,
+  lastSeenOver: (regionName: string | null): string => `Last seen over ${regionName ?? 'Earth'}`,
   latitude: 'Latitude',
   longitude: 'Longitude',
   altitude: 'Altitude',

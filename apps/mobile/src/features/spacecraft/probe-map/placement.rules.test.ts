@@ -1,0 +1,36 @@
+import { getStopLabelCenter, placeBadge, placeLabel } from './placement.rules';
+
+const BOUNDS = { x: 0, y: 0, width: 400, height: 400 };
+const SUN = { x: 0, y: 0 };
+
+function createArea(occupiedBoxes = []) {
+  return { bounds: BOUNDS, occupiedBoxes };
+}
+
+test('a badge prefers the side away from the Sun', () => {
+  expect(placeBadge(createArea(), 'Juno', { x: -50, y: 0 }, SUN).x).toBeLessThan(-50);
+});
+
+test('a badge at the edge of the bounds turns inward', () => {
+  expect(placeBadge(createArea(), 'Juno', { x: 190, y: 0 }, SUN).x).toBeLessThan(190);
+});
+
+test('a badge without a free position is not placed', () => {
+  expect(placeBadge(createArea([BOUNDS]), 'Juno', { x: 50, y: 0 }, SUN)).toBeNull();
+});
+
+test('a label skips the position of an earlier label', () => {
+  const area = createArea();
+  const centers = [30, -30].map((y) => ({ x: 0, y }));
+  placeLabel(area, 'Earth', centers);
+
+  expect(placeLabel(area, 'Moon', centers)).toEqual(centers[1]);
+});
+
+test('a label that the bounds would clip is not placed', () => {
+  expect(placeLabel(createArea(), 'Mars', [{ x: -190, y: 0 }])).toBeNull();
+});
+
+test("a stop's title moves below a badge at the top of the bounds", () => {
+  expect(getStopLabelCenter(BOUNDS, 'Today', { x: 0, y: -180 }).y).toBeGreaterThan(-180);
+});
