@@ -1,6 +1,8 @@
 import { Pill, Stack, type Size } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { FlushListGroup } from '../../components/FlushListGroup';
+import { LessonLink } from '../../components/LessonLink';
 import { Mascot, type MascotPose } from '../../components/Mascot';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { FeedRefreshButton } from '../feeds/FeedRefreshButton';
@@ -66,6 +68,9 @@ export function AsteroidsScreen(): ReactElement {
             onSelect={setSelectedId}
           />
         )}
+        <FlushListGroup>
+          <LessonLink lessonId="asteroids" />
+        </FlushListGroup>
       </SceneScreen>
       {selectedApproach && <AsteroidSheet approach={selectedApproach} onClose={() => setSelectedId(null)} />}
     </>

@@ -2,6 +2,8 @@ import { Chip, Row, useLayout } from '@orbitling/ui';
 import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { FlushListGroup } from '../../components/FlushListGroup';
+import { LessonLink } from '../../components/LessonLink';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { SceneSwitch } from '../../components/scene/SceneSwitch';
 import { FeedRefreshButton } from '../feeds/FeedRefreshButton';
@@ -54,6 +56,10 @@ export function SpaceWeatherScreen(): ReactElement {
       {feed.status === 'loading' && <FeedSkeleton blockHeights={[96, 48, 96]} />}
       {feed.status === 'unavailable' && <FeedUnavailable hasArtwork={false} onRetry={feed.onRefresh} />}
       {feed.payload && <WeatherReport forecast={feed.payload} status={<FeedStatus feed={feed} />} />}
+      <FlushListGroup>
+        <LessonLink lessonId="solar-storms" />
+        <LessonLink lessonId="auroras" />
+      </FlushListGroup>
     </SceneScreen>
   );
 }

@@ -2,18 +2,27 @@ import { toGlobeVector, type SurfacePoint } from '../../components/scene/globe-p
 import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
 import { clampValue } from '../../platform/interpolation.rules';
 import { getDotProduct } from '../../platform/vector.rules';
-import { GEOMAGNETIC_POLE, WHOLE_KPS } from './space-weather.constants';
+import { NORTH_OVAL_STRETCH, OVAL_CENTERS, WHOLE_KPS } from './space-weather.constants';
 import type { AuroraChance, Hemisphere } from './space-weather.types';
 
 /** Degrees by which an observer may be on the equator's side of the oval's edge. */
-const MAX_EDGE_DISTANCES = { good: -2, possible: 2, low: 8 };
+const MAX_EDGE_DISTANCES = { good: -1, possible: 2, low: 8 };
 /** Nearer to the geomagnetic pole than this, an observer is inside the ring of the oval. */
 const POLAR_CAP_LATITUDE = 78;
 const VIEW_LATITUDE = 70;
 
+export function getHemisphere({ latitude }: SurfacePoint): Hemisphere {
+  return latitude < 0 ? 'south' : 'north';
+}
+
+/** The corrected geomagnetic latitude, positive in both hemispheres. The aurora shader has the same formula. */
 export function getGeomagneticLatitude(point: SurfacePoint): number {
-  const sine = getDotProduct(toGlobeVector(point), toGlobeVector(GEOMAGNETIC_POLE));
-  return Math.asin(clampValue(sine, -1, 1)) / RADIANS_PER_DEGREE;
+  const hemisphere = getHemisphere(point);
+  const cosine = getDotProduct(toGlobeVector(point), toGlobeVector(OVAL_CENTERS[hemisphere]));
+  const centerDistance = Math.acos(clampValue(cosine, -1, 1)) / RADIANS_PER_DEGREE;
+  const stretchAngle = 2 * (point.longitude - NORTH_OVAL_STRETCH.longitude) * RADIANS_PER_DEGREE;
+  const stretch = hemisphere === 'north' ? NORTH_OVAL_STRETCH.fraction * Math.cos(stretchAngle) : 0;
+  return 90 - centerDistance * (1 - stretch);
 }
 
 /** The geomagnetic latitude of the oval's equatorward edge at midnight, by NOAA's rule of thumb. */
@@ -23,9 +32,10 @@ export function getOvalEdgeLatitude(kp: number): number {
 }
 
 /** The app's own estimate for a clear sky, not a probability. */
-export function getAuroraChance(kp: number, observer: SurfacePoint, hasDarkNight: boolean): AuroraChance {
+export function getAuroraChance(kp: number | null, observer: SurfacePoint, hasDarkNight: boolean): AuroraChance {
   if (!hasDarkNight) return 'too-bright';
-  const latitude = Math.abs(getGeomagneticLatitude(observer));
+  if (kp === null) return 'unknown';
+  const latitude = getGeomagneticLatitude(observer);
   const edgeDistance = getOvalEdgeLatitude(kp) - latitude;
   if (edgeDistance <= MAX_EDGE_DISTANCES.good && latitude < POLAR_CAP_LATITUDE) return 'good';
   if (edgeDistance <= MAX_EDGE_DISTANCES.possible) return 'possible';
@@ -35,10 +45,6 @@ export function getAuroraChance(kp: number, observer: SurfacePoint, hasDarkNight
 /** The lowest whole Kp at which an aurora is possible, or `null` when even Kp 9 is too low. */
 export function findRequiredKp(observer: SurfacePoint): number | null {
   return WHOLE_KPS.find((kp) => ['good', 'possible'].includes(getAuroraChance(kp, observer, true))) ?? null;
-}
-
-export function getHemisphere({ latitude }: SurfacePoint): Hemisphere {
-  return latitude < 0 ? 'south' : 'north';
 }
 
 /** The center of a view that holds the whole oval and the observer's meridian. */

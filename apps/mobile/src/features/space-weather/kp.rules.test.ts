@@ -1,4 +1,4 @@
-import { getForecastDays, getStormLevel, groupByDay } from './kp.rules';
+import { findOutlookKp, getForecastDays, getStormLevel, groupByDay } from './kp.rules';
 
 const PERIODS = [
   { startMs: Date.UTC(2027, 0, 8, 3), kp: 6, isForecast: false },
@@ -28,9 +28,17 @@ test('periods are grouped by local date', () => {
 });
 
 test("a day's forecast leaves out its measured periods", () => {
-  expect(getForecastDays(PERIODS, '2027-01-08').map(({ peakKp }) => peakKp)).toEqual([2, 4]);
+  expect(getForecastDays(PERIODS, new Date('2027-01-08T04:00Z')).map(({ peakKp }) => peakKp)).toEqual([2, 4]);
 });
 
-test('an old cache has no forecast days', () => {
-  expect(getForecastDays(PERIODS, '2027-01-10')).toEqual([]);
+test('a period that has ended is not a forecast', () => {
+  expect(getForecastDays(PERIODS, new Date('2027-01-09T04:00Z'))).toEqual([]);
+});
+
+test.each([
+  ['a recent measurement', '2027-01-08T08:00Z', 6],
+  ['the forecast when the measurement is old', '2027-01-09T01:00Z', 4],
+  ['no Kp when the forecast has ended', '2027-01-09T04:00Z', null],
+])('the aurora outlook uses %s', (_, now, expectedKp) => {
+  expect(findOutlookKp(PERIODS, new Date(now))).toBe(expectedKp);
 });

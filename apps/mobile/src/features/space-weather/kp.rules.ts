@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { toLocalDate, type LocalDate } from '../../platform/local-date.rules';
 import { MAX_KP, MIN_STORM_KP } from './space-weather.constants';
 import type { KpPeriod } from './space-weather.schema';
@@ -13,6 +14,9 @@ const LEVEL_THRESHOLDS: readonly { level: StormLevel; minKp: number }[] = [
   { level: 'unsettled', minKp: 2.5 },
 ];
 const FORECAST_DAY_COUNT = 3;
+const PERIOD_MS = 3 * millisecondsInHour;
+/** From the start of a measured period. NOAA's newest is normally 3 to 6 hours old. */
+const MAX_MEASUREMENT_AGE_MS = 9 * millisecondsInHour;
 
 export type KpDay = { date: LocalDate; periods: KpPeriod[]; peakKp: number };
 
@@ -33,9 +37,18 @@ export function groupByDay(periods: readonly KpPeriod[]): KpDay[] {
   }));
 }
 
-/** The forecast from `today` on. It is empty when the cache is older than its whole forecast. */
-export function getForecastDays(periods: readonly KpPeriod[], today: LocalDate): KpDay[] {
-  return groupByDay(periods.filter(({ isForecast }) => isForecast))
-    .filter(({ date }) => date >= today)
-    .slice(0, FORECAST_DAY_COUNT);
+/** The forecast from `now` on. It is empty when the cache is older than its whole forecast. */
+export function getForecastDays(periods: readonly KpPeriod[], now: Date): KpDay[] {
+  const remainingPeriods = periods.filter(
+    ({ isForecast, startMs }) => isForecast && startMs + PERIOD_MS > now.getTime(),
+  );
+  return groupByDay(remainingPeriods).slice(0, FORECAST_DAY_COUNT);
+}
+
+/** The newest measurement while it is recent, then the forecast for `now`, and `null` once `periods` have ended. */
+export function findOutlookKp(periods: readonly KpPeriod[], now: Date): number | null {
+  const nowMs = now.getTime();
+  const measuredPeriod = periods.filter(({ isForecast }) => !isForecast).at(-1);
+  if (measuredPeriod && nowMs - measuredPeriod.startMs <= MAX_MEASUREMENT_AGE_MS) return measuredPeriod.kp;
+  return periods.find(({ startMs }) => startMs + PERIOD_MS > nowMs)?.kp ?? null;
 }

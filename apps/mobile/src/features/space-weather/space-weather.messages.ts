@@ -52,6 +52,7 @@ const chances: Record<AuroraChance, { title: string; getAdvice: (direction: Hemi
   low: { title: 'Small chance', getAdvice: (direction) => `The aurora is probably too far ${direction} to see.` },
   none: { title: 'Almost no chance', getAdvice: (direction) => `The aurora is much too far ${direction} to see.` },
   'too-bright': { title: 'Too bright', getAdvice: () => 'The sky here does not get dark enough at this time of year.' },
+  unknown: { title: 'Hard to say', getAdvice: () => 'This report is too old. Connect to the internet for a new one.' },
 };
 
 export const spaceWeatherMessages = {
@@ -71,8 +72,7 @@ export const spaceWeatherMessages = {
     if (kp === null) return `Auroras hardly ever reach ${cityName}.`;
     return kp <= 1 ? `${cityName} can get auroras even on calm nights.` : `${cityName} needs Kp ${kp} or more.`;
   },
-  estimateNote: (degrees: number): string =>
-    `This is our own estimate for a clear sky, ${Math.round(Math.abs(degrees))}° from Earth's magnetic equator.`,
+  estimateNote: "This is our own estimate for a clear sky, from the distance to Earth's magnetic pole.",
   chartTitle: 'Past days and forecast',
   chart: (dayTexts: readonly string[]): string => `The highest Kp of each day. ${dayTexts.join('. ')}`,
   measured: 'Measured',

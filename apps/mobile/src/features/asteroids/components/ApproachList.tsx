@@ -1,7 +1,7 @@
 import { ListRow, Row, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
-import { LessonLink, RowThumbnail } from '../../../components/LessonLink';
+import { RowThumbnail } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useNow } from '../../../platform/useNow';
 import { FeedStatus } from '../../feeds/FeedStatus';
@@ -44,7 +44,6 @@ export function ApproachList({ approaches, status, fetchedAt, onSelect }: Approa
             onPress={() => onSelect(approach.id)}
           />
         ))}
-        <LessonLink lessonId="asteroids" />
       </FlushListGroup>
       <Text variant="caption" color="muted" align="center">
         {messages.credit}

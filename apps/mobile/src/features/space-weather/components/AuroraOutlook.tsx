@@ -8,12 +8,12 @@ import { getTonightDarkHours } from '../../observer-location/dark-hours.rules';
 import { ObserverLocationChip } from '../../observer-location/ObserverLocationChip';
 import { useObserverLocation } from '../../observer-location/useObserverLocation';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
-import { findRequiredKp, getAuroraChance, getGeomagneticLatitude, getHemisphere } from '../aurora.rules';
+import { findRequiredKp, getAuroraChance, getHemisphere } from '../aurora.rules';
 import { spaceWeatherMessages as messages } from '../space-weather.messages';
 
 const IMAGE_ASSETS = { north: 'auroras/aurora-hunt', south: 'auroras/southern-lights' };
 
-export function AuroraOutlook({ kp }: { kp: number }): ReactElement {
+export function AuroraOutlook({ kp }: { kp: number | null }): ReactElement {
   const now = useNow();
   const location = useObserverLocation();
   const hasDarkNight = useMemo(() => getTonightDarkHours(now, location) !== null, [location, now]);
@@ -33,7 +33,7 @@ export function AuroraOutlook({ kp }: { kp: number }): ReactElement {
       </Row>
       <Text color="reading">{advice}</Text>
       <Text variant="caption" color="muted">
-        {messages.estimateNote(getGeomagneticLatitude(location))}
+        {messages.estimateNote}
       </Text>
       <Row>
         <ObserverLocationChip />

@@ -10,11 +10,16 @@ import {
 import { compileShader } from '../../../components/scene/shader-drawing';
 import { AURORA_SHADER_SOURCE } from '../aurora-shader.constants';
 import { getOvalEdgeLatitude } from '../aurora.rules';
-import { GEOMAGNETIC_POLE, MAX_KP } from '../space-weather.constants';
+import { MAX_KP, NORTH_OVAL_STRETCH, OVAL_CENTERS } from '../space-weather.constants';
 
 const AURORA_SHADER = compileShader(AURORA_SHADER_SOURCE);
 /** Covers the shader's highest shell. */
 const RADIUS_RATIO = 1.06;
+const SHAPE_UNIFORMS = {
+  northCenter: toGlobeVector(OVAL_CENTERS.north),
+  southCenter: toGlobeVector(OVAL_CENTERS.south),
+  northStretch: [NORTH_OVAL_STRETCH.fraction, NORTH_OVAL_STRETCH.longitude],
+};
 
 type AuroraOvalProps = {
   view: DerivedValue<GlobeView>;
@@ -28,7 +33,7 @@ export function AuroraOval({ view, subsolarPoint, kp, seconds }: AuroraOvalProps
   const radius = useDerivedValue(() => view.get().radius * RADIUS_RATIO);
   const uniforms = useDerivedValue(() => ({
     ...getGlobeUniforms(view.get(), subsolarPoint),
-    pole: toGlobeVector(GEOMAGNETIC_POLE),
+    ...SHAPE_UNIFORMS,
     edgeLatitude: getOvalEdgeLatitude(kp.get()),
     activity: kp.get() / MAX_KP,
     seconds: seconds.get(),

@@ -1,11 +1,9 @@
 import { SectionTitle, StatRow, Text } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { FlushListGroup } from '../../../components/FlushListGroup';
-import { LessonLink } from '../../../components/LessonLink';
 import { PanelColumns } from '../../../components/scene/PanelColumns';
-import { formatLocalDate } from '../../../platform/local-date.rules';
-import { useToday } from '../../../platform/useNow';
-import { getForecastDays } from '../kp.rules';
+import { formatLocalDate, toLocalDate } from '../../../platform/local-date.rules';
+import { useNow } from '../../../platform/useNow';
+import { findOutlookKp, getForecastDays } from '../kp.rules';
 import { formatKp, spaceWeatherMessages as messages } from '../space-weather.messages';
 import type { KpForecast } from '../space-weather.schema';
 import { AuroraOutlook } from './AuroraOutlook';
@@ -14,10 +12,10 @@ import { StormSummary } from './StormSummary';
 
 export function WeatherReport({ forecast, status }: { forecast: KpForecast; status: ReactNode }): ReactElement {
   const { currentKp, periods } = forecast;
-  const today = useToday();
-  const forecastStats = getForecastDays(periods, today).map(({ date, peakKp }) => ({
+  const now = useNow();
+  const forecastStats = getForecastDays(periods, now).map(({ date, peakKp }) => ({
     value: formatKp(peakKp),
-    label: date === today ? messages.laterToday : formatLocalDate(date, 'EEEE'),
+    label: date === toLocalDate(now) ? messages.laterToday : formatLocalDate(date, 'EEEE'),
   }));
 
   return (
@@ -25,7 +23,7 @@ export function WeatherReport({ forecast, status }: { forecast: KpForecast; stat
       leading={
         <>
           <StormSummary kp={currentKp} status={status} />
-          <AuroraOutlook kp={currentKp} />
+          <AuroraOutlook kp={findOutlookKp(periods, now)} />
         </>
       }
     >
@@ -35,10 +33,6 @@ export function WeatherReport({ forecast, status }: { forecast: KpForecast; stat
       <Text variant="caption" color="muted">
         {messages.kpNote}
       </Text>
-      <FlushListGroup>
-        <LessonLink lessonId="solar-storms" />
-        <LessonLink lessonId="auroras" />
-      </FlushListGroup>
     </PanelColumns>
   );
 }
