@@ -41,8 +41,7 @@ export const PROBLEM_MESSAGES: Record<GameProblem, { title: string; description:
   },
   'network-denied': {
     title: 'Local network is off',
-    description:
-      'Orbitling needs it to find the other devices in the room. A grown-up can switch it on in the device settings.',
+    description: 'Orbitling needs it to find the other players. A grown-up can switch it on in the device settings.',
   },
   'hosting-failed': {
     title: "The game didn't open",
