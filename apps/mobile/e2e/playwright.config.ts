@@ -25,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows', testMatch: '*.flow.ts' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts' },
     { name: 'small', ...screens, use: { viewport: { width: 320, height: 568 } } },
     { name: 'phone', ...screens, use: { deviceScaleFactor: 1.5 } },
     { name: 'tablet', ...screens, use: { viewport: { width: 1180, height: 820 } } },

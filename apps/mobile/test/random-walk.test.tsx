@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../src/bootstrap/navigation-ref';
+import { FEATURED_MODULE, GRID_MODULES } from '../src/features/explore/explore.constants';
 import { createSeededRandom, pickItem } from '../src/platform/random.rules';
-import { advanceTime, passParentGate, renderApp } from './support/render-app';
+import { advanceTime, openRoute, passParentGate, renderApp } from './support/render-app';
 
 const SEED = process.env.WALK_SEED ?? 'orbit';
 const TAP_COUNT = 2000;
 const TAP_INTERVAL_MS = 200;
 /** A walk only sinks deeper into the stack, so the app is killed and started again this often. */
 const TAPS_PER_LAUNCH = 50;
+/** Every second launch opens an Explore module, which a walk from Home seldom reaches. */
+const START_ROUTES = [FEATURED_MODULE, ...GRID_MODULES].flatMap(({ route }) => ['Tabs', route]);
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 const TYPED_TEXTS = ['Mia', 'ليلى', 'A&B <3', 'moon', 'W'.repeat(30), ''];
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 560 } } };
@@ -49,9 +52,11 @@ test(`${TAP_COUNT} random taps cause no crash and no console error`, async () =>
     visitedRoutes.add(navigationRef.getCurrentRoute().name);
     await operateControl(pickItem(elements.filter(isControl), random), random);
     expect(consoleError).not.toHaveBeenCalled();
-    if (tapIndex % TAPS_PER_LAUNCH === 0) app = await app.restart();
+    if (tapIndex % TAPS_PER_LAUNCH === 0) {
+      app = await app.restart();
+      await openRoute(START_ROUTES[(tapIndex / TAPS_PER_LAUNCH) % START_ROUTES.length]);
+    }
   }
 
-  console.log([...visitedRoutes].join(' '));
-  expect(visitedRoutes.size).toBeGreaterThan(20);
-}, 600_000);
+  expect(visitedRoutes.size).toBeGreaterThan(30);
+}, 1_800_000);
