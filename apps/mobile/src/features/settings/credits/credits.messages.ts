@@ -55,7 +55,6 @@ export const CREDIT_SECTIONS: { title: string; credits: { subject: string; sourc
         source: 'International Meteor Organization (imo.net) and the IAU Meteor Data Center.',
       },
       { subject: 'Sunspots', source: 'WDC-SILSO, Royal Observatory of Belgium.' },
-      { subject: 'Geomagnetic pole', source: 'IAGA, International Geomagnetic Reference Field (IGRF-14).' },
       { subject: 'Exoplanets', source: 'NASA Exoplanet Archive.' },
       {
         subject: 'Planets and moons',
