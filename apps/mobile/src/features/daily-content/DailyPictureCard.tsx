@@ -9,11 +9,11 @@ import { findDailyEntry } from './daily-entry.rules';
 
 export function DailyPictureCard(): ReactElement {
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
+  const { isLandscape } = useLayout();
   const { pictureAsset, pictureTitle } = findDailyEntry(useToday());
   return (
     <Card
-      media={<Illustration asset={pictureAsset} aspectRatio={isWide ? 1.35 : 1.5} />}
+      media={<Illustration asset={pictureAsset} aspectRatio={isLandscape ? 1.35 : 1.5} />}
       onPress={() => navigation.navigate('DailyPicture')}
     >
       <Row>

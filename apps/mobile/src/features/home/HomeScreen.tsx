@@ -1,4 +1,4 @@
-import { Screen } from '@orbitling/ui';
+import { Screen, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Columns } from '../../components/Columns';
 import { DailyChallengeCard } from '../daily-content/DailyChallengeCard';
@@ -13,26 +13,44 @@ import { HomeHeader } from './components/HomeHeader';
 import { Shortcuts } from './components/Shortcuts';
 
 export function HomeScreen(): ReactElement {
+  const { isWide, isLandscape } = useLayout();
   const hasReadLesson = Object.keys(useProgress().readLessons).length > 0;
   const isChallengeFirst = useChallengeState().status !== 'done' && hasReadLesson;
   const challengeCard = <DailyChallengeCard isPrimary={isChallengeFirst} />;
+  const firstSections = (
+    <>
+      <RankCard />
+      {isChallengeFirst ? challengeCard : <NextStepCard />}
+      <Shortcuts />
+    </>
+  );
+  const secondSuggestion = isChallengeFirst ? <NextStepCard /> : challengeCard;
+
   return (
     <Screen width="page">
       <HomeHeader />
       <PendingRewardsBanner />
-      <Columns
-        leading={
-          <>
-            <RankCard />
-            {isChallengeFirst ? challengeCard : <NextStepCard />}
-            <Shortcuts />
-            {isChallengeFirst ? <NextStepCard /> : challengeCard}
-          </>
-        }
-      >
-        <DailyPictureCard />
-        <TodayInSpaceCard />
-      </Columns>
+      {isWide && !isLandscape ? (
+        <>
+          <Columns leading={firstSections}>
+            {secondSuggestion}
+            <TodayInSpaceCard />
+          </Columns>
+          <DailyPictureCard />
+        </>
+      ) : (
+        <Columns
+          leading={
+            <>
+              {firstSections}
+              {secondSuggestion}
+            </>
+          }
+        >
+          <DailyPictureCard />
+          <TodayInSpaceCard />
+        </Columns>
+      )}
     </Screen>
   );
 }
