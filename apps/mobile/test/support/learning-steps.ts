@@ -25,16 +25,11 @@ export async function answerQuiz(answerCount, score = answerCount) {
   }
 }
 
-/** Selects an answer to all 20 questions and stops before "Finish exam". */
-export async function fillInExam(score) {
+export async function takeExam(score) {
   for (let index = 0; index < 20; index += 1) {
     if (index > 0) await pressButton('Next');
     await chooseAnswer(index < score);
   }
-}
-
-export async function takeExam(score) {
-  await fillInExam(score);
   await pressButton('Finish exam');
 }
 
