@@ -30,7 +30,7 @@ export const builderMessages = {
   speedReadings: {
     low: 'Speed: probably too little for this goal',
     good: 'Speed: about right for this goal',
-    high: 'Speed: probably too much for this goal',
+    high: 'Speed: too much for this goal',
   },
   startBuilding: 'Build my rocket',
   goal: 'Your goal',

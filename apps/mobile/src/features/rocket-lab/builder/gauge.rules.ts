@@ -13,6 +13,9 @@ export type GaugeScale = { goodMinimum: number; goodMaximum: number; maximum: nu
 /** Thrust divided by weight. */
 export const LIFT_SCALE: GaugeScale = { goodMinimum: 1, goodMaximum: Infinity, maximum: 4 };
 
+/** Seconds. Longer than a flight's step, so that a prediction fits in one frame. */
+const PREDICTION_TIME_STEP = 3;
+
 /** The speed at the ground that coasts up to `altitude` without drag. */
 function getEquivalentSpeed(altitude: number): number {
   return Math.min(MAX_DELTA_V, Math.sqrt(2 * STANDARD_GRAVITY * altitude));
@@ -21,7 +24,7 @@ function getEquivalentSpeed(altitude: number): number {
 /** m/s. Drag and gravity take too much of a short vertical flight's delta-v to estimate, so that flight is simulated. */
 export function getSpeedBudget(mission: Mission, design: Design): number {
   if (mission.goal.kind !== 'height') return getTotalDeltaV(createVehicle(design));
-  return getEquivalentSpeed(simulateFlight(planMission(mission, design)).apogee);
+  return getEquivalentSpeed(simulateFlight({ ...planMission(mission, design), timeStep: PREDICTION_TIME_STEP }).apogee);
 }
 
 export function getSpeedScale({ goal, deltaVRange }: Mission): GaugeScale {

@@ -1,6 +1,4 @@
-import { colors, radii, spacing } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PictureTile } from '../../../components/PictureTile';
 import { ScoreStars } from '../../../components/ScoreStars';
 import { usePreferences } from '../../settings/usePreferences';
@@ -13,32 +11,12 @@ type MissionTileProps = { mission: Mission; starCount: number; onPress: () => vo
 export function MissionTile({ mission, starCount, onPress }: MissionTileProps): ReactElement {
   const { unitSystem } = usePreferences();
   return (
-    <View style={styles.tile}>
-      <PictureTile
-        asset={getMissionAsset(mission)}
-        title={mission.title}
-        detail={formatGoal(mission.goal, unitSystem)}
-        onPress={onPress}
-      />
-      {starCount > 0 && (
-        <View style={styles.stars}>
-          <ScoreStars starCount={starCount} size={16} />
-        </View>
-      )}
-    </View>
+    <PictureTile
+      asset={getMissionAsset(mission)}
+      title={mission.title}
+      detail={formatGoal(mission.goal, unitSystem)}
+      badge={starCount > 0 && <ScoreStars starCount={starCount} size={16} />}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  stars: {
-    position: 'absolute',
-    top: spacing.x2,
-    left: spacing.x2,
-    paddingHorizontal: spacing.x2,
-    paddingVertical: spacing.x1,
-    borderRadius: radii.pill,
-    backgroundColor: colors.background.label,
-    pointerEvents: 'none',
-  },
-});

@@ -21,7 +21,6 @@ export function Telemetry({ frame }: FrameProps): ReactElement {
 
   return (
     <Stack gap="x2">
-      <StatRow stats={stats} />
       <Row gap="x2">
         <FireIcon size={20} weight="fill" color={colors.foreground.primary} />
         <View style={styles.tank}>
@@ -31,6 +30,7 @@ export function Telemetry({ frame }: FrameProps): ReactElement {
           <AnimatedText variant="captionStrong" label={messages.fuel} text={fuelText} align="right" />
         </Stack>
       </Row>
+      <StatRow stats={stats} />
     </Stack>
   );
 }
