@@ -43,18 +43,18 @@ function PhoneLayout({ renderPicture, header, footer, contentKey, children }: Pi
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isOverlayOpen = useIsOverlayOpen();
-  // The text then scrolls as far as the header, which must be opaque and so cannot float over the picture.
+  // With little height the text would scroll under a floating header, so the header stands above a card.
   const isCard = isShort || isLargeText;
   const headerHeight = insets.top + HEADER_HEIGHT;
   const pictureSize = fitScene({ width: isCard ? width - 2 * spacing.screenEdge : width, height: Infinity });
   const topCrop = getTopCrop(pictureSize, isCard ? 0 : headerHeight);
-  const frameStyle = isCard ? [styles.pictureCard, { marginTop: headerHeight }] : styles.phonePicture;
+  const frameStyle = isCard ? styles.pictureCard : styles.phonePicture;
   return (
     <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.phone}>
       {header && (
         <LinearGradient
           colors={HEADER_SHADE}
-          style={[styles.floatingHeader, isCard && styles.opaqueHeader, { paddingTop: insets.top + spacing.x2 }]}
+          style={[styles.header, !isCard && styles.floatingHeader, { paddingTop: insets.top + spacing.x2 }]}
         >
           {header}
         </LinearGradient>
@@ -94,15 +94,8 @@ function TabletLayout({ renderPicture, header, footer, contentKey, children }: P
 
 const styles = StyleSheet.create({
   phone: { flex: 1, zIndex: 0, backgroundColor: colors.background.page },
-  floatingHeader: {
-    position: 'absolute',
-    zIndex: 1,
-    left: 0,
-    right: 0,
-    paddingHorizontal: spacing.screenEdge,
-    paddingBottom: spacing.x2,
-  },
-  opaqueHeader: { backgroundColor: colors.background.page },
+  header: { paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.x2 },
+  floatingHeader: { position: 'absolute', zIndex: 1, left: 0, right: 0 },
   phonePicture: { overflow: 'hidden', borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
   pictureCard: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.card },
   phoneText: { paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
