@@ -21,16 +21,21 @@ async function captureCue(page: Page, kind: CueKind, name: string = kind): Promi
   await saveScreenshot(page, `rocket-flight-${name}`);
 }
 
-captureScreen('rocket-builder-styled', { scenario: 'rocket-engineer', route: 'RocketLab' }, async (page) => {
+captureScreen('rocket-missions-end', { scenario: 'rocket-engineer', route: 'RocketLab' }, async (page) => {
   await saveScreenshot(page, 'rocket-missions');
   await page.getByText('Off to Mars').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'rocket-missions-end');
-  await pressButton(page, 'Edge of space');
-  await saveScreenshot(page, 'rocket-briefing');
-  await pressButton(page, 'Build my rocket');
-  await saveScreenshot(page, 'rocket-builder');
-  for (const name of ['3 stages', 'Purple', 'Teddy']) await getControl(page, 'radio', name).click();
 });
+
+captureScreen(
+  'rocket-builder-styled',
+  { route: 'RocketBuilder', params: { missionId: 'karman-line' } },
+  async (page) => {
+    await saveScreenshot(page, 'rocket-briefing');
+    await pressButton(page, 'Build my rocket');
+    await saveScreenshot(page, 'rocket-builder');
+    for (const name of ['3 stages', 'Purple', 'Teddy']) await getControl(page, 'radio', name).click();
+  },
+);
 
 captureScreen('rocket-result-heights', createFlightLaunch('first-orbit'), async (page) => {
   const kinds = [

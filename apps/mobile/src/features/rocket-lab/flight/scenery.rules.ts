@@ -16,8 +16,8 @@ const EARTH_KEYFRAMES = [
   { radius: 640, centerX: 0, horizonY: 400, latitude: -28 },
   { radius: 360, centerX: 0, horizonY: 390, latitude: -18 },
   { radius: 150, centerX: 0, horizonY: 380, latitude: 5 },
-  { radius: 70, centerX: -70, horizonY: 400, latitude: 15 },
-  { radius: 28, centerX: -110, horizonY: 470, latitude: 15 },
+  { radius: 70, centerX: -100, horizonY: 380, latitude: 15 },
+  { radius: 28, centerX: -125, horizonY: 420, latitude: 15 },
 ];
 /** Keeps the logarithm of the altitude finite on the pad. */
 const PARALLAX_BASE_ALTITUDE = 400;

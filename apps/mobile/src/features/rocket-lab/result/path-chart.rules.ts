@@ -9,6 +9,8 @@ import type { Flight, FlightState } from '../simulation/simulation.types';
 export const CHART_UNITS = { width: 360, height: 240 };
 const MARGIN = 28;
 const GROUND_Y = 210;
+/** The top of a side view's plot, below the picture's labels. */
+const PLOT_TOP_Y = 68;
 const MIN_ARC_WIDTH = 70;
 const MAX_ARC_WIDTH = 220;
 /** A suborbital flight that rises or travels farther than this is drawn around the globe. */
@@ -36,7 +38,7 @@ function createSideChart({ states, apogee }: Flight, goal: Goal, range: number):
   const topAltitude = Math.max(apogee, band?.maximum ?? 1);
   const duration = Math.max(1, states.at(-1)?.time ?? 0);
   const arcWidth = range > apogee ? MAX_ARC_WIDTH : MIN_ARC_WIDTH;
-  const toY = (altitude: number): number => GROUND_Y - ((GROUND_Y - 2 * MARGIN) * Math.max(0, altitude)) / topAltitude;
+  const toY = (altitude: number): number => GROUND_Y - ((GROUND_Y - PLOT_TOP_Y) * Math.max(0, altitude)) / topAltitude;
   const toPoint = ({ time, motion }: FlightState): Point => ({
     x: CHART_UNITS.width / 2 + arcWidth * (time / duration - 0.5),
     y: toY(motion.altitude),

@@ -39,7 +39,7 @@ export function formatTitle({ mission: { winTitle }, flight: { outcome }, verdic
 
 export function formatReason({ mission: { goal }, flight: { outcome }, verdict }: FlightResult): string {
   if (verdict === 'won' && (goal.kind === 'height' || goal.kind === 'apogee')) {
-    return 'The engines gave the rocket just the right speed to coast up to the goal while gravity slowed it.';
+    return 'The engines gave the rocket just the right speed to coast up to the goal.';
   }
   if (verdict === 'overshot') {
     return 'The rocket was still so fast when its engines stopped that it coasted past the goal.';

@@ -1,4 +1,4 @@
-import { AnimatedText, colors, PressableSurface, radii, sizes, spacing, Text } from '@orbitling/ui';
+import { AnimatedText, colors, PressableSurface, radii, sizes, spacing, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
@@ -10,19 +10,20 @@ import { surfaceWalkMessages as messages } from '../surface-walk.messages';
 import type { SurfaceObject, Walker } from '../surface-walk.types';
 
 const DIAL_SIZE = 40;
-const WIDTH = 176;
+const WIDTHS = { regular: 176, largeText: 224 };
 
 type CompassProps = { walker: SharedValue<Walker>; target: SurfaceObject; onPress: () => void };
 
 /** The labels lie over the button, because `AnimatedText` is a text field and must not be nested in a control. */
 export function Compass({ walker, target, onPress }: CompassProps): ReactElement {
   const { unitSystem } = usePreferences();
+  const width = WIDTHS[useLayout().isLargeText ? 'largeText' : 'regular'];
   const distance = useDerivedValue(() => formatLength(Math.round(getGroundDistance(walker.get(), target)), unitSystem));
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${(getBearing(walker.get(), target) - walker.get().heading).toFixed(3)}rad` }],
   }));
   return (
-    <View style={styles.compass}>
+    <View style={[styles.compass, { width }]}>
       <PressableSurface
         surface="raised"
         aria-label={messages.stepToward(target.name)}
@@ -53,7 +54,7 @@ export function Compass({ walker, target, onPress }: CompassProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  compass: { flexShrink: 1, justifyContent: 'center', width: WIDTH, minHeight: sizes.touchTarget },
+  compass: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   button: { alignItems: 'flex-start', justifyContent: 'center', paddingLeft: spacing.x1, borderRadius: radii.pill },
   labels: {
     paddingLeft: DIAL_SIZE + spacing.x3,
