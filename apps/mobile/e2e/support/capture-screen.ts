@@ -21,6 +21,7 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
       (image) =>
         image.complete ||
         !image.checkVisibility() ||
+        image.getBoundingClientRect().bottom < 0 ||
         image.getBoundingClientRect().top > innerHeight ||
         image.getBoundingClientRect().left > innerWidth,
     ),
