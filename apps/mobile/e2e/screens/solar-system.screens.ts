@@ -15,6 +15,9 @@ captureScreen('solar-system-list', { route: 'SolarSystem' }, async (page) => {
   await switchBody(page, 'Jupiter');
   await page.getByText('Major moons').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'solar-system-moons');
+  await pressButton(page, 'Show more details');
+  await page.getByText('Known moons').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'solar-system-facts');
   await pressButton(page, 'Show as a list');
 });
 

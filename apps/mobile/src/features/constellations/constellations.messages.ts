@@ -44,7 +44,7 @@ export const puzzleMessages = {
   solved: (name: string): string => `You found ${name}`,
   nextPuzzle: 'Next pattern',
   showAllPuzzles: 'See all your pictures',
-  findInSky: 'Find it in the sky',
+  findInSky: 'Find in the sky',
 };
 
 const LOW_ALTITUDE = 25;

@@ -1,8 +1,19 @@
-import { ListGroup, ListRow, Screen, Stack, StateView, Text, TextField, useScreenContentStyle } from '@orbitling/ui';
+import {
+  colors,
+  ListGroup,
+  ListRow,
+  Screen,
+  Stack,
+  StateView,
+  Text,
+  TextField,
+  useScreenContentStyle,
+} from '@orbitling/ui';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Mascot } from '../../components/Mascot';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getCityKey } from './cities.rules';
@@ -19,21 +30,21 @@ export function ObserverLocationScreen(): ReactElement {
       <TextField label={messages.search} value={query} maxLength={60} returnKeyType="search" onChangeText={setQuery} />
     </Stack>
   );
-  const selectedLabel = (
-    <Text variant="captionStrong" color="success">
-      {messages.selected}
-    </Text>
+  const selectedMark = (
+    <View role="img" aria-label={messages.selected}>
+      <CheckCircleIcon size={28} weight="fill" color={colors.foreground.success} />
+    </View>
   );
   const currentChoice = (
     <Stack>
       <Text color="muted">{messages.explanation}</Text>
       <ListGroup>
-        {chosenLocation && <ListRow icon={MapPinIcon} title={chosenLocation.cityName} trailing={selectedLabel} />}
+        {chosenLocation && <ListRow icon={MapPinIcon} title={chosenLocation.cityName} trailing={selectedMark} />}
         <ListRow
           icon={ClockIcon}
           title={messages.automatic}
           detail={defaultLocation.cityName}
-          trailing={chosenLocation ? null : selectedLabel}
+          trailing={chosenLocation ? null : selectedMark}
           onPress={() => chooseLocation(null)}
         />
       </ListGroup>

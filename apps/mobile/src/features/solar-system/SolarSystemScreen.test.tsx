@@ -26,7 +26,7 @@ test('the map plays one day per second', async () => {
 
 test('the next speed plays one week per second', async () => {
   await renderApp(PAUSED);
-  await pressButton('1 day / sec');
+  await pressButton('1 day/sec');
   await advanceTime(1000);
 
   await expectMapDate('15 Jan 2027');

@@ -21,7 +21,7 @@ export const solarSystemMessages = {
   today: 'Today',
   timeSlider: 'Travel through time',
   date: 'Date on the map',
-  speeds: { day: '1 day / sec', week: '1 week / sec', month: '1 month / sec', year: '1 year / sec' },
+  speeds: { day: '1 day/sec', week: '1 week/sec', month: '1 month/sec', year: '1 year/sec' },
   shortSpeeds: { day: 'Days', week: 'Weeks', month: 'Months', year: 'Years' },
   showAll: 'Show the whole Solar System',
   nextVisit: 'Jump to its next visit',

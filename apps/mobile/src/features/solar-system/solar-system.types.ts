@@ -15,7 +15,7 @@ export type BodyId =
 
 export type Fact = { value: string; label: string };
 
-export type Measurements = {
+type Measurements = {
   diameterKm: number;
   orbitDays: number;
   /** From one noon to the next. */

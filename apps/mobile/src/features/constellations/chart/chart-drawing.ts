@@ -131,8 +131,9 @@ export function drawChart(
     const { id, imageAsset, markerSize } = marker.body;
     const image = assets.images[imageAsset];
     if (image) drawBody(canvas, marker, image);
-    if (id === selectedId)
+    if (id === selectedId) {
       canvas.drawCircle(marker.x, marker.y, markerSize / 2 + SELECTION_RING_MARGIN, PAINTS.selection);
+    }
   }
   drawGround(canvas, sky);
   drawLabels(canvas, labels, assets.fonts);

@@ -1,4 +1,4 @@
-import { Button, Chip, Text } from '@orbitling/ui';
+import { Button, Chip, Text, useLayout } from '@orbitling/ui';
 import { useRoute } from '@react-navigation/native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactElement } from 'react';
@@ -33,12 +33,13 @@ export function StarPuzzleScreen(): ReactElement {
   const constellation = getConstellation(useRoute<ScreenProps<'StarPuzzle'>['route']>().params.constellationId);
   const { id, name, meaning, story } = constellation;
   const { state, isSolved, progressText, areHintsOn, onToggleHints, onChooseStar } = useStarPuzzle(constellation);
+  const { isLargeText } = useLayout();
   const title = isSolved ? messages.solved(name) : name;
   const readAloud = useReadAloud([title, isSolved ? story : messages.instruction]);
 
   const action = isSolved ? (
     <Chip
-      icon={MagnifyingGlassIcon}
+      icon={isLargeText ? undefined : MagnifyingGlassIcon}
       label={messages.findInSky}
       onPress={() => navigation.popTo('Constellations', { targetId: id })}
     />

@@ -1,4 +1,4 @@
-import { AnimatedText, radii, sizes, spacing, useIsReducedMotion, type Size } from '@orbitling/ui';
+import { AnimatedText, radii, sizes, spacing, useIsReducedMotion, useLayout, type Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -40,6 +40,7 @@ export function ShowerScene({
 }: ShowerSceneProps): ReactElement {
   const { shower, samples, moonPhase } = forecast;
   const isReducedMotion = useIsReducedMotion();
+  const { isLargeText } = useLayout();
   const skyTop = useSceneTopInset() - spacing.x2;
   const horizonY = height - GROUND.horizonHeight;
   const night = useMemo(
@@ -54,7 +55,11 @@ export function ShowerScene({
   const position = useSmoothedValue(sampleIndex);
   const view = useDerivedValue(() => getShowerView(night, position.get(), azimuthOffset.get()));
   const streakCount = useDerivedValue(() => streakCounts[sampleIndex.get()] ?? 0);
-  const readout = useDerivedValue(() => formatSceneReadout(rateTexts[sampleIndex.get()] ?? '', view.get().azimuth));
+  const readout = useDerivedValue(() => {
+    const rateText = rateTexts[sampleIndex.get()] ?? '';
+    // The readout cannot wrap, and large text leaves no room for the direction.
+    return isLargeText ? rateText : formatSceneReadout(rateText, view.get().azimuth);
+  });
 
   useSceneFrame((elapsedSeconds) => {
     'worklet';

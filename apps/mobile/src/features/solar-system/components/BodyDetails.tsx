@@ -92,11 +92,7 @@ export function BodyDetails({ body, ephemeris, timeline, controls, onClose }: Bo
       {facts.length > 0 && (
         <>
           <SectionTitle>{messages.facts}</SectionTitle>
-          <FlushListGroup>
-            {facts.map(({ label, value }) => (
-              <ListRow key={label} title={label} trailing={<Text color="reading">{value}</Text>} />
-            ))}
-          </FlushListGroup>
+          <StatRow stats={facts} />
         </>
       )}
     </>
