@@ -8,19 +8,19 @@ const VOYAGER_1_PIN = { x: 126, y: 400 };
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-test('"Find the station" restores a globe that a drag has turned', async ({ page }) => {
+test('"Find station" restores a globe that a drag has turned', async ({ page }) => {
   await openApp(page, { route: 'Spacecraft', station: 'fixed' });
   await page.getByText('12.3° N').waitFor();
   // The textures load after the first render.
   await page.waitForLoadState('networkidle');
-  await pressButton(page, 'Find the station');
+  await pressButton(page, 'Find station');
   const initialPixels = await page.screenshot({ clip: GLOBE_CENTER });
   const hasInitialPixels = async (): Promise<boolean> =>
     initialPixels.equals(await page.screenshot({ clip: GLOBE_CENTER }));
   await dragAcross(page.getByRole('img', { name: /globe of Earth/ }), 0.9, 0.1);
   await expect.poll(hasInitialPixels).toBe(false);
 
-  await pressButton(page, 'Find the station');
+  await pressButton(page, 'Find station');
 
   await expect.poll(hasInitialPixels).toBe(true);
 });

@@ -1,4 +1,4 @@
-import { Pill, Stack, type Size } from '@orbitling/ui';
+import { Pill, Stack, Text, type Size } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlushListGroup } from '../../components/FlushListGroup';
@@ -71,6 +71,9 @@ export function AsteroidsScreen(): ReactElement {
         <FlushListGroup>
           <LessonLink lessonId="asteroids" />
         </FlushListGroup>
+        <Text variant="caption" color="muted" align="center">
+          {messages.credit}
+        </Text>
       </SceneScreen>
       {selectedApproach && <AsteroidSheet approach={selectedApproach} onClose={() => setSelectedId(null)} />}
     </>

@@ -15,9 +15,6 @@ async function incrementSlider(name) {
   await advanceTime(500);
 }
 
-// Reanimated unregisters a frame callback on a timer. One that stays registered stops the next test's frame loop.
-afterEach(() => advanceTime(1));
-
 test('opening a hands-on page is not a discovery', async () => {
   const app = await openHandsOnPage('jupiter');
   expect(app.getSavedProgress().discoveries['hands-on-pages']).toBeUndefined();

@@ -19,7 +19,7 @@ type HandsOnControlsProps = {
 export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps): ReactElement {
   const { values } = model;
   const { sliders, button, choice } = model.scene;
-  const { isCompact, isLargeText } = useLayout();
+  const { isCompact, isShort, isLargeText } = useLayout();
   const Container = isLargeText ? Stack : Row;
 
   function applyChanges(changes: Partial<SceneState>): void {
@@ -29,7 +29,7 @@ export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps)
   }
 
   return (
-    <Stack gap="x1_5" style={styles.panel}>
+    <Stack gap={isShort ? 'x0_5' : 'x1_5'} style={[styles.panel, isShort && styles.shortPanel]}>
       <SceneCaption model={model} isPageSpeaking={isPageSpeaking} />
       {choice && <ChoiceRow choice={choice} values={values} onChange={applyChanges} />}
       {sliders && (
@@ -56,4 +56,5 @@ export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps)
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.x3, borderRadius: radii.card, backgroundColor: colors.background.card },
+  shortPanel: { paddingVertical: spacing.x1 },
 });

@@ -12,7 +12,7 @@ test('the storm preview leaves the reported weather alone', async () => {
   await renderApp({ route: 'SpaceWeather', options: { kp: 'zero' } });
   await layOutScene();
 
-  await pressControl('checkbox', 'Try a giant storm');
+  await pressControl('checkbox', 'Try a storm');
 
   expect(screen.getByText('All calm')).toBeOnTheScreen();
 });

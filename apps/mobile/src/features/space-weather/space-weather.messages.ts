@@ -62,7 +62,7 @@ export const spaceWeatherMessages = {
   hemisphereChoice: 'Hemisphere',
   hemispheres: { north: 'North', south: 'South' },
   scene: (hemisphere: Hemisphere): string => `A globe of Earth, seen from the ${hemisphere}. Drag to turn it.`,
-  previewStorm: 'Try a giant storm',
+  previewStorm: 'Try a storm',
   ovalNote: (kp: number): string => `Aurora ring at ${formatKp(kp)}, calculated`,
   previewNote: 'A pretend storm at Kp 9',
   gauge: (kp: number): string => `${formatKp(kp)} on a scale from 0 to 9`,

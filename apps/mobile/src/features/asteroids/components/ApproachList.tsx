@@ -1,4 +1,4 @@
-import { ListRow, Row, Text } from '@orbitling/ui';
+import { Grid, ListRow, Row, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { RowThumbnail } from '../../../components/LessonLink';
@@ -20,11 +20,22 @@ type ApproachListProps = {
 };
 
 export function ApproachList({ approaches, status, fetchedAt, onSelect }: ApproachListProps): ReactElement {
+  const { isWide, isLandscape } = useLayout();
   const now = useNow();
   const isEmpty = approaches.length === 0;
   const title = isEmpty ? messages.emptyTitle : formatVisitorCount(approaches.length, fetchedAt, now);
   const detail = isEmpty ? messages.emptyText : messages.introduction;
   const readAloud = useReadAloud([title, detail]);
+  const rows = approaches.map((approach) => (
+    <ListRow
+      key={approach.id}
+      leading={<RowThumbnail asset={getRockAsset(approach)} />}
+      title={approach.name}
+      detail={`${describeSize(approach)}\n${formatApproachDay(approach, now)} · ${describeDistance(approach)}`}
+      onPress={() => onSelect(approach.id)}
+    />
+  ));
+
   return (
     <>
       <Row gap="x2" justify="space-between" isWrapping>
@@ -34,20 +45,7 @@ export function ApproachList({ approaches, status, fetchedAt, onSelect }: Approa
         <FeedStatus feed={{ status, fetchedAt }} />
       </Row>
       <PanelHeading title={title} detail={detail} readAloud={readAloud} />
-      <FlushListGroup>
-        {approaches.map((approach) => (
-          <ListRow
-            key={approach.id}
-            leading={<RowThumbnail asset={getRockAsset(approach)} />}
-            title={approach.name}
-            detail={`${describeSize(approach)}\n${formatApproachDay(approach, now)} · ${describeDistance(approach)}`}
-            onPress={() => onSelect(approach.id)}
-          />
-        ))}
-      </FlushListGroup>
-      <Text variant="caption" color="muted" align="center">
-        {messages.credit}
-      </Text>
+      <FlushListGroup>{isWide && !isLandscape ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
     </>
   );
 }

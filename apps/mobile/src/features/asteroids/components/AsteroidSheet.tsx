@@ -2,9 +2,9 @@ import { Sheet, Stack, StatRow, Text } from '@orbitling/ui';
 import { useEffect, type ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
 import { Mascot } from '../../../components/Mascot';
-import { StoryRow } from '../../../components/scene/StoryRow';
 import { useNow } from '../../../platform/useNow';
 import { useRecordDiscovery } from '../../progress/useRecordActivity';
+import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance, formatSpeed } from '../../settings/units.rules';
 import { usePreferences } from '../../settings/usePreferences';
@@ -25,7 +25,12 @@ export function AsteroidSheet({ approach, onClose }: { approach: CloseApproach; 
   useEffect(() => recordAsteroid(id), [id, recordAsteroid]);
 
   return (
-    <Sheet title={name} closeLabel={commonMessages.close} onClose={onClose}>
+    <Sheet
+      title={name}
+      headerAction={<ReadAloudButton readAloud={readAloud} />}
+      closeLabel={commonMessages.close}
+      onClose={onClose}
+    >
       {diameterMeters === null ? (
         <Stack align="center">
           <Mascot pose="think" size={150} />
@@ -33,11 +38,11 @@ export function AsteroidSheet({ approach, onClose }: { approach: CloseApproach; 
       ) : (
         <SizePicture rockAsset={getRockAsset(approach)} diameterMeters={diameterMeters} />
       )}
-      <StoryRow readAloud={readAloud}>
+      <Stack gap="x0_5">
         <Text variant="heading">{sizeText}</Text>
         <Text color="reading">{dateText}</Text>
         <Text color="reading">{distanceText}</Text>
-      </StoryRow>
+      </Stack>
       <StatRow
         stats={[
           { value: formatDistance(distanceKm, unitSystem), label: messages.distance },

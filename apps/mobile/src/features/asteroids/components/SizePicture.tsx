@@ -20,8 +20,10 @@ export function SizePicture({
   diameterMeters: number;
 }): ReactElement {
   const { unitSystem } = usePreferences();
+  const { width, isLargeText } = useLayout();
+  const captionVariant = isLargeText ? 'captionStrong' : 'bodyStrong';
   const { reference } = compareSize(diameterMeters);
-  const largerSize = Math.min(MAX_FIGURE_SIZE, useLayout().width * FIGURE_WIDTH_FRACTION);
+  const largerSize = Math.min(MAX_FIGURE_SIZE, width * FIGURE_WIDTH_FRACTION);
   const pointsPerMeter = largerSize / Math.max(diameterMeters, reference.sizeMeters);
   return (
     <View style={styles.picture}>
@@ -35,10 +37,10 @@ export function SizePicture({
         </Stack>
       </Row>
       <Row style={styles.captions}>
-        <Text variant="bodyStrong" color="primary" align="center" style={styles.caption}>
+        <Text variant={captionVariant} color="primary" align="center" style={styles.caption}>
           {messages.approximately(formatLength(diameterMeters, unitSystem))}
         </Text>
-        <Text variant="bodyStrong" align="center" style={styles.caption}>
+        <Text variant={captionVariant} align="center" style={styles.caption}>
           {formatLength(reference.sizeMeters, unitSystem)}
         </Text>
       </Row>

@@ -91,7 +91,7 @@ function drawScene(painter: Painter, state: State): void {
     drawArrow(painter, getPolarPoint(ORBIT, 48, direction), getPolarPoint(ORBIT, 78, direction), style);
   }
   if (!isEarthBehindSun) drawEarth(painter, state);
-  painter.drawLabel(formatMonth(state.month), { x: 62, y: 122 });
+  painter.drawLabel(formatMonth(state.month), { x: 62, y: 130 });
   drawPark(painter, state, 'north');
   drawPark(painter, state, 'south');
 }

@@ -1,4 +1,4 @@
-import { radii, Row, Stack, Text } from '@orbitling/ui';
+import { radii, Row, Stack, Text, useLayout } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -14,6 +14,7 @@ import { spaceWeatherMessages as messages } from '../space-weather.messages';
 const IMAGE_ASSETS = { north: 'auroras/aurora-hunt', south: 'auroras/southern-lights' };
 
 export function AuroraOutlook({ kp }: { kp: number | null }): ReactElement {
+  const { isCompact } = useLayout();
   const now = useNow();
   const location = useObserverLocation();
   const hasDarkNight = useMemo(() => getTonightDarkHours(now, location) !== null, [location, now]);
@@ -26,7 +27,7 @@ export function AuroraOutlook({ kp }: { kp: number | null }): ReactElement {
   return (
     <>
       <Row>
-        <Illustration asset={IMAGE_ASSETS[hemisphere]} size={64} fit="cover" style={styles.picture} />
+        {!isCompact && <Illustration asset={IMAGE_ASSETS[hemisphere]} size={64} fit="cover" style={styles.picture} />}
         <Stack isFlexible>
           <PanelHeading title={title} detail={detail} readAloud={readAloud} />
         </Stack>

@@ -1,4 +1,4 @@
-import { useFeedback, type Size } from '@orbitling/ui';
+import { useFeedback, useLayout, type Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -27,6 +27,8 @@ import type { ProbeMap } from './useProbeMap';
 export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactElement {
   const { now, model, journey, frame, replay, zoom, camera, onSelectProbe } = map;
   const viewport = useMapViewport(size);
+  // With large text the scale bar would cover a part of a journey.
+  const hasScaleBar = !useLayout().isLargeText || !journey;
   const font = useLabelFont();
   const playFeedback = useFeedback();
   const probePins = useMemo(() => getProbePins(PROBES, now), [now]);
@@ -86,7 +88,7 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
         )}
         <StatusBarScrim width={size.width} />
       </SceneCanvas>
-      <ScaleBar layout={layout} box={viewport.scaleBar} />
+      {hasScaleBar && <ScaleBar layout={layout} box={viewport.scaleBar} />}
     </GestureArea>
   );
 }

@@ -108,7 +108,7 @@ function placeBodyLabel(area: PlacementArea, { name, x, y, height, orbitRadius }
   return placeLabel(area, name, centers);
 }
 
-/** Pictures are fixed. Badges take the free space first, and then labels. */
+/** Pictures are fixed. The free space goes to the first body's label, then to badges, then to the other labels. */
 export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLayout {
   'worklet';
   const { camera, viewport, timeMs, journeyPoint } = view;
@@ -128,8 +128,12 @@ export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLa
     const { x, y } = toScenePoint(journeyPoint, sun, scale);
     area.occupiedBoxes.push(getSquareBox({ x: x + PIN_LENGTH, y }, JOURNEY_PIN_SIZE));
   }
+  const firstLabel = pictures[0] ? placeBodyLabel(area, pictures[0]) : null;
   const pins = layOutPins(area, view, sun, scale);
-  const labeledBodies = pictures.map((picture) => ({ ...picture, label: placeBodyLabel(area, picture) }));
+  const labeledBodies = pictures.map((picture, index) => ({
+    ...picture,
+    label: index === 0 ? firstLabel : placeBodyLabel(area, picture),
+  }));
   const radius = HELIOSPHERE_RADIUS * scale;
   const edgePoints = HELIOSPHERE_LABEL_DIRECTIONS.map((direction) => getPolarPoint(sun, radius, direction));
   const heliosphere = { radius, label: placeLabel(area, HELIOSPHERE_NAME, edgePoints) };

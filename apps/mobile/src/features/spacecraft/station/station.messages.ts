@@ -3,7 +3,7 @@ import { formatNumber } from '../../../platform/number-format.rules';
 export const stationMessages = {
   name: 'International Space Station',
   scene: 'A globe of Earth with day and night. Drag to turn it.',
-  findStation: 'Find the station',
+  findStation: 'Find station',
   over: (regionName: string | null): string => `Over ${regionName ?? 'Earth'}`,
   lastSeenOver: (regionName: string | null): string => `Last seen over ${regionName ?? 'Earth'}`,
   latitude: 'Latitude',
