@@ -18,7 +18,8 @@ import { useBuilder } from './useBuilder';
 
 function Builder({ mission }: { mission: Mission }): ReactElement {
   const { unitSystem } = usePreferences();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isLargeText, isWide } = useLayout();
+  const hasRoomForGoal = isWide || !isLargeText;
   const builder = useBuilder(mission);
   const { design, liveDesign, options } = builder;
   const [isBriefingOpen, setIsBriefingOpen] = useState(builder.isFirstVisit);
@@ -30,7 +31,7 @@ function Builder({ mission }: { mission: Mission }): ReactElement {
         actions={
           <Chip
             icon={TrophyIcon}
-            label={formatGoal(mission.goal, unitSystem)}
+            label={hasRoomForGoal ? formatGoal(mission.goal, unitSystem) : messages.goal}
             onPress={() => setIsBriefingOpen(true)}
           />
         }

@@ -69,7 +69,7 @@ export function ResultView({ result, isStagingManual, onLaunch, onEdit }: Result
       }
       footer={footer}
     >
-      <Columns leading={<VerdictCard result={result} />}>
+      <Columns isLandscapeOnly leading={<VerdictCard result={result} />}>
         {hint && <HintCard kind={hint.kind} onTry={() => onTryDesign(hint.design)} />}
         <HeightComparison flight={flight} />
         <RocketLessons />

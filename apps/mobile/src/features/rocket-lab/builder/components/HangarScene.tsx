@@ -12,7 +12,7 @@ import { builderMessages as messages } from '../builder.messages';
 
 const HANGAR_UNITS = { width: 800, height: 460 };
 const FLOOR_Y = 402;
-const ROCKET_HEIGHT = 290;
+const ROCKET_HEIGHT = 272;
 
 type HangarSceneProps = { size: Size; appearance: RocketAppearance; liveDesign: DerivedValue<Design> };
 
