@@ -1,6 +1,6 @@
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { chooseCity } from '../support/sky-steps';
+import { chooseCity, expandPanel } from '../support/sky-steps';
 
 captureScreen('moon-solar-eclipse', { route: 'Moon' }, async (page) => {
   await saveScreenshot(page, 'moon-thin');
@@ -8,7 +8,7 @@ captureScreen('moon-solar-eclipse', { route: 'Moon' }, async (page) => {
   await saveScreenshot(page, 'moon-calendar');
   await pressButton(page, '18 January, Waxing gibbous');
   await saveScreenshot(page, 'moon-gibbous');
-  await pressButton(page, 'Show more details');
+  await expandPanel(page);
   await pressButton(page, 'Full Moon');
   await saveScreenshot(page, 'moon-coming-up');
   await pressButton(page, 'Next lunar eclipse');

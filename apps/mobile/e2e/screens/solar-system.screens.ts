@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getControl, pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
+import { expandPanel } from '../support/sky-steps';
 
 async function switchBody(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Show the whole Solar System');
@@ -15,7 +16,7 @@ captureScreen('solar-system-list', { route: 'SolarSystem' }, async (page) => {
   await switchBody(page, 'Jupiter');
   await page.getByText('Major moons').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'solar-system-moons');
-  await pressButton(page, 'Show more details');
+  await expandPanel(page);
   await page.getByText('Known moons').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'solar-system-facts');
   await pressButton(page, 'Show as a list');

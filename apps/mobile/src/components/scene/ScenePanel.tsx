@@ -1,4 +1,4 @@
-import { colors, EdgeFade, radii, spacing, Stack, useBottomPadding, useLayout } from '@orbitling/ui';
+import { colors, EdgeFade, radii, sizes, spacing, Stack, useBottomPadding, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ export type ScenePanelProps = {
   panelFooter?: ReactNode;
   /** A fixed share of the screen's height keeps the scene still when the panel's content changes. */
   panelHeightFraction?: number;
-  /** Gives a panel with a `panelHeightFraction` a handle, which covers the middle of its first row. */
+  /** On a phone, gives a panel with a `panelHeightFraction` a handle, which covers the middle of its first row. */
   isPanelExpandable?: boolean;
   /** The panel scrolls back to its top when this changes. */
   panelKey?: string;
@@ -23,11 +23,11 @@ export type ScenePanelProps = {
 /** The detail panel of a `SceneScreen`: under the scene in portrait, beside it in landscape. */
 export function ScenePanel(props: ScenePanelProps): ReactElement {
   const { panelFooter, panelHeightFraction, isPanelExpandable, panelKey, refreshControl, children } = props;
-  const { isLandscape, height: screenHeight } = useLayout();
+  const { isWide, isLandscape, height: screenHeight } = useLayout();
   const insets = useSafeAreaInsets();
   const panelStyle = [styles.panel, { paddingBottom: useBottomPadding() }];
   const height = panelHeightFraction && screenHeight * panelHeightFraction;
-  const hasHandle = isPanelExpandable && !isLandscape && height !== undefined;
+  const hasHandle = isPanelExpandable && !isWide && height !== undefined;
 
   const content = (
     <>
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   sidePanel: { width: SIDE_PANEL_WIDTH },
   content: { gap: spacing.x3, paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
   contentUnderHandle: { paddingTop: 0 },
-  footer: { paddingHorizontal: spacing.screenEdge },
+  footer: { alignSelf: 'center', width: '100%', maxWidth: sizes.column, paddingHorizontal: spacing.screenEdge },
 });

@@ -1,4 +1,4 @@
-import { Button, IconButton } from '@orbitling/ui';
+import { Button, IconButton, useLayout } from '@orbitling/ui';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useState, type ReactElement } from 'react';
@@ -15,13 +15,14 @@ import { constellationMessages as messages, puzzleMessages } from './constellati
 import { useConstellations } from './useConstellations';
 import { useTonight, type Tonight } from './useTonight';
 
-const PANEL_HEIGHT_FRACTION = 0.49;
+const PANEL_HEIGHT_FRACTIONS = { phone: 0.49, tablet: 0.34 };
 
 function TonightSky({ night: initialNight, location, describeEntry }: Tonight): ReactElement {
   // `useTonight` recomputes the same night as the clock ticks, which must not move the camera.
   const [night] = useState(initialNight);
   const navigation = useAppNavigation();
   const { selection, onSelect, onSettleTime, onOpenList, onOpenPuzzles } = useConstellations(night);
+  const { isWide } = useLayout();
   const camera = useChartCamera(night);
   const target = selection?.target;
 
@@ -71,7 +72,7 @@ function TonightSky({ night: initialNight, location, describeEntry }: Tonight): 
       isPanelExpandable
       panelKey={target?.id}
       panelFooter={puzzleButton}
-      panelHeightFraction={PANEL_HEIGHT_FRACTION}
+      panelHeightFraction={isWide ? PANEL_HEIGHT_FRACTIONS.tablet : PANEL_HEIGHT_FRACTIONS.phone}
     >
       {selection && (
         <TargetDetails

@@ -5,6 +5,7 @@ import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/Magnify
 import { useState, type ReactElement } from 'react';
 import { FlushListGroup } from '../../components/FlushListGroup';
 import { LessonLink } from '../../components/LessonLink';
+import { PanelColumns } from '../../components/scene/PanelColumns';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { StepScrubber } from '../../components/scene/StepScrubber';
 import { useAppNavigation } from '../../platform/useAppNavigation';
@@ -68,20 +69,25 @@ export function MoonScreen(): ReactElement {
         panelHeightFraction={0.43}
         panelFooter={<Button label={messages.exploreSurface} icon={MagnifyingGlassPlusIcon} onPress={openMap} />}
       >
-        <DayDetails
-          day={settledDay}
-          location={location}
-          scrubbedHeading={moon.isScrubbing ? <ScrubbedHeading days={days} dayIndex={scrubbedIndex} /> : null}
-        />
-        <UpcomingEvents now={now} location={location} onChooseDate={onChooseDate} onOpenEclipse={setEclipsedBody} />
-        <SectionTitle>{messages.learnMore}</SectionTitle>
-        <FlushListGroup>
-          <LessonLink lessonId="meet-the-moon" />
-          <LessonLink lessonId="phases-and-eclipses" />
-        </FlushListGroup>
-        <Text variant="caption" color="muted">
-          {messages.credit(location.cityName)}
-        </Text>
+        <PanelColumns
+          leading={
+            <DayDetails
+              day={settledDay}
+              location={location}
+              scrubbedHeading={moon.isScrubbing ? <ScrubbedHeading days={days} dayIndex={scrubbedIndex} /> : null}
+            />
+          }
+        >
+          <UpcomingEvents now={now} location={location} onChooseDate={onChooseDate} onOpenEclipse={setEclipsedBody} />
+          <SectionTitle>{messages.learnMore}</SectionTitle>
+          <FlushListGroup>
+            <LessonLink lessonId="meet-the-moon" />
+            <LessonLink lessonId="phases-and-eclipses" />
+          </FlushListGroup>
+          <Text variant="caption" color="muted">
+            {messages.credit(location.cityName)}
+          </Text>
+        </PanelColumns>
       </SceneScreen>
       {isCalendarOpen && (
         <CalendarSheet

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink } from '../../../components/LessonLink';
+import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { getBestMonthIndex, getStarName } from '../catalog.rules';
@@ -19,16 +20,21 @@ export function TargetDetails({ target, position, onClose }: TargetDetailsProps)
   const isBody = target.kind === 'body';
   const lessonIds = isBody ? [target.lessonId] : CONSTELLATION_LESSON_IDS;
   return (
-    <>
-      <PanelHeading title={target.name} detail={target.meaning} readAloud={readAloud}>
-        <IconButton icon={XIcon} label={commonMessages.close} onPress={onClose} />
-      </PanelHeading>
-      <Stack gap="x1">
-        <Text variant="captionStrong" color="primary">
-          {position}
-        </Text>
-        <Text color="reading">{target.story}</Text>
-      </Stack>
+    <PanelColumns
+      leading={
+        <>
+          <PanelHeading title={target.name} detail={target.meaning} readAloud={readAloud}>
+            <IconButton icon={XIcon} label={commonMessages.close} onPress={onClose} />
+          </PanelHeading>
+          <Stack gap="x1">
+            <Text variant="captionStrong" color="primary">
+              {position}
+            </Text>
+            <Text color="reading">{target.story}</Text>
+          </Stack>
+        </>
+      }
+    >
       {!isBody && (
         <StatRow
           stats={[
@@ -47,6 +53,6 @@ export function TargetDetails({ target, position, onClose }: TargetDetailsProps)
           <LessonLink key={lessonId} lessonId={lessonId} />
         ))}
       </FlushListGroup>
-    </>
+    </PanelColumns>
   );
 }

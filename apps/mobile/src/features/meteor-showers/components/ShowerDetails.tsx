@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Countdown } from '../../../components/Countdown';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
+import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { PhaseIcon } from '../../moon/PhaseIcon';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
@@ -38,22 +39,31 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
   useAnnouncement(`${shower.name}. ${verdict.title}`);
 
   return (
-    <>
-      <PanelHeading title={shower.name} detail={peakNight} readAloud={readAloud} />
-      {now < instant ? (
-        <Countdown target={instant} />
-      ) : (
-        <Callout icon={StarIcon} color="primary" title={messages.peakingTitle} text={messages.peakingText} />
-      )}
-      <Callout icon={isWatchable(visibility) ? EyeIcon : undefined} color={VERDICT_COLORS[visibility]} {...verdict} />
-      {bedtimeSample && (
-        <Callout
-          icon={ClockIcon}
-          color="violet"
-          title={messages.bedtimeTitle}
-          text={messages.bedtimeText(bedtimeSample, location)}
-        />
-      )}
+    <PanelColumns
+      leading={
+        <>
+          <PanelHeading title={shower.name} detail={peakNight} readAloud={readAloud} />
+          {now < instant ? (
+            <Countdown target={instant} />
+          ) : (
+            <Callout icon={StarIcon} color="primary" title={messages.peakingTitle} text={messages.peakingText} />
+          )}
+          <Callout
+            icon={isWatchable(visibility) ? EyeIcon : undefined}
+            color={VERDICT_COLORS[visibility]}
+            {...verdict}
+          />
+          {bedtimeSample && (
+            <Callout
+              icon={ClockIcon}
+              color="violet"
+              title={messages.bedtimeTitle}
+              text={messages.bedtimeText(bedtimeSample, location)}
+            />
+          )}
+        </>
+      }
+    >
       <Text color="reading">{shower.story}</Text>
       <StatRow
         stats={[
@@ -78,6 +88,6 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
           detail={messages.peakTime(instant, location)}
         />
       </FlushListGroup>
-    </>
+    </PanelColumns>
   );
 }

@@ -15,6 +15,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { RowThumbnail } from '../../../components/LessonLink';
+import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance } from '../../settings/units.rules';
@@ -50,26 +51,31 @@ export function BodyDetails({ body, ephemeris, timeline, controls, onClose }: Bo
   useAnnouncement(body.name);
 
   return (
-    <>
-      <Row gap="x2">
-        {!isCompact && <Illustration asset={body.imageAsset} size={52} />}
-        <Stack isFlexible>
-          <PanelHeading title={body.name} detail={body.kind} readAloud={readAloud}>
-            <IconButton icon={XIcon} label={messages.showAll} onPress={onClose} />
-          </PanelHeading>
-        </Stack>
-      </Row>
-      <StatRow stats={highlights} />
-      {body.id === 'halley' && (
-        <Button
-          variant="secondary"
-          size="medium"
-          label={messages.nextVisit}
-          onPress={() => timeline.onStopAt(HALLEY_NEXT_PERIHELION_DAY)}
-        />
-      )}
-      <Text color="reading">{body.story}</Text>
-      {controls}
+    <PanelColumns
+      leading={
+        <>
+          <Row gap="x2">
+            {!isCompact && <Illustration asset={body.imageAsset} size={52} />}
+            <Stack isFlexible>
+              <PanelHeading title={body.name} detail={body.kind} readAloud={readAloud}>
+                <IconButton icon={XIcon} label={messages.showAll} onPress={onClose} />
+              </PanelHeading>
+            </Stack>
+          </Row>
+          <StatRow stats={highlights} />
+          {body.id === 'halley' && (
+            <Button
+              variant="secondary"
+              size="medium"
+              label={messages.nextVisit}
+              onPress={() => timeline.onStopAt(HALLEY_NEXT_PERIHELION_DAY)}
+            />
+          )}
+          <Text color="reading">{body.story}</Text>
+          {controls}
+        </>
+      }
+    >
       {body.id !== 'asteroid-belt' && <LiveDistance bodyId={body.id} ephemeris={ephemeris} day={timeline.day} />}
       {moons.length > 0 && (
         <>
@@ -95,6 +101,6 @@ export function BodyDetails({ body, ephemeris, timeline, controls, onClose }: Bo
           <StatRow stats={facts} />
         </>
       )}
-    </>
+    </PanelColumns>
   );
 }

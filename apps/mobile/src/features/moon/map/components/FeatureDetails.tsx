@@ -2,6 +2,7 @@ import { SectionTitle, Text, useAnnouncement } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../../components/FlushListGroup';
 import { LessonLink } from '../../../../components/LessonLink';
+import { PanelColumns } from '../../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
 import { getNearbyFeatures, type MoonFeature } from '../moon-features.rules';
@@ -21,18 +22,23 @@ export function FeatureDetails({ feature, visitedIds, onSelectFeature }: Feature
   const readAloud = useReadAloud([feature.name, feature.story]);
   useAnnouncement(feature.name);
   return (
-    <>
-      <PanelHeading title={feature.name} detail={feature.detail} readAloud={readAloud} />
-      <Text color="reading">{feature.story}</Text>
-      <FlushListGroup>
-        <LessonLink lessonId={KIND_APPEARANCES[feature.kind].lessonId} />
-      </FlushListGroup>
+    <PanelColumns
+      leading={
+        <>
+          <PanelHeading title={feature.name} detail={feature.detail} readAloud={readAloud} />
+          <Text color="reading">{feature.story}</Text>
+          <FlushListGroup>
+            <LessonLink lessonId={KIND_APPEARANCES[feature.kind].lessonId} />
+          </FlushListGroup>
+        </>
+      }
+    >
       <SectionTitle>{messages.nearby}</SectionTitle>
       <FeatureList
         features={getNearbyFeatures(feature, NEARBY_COUNT)}
         visitedIds={visitedIds}
         onSelectFeature={onSelectFeature}
       />
-    </>
+    </PanelColumns>
   );
 }
