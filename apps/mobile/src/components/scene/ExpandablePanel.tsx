@@ -22,7 +22,7 @@ type ExpandablePanelProps = { collapsedHeight: number; style: StyleProp<ViewStyl
 /** A bottom panel whose handle, tapped or dragged, raises it over the scene. The scene keeps its size. */
 export function ExpandablePanel({ collapsedHeight, style, children }: ExpandablePanelProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const expandedHeight = useLayout().height - useSceneTopInset() - spacing.x2;
+  const expandedHeight = useLayout().height - useSceneTopInset() - spacing.x1;
   const height = useEasedValue(isExpanded ? expandedHeight : collapsedHeight, {
     durationMs: useIsReducedMotion() ? 0 : durationsMs.transition,
   });
