@@ -26,6 +26,7 @@ const MIN_PIN_SUN_DISTANCE = 0.27;
 /** In a smaller camera, a probe keeps its pin however close to the Sun it is. */
 const CLOSE_UP_CAMERA_RADIUS = 3.5 * MAP_UNITS_PER_AU;
 const MAX_BADGE_COUNT = 6;
+const SUN_GLOW_RATIO = 1.6;
 /** The remaining lengths are in points. */
 const MIN_BODY_ORBIT_RADIUS = 24;
 const MIN_LABEL_ORBIT_RADIUS = 48;
@@ -123,7 +124,8 @@ export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLa
   });
 
   const visiblePictures = pictures.filter(({ isVisible }) => isVisible);
-  const area = { bounds, occupiedBoxes: [viewport.scaleBar, getSquareBox(sun, sunSize), ...visiblePictures] };
+  const sunGlow = getSquareBox(sun, sunSize * SUN_GLOW_RATIO);
+  const area = { bounds, occupiedBoxes: [viewport.scaleBar, sunGlow, ...visiblePictures] };
   if (journeyPoint) {
     const { x, y } = toScenePoint(journeyPoint, sun, scale);
     area.occupiedBoxes.push(getSquareBox({ x: x + PIN_LENGTH, y }, JOURNEY_PIN_SIZE));
