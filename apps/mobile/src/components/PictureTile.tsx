@@ -7,7 +7,7 @@ type PictureTileProps = {
   asset: string;
   title: string;
   detail?: string;
-  /** Floats over the picture's top left corner. */
+  /** Floats over the picture's bottom left corner. */
   badge?: ReactNode;
   onPress: () => void;
 };
@@ -16,7 +16,10 @@ type PictureTileProps = {
 export function PictureTile({ asset, title, detail, badge, onPress }: PictureTileProps): ReactElement {
   return (
     <PressableSurface onPress={onPress} style={styles.tile}>
-      <Illustration asset={asset} aspectRatio={1.5} />
+      <View>
+        <Illustration asset={asset} aspectRatio={1.5} />
+        {badge && <View style={styles.badge}>{badge}</View>}
+      </View>
       <Stack gap="x0_5" style={styles.caption}>
         <Text variant="heading">{title}</Text>
         {detail !== undefined && (
@@ -25,7 +28,6 @@ export function PictureTile({ asset, title, detail, badge, onPress }: PictureTil
           </Text>
         )}
       </Stack>
-      {badge && <View style={styles.badge}>{badge}</View>}
     </PressableSurface>
   );
 }
@@ -34,7 +36,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: radii.card, overflow: 'hidden' },
   badge: {
     position: 'absolute',
-    top: spacing.x2,
+    bottom: spacing.x2,
     left: spacing.x2,
     paddingHorizontal: spacing.x2,
     paddingVertical: spacing.x1,
