@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   header: { paddingVertical: spacing.x2 },
   content: { flexGrow: 1, gap: spacing.x3, paddingTop: spacing.x1 },
   contentAboveFooter: { paddingBottom: spacing.x4 },
-  footer: { maxWidth: sizes.column, gap: spacing.x2, paddingTop: spacing.x1 },
+  footer: { maxWidth: sizes.column, gap: spacing.x2, paddingTop: spacing.x1, backgroundColor: colors.background.page },
 });

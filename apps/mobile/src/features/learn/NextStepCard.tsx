@@ -11,7 +11,7 @@ import { useOpenStep } from './useOpenStep';
 
 function describeStep(step: NextStep, isFirst: boolean): { eyebrow: string; title: string; asset: string } {
   if (step.kind === 'quiz')
-    return { eyebrow: messages.nextStep.done, title: messages.nextStep.quiz, asset: 'posters/earthrise' };
+    return { eyebrow: messages.nextStep.done, title: messages.nextStep.quiz, asset: 'categories/deep-space' };
   const eyebrow = `${isFirst ? messages.nextStep.first : messages.nextStep.later} · ${step.course.title}`;
   if (step.kind === 'exam') return { eyebrow, title: messages.finalExam, asset: getCourseCover(step.course) };
   const { title, coverAsset } = getLessonSummary(step.lessonId);

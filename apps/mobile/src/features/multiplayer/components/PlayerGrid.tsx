@@ -41,7 +41,7 @@ function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactEl
           </View>
         )}
       </View>
-      <StageText variant="captionStrong" size={13} align="center" numberOfLines={2}>
+      <StageText variant="captionStrong" size={13} align="center">
         {player.name}
       </StageText>
       <PlayerStatus isAway={player.isAway} isOwn={isOwn} />

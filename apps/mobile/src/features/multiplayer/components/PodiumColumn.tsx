@@ -46,7 +46,7 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
       <Stack align="center" gap="x0_5">
         {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
         <PlayerAvatar player={standing} size={avatarSize * scale} />
-        <StageText variant="bodyStrong" size={16} align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        <StageText variant="bodyStrong" size={16} align="center" maxFontSizeMultiplier={1.2}>
           {name}
         </StageText>
         <PlayerStatus isAway={isAway} isOwn={isOwn} />

@@ -28,7 +28,7 @@ export function StandingRow({ standing, isOwn = false, children }: StandingRowPr
       <Stack gap="x0_5" isFlexible>
         <Row gap="x2">
           <Row gap="x2" isFlexible>
-            <StageText variant="bodyStrong" size={16} numberOfLines={2}>
+            <StageText variant="bodyStrong" size={16}>
               {name}
             </StageText>
             <Stack>
