@@ -13,7 +13,7 @@ export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, { title: string; rem
     title: "That isn't an Orbitling backup",
     remedy: 'Look for a file whose name starts with orbitling-backup.',
   },
-  damaged: { title: 'That backup is damaged', remedy: 'It is cut off, or its JSON was changed. Try another copy.' },
+  damaged: { title: 'That backup is damaged', remedy: 'It is incomplete or was edited. Try another copy.' },
   'invalid-value': {
     title: 'That backup has a wrong or missing value',
     remedy: 'Try a copy that has not been edited.',

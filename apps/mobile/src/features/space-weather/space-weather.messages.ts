@@ -67,7 +67,7 @@ export const spaceWeatherMessages = {
   previewNote: 'A pretend storm at Kp 9',
   gauge: (kp: number): string => `${formatKp(kp)} on a scale from 0 to 9`,
   kp: 'Kp',
-  auroraChance: (cityName: string): string => `Aurora chance in ${cityName}`,
+  auroraChance: (cityName: string): string => `Real aurora chance in ${cityName}`,
   requiredKp: (cityName: string, kp: number | null): string => {
     if (kp === null) return `Auroras hardly ever reach ${cityName}.`;
     return kp <= 1 ? `${cityName} can get auroras even on calm nights.` : `${cityName} needs Kp ${kp} or more.`;

@@ -15,7 +15,7 @@ export type ScaleObject = ObjectRow & { box: Box };
 export type Camera = { zoom: number; offsetX: number; offsetY: number };
 
 /** In points. The focus square lies around `center`, clear of the floating controls. */
-export type Viewport = { width: number; height: number; center: Point; focusSize: number };
+export type Viewport = { width: number; height: number; topInset: number; center: Point; focusSize: number };
 
 /** `box` is in points. */
 export type Sprite = { object: ScaleObject; box: Box; opacity: number };

@@ -18,7 +18,7 @@ export const probeMapMessages = {
   allProbes: 'All probes',
   nextProbe: 'Next probe',
   distance: 'From Earth right now, calculated',
-  speed: 'Speed',
+  speed: 'Speed vs. the Sun',
   signalTime: 'Signal time to Earth',
   journey: 'Journey',
   year: 'Year of the journey',

@@ -23,6 +23,7 @@ const LOADING_OPACITY = 0.12;
 // In points.
 const LABEL_FADE_FONT_SIZES = { start: 6.5, end: 8.5 };
 const MAXIMUM_LABEL_FONT_SIZE = 16;
+const LABEL_EDGE_FADE = 8;
 const DIMENSION_LINE_GAP = 12;
 const SIZE_PILL = { fontSize: 14, height: 28, padding: 12, baselineOffset: 6 };
 
@@ -46,8 +47,14 @@ function drawName(context: DrawingContext, { object, box, opacity }: Sprite): vo
   const fontSize = Math.min(getLongerSide(box) * LABEL_FONT_RATIO, MAXIMUM_LABEL_FONT_SIZE);
   const labelOpacity = opacity * getRangeFraction(fontSize, LABEL_FADE_FONT_SIZES.start, LABEL_FADE_FONT_SIZES.end);
   if (labelOpacity === 0) return;
-  setColor(context, colors.foreground.default, labelOpacity);
-  drawRuns(context, [{ text: object.name, fontSize }], { x: box.x, y: box.y + box.height / 2 + fontSize * 1.25 });
+
+  const { width, topInset } = context.viewport;
+  const runs = [{ text: object.name, fontSize }];
+  const y = box.y + box.height / 2 + fontSize * 1.25;
+  const halfWidth = measureRuns(context.font, runs) / 2;
+  const edgeDistance = Math.min(box.x - halfWidth, width - box.x - halfWidth, y - topInset);
+  setColor(context, colors.foreground.default, labelOpacity * getRangeFraction(edgeDistance, 0, LABEL_EDGE_FADE));
+  drawRuns(context, runs, { x: box.x, y });
 }
 
 /** Marks the measured length, and states it as a power of ten. */
