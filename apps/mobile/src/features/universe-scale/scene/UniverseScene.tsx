@@ -26,6 +26,7 @@ import { useZoomGesture } from './useZoomGesture';
 function getViewport(width: number, height: number, topInset: number): Viewport {
   const clearHeight = height - topInset - radii.sheet;
   return {
+    topInset,
     width,
     height,
     center: { x: width / 2, y: topInset + clearHeight / 2 },
