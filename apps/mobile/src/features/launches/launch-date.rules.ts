@@ -30,7 +30,7 @@ function toUtcDate(instant: string | number): LocalDate {
 
 /** A coarse date is read in UTC. In local time it would move to the day, month or year before in the Americas. */
 export function getCalendarDate({ net, precision }: LaunchDate): LocalDate {
-  return precision === 'time' ? toLocalDate(parseISO(net)) : toUtcDate(net);
+  return precision === 'time' ? toLocalDate(new Date(net)) : toUtcDate(net);
 }
 
 /** States the date only as exactly as it is known. */

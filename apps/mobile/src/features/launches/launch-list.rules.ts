@@ -1,5 +1,5 @@
-import { countDaysBetween, formatLocalDate, toLocalDate } from '../../platform/local-date.rules';
-import { matchesQuery } from '../../platform/text-search.rules';
+import { addLocalDays, formatLocalDate, toLocalDate } from '../../platform/local-date.rules';
+import { createQueryMatcher, toSearchableText } from '../../platform/text-search.rules';
 import { formatLaunchDate, getCalendarDate, getDeadlineMs } from './launch-date.rules';
 import { PRECISIONS } from './launches.constants';
 import { DESTINATION_MESSAGES, launchesMessages as messages } from './launches.messages';
@@ -30,42 +30,72 @@ export function sortLaunches(launches: readonly Launch[]): Launch[] {
     .map(({ launch }) => launch);
 }
 
-export function searchLaunches(launches: readonly Launch[], query: string): readonly Launch[] {
-  if (query === '') return launches;
-  return launches.filter(({ mission, vehicleName, site, destination }) => {
-    const destinationName = destination ? DESTINATION_MESSAGES[destination].name : '';
-    return matchesQuery(`${mission} ${vehicleName} ${site} ${destinationName}`, query);
-  });
+// Normalizing a text is slow, and each keystroke searches the same launches.
+const searchableTexts = new WeakMap<Launch, string>();
+
+function getSearchableText(launch: Launch): string {
+  const cachedText = searchableTexts.get(launch);
+  if (cachedText !== undefined) return cachedText;
+
+  const { mission, vehicleName, site, destination } = launch;
+  const destinationName = destination ? DESTINATION_MESSAGES[destination].name : '';
+  const text = toSearchableText(`${mission} ${vehicleName} ${site} ${destinationName}`);
+  searchableTexts.set(launch, text);
+  return text;
 }
 
-function getUpcomingTitle(launch: Launch, now: Date): string {
+export function searchLaunches(launches: readonly Launch[], query: string): readonly Launch[] {
+  if (query === '') return launches;
+  const isMatch = createQueryMatcher(query);
+  return launches.filter((launch) => isMatch(getSearchableText(launch)));
+}
+
+function isDayKnown({ precision }: Launch): boolean {
+  return precision === 'time' || precision === 'day';
+}
+
+function formatPeriodTitle(launch: Launch): string {
   if (launch.precision === 'decade') return messages.sections.undated;
   if (launch.precision === 'year') return messages.sections.year(formatLaunchDate(launch));
-  if (launch.precision !== 'time' && launch.precision !== 'day') return formatLaunchDate(launch);
-
-  const date = getCalendarDate(launch);
-  const dayCount = countDaysBetween(toLocalDate(now), date);
-  if (dayCount <= 0) return messages.sections.today;
-  return dayCount === 1 ? messages.sections.tomorrow : formatLocalDate(date, 'MMMM yyyy');
+  return isDayKnown(launch) ? formatLocalDate(getCalendarDate(launch), 'MMMM yyyy') : formatLaunchDate(launch);
 }
 
 /** Sections of upcoming launches by date, then the flown launches, then those whose date has passed. */
 export function groupLaunches(sortedLaunches: readonly Launch[], now: Date): LaunchSection[] {
-  // Most launches share a placeholder date, and formatting a date is slow.
-  const titlesByDate = new Map<string, string>();
-  const launchesByTitle = new Map<string, Launch[]>();
-  for (const launch of sortedLaunches.filter((candidate) => isUpcoming(candidate, now))) {
-    const dateKey = `${launch.precision} ${launch.net}`;
-    const title = titlesByDate.get(dateKey) ?? getUpcomingTitle(launch, now);
-    titlesByDate.set(dateKey, title);
-    if (!launchesByTitle.has(title)) launchesByTitle.set(title, []);
-    launchesByTitle.get(title)?.push(launch);
+  const today = toLocalDate(now);
+  const tomorrow = addLocalDays(today, 1);
+  // Hundreds of launches share a few dozen periods, and formatting a date is slow.
+  const titlesByPeriod = new Map<string, string>();
+
+  function getPeriodTitle(launch: Launch, periodKey: string): string {
+    const title = titlesByPeriod.get(periodKey) ?? formatPeriodTitle(launch);
+    titlesByPeriod.set(periodKey, title);
+    return title;
   }
-  launchesByTitle.set(messages.sections.flown, sortedLaunches.filter(hasFlown));
-  launchesByTitle.set(
-    messages.sections.overdue,
-    sortedLaunches.filter((launch) => getCurrentStatus(launch, now) === 'overdue'),
-  );
+
+  function getUpcomingTitle(launch: Launch): string {
+    if (!isDayKnown(launch)) return getPeriodTitle(launch, `${launch.precision} ${launch.net}`);
+    const date = getCalendarDate(launch);
+    if (date <= today) return messages.sections.today;
+    return date === tomorrow ? messages.sections.tomorrow : getPeriodTitle(launch, date.slice(0, 'YYYY-MM'.length));
+  }
+
+  const launchesByTitle = new Map<string, Launch[]>();
+  const flownLaunches: Launch[] = [];
+  const overdueLaunches: Launch[] = [];
+  for (const launch of sortedLaunches) {
+    if (isUpcoming(launch, now)) {
+      const title = getUpcomingTitle(launch);
+      if (!launchesByTitle.has(title)) launchesByTitle.set(title, []);
+      launchesByTitle.get(title)?.push(launch);
+    } else if (hasFlown(launch)) {
+      flownLaunches.push(launch);
+    } else {
+      overdueLaunches.push(launch);
+    }
+  }
+  launchesByTitle.set(messages.sections.flown, flownLaunches);
+  launchesByTitle.set(messages.sections.overdue, overdueLaunches);
   return [...launchesByTitle]
     .map(([title, data]) => ({ key: title, title, data }))
     .filter(({ data }) => data.length > 0);

@@ -42,6 +42,8 @@ const ORBIT_NAMES: Record<Destination, string[]> = {
   'deep-space': ['Sun-Earth L2', 'Heliocentric L1', 'Heliocentric N/A'],
 };
 
+// `z.string().datetime()` would build this pattern again for each launch.
+const netSchema = z.string().regex(z.datetimeRegex({}));
 const idSchema = z.object({ id: z.number() }).nullable().catch(null);
 const nameSchema = z
   .object({ name: z.string().min(1) })
@@ -51,7 +53,7 @@ const nameSchema = z
 const providerLaunchSchema = z.object({
   id: z.string(),
   name: z.string(),
-  net: z.string().datetime(),
+  net: netSchema,
   net_precision: idSchema,
   status: idSchema,
   rocket: z.object({ configuration: nameSchema }).nullish(),
@@ -91,23 +93,28 @@ export function parseLaunchPage(payload: unknown): LaunchPage {
   return { launches: parseRows(providerLaunchSchema, results).map(toLaunch), nextUrl: next };
 }
 
-// The image is derived on each read, so that a cache never names an image that a later release lacks.
-const storedLaunchSchema = z
-  .object({
-    id: z.string(),
-    net: z.string().datetime(),
-    precision: z.enum(PRECISIONS),
-    status: z.enum(STATUSES),
-    vehicleName: z.string(),
-    mission: z.string(),
-    site: z.string(),
-    destination: z.enum(DESTINATIONS).nullable(),
-  })
-  .transform((launch) => ({ ...launch, vehicleImageAsset: getVehicleImageAsset(launch.vehicleName) }));
+const storedLaunchSchema = z.object({
+  id: z.string(),
+  net: netSchema,
+  precision: z.enum(PRECISIONS),
+  status: z.enum(STATUSES),
+  vehicleName: z.string(),
+  mission: z.string(),
+  site: z.string(),
+  destination: z.enum(DESTINATIONS).nullable(),
+});
+
+/** The image is derived on each read, so that a cache never names an image that a later release lacks. */
+function addVehicleImages(launches: z.infer<typeof storedLaunchSchema>[]): Launch[] {
+  // zod has already copied each launch.
+  return launches.map((launch) =>
+    Object.assign(launch, { vehicleImageAsset: getVehicleImageAsset(launch.vehicleName) }),
+  );
+}
 
 /** The format of both the cached and the bundled schedule. */
 export const scheduleSchema = z.object({
   updatedAt: z.string().datetime(),
   completedAt: z.string().datetime(),
-  launches: z.array(storedLaunchSchema).min(1),
+  launches: z.array(storedLaunchSchema).min(1).transform(addVehicleImages),
 });
