@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { UiPreferencesContext } from '@orbitling/ui';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/bootstrap/App';
 import { CrashScreen } from '../src/bootstrap/CrashScreen';
+import { FONT_SCALES } from '../src/features/settings/settings.constants';
 import type { LaunchParameters } from './browser/launch-parameters';
 import { Gallery } from './gallery/Gallery';
 import { DevMenu } from './menu/DevMenu';
@@ -15,6 +17,7 @@ const MENU_KEY = 'F2';
 export function DevRoot({ services, launch }: { services: FakeServices; launch: LaunchParameters }): ReactElement {
   const [view, setView] = useState(launch.view);
   const showApp = (): void => setView('app');
+  const preferences = { ...useContext(UiPreferencesContext), fontScale: FONT_SCALES[launch.textSize ?? 'standard'] };
 
   useEffect(() => {
     function toggleMenu({ key }: KeyboardEvent): void {
@@ -26,17 +29,19 @@ export function DevRoot({ services, launch }: { services: FakeServices; launch: 
 
   return (
     <>
-      <View aria-hidden={view !== 'app'} style={styles.app}>
+      <View style={view === 'app' ? styles.app : styles.hiddenApp}>
         <App services={services} />
       </View>
       {view !== 'app' && (
         <GestureHandlerRootView style={StyleSheet.absoluteFill}>
           <SafeAreaProvider>
-            {view === 'menu' && (
-              <DevMenu services={services} onOpenGallery={() => setView('gallery')} onClose={showApp} />
-            )}
-            {view === 'gallery' && <Gallery onClose={showApp} />}
-            {view === 'crash' && <CrashScreen resetErrorBoundary={showApp} />}
+            <UiPreferencesContext value={preferences}>
+              {view === 'menu' && (
+                <DevMenu services={services} onOpenGallery={() => setView('gallery')} onClose={showApp} />
+              )}
+              {view === 'gallery' && <Gallery onClose={showApp} />}
+              {view === 'crash' && <CrashScreen resetErrorBoundary={showApp} />}
+            </UiPreferencesContext>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       )}
@@ -46,4 +51,5 @@ export function DevRoot({ services, launch }: { services: FakeServices; launch: 
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
+  hiddenApp: { display: 'none' },
 });

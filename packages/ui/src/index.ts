@@ -16,6 +16,7 @@ export { PressableSurface } from './components/PressableSurface';
 export { ProgressBar } from './components/ProgressBar';
 export { ProgressRing } from './components/ProgressRing';
 export { FloatingBarHeightContext, Screen, useScreenContentStyle } from './components/Screen';
+export { ScrollArea } from './components/ScrollArea';
 export { SectionTitle } from './components/SectionTitle';
 export { SegmentedControl } from './components/SegmentedControl';
 export { Sheet } from './components/Sheet';
@@ -42,4 +43,4 @@ export {
 } from './hooks/useUiPreferences';
 export { colors, type ForegroundColor, type Surface } from './tokens/colors';
 export { durationsMs, radii, sizes, spacing } from './tokens/metrics';
-export { fontFamilies, fontSources, MAX_HEADER_FONT_SCALE, textStyles, type TextVariant } from './tokens/typography';
+export { fontFamilies, fontSources, MAX_FONT_SCALE, textStyles, type TextVariant } from './tokens/typography';

@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod/v3';
+import { settingsSchema } from '../../src/features/settings/settings.repository';
 import { optionsSchema } from '../options';
 
 const launchSchema = z.object({
@@ -10,6 +11,7 @@ const launchSchema = z.object({
     .pipe(z.date())
     .optional(),
   seed: z.string().optional(),
+  textSize: settingsSchema.shape.textSize.optional(),
   device: z.string().default('main'),
   route: z.string().optional(),
   params: z
@@ -23,7 +25,7 @@ const launchSchema = z.object({
 export type LaunchParameters = z.infer<typeof launchSchema>;
 
 /** Applied once and then removed from the address, so that a reload keeps the data and starts the app normally. */
-const ONE_TIME_PARAMETERS = ['scenario', 'seed', 'route', 'params', 'view'];
+const ONE_TIME_PARAMETERS = ['scenario', 'seed', 'textSize', 'route', 'params', 'view'];
 
 /** `null` removes the parameter. */
 export function setUrlParameter(name: string, value: string | null): void {

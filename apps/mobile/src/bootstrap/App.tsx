@@ -31,9 +31,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <RecordsContext value={records}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <AppContent />
-            </ErrorBoundary>
+            <UiPreferencesProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <AppContent />
+              </ErrorBoundary>
+            </UiPreferencesProvider>
           </RecordsContext>
         </ServicesContext>
       </SafeAreaProvider>
@@ -43,19 +45,17 @@ export function App({ services }: { services: Services }): ReactElement | null {
 
 function AppContent(): ReactElement {
   return (
-    <UiPreferencesProvider>
-      <ToastProvider>
-        <ParentGateProvider>
-          <ImageExportProvider>
-            <EntitlementProvider>
-              <RootNavigator />
-              <ReminderSync />
-            </EntitlementProvider>
-          </ImageExportProvider>
-        </ParentGateProvider>
-        <StorageProblemDialog />
-      </ToastProvider>
-    </UiPreferencesProvider>
+    <ToastProvider>
+      <ParentGateProvider>
+        <ImageExportProvider>
+          <EntitlementProvider>
+            <RootNavigator />
+            <ReminderSync />
+          </EntitlementProvider>
+        </ImageExportProvider>
+      </ParentGateProvider>
+      <StorageProblemDialog />
+    </ToastProvider>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   useEasedValue,
   useIsOverlayOpen,
   useIsReducedMotion,
+  useLayout,
   useMeasuredSize,
 } from '@orbitling/ui';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
@@ -22,9 +23,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { bootstrapMessages as messages } from './bootstrap.messages';
 import { TAB_SCREENS } from './screens';
+import { TAB_BAR_PADDING, useTabBarLayout } from './useTabBarLayout';
 
-export const TAB_BAR_HEIGHT = 66;
-
+const MAX_WIDTH = 460;
+/** Narrower than this, a tab of a two-row bar has room for its label only. */
+const MIN_TAB_WIDTH_WITH_ICON = 155;
 const CONTENT_FADE = [`${colors.background.page}00`, `${colors.background.page}E6`, colors.background.page] as const;
 const ICONS = { Home: HouseIcon, Learn: GraduationCapIcon, Explore: PlanetIcon, Rewards: TrophyIcon };
 
@@ -32,17 +35,24 @@ const ICONS = { Home: HouseIcon, Learn: GraduationCapIcon, Explore: PlanetIcon, 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const paddingBottom = useBottomPadding();
   const { width, onLayout } = useMeasuredSize();
-  const tabWidth = width / TAB_SCREENS.length;
-  const position = useEasedValue(state.index, { durationMs: useIsReducedMotion() ? 0 : durationsMs.transition });
-  const highlightStyle = useAnimatedStyle(() => ({ transform: [{ translateX: position.get() * tabWidth }] }));
+  const { fontScale } = useLayout();
+  const { columnCount, hasTwoRows, tabHeight } = useTabBarLayout();
+  const tabWidth = width / columnCount;
+  const hasIcons = !hasTwoRows || tabWidth >= MIN_TAB_WIDTH_WITH_ICON;
+  const durationMs = useIsReducedMotion() ? 0 : durationsMs.transition;
+  const column = useEasedValue(state.index % columnCount, { durationMs });
+  const row = useEasedValue(Math.floor(state.index / columnCount), { durationMs });
+  const highlightStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: column.get() * tabWidth }, { translateY: row.get() * tabHeight }],
+  }));
   if (useIsOverlayOpen()) return null;
 
   return (
     <View style={[styles.position, { paddingBottom }]}>
       <LinearGradient colors={CONTENT_FADE} style={[StyleSheet.absoluteFill, styles.fade]} />
-      <View style={styles.capsule}>
+      <View style={[styles.capsule, { maxWidth: MAX_WIDTH * fontScale }]}>
         <View role="tablist" onLayout={onLayout} style={styles.tabs}>
-          <Animated.View style={[styles.highlight, { width: tabWidth }, highlightStyle]} />
+          <Animated.View style={[styles.highlight, { width: tabWidth, height: tabHeight }, highlightStyle]} />
           {TAB_SCREENS.map(({ name }, index) => {
             const isSelected = index === state.index;
             const color = isSelected ? 'primary' : 'muted';
@@ -55,10 +65,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
                 aria-selected={isSelected}
                 surface="clear"
                 onPress={() => navigation.navigate(name)}
-                style={styles.tab}
+                style={[
+                  styles.tab,
+                  hasTwoRows && styles.inlineTab,
+                  { width: `${100 / columnCount}%`, height: tabHeight },
+                ]}
               >
-                <TabIcon size={26} weight={isSelected ? 'fill' : 'bold'} color={colors.foreground[color]} />
-                <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.1} numberOfLines={1}>
+                {hasIcons && (
+                  <TabIcon size={26} weight={isSelected ? 'fill' : 'bold'} color={colors.foreground[color]} />
+                )}
+                <Text variant="captionStrong" color={color} numberOfLines={1}>
                   {messages.tabs[name]}
                 </Text>
               </PressableSurface>
@@ -83,20 +99,17 @@ const styles = StyleSheet.create({
   fade: { pointerEvents: 'none' },
   capsule: {
     width: '100%',
-    maxWidth: 460,
-    height: TAB_BAR_HEIGHT,
-    padding: 5,
-    borderRadius: radii.pill,
+    padding: TAB_BAR_PADDING,
+    borderRadius: radii.sheet,
     backgroundColor: colors.background.raised,
     boxShadow: `0 6px 20px ${colors.background.scrim}`,
   },
-  tabs: { flex: 1, flexDirection: 'row' },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
   highlight: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
     borderRadius: radii.pill,
     backgroundColor: colors.background.selected,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  tab: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  inlineTab: { flexDirection: 'row', gap: spacing.x1_5 },
 });

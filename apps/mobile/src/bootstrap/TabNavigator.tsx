@@ -5,14 +5,16 @@ import { AccessGuard } from '../features/access/AccessGuard';
 import { useIsLocked } from '../features/access/useEntitlement';
 import type { ScreenProps, TabParamList } from '../platform/navigation.types';
 import { TAB_SCREENS } from './screens';
-import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
+import { TabBar } from './TabBar';
+import { useTabBarLayout } from './useTabBarLayout';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const isLocked = useIsLocked();
+  const tabBarHeight = useTabBarLayout().height;
   return (
-    <FloatingBarHeightContext value={TAB_BAR_HEIGHT}>
+    <FloatingBarHeightContext value={tabBarHeight}>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (

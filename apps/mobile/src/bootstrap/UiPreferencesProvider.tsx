@@ -1,7 +1,8 @@
-import { UiPreferencesContext, type FeedbackKind } from '@orbitling/ui';
+import { MAX_FONT_SCALE, UiPreferencesContext, type FeedbackKind } from '@orbitling/ui';
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { FONT_SCALES } from '../features/settings/settings.constants';
 import { usePreferences } from '../features/settings/usePreferences';
 import { useServices } from '../platform/useServices';
 import { FEEDBACK_EFFECTS } from './feedback.constants';
@@ -20,6 +21,8 @@ export function UiPreferencesProvider({ children }: { children: ReactNode }): Re
   const { audioPlayer, haptics } = useServices();
   const settings = usePreferences();
   const isReducedMotion = useIsSystemMotionReduced() || settings.isReducedMotion;
+  const systemFontScale = useWindowDimensions().fontScale;
+  const fontScale = Math.min(MAX_FONT_SCALE, Math.max(systemFontScale, FONT_SCALES[settings.textSize]));
 
   const playFeedback = useCallback(
     (kind: FeedbackKind) => {
@@ -30,6 +33,9 @@ export function UiPreferencesProvider({ children }: { children: ReactNode }): Re
     [audioPlayer, haptics, settings.isSoundEnabled],
   );
 
-  const preferences = useMemo(() => ({ isReducedMotion, playFeedback }), [isReducedMotion, playFeedback]);
+  const preferences = useMemo(
+    () => ({ fontScale, isReducedMotion, playFeedback }),
+    [fontScale, isReducedMotion, playFeedback],
+  );
   return <UiPreferencesContext value={preferences}>{children}</UiPreferencesContext>;
 }

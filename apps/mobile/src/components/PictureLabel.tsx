@@ -23,7 +23,7 @@ export function PictureLabel({ text, x, y, scale }: PictureLabelProps): ReactEle
       ]}
     >
       <View style={styles.label}>
-        <Text variant="captionStrong" allowFontScaling={false}>
+        <Text variant="captionStrong" isFixedSize>
           {text}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import {
   radii,
   Row,
   Screen,
+  ScrollArea,
   sizes,
   spacing,
   Stack,
@@ -14,7 +15,7 @@ import {
 } from '@orbitling/ui';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitScene, getTopCrop } from './picture-layout.rules';
 
@@ -59,12 +60,12 @@ function PhoneLayout({ renderPicture, header, footer, contentKey, children }: Pi
           {header}
         </LinearGradient>
       )}
-      <ScrollView key={contentKey} bounces={false}>
+      <ScrollArea key={contentKey} bounces={false}>
         <View style={frameStyle}>
           <View style={{ marginTop: -topCrop }}>{renderPicture(pictureSize)}</View>
         </View>
         <Stack style={[styles.phoneText, isShort && styles.shortText]}>{children}</Stack>
-      </ScrollView>
+      </ScrollArea>
       <EdgeFade background="page" />
       <Stack gap="x2" style={[styles.phoneFooter, { paddingBottom }]}>
         {footer}
@@ -83,10 +84,10 @@ function TabletLayout({ renderPicture, header, footer, contentKey, children }: P
     <Screen width="page" header={header} footer={footer} isScrollable={false}>
       <Row key={contentKey} gap="x10" align="stretch" isFlexible style={styles.tabletColumns}>
         {isLandscape && picture}
-        <ScrollView style={styles.tabletScroll} contentContainerStyle={styles.tabletText}>
+        <ScrollArea style={styles.tabletScroll} contentContainerStyle={styles.tabletText}>
           {!isLandscape && picture}
           {children}
-        </ScrollView>
+        </ScrollArea>
       </Row>
     </Screen>
   );

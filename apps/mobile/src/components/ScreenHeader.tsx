@@ -1,4 +1,4 @@
-import { MAX_HEADER_FONT_SCALE, Row, sizes, Stack, Text } from '@orbitling/ui';
+import { Row, sizes, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackButton } from './BackButton';
@@ -11,26 +11,28 @@ type ScreenHeaderProps = {
   children?: ReactNode;
 };
 
+/** With large text on a phone, the title takes its own row under the buttons. */
 export function ScreenHeader({ title, kind = 'back', children }: ScreenHeaderProps): ReactElement {
+  const { isLargeText, isWide } = useLayout();
+  const hasControls = kind !== 'tab' || Boolean(children);
+  const isStacked = isLargeText && !isWide && hasControls;
+  const heading = title !== undefined && (
+    <Text variant={kind === 'tab' ? 'display' : 'title'} role="heading">
+      {title}
+    </Text>
+  );
   return (
-    <Row style={styles.header}>
-      {kind !== 'tab' && <BackButton kind={kind} />}
-      <Stack isFlexible>
-        {title !== undefined && (
-          <Text
-            variant={kind === 'tab' ? 'display' : 'title'}
-            role="heading"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        )}
-      </Stack>
-      {children}
-    </Row>
+    <Stack gap="x1">
+      <Row style={styles.bar}>
+        {kind !== 'tab' && <BackButton kind={kind} />}
+        <Stack isFlexible>{!isStacked && heading}</Stack>
+        {children}
+      </Row>
+      {isStacked && heading}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget },
+  bar: { minHeight: sizes.touchTarget },
 });

@@ -20,7 +20,7 @@ export function XpCounter({ xp }: { xp: number }): ReactElement {
     durationMs: 2 * durationsMs.emphasis,
   });
   const text = useDerivedValue(() => formatXpEarned(Math.round(count.get())));
-  const width = useLayout().isLargeText ? 240 : 136;
+  const width = 136 * useLayout().fontScale;
   return (
     <View style={[styles.counter, { width }]}>
       <AnimatedText text={text} label={formatXpEarned(xp)} variant="title" color="primary" align="center" />
@@ -29,5 +29,10 @@ export function XpCounter({ xp }: { xp: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  counter: { paddingVertical: spacing.x2, borderRadius: radii.pill, backgroundColor: colors.background.raised },
+  counter: {
+    maxWidth: '100%',
+    paddingVertical: spacing.x2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background.raised,
+  },
 });

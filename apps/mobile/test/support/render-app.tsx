@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { createMemoryStorage } from '../../dev/key-value-storage.fake';
 import { seedScenario } from '../../dev/scenarios/scenarios';
 import { createFakeServices } from '../../dev/services.fake';
@@ -100,8 +100,10 @@ export async function renderApp({
   route,
   params,
   hasMotion = false,
+  systemFontScale = 1,
   overrideServices,
 } = {}) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: systemFontScale } });
   const storage = createMemoryStorage();
   const startTime = new Date(now);
   seedScenario(scenario, storage, startTime);

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
+import { useFontScale } from '../hooks/useUiPreferences';
 import { colors, type ForegroundColor } from '../tokens/colors';
-import { getMaxFontScale, textStyles, type TextVariant } from '../tokens/typography';
+import { textStyles, type TextVariant } from '../tokens/typography';
+import { scaleFont } from './text-scale.rules';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
@@ -22,6 +24,7 @@ type AnimatedTextProps = {
  */
 export function AnimatedText(props: AnimatedTextProps): ReactElement {
   const { text, label, variant = 'bodyStrong', color = 'default', align, style } = props;
+  const scaledFont = scaleFont(textStyles[variant], useFontScale());
   const [initialText] = useState(() => text.get());
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
   return (
@@ -31,9 +34,9 @@ export function AnimatedText(props: AnimatedTextProps): ReactElement {
         readOnly
         tabIndex={-1}
         defaultValue={initialText}
-        maxFontSizeMultiplier={getMaxFontScale(variant)}
+        allowFontScaling={false}
         animatedProps={animatedProps}
-        style={[textStyles[variant], styles.input, { color: colors.foreground[color], textAlign: align }]}
+        style={[textStyles[variant], scaledFont, styles.input, { color: colors.foreground[color], textAlign: align }]}
       />
     </View>
   );

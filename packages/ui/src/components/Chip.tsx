@@ -29,7 +29,7 @@ export function Chip({ label, onPress, icon: ChipIcon, hint, isSelected }: ChipP
       style={[styles.chip, isSelected && styles.selected]}
     >
       {ChipIcon && <ChipIcon size={20} weight="fill" color={colors.foreground[color]} />}
-      <Text variant="bodyStrong" color={color} numberOfLines={1}>
+      <Text variant="bodyStrong" color={color} align="center">
         {label}
       </Text>
     </PressableSurface>
@@ -40,13 +40,14 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     flexShrink: 1,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.x1_5,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.x3,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     borderWidth: 2,
     borderColor: 'transparent',
   },

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
 import { colors } from '../tokens/colors';
@@ -7,8 +7,11 @@ import { radii, spacing } from '../tokens/metrics';
 import { Button, type ButtonProps } from './Button';
 import { EdgeFade } from './EdgeFade';
 import { Overlay } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+const MAX_WIDTH = 340;
 
 type DialogProps = {
   title: string;
@@ -21,15 +24,26 @@ type DialogProps = {
 
 /** A question that closes only by a button. It is open while it is mounted; render it after `Screen`, as its sibling. */
 export function Dialog({ title, description, artwork, confirmAction, cancelAction }: DialogProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { fontScale, isLargeText, isFooterPinned } = useLayout();
   useAnnouncement(title);
   // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
+  const buttons = (
+    <Stack gap="x2">
+      {confirmAction && <Button {...confirmAction} />}
+      <Button variant="secondary" {...cancelAction} />
+    </Stack>
+  );
 
   return (
     <Overlay position="center" onBackPress={cancelAction.onPress}>
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.dialog, { maxWidth: MAX_WIDTH * fontScale }]}
+      >
+        <ScrollArea contentContainerStyle={styles.content}>
           {artwork && !isLargeText && <View style={styles.artwork}>{artwork}</View>}
           <Text variant="title" role="heading" align="center">
             {title}
@@ -37,12 +51,10 @@ export function Dialog({ title, description, artwork, confirmAction, cancelActio
           <Text color="reading" align="center">
             {description}
           </Text>
-        </ScrollView>
+          {!isFooterPinned && buttons}
+        </ScrollArea>
         <EdgeFade background="card" />
-        <Stack gap="x2" style={styles.actions}>
-          {confirmAction && <Button {...confirmAction} />}
-          <Button variant="secondary" {...cancelAction} />
-        </Stack>
+        {isFooterPinned && <View style={styles.footer}>{buttons}</View>}
       </View>
     </Overlay>
   );
@@ -52,12 +64,12 @@ const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
     width: '90%',
-    maxWidth: 340,
     marginBottom: spacing.x8,
+    overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.background.card,
   },
   content: { gap: spacing.x2, padding: spacing.x5, paddingBottom: spacing.x4 },
   artwork: { alignItems: 'center' },
-  actions: { padding: spacing.x5, paddingTop: 0 },
+  footer: { padding: spacing.x5, paddingTop: 0 },
 });

@@ -15,7 +15,7 @@ type RowContentProps = {
   detail?: string;
   icon?: Icon;
   iconColor?: ForegroundColor;
-  /** A picture, in place of `icon`. With large text it stands above the title. */
+  /** A picture, in place of `icon`. With large text either stands above the title. */
   leading?: ReactNode;
   trailing?: ReactNode;
 };
@@ -28,22 +28,36 @@ function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
+  const picture = RowIcon ? <RowIcon size={26} weight="fill" color={colors.foreground[iconColor]} /> : leading;
+  const isStacked = isLargeText && isCompact && Boolean(picture);
+  const texts = (
+    <Stack gap="x0_5" isFlexible={!isStacked}>
+      <Text variant="bodyStrong" align="left">
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      )}
+    </Stack>
+  );
+  if (isStacked) {
+    return (
+      <Stack gap="x1" style={styles.row}>
+        <Row justify="space-between">
+          {picture}
+          {trailing}
+        </Row>
+        {texts}
+      </Stack>
+    );
+  }
   return (
     <Row style={styles.row}>
-      {RowIcon && <RowIcon size={26} weight="fill" color={colors.foreground[iconColor]} />}
-      {!isLargeText && leading}
-      <Stack gap="x0_5" isFlexible>
-        {isLargeText && leading && <Row>{leading}</Row>}
-        <Text variant="bodyStrong" align="left">
-          {title}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Stack>
+      {picture}
+      {texts}
       {trailing}
     </Row>
   );

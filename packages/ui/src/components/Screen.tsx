@@ -1,15 +1,16 @@
 import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
   type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useLayout } from '../hooks/useLayout';
 import { colors } from '../tokens/colors';
 import { sizes, spacing } from '../tokens/metrics';
 import { Backdrop, type BackdropGlow } from './Backdrop';
@@ -17,6 +18,7 @@ import { Confetti } from './Confetti';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { EdgeFade } from './EdgeFade';
 import { useIsOverlayOpen } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 
 /** The height of a bar that floats over the bottom of the screens inside it. */
 export const FloatingBarHeightContext = createContext(0);
@@ -30,9 +32,9 @@ export function useScreenContentStyle(width: ContentWidth = 'column'): StyleProp
 }
 
 type ScreenProps = {
-  /** Stays above the scrolling content. */
+  /** Stays above the scrolling content, while `isHeaderPinned`. */
   header?: ReactNode;
-  /** Stays under the scrolling content, and above the keyboard. */
+  /** Stays under the scrolling content, and above the keyboard, while `isFooterPinned`. */
   footer?: ReactNode;
   /** `page` is for layouts that use several columns on a tablet. */
   width?: ContentWidth;
@@ -61,7 +63,16 @@ export function Screen(props: ScreenProps): ReactElement {
   const footerPadding = useBottomPadding() + useContext(FloatingBarHeightContext);
   const contentStyle = useScreenContentStyle(width);
   const isOverlayOpen = useIsOverlayOpen();
+  const { isHeaderPinned, isFooterPinned } = useLayout();
+  const hasPinnedHeader = Boolean(header) && (isHeaderPinned || !isScrollable);
+  const hasPinnedFooter = Boolean(footer) && (isFooterPinned || !isScrollable);
   const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const guardedFooter = footer && (
+    <View style={styles.footer}>
+      {footer}
+      <DoubleTapGuard />
+    </View>
+  );
 
   return (
     // A collapsable view detaches and reattaches its native children whenever aria-hidden changes.
@@ -69,25 +80,23 @@ export function Screen(props: ScreenProps): ReactElement {
       <Backdrop glow={glow} />
       {hasConfetti && <Confetti />}
       <KeyboardAvoidingView behavior="padding" style={[styles.body, safeAreaStyle]}>
-        {header && <View style={[styles.bounds, styles.header, { maxWidth: sizes[width] }]}>{header}</View>}
+        {hasPinnedHeader && <View style={[styles.bounds, styles.header, { maxWidth: sizes[width] }]}>{header}</View>}
         {isScrollable ? (
-          <ScrollView
+          <ScrollArea
             ref={scrollRef}
             refreshControl={props.refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[contentStyle, Boolean(footer) && styles.contentAboveFooter]}
+            contentContainerStyle={[contentStyle, hasPinnedFooter && styles.contentAboveFooter]}
           >
+            {!hasPinnedHeader && header}
             {children}
-          </ScrollView>
+            {!hasPinnedFooter && guardedFooter}
+          </ScrollArea>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {footer && <EdgeFade background="page" />}
-        {footer && (
-          <View style={[styles.bounds, styles.footer, { paddingBottom: footerPadding }]}>
-            {footer}
-            <DoubleTapGuard />
-          </View>
+        {hasPinnedFooter && <EdgeFade background="page" />}
+        {hasPinnedFooter && (
+          <View style={[styles.bounds, styles.pinnedFooter, { paddingBottom: footerPadding }]}>{guardedFooter}</View>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -101,5 +110,6 @@ const styles = StyleSheet.create({
   header: { paddingVertical: spacing.x2 },
   content: { flexGrow: 1, gap: spacing.x3, paddingTop: spacing.x1 },
   contentAboveFooter: { paddingBottom: spacing.x4 },
-  footer: { maxWidth: sizes.column, gap: spacing.x2, paddingTop: spacing.x1, backgroundColor: colors.background.page },
+  footer: { gap: spacing.x2, marginTop: 'auto', paddingTop: spacing.x1 },
+  pinnedFooter: { maxWidth: sizes.column, backgroundColor: colors.background.page },
 });

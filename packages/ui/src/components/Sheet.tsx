@@ -1,19 +1,20 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useEasedValue } from '../hooks/useEasedValue';
+import { useLayout } from '../hooks/useLayout';
 import { useIsReducedMotion } from '../hooks/useUiPreferences';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import { MAX_HEADER_FONT_SCALE } from '../tokens/typography';
 import { EdgeFade } from './EdgeFade';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -26,7 +27,7 @@ type SheetProps = {
   onClose: () => void;
   /** An `IconButton` beside the close button. */
   headerAction?: ReactNode;
-  /** Buttons that stay visible under the scrolling content. */
+  /** Buttons that stay visible under the scrolling content, while `isFooterPinned`. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -34,6 +35,7 @@ type SheetProps = {
 /** A bottom sheet as high as its content. It is open while it is mounted; render it after `Screen`, as its sibling. */
 export function Sheet({ title, closeLabel, onClose, headerAction, footer, children }: SheetProps): ReactElement {
   useAnnouncement(title);
+  const { isLargeText, isFooterPinned } = useLayout();
   const paddingBottom = useBottomPadding();
   const offset = useEasedValue(0, { initialValue: useIsReducedMotion() ? 0 : ENTRY_OFFSET });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -44,6 +46,11 @@ export function Sheet({ title, closeLabel, onClose, headerAction, footer, childr
       if (translationY > DISMISS_OFFSET) scheduleOnRN(onClose);
       else offset.set(withTiming(0));
     });
+  const heading = (
+    <Text variant="title" role="heading">
+      {title}
+    </Text>
+  );
 
   return (
     <Overlay position="flex-end" onBackPress={onClose}>
@@ -59,19 +66,19 @@ export function Sheet({ title, closeLabel, onClose, headerAction, footer, childr
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
             <Row gap="x2">
-              <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.title}>
-                {title}
-              </Text>
+              <Stack isFlexible>{!isLargeText && heading}</Stack>
               {headerAction}
               <IconButton icon={XIcon} label={closeLabel} onPress={onClose} />
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollArea contentContainerStyle={styles.content}>
+          {isLargeText && heading}
           {children}
-        </ScrollView>
+          {!isFooterPinned && footer}
+        </ScrollArea>
         <EdgeFade background="card" />
-        {footer && <Stack style={styles.footer}>{footer}</Stack>}
+        {isFooterPinned && footer && <Stack style={styles.footer}>{footer}</Stack>}
       </Animated.View>
     </Overlay>
   );
@@ -87,7 +94,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background.card,
   },
   header: { gap: spacing.x1, paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x2 },
-  title: { flex: 1 },
   handle: {
     alignSelf: 'center',
     width: 36,

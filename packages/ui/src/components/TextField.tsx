@@ -1,17 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFontScale } from '../hooks/useUiPreferences';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import { fontFamilies, MAX_FONT_SCALE } from '../tokens/typography';
+import { fontFamilies } from '../tokens/typography';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { scaleFont } from './text-scale.rules';
 
 type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { label: string; error?: string | null };
 
 export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(error);
+  const scaledFont = scaleFont(StyleSheet.flatten([styles.input, style]), useFontScale());
   useAnnouncement(error);
   return (
     <Stack gap="x1_5">
@@ -23,13 +26,13 @@ export function TextField({ label, error, style, ...props }: TextFieldProps): Re
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        allowFontScaling={false}
         placeholderTextColor={colors.foreground.muted}
         selectionColor={colors.foreground.information}
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, style]}
+        style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, style, scaledFont]}
       />
       {hasError && (
         <Text variant="captionStrong" color="error">

@@ -23,7 +23,7 @@ function Toast({ text, tone }: ToastMessage): ReactElement {
   const insets = useSafeAreaInsets();
   const ToneIcon = ICONS[tone];
   return (
-    <View style={[styles.position, { top: insets.top + spacing.x2 }]}>
+    <View role="status" style={[styles.position, { top: insets.top + spacing.x2 }]}>
       <Entrance style={styles.toast}>
         <ToneIcon size={26} weight="fill" color={colors.foreground[tone]} />
         <Text variant="bodyStrong" style={styles.text}>

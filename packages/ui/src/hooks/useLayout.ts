@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './useUiPreferences';
 
 type Layout = {
   width: number;
   height: number;
+  fontScale: number;
   /** A tablet, in either orientation. */
   isWide: boolean;
   /** A tablet on its side. */
@@ -12,18 +14,27 @@ type Layout = {
   /** A phone with little height: pictures give way to text. */
   isShort: boolean;
   isLargeText: boolean;
+  /** False where large text leaves so few lines that a header has to scroll with the content. */
+  isHeaderPinned: boolean;
+  /** False where it leaves even fewer, so that a footer has to follow the content. */
+  isFooterPinned: boolean;
 };
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isLargeText = fontScale > 1.2;
   const isWide = width >= 700;
   return {
     width,
     height,
+    fontScale,
     isWide,
     isLandscape: isWide && width > height,
     isCompact: width / fontScale < 350,
     isShort: !isWide && height < 640,
-    isLargeText: fontScale > 1.3,
+    isLargeText,
+    isHeaderPinned: !isLargeText || height / fontScale >= 480,
+    isFooterPinned: !isLargeText || height / fontScale >= 380,
   };
 }

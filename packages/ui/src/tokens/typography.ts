@@ -11,9 +11,6 @@ export const fontFamilies = {
   strong: 'Lexend_600SemiBold',
 } as const;
 
-/** A header does not scroll, so its title grows less than other text and leaves room for the content. */
-export const MAX_HEADER_FONT_SCALE = 1.4;
-
 /** Fredoka lacks letters such as Ş and ř, so text that a user typed takes a Lexend variant. */
 export const textStyles = {
   display: { fontFamily: fontFamilies.heading, fontSize: 30, lineHeight: 38 },
@@ -30,15 +27,3 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 2;
-
-const HEADLINE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.5,
-  name: 1.6,
-  title: 1.7,
-  heading: 1.85,
-};
-
-/** As in both systems' own text styles, a headline grows less than body text, so that its words still fit a line. */
-export function getMaxFontScale(variant: TextVariant): number {
-  return HEADLINE_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
-}

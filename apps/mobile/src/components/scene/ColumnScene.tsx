@@ -93,12 +93,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
 function SceneLabel({ text, isSelected }: { text: string; isSelected?: boolean }): ReactElement {
   return (
     <View style={[styles.label, isSelected && styles.selectedLabel]}>
-      <Text
-        variant="captionStrong"
-        color={isSelected ? 'onPrimary' : 'default'}
-        align="center"
-        allowFontScaling={false}
-      >
+      <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'default'} align="center" isFixedSize>
         {text}
       </Text>
     </View>

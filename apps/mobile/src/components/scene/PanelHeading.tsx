@@ -1,4 +1,4 @@
-import { MAX_HEADER_FONT_SCALE, Row, Stack, Text, useLayout } from '@orbitling/ui';
+import { Row, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { ReadAloudButton } from '../../features/read-aloud/ReadAloudButton';
 import type { ReadAloud } from '../../features/read-aloud/useReadAloud';
@@ -12,27 +12,27 @@ type PanelHeadingProps = {
   children?: ReactNode;
 };
 
-/** The first row of a `SceneScreen`'s panel. */
+/** The first row of a `SceneScreen`'s panel. With large text, the buttons move down beside the detail. */
 export function PanelHeading({ title, detail, readAloud, children }: PanelHeadingProps): ReactElement {
   const { isLargeText } = useLayout();
-  const detailText = (
-    <Text variant="caption" color="muted">
-      {detail}
+  const heading = (
+    <Text variant="title" role="heading">
+      {title}
     </Text>
   );
   return (
     <Stack gap="x0_5">
+      {isLargeText && heading}
       <Row gap="x2">
         <Stack gap="x0_5" isFlexible>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {title}
+          {!isLargeText && heading}
+          <Text variant="caption" color="muted">
+            {detail}
           </Text>
-          {!isLargeText && detailText}
         </Stack>
         {readAloud && <ReadAloudButton readAloud={readAloud} />}
         {children}
       </Row>
-      {isLargeText && detailText}
     </Stack>
   );
 }

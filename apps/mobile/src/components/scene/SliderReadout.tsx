@@ -1,10 +1,7 @@
-import { AnimatedText, colors, radii, sizes, spacing, Stack } from '@orbitling/ui';
+import { AnimatedText, colors, radii, sizes, spacing, Stack, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
-
-/** The scale at which `AnimatedText` stops growing. */
-const MAX_FONT_SCALE = 2;
 
 type SliderReadoutProps = {
   text: DerivedValue<string>;
@@ -15,8 +12,7 @@ type SliderReadoutProps = {
 
 /** A slider's value in a pill of constant width, so that the slider does not move as the text changes. */
 export function SliderReadout({ text, label, textWidth }: SliderReadoutProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = textWidth * Math.min(fontScale, MAX_FONT_SCALE);
+  const width = textWidth * useLayout().fontScale;
   return (
     <Stack justify="center" style={styles.readout}>
       <AnimatedText text={text} label={label} variant="captionStrong" align="center" style={{ width }} />

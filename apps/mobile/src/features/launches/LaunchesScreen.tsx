@@ -2,6 +2,7 @@ import {
   Chip,
   Row,
   Screen,
+  ScrollArea,
   sizes,
   spacing,
   Stack,
@@ -13,7 +14,7 @@ import {
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { RocketLaunchIcon } from 'phosphor-react-native/src/icons/RocketLaunch';
 import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { FeedRefreshButton } from '../feeds/FeedRefreshButton';
@@ -96,7 +97,7 @@ export function LaunchesScreen({ navigation, route }: ScreenProps<'Launches'>): 
         <View style={styles.columns}>
           {isWide && (
             <Stack isFlexible style={styles.sideColumn}>
-              <ScrollView contentContainerStyle={contentStyle}>{highlights}</ScrollView>
+              <ScrollArea contentContainerStyle={contentStyle}>{highlights}</ScrollArea>
             </Stack>
           )}
           <Stack isFlexible>

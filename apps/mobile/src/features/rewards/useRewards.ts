@@ -1,6 +1,5 @@
 import { sizes, spacing, useLayout } from '@orbitling/ui';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../platform/useAppNavigation';
 import type { Progress } from '../progress/progress.types';
 import { useProgress } from '../progress/useProgress';
@@ -28,10 +27,9 @@ function getSectionItems(section: RewardSection, progress: Progress): Collection
 }
 
 function useColumnCount(): number {
-  const { width, isWide } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale, isWide } = useLayout();
   const contentWidth = Math.min(width, sizes.page) - 2 * spacing.screenEdge;
-  const tileWidth = MIN_TILE_WIDTHS[isWide ? 'tablet' : 'phone'] * Math.max(1, fontScale);
+  const tileWidth = MIN_TILE_WIDTHS[isWide ? 'tablet' : 'phone'] * fontScale;
   return Math.max(1, Math.floor(contentWidth / tileWidth));
 }
 

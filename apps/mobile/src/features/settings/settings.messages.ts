@@ -1,5 +1,12 @@
 import { formatCount } from '../../platform/number-format.rules';
+import type { Settings } from './settings.repository';
 import type { UnitSystem } from './units.rules';
+
+export const TEXT_SIZE_OPTIONS: { value: Settings['textSize']; label: string }[] = [
+  { value: 'standard', label: 'Standard' },
+  { value: 'large', label: 'Large' },
+  { value: 'largest', label: 'Largest' },
+];
 
 export const UNIT_OPTIONS: { value: UnitSystem; label: string }[] = [
   { value: 'metric', label: 'Metric' },
@@ -13,6 +20,7 @@ export const settingsMessages = {
   preferencesTitle: 'Preferences',
   sound: { title: 'Sound', detail: 'Effects for answers and rewards' },
   reducedMotion: { title: 'Reduced motion', detail: 'Calmer screens that move less' },
+  textSize: { title: 'Text size', detail: "Also grows with your device's text size" },
   units: 'Units',
   unitDetails: { metric: 'Explore shows km, kg and °C', imperial: 'Explore shows miles, lb and °F' },
   learnersTitle: 'Learners',

@@ -14,13 +14,32 @@ test('changed preferences are saved', async () => {
 
   await pressControl('switch', /Sound/);
   await pressControl('radio', 'Imperial');
+  await pressControl('radio', 'Large');
   await pressControl('switch', /Reduced motion/);
 
   expect(new RecordStore(services.storage).read(SETTINGS_RECORD)).toEqual({
     isSoundEnabled: false,
     isReducedMotion: false,
+    textSize: 'large',
     unitSystem: 'imperial',
   });
+});
+
+test('the largest text size doubles text', async () => {
+  await renderApp({ scenario: 'empty', route: 'Settings' });
+
+  await pressControl('radio', 'Largest');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ fontSize: 44 });
+});
+
+test.each([
+  [1.5, 33],
+  [3.1, 44],
+])('a system font scale of %d makes a title %d points', async (systemFontScale, fontSize) => {
+  await renderApp({ scenario: 'empty', route: 'Settings', systemFontScale });
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ fontSize });
 });
 
 test('a subscriber sees the renewal date', async () => {

@@ -25,7 +25,7 @@ export function Paywall({ onContinue }: { onContinue: () => void }): ReactElemen
         footer={
           selectedProduct && (
             <>
-              <Text variant="caption" color="reading" align="center" maxFontSizeMultiplier={1.4}>
+              <Text variant="caption" color="reading" align="center">
                 {PLAN_MESSAGES[selectedProduct.plan].terms(selectedProduct.displayPrice)}
               </Text>
               <Button

@@ -1,6 +1,5 @@
-import { AnimatedText, Text, useAnnouncement, useFeedback } from '@orbitling/ui';
+import { AnimatedText, Text, useAnnouncement, useFeedback, useLayout } from '@orbitling/ui';
 import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { handsOnMessages as messages } from '../hands-on.messages';
@@ -14,7 +13,7 @@ type SceneCaptionProps = { model: HandsOnModel; isPageSpeaking: boolean };
 export function SceneCaption({ model, isPageSpeaking }: SceneCaptionProps): ReactElement {
   const { values, isUsed } = model;
   const { initialState, getCaption, isGoalReached } = model.scene;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const playFeedback = useFeedback();
   const caption = useDerivedValue(() => getCaption(readSceneState(values)));
   const isAtGoal = useDerivedValue(() => isGoalReached?.(readSceneState(values)) ?? false);

@@ -53,7 +53,7 @@ export function CountdownRing({ deadlineMs, durationMs, size, hasSound }: Countd
           />
         </Svg>
       </View>
-      <StageText size={size * 0.42} allowFontScaling={false}>
+      <StageText size={size * 0.42} isFixedSize>
         {secondsLeft}
       </StageText>
     </View>

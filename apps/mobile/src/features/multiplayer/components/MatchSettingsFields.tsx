@@ -83,12 +83,7 @@ export function MatchSettingsFields({
                   style={styles.picture}
                 />
                 <View style={styles.caption}>
-                  <Text
-                    variant="captionStrong"
-                    color={isSelected ? 'onPrimary' : 'default'}
-                    align="center"
-                    maxFontSizeMultiplier={1.6}
-                  >
+                  <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'default'} align="center">
                     {CATEGORY_TITLES[topic]}
                   </Text>
                 </View>

@@ -5,7 +5,7 @@ import { StageText } from './StageText';
 export function PlayerStatus({ isAway, isOwn }: { isAway: boolean; isOwn: boolean }): ReactElement | null {
   if (!isAway && !isOwn) return null;
   return (
-    <StageText variant="captionStrong" size={12} maxFontSizeMultiplier={1.5} color={isOwn ? 'primary' : 'muted'}>
+    <StageText variant="captionStrong" size={12} color={isOwn ? 'primary' : 'muted'}>
       {isOwn ? messages.you : messages.away}
     </StageText>
   );

@@ -46,11 +46,11 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
       <Stack align="center" gap="x0_5">
         {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
         <PlayerAvatar player={standing} size={avatarSize * scale} />
-        <StageText variant="bodyStrong" size={16} align="center" maxFontSizeMultiplier={1.2}>
+        <StageText variant="bodyStrong" size={16} align="center">
           {name}
         </StageText>
         <PlayerStatus isAway={isAway} isOwn={isOwn} />
-        <StageText variant="caption" size={14} color="reading" maxFontSizeMultiplier={1.5}>
+        <StageText variant="caption" size={14} color="reading">
           {formatNumber(score)}
         </StageText>
       </Stack>
@@ -59,7 +59,7 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
         locations={[0, 0.5, 1]}
         style={[styles.step, { height: height * scale }]}
       >
-        <StageText size={36} color="onPrimary" allowFontScaling={false}>
+        <StageText size={36} color="onPrimary" isFixedSize>
           {position}
         </StageText>
       </LinearGradient>

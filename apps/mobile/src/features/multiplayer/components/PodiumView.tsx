@@ -34,7 +34,7 @@ export function PodiumView({ settings, standings, ownPlayerId, footer }: PodiumV
     <Screen width="page" glow="violet" hasConfetti footer={footer}>
       <Stack gap="x3" align="center" justify="center" style={[styles.layout, isLandscape && styles.landscape]}>
         <Stack gap="x1" style={styles.section}>
-          <StageText variant="captionStrong" size={13} color="primary" align="center" maxFontSizeMultiplier={1.5}>
+          <StageText variant="captionStrong" size={13} color="primary" align="center">
             {messages.matchSummary(settings)}
           </StageText>
           <NameHeading text={headline} />

@@ -30,10 +30,10 @@ function AnswerCounter({ state }: { state: HostState }): ReactElement {
       align="center"
       gap="x0_5"
     >
-      <StageText size={30} color="primary" allowFontScaling={false}>
+      <StageText size={30} color="primary" isFixedSize>
         {messages.answerFraction(answerCount, playerCount)}
       </StageText>
-      <StageText variant="caption" size={13} color="reading" allowFontScaling={false}>
+      <StageText variant="caption" size={13} color="reading" isFixedSize>
         {messages.answered}
       </StageText>
     </Stack>

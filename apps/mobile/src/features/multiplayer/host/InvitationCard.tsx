@@ -24,7 +24,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         <StageText
           variant="name"
           size={42}
-          allowFontScaling={false}
+          isFixedSize
           numberOfLines={1}
           adjustsFontSizeToFit
           testID="join-code"
@@ -46,7 +46,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
           {messages.joinSteps.map((step, index) => (
             <Row key={step} accessible gap="x2">
               <View style={styles.stepNumber}>
-                <Text variant="captionStrong" allowFontScaling={false}>
+                <Text variant="captionStrong" isFixedSize>
                   {index + 1}
                 </Text>
               </View>

@@ -55,7 +55,6 @@ export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
           autoCapitalize="characters"
           keyboardType="ascii-capable"
           returnKeyType="go"
-          maxFontSizeMultiplier={1.4}
           onChangeText={form.onChangeCode}
           onSubmitEditing={form.onSubmit}
           style={styles.code}

@@ -6,6 +6,7 @@ import {
   Pill,
   radii,
   Row,
+  ScrollArea,
   sizes,
   spacing,
   Text,
@@ -15,7 +16,7 @@ import {
   useLayout,
 } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatXpEarned } from '../../../components/common.messages';
 import { Mascot } from '../../../components/Mascot';
 import { createScript } from '../../read-aloud/read-aloud.rules';
@@ -67,13 +68,13 @@ export function AnswerFeedback({
         {/* On a small screen the prompt's button has scrolled out of view. */}
         {isCompact && <ReadAloudButton readAloud={readAloud} />}
       </Row>
-      <ScrollView>
+      <ScrollArea>
         {/* On a small screen the panel can cover the choice that is marked correct. */}
         {!isCorrect && isCompact && (
           <Text variant="bodyStrong">{messages.answerIs(getCorrectChoice(item.questionId))}</Text>
         )}
         <Text color="reading">{getQuestion(item.questionId).explanation}</Text>
-      </ScrollView>
+      </ScrollArea>
       <Button label={nextLabel} onPress={onNext} />
     </View>
   );

@@ -67,7 +67,7 @@ export function ChoiceButton({
         {StateIcon ? (
           <StateIcon size={18} weight="bold" color={colors.foreground.onPrimary} />
         ) : (
-          <Text variant="bodyStrong" color={accentColor ? 'onPrimary' : 'muted'} allowFontScaling={false}>
+          <Text variant="bodyStrong" color={accentColor ? 'onPrimary' : 'muted'} isFixedSize>
             {letter}
           </Text>
         )}

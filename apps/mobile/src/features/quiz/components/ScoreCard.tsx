@@ -29,7 +29,7 @@ export function ScoreCard({
       color,
     };
     return (
-      <Text allowFontScaling={false} style={style}>
+      <Text isFixedSize style={style}>
         {text}
       </Text>
     );

@@ -1,11 +1,12 @@
 import { ListGroup, ListRow, SectionTitle, SegmentedControl, spacing, SwitchRow } from '@orbitling/ui';
 import { FeatherIcon } from 'phosphor-react-native/src/icons/Feather';
+import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../platform/records/useRecords';
-import { settingsMessages as messages, UNIT_OPTIONS } from '../settings.messages';
+import { settingsMessages as messages, TEXT_SIZE_OPTIONS, UNIT_OPTIONS } from '../settings.messages';
 import { updateSettings } from '../settings.service';
 import { usePreferences } from '../usePreferences';
 
@@ -30,13 +31,24 @@ export function PreferencesSection(): ReactElement {
           onChange={(isReducedMotion) => updateSettings(records, { isReducedMotion })}
         />
         <View>
+          <ListRow {...messages.textSize} icon={MagnifyingGlassPlusIcon} iconColor="success" />
+          <View style={styles.options}>
+            <SegmentedControl
+              label={messages.textSize.title}
+              options={TEXT_SIZE_OPTIONS}
+              value={preferences.textSize}
+              onChange={(textSize) => updateSettings(records, { textSize })}
+            />
+          </View>
+        </View>
+        <View>
           <ListRow
             icon={RulerIcon}
             iconColor="cyan"
             title={messages.units}
             detail={messages.unitDetails[preferences.unitSystem]}
           />
-          <View style={styles.units}>
+          <View style={styles.options}>
             <SegmentedControl
               label={messages.units}
               options={UNIT_OPTIONS}
@@ -51,5 +63,5 @@ export function PreferencesSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  units: { paddingHorizontal: spacing.x3, paddingBottom: spacing.x3 },
+  options: { paddingHorizontal: spacing.x3, paddingBottom: spacing.x3 },
 });

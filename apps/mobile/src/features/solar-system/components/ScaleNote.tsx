@@ -4,16 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 
-/** Larger text would cover the map. */
-const MAX_FONT_SCALE = 1.3;
-
 export function ScaleNote({ isTrueScale }: { isTrueScale: boolean }): ReactElement {
   const top = useSceneTopInset() + spacing.x1;
   const note = isTrueScale ? messages.trueScaleNote : messages.schematicNote;
   useAnnouncement(note);
   return (
     <View style={[styles.note, { top }]}>
-      <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="caption" color="muted" align="center">
         {note}
       </Text>
     </View>

@@ -22,7 +22,7 @@ const PLOT_HEIGHT = HEADER_HEIGHT + getBarHeight(MAX_KP);
 /** It does not grow with the text size, because ten days share the width. */
 function ChartLabel({ text, style }: { text: string; style: StyleProp<TextStyle> }): ReactElement {
   return (
-    <Text variant="caption" color="muted" allowFontScaling={false} style={style}>
+    <Text variant="caption" color="muted" isFixedSize style={style}>
       {text}
     </Text>
   );

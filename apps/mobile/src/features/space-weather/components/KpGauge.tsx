@@ -43,10 +43,10 @@ export function KpGauge({ kp }: { kp: number }): ReactElement {
         <Circle cx={x} cy={y} r={9} fill={colors.foreground.default} stroke={colors.background.card} strokeWidth={3} />
       </Svg>
       <View style={styles.readout}>
-        <Text variant="display" allowFontScaling={false}>
+        <Text variant="display" isFixedSize>
           {formatQuantity(kp)}
         </Text>
-        <Text variant="caption" color="muted" allowFontScaling={false}>
+        <Text variant="caption" color="muted" isFixedSize>
           {messages.kp}
         </Text>
       </View>

@@ -44,7 +44,7 @@ export function Compass({ walker, target, onPress }: CompassProps): ReactElement
         </Animated.View>
       </PressableSurface>
       <View aria-hidden style={styles.labels}>
-        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="captionStrong" numberOfLines={1}>
           {target.name}
         </Text>
         <AnimatedText text={distance} label={messages.distance} variant="captionStrong" color="primary" />

@@ -32,7 +32,7 @@ export function JumpButton({ onJump }: { onJump: () => void }): ReactElement {
         style={[styles.button, pressStyle]}
       >
         <Illustration asset="surface-objects/jumper" size={36} />
-        <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        <Text variant="heading" color="onPrimary">
           {messages.jump}
         </Text>
       </Animated.View>

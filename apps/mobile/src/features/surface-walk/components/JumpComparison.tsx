@@ -50,10 +50,10 @@ function JumpColumn({ name, gravity, color, pointsPerMeter }: JumpColumnProps): 
           <Illustration asset="surface-objects/jumper" size={JUMPER_SIZE} />
         </Animated.View>
       </Row>
-      <Text variant="heading" color={color} maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" color={color}>
         {formatJumpHeight(gravity, unitSystem)}
       </Text>
-      <Text variant="caption" color="reading" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="reading">
         {name}
       </Text>
     </Stack>

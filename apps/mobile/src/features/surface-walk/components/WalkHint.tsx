@@ -22,7 +22,7 @@ export function WalkHint({ walker }: { walker: SharedValue<Walker> }): ReactElem
   return (
     <Animated.View style={[styles.hint, fadeStyle]}>
       <FloatingLabel>
-        <Text variant="caption" align="center" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" align="center">
           {messages.hint}
         </Text>
       </FloatingLabel>

@@ -7,7 +7,7 @@ import { FoundStars } from './FoundStars';
 export function WorldBadge({ world }: { world: World }): ReactElement {
   return (
     <FloatingLabel>
-      <Text variant="captionStrong" role="heading" maxFontSizeMultiplier={1.2}>
+      <Text variant="captionStrong" role="heading">
         {world.name}
       </Text>
       <FoundStars world={world} size={14} />

@@ -61,9 +61,7 @@ export function Gauge({ label, description, icon: GaugeIcon, value, scale }: Gau
       </View>
       <Row gap="x1">
         <GaugeIcon size={16 * zoom} weight="fill" color={colors.foreground.primary} />
-        <Text variant={isWide ? 'heading' : 'captionStrong'} maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
+        <Text variant={isWide ? 'heading' : 'captionStrong'}>{label}</Text>
       </Row>
     </View>
   );

@@ -7,7 +7,7 @@ const DISC_SIZE = 92;
 export function CountdownDigit({ digit }: { digit: string }): ReactElement {
   return (
     <View style={styles.disc}>
-      <Text variant="display" color="primary" allowFontScaling={false} style={styles.digit}>
+      <Text variant="display" color="primary" isFixedSize style={styles.digit}>
         {digit}
       </Text>
     </View>

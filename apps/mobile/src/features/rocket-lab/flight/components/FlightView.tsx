@@ -33,7 +33,7 @@ export function FlightView(setup: FlightSetup): ReactElement {
   );
   const caption = (
     <View style={styles.caption}>
-      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4} testID="flight-caption">
+      <Text variant="bodyStrong" align="center" testID="flight-caption">
         {CUE_CAPTIONS[cueKind]}
       </Text>
     </View>

@@ -93,7 +93,7 @@ export function PathPicture({ result: { flight, mission, design } }: { result: F
       </Svg>
       {mission.goal.kind === 'apogee' && <GoalMoon chart={chart} />}
       <Illustration asset={CARGO_ASSETS[design.cargoId]} style={getSquareStyle(highestPoint, 1.6 * MARKER_RADIUS)} />
-      <Text variant="caption" color="reading" allowFontScaling={false} style={styles.caption}>
+      <Text variant="caption" color="reading" isFixedSize style={styles.caption}>
         {messages.pathCaption}
       </Text>
       <View style={styles.apogee}>
