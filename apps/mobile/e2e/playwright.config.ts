@@ -1,13 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import type { DeviceOptions } from './support/app';
 import { findChromium } from './support/find-chromium';
+import { SCREEN_SIZES } from './support/screen-sizes';
 
 const EXPORT_PORT = 8391;
 /** Set PREVIEW_URL to the address of a running `npm run dev` to skip the export. */
 const PREVIEW_URL = process.env.PREVIEW_URL;
 
-const screens = { testDir: 'screens', testMatch: '*.screens.ts' };
-
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
@@ -26,9 +26,12 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'flows', testMatch: '*.flow.ts' },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts' },
-    { name: 'small', ...screens, use: { viewport: { width: 320, height: 568 } } },
-    { name: 'phone', ...screens, use: { deviceScaleFactor: 1.5 } },
-    { name: 'tablet', ...screens, use: { viewport: { width: 1180, height: 820 } } },
+    ...Object.entries(SCREEN_SIZES).map(([name, use]) => ({
+      name,
+      use,
+      testDir: 'screens',
+      testMatch: '*.screens.ts',
+    })),
   ],
   webServer: PREVIEW_URL
     ? undefined

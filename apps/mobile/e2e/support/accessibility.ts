@@ -10,12 +10,11 @@ const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch', 'slide
 
 /** Serious and critical axe violations, and controls that are too small to tap. */
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
-  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
   return page.evaluate(
     async ({ selector, minimumSize }) => {
-      // Both rules are about a browser's Tab key. On a phone, hidden views take no focus and any list scrolls.
-      const rules = { 'aria-hidden-focus': { enabled: false }, 'scrollable-region-focusable': { enabled: false } };
-      const { violations } = await axe.run({ rules, resultTypes: ['violations'], iframes: false });
+      const { violations } = await axe.run({ resultTypes: ['violations'], iframes: false });
       const axeProblems = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));

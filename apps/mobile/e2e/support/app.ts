@@ -1,5 +1,8 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import type { FakeOptions } from '../../dev/options';
+import type { Settings } from '../../src/features/settings/settings.repository';
+
+export type DeviceOptions = { safeAreaInsets: { top: number; bottom: number }; textSize: Settings['textSize'] };
 
 export type Launch = Partial<FakeOptions> & {
   scenario?: string;
@@ -26,8 +29,13 @@ export const test = base.extend({
   },
 });
 
+export function getDeviceOptions(): DeviceOptions {
+  return { safeAreaInsets: { top: 0, bottom: 0 }, textSize: 'standard', ...test.info().project.use };
+}
+
 export async function openApp(page: Page, { params, ...launch }: Launch = {}): Promise<void> {
-  const query = new URLSearchParams({ scenario: 'new', date: '2027-01-08T10:00', seed: 'e2e', ...launch });
+  const { textSize } = getDeviceOptions();
+  const query = new URLSearchParams({ scenario: 'new', date: '2027-01-08T10:00', seed: 'e2e', textSize, ...launch });
   if (params) query.set('params', JSON.stringify(params));
   await page.goto(`/?${query}`);
   await page.getByRole('button').first().waitFor();

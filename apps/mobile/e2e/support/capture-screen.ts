@@ -1,18 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { findAccessibilityProblems } from './accessibility';
-import { openApp, test, type Launch } from './app';
+import { getDeviceOptions, openApp, test, type Launch } from './app';
+import { findTextLayoutProblems } from './text-layout';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../screenshots');
 const SETTLE_MS = 400;
 
-const SAFE_AREA_INSETS: Record<string, { top: number; bottom: number }> = {
-  small: { top: 20, bottom: 0 },
-  phone: { top: 47, bottom: 34 },
-  tablet: { top: 24, bottom: 20 },
-};
-
-/** Writes `screenshots/<size>/<name>.png`. At the phone size it also checks accessibility. */
+/** Writes `screenshots/<size>/<name>.png`. It also checks accessibility and the layout of text. */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const sizeName = test.info().project.name;
   await page.waitForTimeout(SETTLE_MS);
@@ -27,7 +22,8 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
     ),
   );
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, sizeName, `${name}.png`) });
-  if (sizeName === 'phone') expect.soft(await findAccessibilityProblems(page), name).toEqual([]);
+  const problems = [...(await findAccessibilityProblems(page)), ...(await findTextLayoutProblems(page))];
+  expect.soft(problems, name).toEqual([]);
 }
 
 /**
@@ -39,9 +35,9 @@ export function captureScreen(
   { hasMotion, ...launch }: Launch & { hasMotion?: boolean },
   prepare?: (page: Page) => Promise<unknown>,
 ): void {
-  test(name, async ({ page, context }, { project }) => {
+  test(name, async ({ page, context }) => {
     const devTools = await context.newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { ...SAFE_AREA_INSETS[project.name] } });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: getDeviceOptions().safeAreaInsets });
     await page.emulateMedia({ reducedMotion: hasMotion ? 'no-preference' : 'reduce' });
     await openApp(page, launch);
     await prepare?.(page);
