@@ -1,5 +1,6 @@
 import { Row, Stack, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
+import { useHasColumns } from './useHasColumns';
 
 type ColumnsProps = {
   leading: ReactNode;
@@ -8,10 +9,10 @@ type ColumnsProps = {
   children: ReactNode;
 };
 
-/** `leading` is above `children` on a phone, and beside them on a tablet. */
+/** `leading` is beside `children` where two columns fit, and above them otherwise. */
 export function Columns({ leading, isLandscapeOnly, children }: ColumnsProps): ReactElement {
-  const { isWide, isLandscape } = useLayout();
-  const hasColumns = isLandscapeOnly ? isLandscape : isWide;
+  const { isLandscape } = useLayout();
+  const hasColumns = useHasColumns() && (isLandscape || !isLandscapeOnly);
   if (!hasColumns) {
     return (
       <>
