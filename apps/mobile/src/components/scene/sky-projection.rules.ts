@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '../../platform/angle.rules';
 import type { Point } from '../../platform/point.rules';
 import { getDotProduct } from '../../platform/vector.rules';
 import { getViewAxes, toGlobeVector, toSurfacePoint } from './globe-projection.rules';
-import type { Axes, Direction, SkyFrame, SkyPosition, SkyView } from './sky-projection.types';
+import type { Axes, Direction, SkyFrame, SkyPosition, SkyProjection, SkyView } from './sky-projection.types';
 
 /** The direction of the weighted sum of `directions`. A missing weight is 1. */
 export function blendDirections(directions: Direction[], weights: number[] = []): Direction {
@@ -66,13 +66,28 @@ export function createFrameView(frame: SkyFrame, size: number, center: Point = {
   return { right: blendDirections([right], [-1]), up, forward: front, scale: getViewScale(frame.width, size), center };
 }
 
+/** Reads `view` once and inlines the dot products, because the result runs for each star of each frame. */
+export function createSkyProjection({ right, up, forward, scale, center }: SkyView): SkyProjection {
+  'worklet';
+  const [rightX, rightY, rightZ] = right;
+  const [upX, upY, upZ] = up;
+  const [forwardX, forwardY, forwardZ] = forward;
+  const { x: centerX, y: centerY } = center;
+  return (direction) => {
+    const x = direction[0];
+    const y = direction[1];
+    const z = direction[2];
+    const factor = scale / (1 + x * forwardX + y * forwardY + z * forwardZ);
+    return {
+      x: centerX + (x * rightX + y * rightY + z * rightZ) * factor,
+      y: centerY - (x * upX + y * upY + z * upZ) * factor,
+    };
+  };
+}
+
 export function projectDirection(direction: Direction, view: SkyView): Point {
   'worklet';
-  const factor = view.scale / (1 + getDotProduct(direction, view.forward));
-  return {
-    x: view.center.x + getDotProduct(direction, view.right) * factor,
-    y: view.center.y - getDotProduct(direction, view.up) * factor,
-  };
+  return createSkyProjection(view)(direction);
 }
 
 export function unprojectPoint(point: Point, view: SkyView): Direction {

@@ -10,6 +10,8 @@ export type Axes = [Direction, Direction, Direction];
 /** A stereographic view. A star at the angle θ from `forward` is drawn `scale × tan(θ / 2)` points from `center`. */
 export type SkyView = { right: Direction; up: Direction; forward: Direction; scale: number; center: Point };
 
+export type SkyProjection = (direction: Direction) => Point;
+
 /** The square of sky that holds a constellation upright, in degrees. `rotation` turns north clockwise from up. */
 export type SkyFrame = { rightAscension: number; declination: number; width: number; rotation: number };
 
