@@ -8,12 +8,17 @@ const FONT_SIZE = 11;
 const BASELINE = 14;
 const PADDING = 7;
 
-export function useLabelFont(): SkFont | null {
-  return useFont(fontSources.Lexend_600SemiBold, FONT_SIZE);
+/** `scale` comes from `useLabelScale`. A label in this font is `scale` times `LABEL_HEIGHT` high. */
+export function useLabelFont(scale = 1): SkFont | null {
+  return useFont(fontSources.Lexend_600SemiBold, FONT_SIZE * scale);
+}
+
+function getFontScale(font: SkFont): number {
+  return font.getSize() / FONT_SIZE;
 }
 
 export function measureLabelWidth(text: string, font: SkFont | null): number {
-  return (font ? measureTextWidth(text, font) : 0) + 2 * PADDING;
+  return font ? measureTextWidth(text, font) + 2 * PADDING * getFontScale(font) : 0;
 }
 
 type CanvasLabelProps = { text: string; font: SkFont | null; top: number; isSelected?: boolean };
@@ -21,20 +26,22 @@ type CanvasLabelProps = { text: string; font: SkFont | null; top: number; isSele
 /** A name in a pill, centered on x = 0, for a `SceneCanvas`. */
 export function CanvasLabel({ text, font, top, isSelected }: CanvasLabelProps): ReactElement | null {
   if (!font) return null;
+  const scale = getFontScale(font);
   const width = measureLabelWidth(text, font);
+  const height = LABEL_HEIGHT * scale;
   return (
     <>
       <RoundedRect
         x={-width / 2}
         y={top}
         width={width}
-        height={LABEL_HEIGHT}
-        r={LABEL_HEIGHT / 2}
+        height={height}
+        r={height / 2}
         color={isSelected ? colors.background.primary : colors.background.label}
       />
       <Text
-        x={PADDING - width / 2}
-        y={top + BASELINE}
+        x={PADDING * scale - width / 2}
+        y={top + BASELINE * scale}
         text={text}
         font={font}
         color={isSelected ? colors.foreground.onPrimary : colors.foreground.default}

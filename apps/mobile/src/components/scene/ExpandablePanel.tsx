@@ -8,6 +8,7 @@ import {
   useIsReducedMotion,
   useLayout,
 } from '@orbitling/ui';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,13 +17,26 @@ import { sceneMessages as messages } from './scene.messages';
 import { useSceneTopInset } from './useSceneTopInset';
 
 const DRAG_THRESHOLD = 12;
+const CARET_SIZE = 24;
+
+/** Large text leaves most of a collapsed panel out of view, so there the handle is a caret that invites a tap. */
+function PanelHandle({ isExpanded, isPressed }: { isExpanded: boolean; isPressed: boolean }): ReactElement {
+  if (!useLayout().isLargeText) return <View style={[styles.handle, isPressed && styles.pressedHandle]} />;
+  return (
+    <View style={{ transform: [{ rotate: isExpanded ? '90deg' : '-90deg' }] }}>
+      <CaretRightIcon size={CARET_SIZE} weight="bold" color={colors.foreground[isPressed ? 'default' : 'muted']} />
+    </View>
+  );
+}
 
 type ExpandablePanelProps = { collapsedHeight: number; style: StyleProp<ViewStyle>; children: ReactNode };
 
 /** A bottom panel whose handle, tapped or dragged, raises it over the scene. The scene keeps its size. */
 export function ExpandablePanel({ collapsedHeight, style, children }: ExpandablePanelProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const expandedHeight = useLayout().height - useSceneTopInset() - spacing.x1;
+  const { height: screenHeight, isLargeText } = useLayout();
+  const paddingTop = isLargeText ? CARET_SIZE : spacing.x4;
+  const expandedHeight = screenHeight - useSceneTopInset() - spacing.x1;
   const height = useEasedValue(isExpanded ? expandedHeight : collapsedHeight, {
     durationMs: useIsReducedMotion() ? 0 : durationsMs.transition,
   });
@@ -35,7 +49,7 @@ export function ExpandablePanel({ collapsedHeight, style, children }: Expandable
   return (
     <>
       <View style={{ height: collapsedHeight }} />
-      <Animated.View style={[style, styles.panel, heightStyle]}>
+      <Animated.View style={[style, styles.panel, { paddingTop }, heightStyle]}>
         <GestureDetector gesture={drag}>
           <Pressable
             role="button"
@@ -43,7 +57,7 @@ export function ExpandablePanel({ collapsedHeight, style, children }: Expandable
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.handleTarget}
           >
-            {({ pressed }) => <View style={[styles.handle, pressed && styles.pressedHandle]} />}
+            {({ pressed }) => <PanelHandle isExpanded={isExpanded} isPressed={pressed} />}
           </Pressable>
         </GestureDetector>
         {children}
@@ -53,7 +67,7 @@ export function ExpandablePanel({ collapsedHeight, style, children }: Expandable
 }
 
 const styles = StyleSheet.create({
-  panel: { position: 'absolute', right: 0, bottom: 0, left: 0, paddingTop: spacing.x4 },
+  panel: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   // The target overlaps the panel's heading, so that it takes no height from the content.
   handleTarget: {
     position: 'absolute',
@@ -63,8 +77,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     width: sizes.button,
     height: sizes.touchTarget,
-    paddingTop: spacing.x2,
   },
-  handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.stroke.control },
+  handle: {
+    width: 36,
+    height: 4,
+    marginTop: spacing.x2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.stroke.control,
+  },
   pressedHandle: { backgroundColor: colors.foreground.default },
 });

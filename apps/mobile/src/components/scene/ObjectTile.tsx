@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.x1,
     minWidth: 74,
+    maxWidth: 240,
     padding: spacing.x2,
     borderRadius: radii.button,
   },

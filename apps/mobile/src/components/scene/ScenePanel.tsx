@@ -1,18 +1,23 @@
-import { colors, EdgeFade, radii, ScrollArea, sizes, spacing, Stack, useBottomPadding, useLayout } from '@orbitling/ui';
+import { colors, radii, sizes, spacing, Stack, useBottomPadding, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExpandablePanel } from './ExpandablePanel';
+import { PanelScrollArea } from './PanelScrollArea';
 
 const SIDE_PANEL_WIDTHS = { regular: 400, largeText: 520 };
 const MAX_FITTED_FRACTION = 0.46;
+/** In points at the default font scale. A lower panel of large text has no room for a pinned footer. */
+const MIN_HEIGHT_WITH_FOOTER = 220;
 
 export type ScenePanelProps = {
-  /** Stays visible under the panel's scrolling content, while `isFooterPinned`. */
+  /** Stays visible under the panel's scrolling content. With large text on a phone it may follow the content. */
   panelFooter?: ReactNode;
+  /** For a low footer that controls the scene. */
+  isFooterAlwaysPinned?: boolean;
   /** A fixed share of the screen's height keeps the scene still when the panel's content changes. */
   panelHeightFraction?: number;
-  /** On a phone, adds a handle over the middle of the first row. With large text every panel has one. */
+  /** On a phone, adds a handle over the middle of the first row. With large text every bottom panel has one. */
   isPanelExpandable?: boolean;
   /** The panel scrolls back to its top when this changes. */
   panelKey?: string;
@@ -24,23 +29,24 @@ export type ScenePanelProps = {
 /** The detail panel of a `SceneScreen`: under the scene in portrait, beside it in landscape. */
 export function ScenePanel(props: ScenePanelProps): ReactElement {
   const { panelFooter, panelHeightFraction, isPanelExpandable, panelKey, refreshControl, children } = props;
-  const { isWide, isLandscape, isLargeText, isFooterPinned, height: screenHeight } = useLayout();
+  const { isWide, isLandscape, isLargeText, fontScale, height: screenHeight } = useLayout();
   const insets = useSafeAreaInsets();
   const panelStyle = [styles.panel, { paddingBottom: useBottomPadding() }];
   const height = screenHeight * (panelHeightFraction ?? MAX_FITTED_FRACTION);
-  const hasHandle = !isWide && (isPanelExpandable || isLargeText);
+  const hasHandle = isLargeText ? !isLandscape : isPanelExpandable && !isWide;
+  const hasRoomForFooter = !isLargeText || isWide || height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
+  const isFooterPinned = hasRoomForFooter || props.isFooterAlwaysPinned;
 
   const content = (
     <>
-      <ScrollArea
+      <PanelScrollArea
         key={panelKey}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, hasHandle && styles.contentUnderHandle]}
       >
         {children}
         {!isFooterPinned && panelFooter}
-      </ScrollArea>
-      <EdgeFade background="card" />
+      </PanelScrollArea>
       {isFooterPinned && panelFooter && <Stack style={styles.footer}>{panelFooter}</Stack>}
     </>
   );

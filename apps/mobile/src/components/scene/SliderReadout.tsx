@@ -14,7 +14,7 @@ type SliderReadoutProps = {
 export function SliderReadout({ text, label, textWidth }: SliderReadoutProps): ReactElement {
   const width = textWidth * useLayout().fontScale;
   return (
-    <Stack justify="center" style={styles.readout}>
+    <Stack align="center" justify="center" style={styles.readout}>
       <AnimatedText text={text} label={label} variant="captionStrong" align="center" style={{ width }} />
     </Stack>
   );
@@ -22,6 +22,7 @@ export function SliderReadout({ text, label, textWidth }: SliderReadoutProps): R
 
 const styles = StyleSheet.create({
   readout: {
+    minWidth: 80,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.x2,
     borderRadius: radii.pill,

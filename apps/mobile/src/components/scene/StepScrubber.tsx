@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { SliderReadout } from './SliderReadout';
 
-const READOUT_TEXT_WIDTH = 64;
+/** The average width of a character of the readout at the default font scale, in points. */
+const CHARACTER_WIDTH = 8.2;
 
 type StepScrubberProps = {
   label: string;
@@ -23,8 +24,9 @@ type StepScrubberProps = {
 export function StepScrubber(props: StepScrubberProps): ReactElement {
   const { label, stepLabels, index, settledIndex, onSlideStart, onSlideEnd, leading } = props;
   const stepLabel = useDerivedValue(() => stepLabels[index.get()] ?? '');
+  const textWidth = Math.max(...stepLabels.map(({ length }) => length)) * CHARACTER_WIDTH;
   return (
-    <Row>
+    <Row gap="x2">
       {leading}
       <Stack isFlexible>
         <Slider
@@ -38,7 +40,7 @@ export function StepScrubber(props: StepScrubberProps): ReactElement {
           onSlideEnd={onSlideEnd}
         />
       </Stack>
-      <SliderReadout text={stepLabel} label={label} textWidth={READOUT_TEXT_WIDTH} />
+      <SliderReadout text={stepLabel} label={label} textWidth={textWidth} />
     </Row>
   );
 }
