@@ -1,9 +1,8 @@
 import { Points } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import type { DerivedValue } from 'react-native-reanimated';
 import type { Point } from '../../platform/point.rules';
 
-type StarPointsProps = { points: Point[] | DerivedValue<Point[]>; diameter: number; color: string; opacity: number };
+type StarPointsProps = { points: Point[]; diameter: number; color: string; opacity: number };
 
 /** Stars of one size, as round dots in one draw call. */
 export function StarPoints({ diameter, ...props }: StarPointsProps): ReactElement {

@@ -1,4 +1,4 @@
-import { projectDirection } from '../../components/scene/sky-projection.rules';
+import { createSkyProjection } from '../../components/scene/sky-projection.rules';
 import type { SkyView } from '../../components/scene/sky-projection.types';
 import type { Point } from '../../platform/point.rules';
 import { getStar } from './catalog.rules';
@@ -8,16 +8,18 @@ import type { Constellation, StarLine } from './constellations.types';
 export type PatternStar = Point & { starIndex: number; radius: number };
 
 export function projectPatternStars({ starIndexes }: Constellation, view: SkyView): PatternStar[] {
+  const project = createSkyProjection(view);
   return starIndexes.map((starIndex) => {
     const { direction, magnitude } = getStar(starIndex);
-    return { ...projectDirection(direction, view), starIndex, radius: 6.5 - 0.7 * magnitude };
+    return { ...project(direction), starIndex, radius: 6.5 - 0.7 * magnitude };
   });
 }
 
 /** SVG path data. */
 export function createLinesPath(lines: StarLine[], view: SkyView): string {
+  const project = createSkyProjection(view);
   function formatStar(starIndex: number): string {
-    const { x, y } = projectDirection(getStar(starIndex).direction, view);
+    const { x, y } = project(getStar(starIndex).direction);
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   }
   return lines.map(([start, end]) => `M${formatStar(start)}L${formatStar(end)}`).join('');

@@ -1,13 +1,14 @@
 import { getViewAxes, toGlobeVector } from '../../components/scene/globe-projection.rules';
 import { getKeyframeSpan } from '../../components/scene/keyframes.rules';
-import { blendDirections, projectDirection } from '../../components/scene/sky-projection.rules';
+import { blendDirections, createSkyProjection } from '../../components/scene/sky-projection.rules';
 import type { Direction, SkyView } from '../../components/scene/sky-projection.types';
 import { interpolateDegrees, RADIANS_PER_DEGREE } from '../../platform/angle.rules';
 import type { Point } from '../../platform/point.rules';
-import { getDotProduct } from '../../platform/vector.rules';
+import { getViewCones, selectInView } from '../constellations/sky-culling.rules';
 import type { NightSample } from '../observer-location/night-samples.rules';
 import { toSkyPosition, type EquatorialPoint } from '../observer-location/sky-rotation.rules';
 import type { ShowerForecast } from './meteor-showers.types';
+import type { StarLayer } from './shower-stars.rules';
 
 /** Degrees of sky above the radiant. */
 const RADIANT_MARGIN = 18;
@@ -27,6 +28,12 @@ type SkyNight = {
 };
 
 export type ShowerView = SkyView & { azimuth: number; sunAltitude: number; moonDirection: Direction };
+
+export type StarLayout = {
+  /** Each two of them are the ends of a line. */
+  linePoints: Point[];
+  layers: { points: Point[]; diameter: number; opacity: number }[];
+};
 
 export function createSkyNight(
   { shower, samples }: ShowerForecast,
@@ -73,10 +80,20 @@ export function getShowerView(night: SkyNight, position: number, azimuthOffset: 
   };
 }
 
-export function projectVisibleStars(directions: readonly Direction[], view: SkyView): Point[] {
+/** Projects `segmentEnds`, and the stars of `layers` that are on screen and above the horizon. */
+export function layOutStars(layers: StarLayer[], segmentEnds: Direction[], view: SkyView): StarLayout {
   'worklet';
-  return directions
-    .filter((direction) => getDotProduct(direction, view.up) > 0)
-    .map((direction) => projectDirection(direction, view))
-    .filter(({ x, y }) => x >= 0 && x <= 2 * view.center.x && y >= 0);
+  const width = 2 * view.center.x;
+  const horizonY = view.center.y;
+  const viewCones = getViewCones(view, width, horizonY);
+  const project = createSkyProjection(view);
+  return {
+    linePoints: segmentEnds.map(project),
+    layers: layers.map(({ tiles, diameter, opacity }) => {
+      const candidates: Point[] = [];
+      for (const { directions } of selectInView(tiles, viewCones)) candidates.push(...directions.map(project));
+      const points = candidates.filter(({ x, y }) => x >= 0 && x <= width && y >= 0 && y < horizonY);
+      return { points, diameter, opacity };
+    }),
+  };
 }

@@ -1,20 +1,42 @@
 import type { Direction } from '../../components/scene/sky-projection.types';
-import { getConstellation, getStar, STARS } from '../constellations/catalog.rules';
+import { getConstellation, getStar } from '../constellations/catalog.rules';
+import type { Star } from '../constellations/constellations.types';
+import { getBoundingCone, type Cone } from '../constellations/sky-culling.rules';
 
-export type StarLayer = { directions: Direction[]; diameter: number; opacity: number };
+/** The side of the cubes that group unit vectors into tiles. A tile is about 30° wide. */
+const TILE_SIZE = 0.6;
 
-function getStarDirections(brightestMagnitude: number, faintestMagnitude: number): Direction[] {
-  return STARS.filter(({ magnitude }) => magnitude > brightestMagnitude && magnitude <= faintestMagnitude).map(
-    ({ direction }) => direction,
-  );
+const LAYER_STYLES = [
+  { brightestMagnitude: -Infinity, faintestMagnitude: 1.5, diameter: 4.6, opacity: 1 },
+  { brightestMagnitude: 1.5, faintestMagnitude: 2.6, diameter: 3.2, opacity: 0.95 },
+  { brightestMagnitude: 2.6, faintestMagnitude: 3.6, diameter: 2.2, opacity: 0.8 },
+  { brightestMagnitude: 3.6, faintestMagnitude: 4.4, diameter: 1.5, opacity: 0.6 },
+];
+
+/** Neighboring stars, which one test culls together. */
+type StarTile = { bounds: Cone; directions: Direction[] };
+
+export type StarLayer = { tiles: StarTile[]; diameter: number; opacity: number };
+
+function createTiles(stars: Star[]): StarTile[] {
+  const directionsByTile = new Map<string, Direction[]>();
+  for (const { direction } of stars) {
+    const tileKey = direction.map((coordinate) => Math.floor(coordinate / TILE_SIZE)).join();
+    if (!directionsByTile.has(tileKey)) directionsByTile.set(tileKey, []);
+    directionsByTile.get(tileKey)?.push(direction);
+  }
+  return [...directionsByTile.values()].map((directions) => ({ bounds: getBoundingCone(directions), directions }));
 }
 
-export const STAR_LAYERS: StarLayer[] = [
-  { directions: getStarDirections(-Infinity, 1.5), diameter: 4.6, opacity: 1 },
-  { directions: getStarDirections(1.5, 2.6), diameter: 3.2, opacity: 0.95 },
-  { directions: getStarDirections(2.6, 3.6), diameter: 2.2, opacity: 0.8 },
-  { directions: getStarDirections(3.6, 4.4), diameter: 1.5, opacity: 0.6 },
-];
+export function createStarLayers(stars: Star[]): StarLayer[] {
+  return LAYER_STYLES.map(({ brightestMagnitude, faintestMagnitude, diameter, opacity }) => ({
+    tiles: createTiles(
+      stars.filter(({ magnitude }) => magnitude > brightestMagnitude && magnitude <= faintestMagnitude),
+    ),
+    diameter,
+    opacity,
+  }));
+}
 
 /** Both ends of each line, in order. */
 export function getConstellationSegments(constellationId: string): Direction[] {

@@ -3,10 +3,8 @@ import {
   BlendMode,
   FilterMode,
   MipmapMode,
-  PaintStyle,
   PointMode,
   Skia,
-  StrokeJoin,
   TileMode,
   VertexMode,
   type SkCanvas,
@@ -16,9 +14,12 @@ import {
   type SkShader,
 } from '@shopify/react-native-skia';
 import type { SceneImages } from '../../../components/scene/useSceneImages';
+import type { Point } from '../../../platform/point.rules';
+import { createFillPaint, createStrokePaint, drawPoints } from '../paint-drawing';
 import type { ChartBody, ChartFigure, ChartLayout } from './chart-layout.rules';
 import { MESH_IMAGE_POINTS, MESH_TRIANGLES, type LabelKind } from './chart-model.rules';
 import type { ChartLabel } from './label-layout.rules';
+import type { ChartPattern } from './line-layout.rules';
 import { drawGround, drawSky } from './sky-drawing';
 
 /** The Moon's radius as a fraction of the side of its picture. */
@@ -29,22 +30,10 @@ const LABEL_HALO_OPACITY = 0.65;
 export type ChartAssets = {
   milkyWay: SkShader;
   images: SceneImages;
+  /** By image asset. */
+  figurePaints: Partial<Record<string, SkPaint>>;
   fonts: Record<LabelKind, SkFont | null>;
 };
-
-function createFillPaint(color: string): SkPaint {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  return paint;
-}
-
-function createStrokePaint(color: string, width: number): SkPaint {
-  const paint = createFillPaint(color);
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeWidth(width);
-  paint.setStrokeJoin(StrokeJoin.Round);
-  return paint;
-}
 
 const PAINTS = {
   line: createStrokePaint('#B5CFFF8C', 1.1),
@@ -53,6 +42,7 @@ const PAINTS = {
   moonShadow: createFillPaint('#141746DB'),
   labelHalo: createStrokePaint(colors.background.page, 3),
 };
+PAINTS.labelHalo.setAlphaf(LABEL_HALO_OPACITY);
 
 const LABEL_PAINTS: Record<LabelKind, SkPaint> = {
   constellation: createFillPaint(colors.foreground.reading),
@@ -61,17 +51,34 @@ const LABEL_PAINTS: Record<LabelKind, SkPaint> = {
   compass: createFillPaint(colors.foreground.streak),
 };
 
-function drawFigure(canvas: SkCanvas, { vertices, opacity }: ChartFigure, image: SkImage): void {
-  'worklet';
-  const mesh = Skia.MakeVertices(VertexMode.Triangles, vertices, MESH_IMAGE_POINTS, undefined, MESH_TRIANGLES);
+export function createFigurePaint(image: SkImage): SkPaint {
   const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear);
   const paint = Skia.Paint();
   paint.setShader(shader);
-  paint.setAlphaf(opacity);
+  shader.dispose();
   // Screen blending lets the stars shine through at full brightness.
   paint.setBlendMode(BlendMode.Screen);
+  return paint;
+}
+
+function drawFigure(canvas: SkCanvas, { vertices, opacity }: ChartFigure, paint: SkPaint): void {
+  'worklet';
+  const mesh = Skia.MakeVertices(VertexMode.Triangles, vertices, MESH_IMAGE_POINTS, undefined, MESH_TRIANGLES);
+  paint.setAlphaf(opacity);
   canvas.drawVertices(mesh, BlendMode.Src, paint);
-  for (const resource of [mesh, shader, paint]) resource.dispose();
+  mesh.dispose();
+}
+
+function drawPatterns(canvas: SkCanvas, patterns: ChartPattern[], selectedId: string | undefined): void {
+  'worklet';
+  const selectedPoints: Point[] = [];
+  const otherPoints: Point[] = [];
+  for (const { id, linePoints } of patterns) {
+    if (id === selectedId) selectedPoints.push(...linePoints);
+    else otherPoints.push(...linePoints);
+  }
+  drawPoints(canvas, PointMode.Lines, otherPoints, selectedId ? PAINTS.backgroundLine : PAINTS.line);
+  drawPoints(canvas, PointMode.Lines, selectedPoints, PAINTS.selection);
 }
 
 /** The night side of the Moon: a half circle that faces away from the Sun, closed by the terminator's half ellipse. */
@@ -98,15 +105,22 @@ function drawBody(canvas: SkCanvas, marker: ChartBody, image: SkImage): void {
   if (marker.body.id === 'moon') drawMoonShadow(canvas, marker);
 }
 
+function setLabelOpacity(kind: LabelKind, opacity: number): void {
+  'worklet';
+  PAINTS.labelHalo.setAlphaf(opacity * LABEL_HALO_OPACITY);
+  LABEL_PAINTS[kind].setAlphaf(opacity);
+}
+
 function drawLabels(canvas: SkCanvas, labels: ChartLabel[], fonts: ChartAssets['fonts']): void {
   'worklet';
   for (const { text, kind, x, y, width, opacity } of labels) {
     const font = fonts[kind];
     if (!font) continue;
-    PAINTS.labelHalo.setAlphaf(opacity * LABEL_HALO_OPACITY);
-    LABEL_PAINTS[kind].setAlphaf(opacity);
+    const isFading = opacity < 1;
+    if (isFading) setLabelOpacity(kind, opacity);
     canvas.drawText(text, x - width / 2, y, PAINTS.labelHalo, font);
     canvas.drawText(text, x - width / 2, y, LABEL_PAINTS[kind], font);
+    if (isFading) setLabelOpacity(kind, 1);
   }
 }
 
@@ -120,13 +134,10 @@ export function drawChart(
   const { sky, figures, patterns, bodies, labels } = layout;
   drawSky(canvas, sky, assets.milkyWay);
   for (const figure of figures) {
-    const image = assets.images[figure.imageAsset];
-    if (image) drawFigure(canvas, figure, image);
+    const paint = assets.figurePaints[figure.imageAsset];
+    if (paint) drawFigure(canvas, figure, paint);
   }
-  const linePaint = selectedId ? PAINTS.backgroundLine : PAINTS.line;
-  for (const { id, linePoints } of patterns) {
-    canvas.drawPoints(PointMode.Lines, linePoints, id === selectedId ? PAINTS.selection : linePaint);
-  }
+  drawPatterns(canvas, patterns, selectedId);
   for (const marker of bodies) {
     const { id, imageAsset, markerSize } = marker.body;
     const image = assets.images[imageAsset];

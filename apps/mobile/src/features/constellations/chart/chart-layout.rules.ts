@@ -1,26 +1,24 @@
 import {
   blendDirections,
   createHorizonView,
+  createSkyProjection,
   getSkyDirection,
-  projectDirection,
 } from '../../../components/scene/sky-projection.rules';
-import type { Direction, SkyView } from '../../../components/scene/sky-projection.types';
+import type { Direction, SkyProjection, SkyView } from '../../../components/scene/sky-projection.types';
 import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
-import { getDistance, type Point } from '../../../platform/point.rules';
+import type { Point } from '../../../platform/point.rules';
 import { getDotProduct } from '../../../platform/vector.rules';
 import { constellationMessages } from '../constellations.messages';
 import type { Night, SkyBody, SkyState } from '../constellations.types';
 import { getBodyDirection, getHorizonAxes } from '../night.rules';
-import type { ChartModel, LabelSource, Pattern } from './chart-model.rules';
+import { getAngleBetween, getCornerAngle, getViewCones, selectInView } from '../sky-culling.rules';
+import type { ChartModel, Figure, LabelSource } from './chart-model.rules';
 import { layOutLabels, type ChartLabel, type TextWidths } from './label-layout.rules';
+import { layOutPatterns, type ChartPattern } from './line-layout.rules';
 
 const COMPASS_POINTS = constellationMessages.compassPoints;
 const COMPASS_LABEL_OFFSET = 32;
 const BODY_LABEL_OFFSET = 13;
-/** Points between a star and the end of its line. */
-const LINE_GAP = 5;
-/** The ends of a line directly behind the observer project to opposite sides of the screen. */
-const MINIMUM_LINE_DEPTH = -0.85;
 /** Sines of altitudes in the ground shader: of its mountains, and of the view that starts to see through them. */
 const SKYLINE_SINE = 0.04;
 const TRANSLUCENT_GROUND_SINE = 0.17;
@@ -56,55 +54,32 @@ export type ChartBody = Point & {
 
 export type ChartLayout = {
   sky: SkyState;
-  /** Each two of `linePoints` are the ends of a line. It is never empty, which native Skia would reject. */
-  patterns: { id: string; linePoints: Point[] }[];
+  patterns: ChartPattern[];
   figures: ChartFigure[];
   bodies: ChartBody[];
   labels: ChartLabel[];
 };
 
-function projectLines({ lines }: Pattern, view: SkyView): Point[] {
-  'worklet';
-  const points: Point[] = [];
-  for (const line of lines) {
-    const depth = Math.min(getDotProduct(line.start, view.forward), getDotProduct(line.end, view.forward));
-    if (depth < MINIMUM_LINE_DEPTH) continue;
-    const start = projectDirection(line.start, view);
-    const end = projectDirection(line.end, view);
-    const gapFraction = Math.min(LINE_GAP / getDistance(start, end), 0.25);
-    const gapX = (end.x - start.x) * gapFraction;
-    const gapY = (end.y - start.y) * gapFraction;
-    points.push({ x: start.x + gapX, y: start.y + gapY }, { x: end.x - gapX, y: end.y - gapY });
-  }
-  return points;
-}
-
-function getAngleFromCenter(direction: Direction, view: SkyView): number {
-  'worklet';
-  return Math.acos(Math.min(1, getDotProduct(direction, view.forward)));
-}
-
-function getFigureOpacity({ id, center }: Pattern, view: SkyView, selectedId: string | undefined): number {
+function getFigureOpacity({ id, center }: Figure, view: SkyView, selectedId: string | undefined): number {
   'worklet';
   if (id === selectedId) return SELECTED_FIGURE_OPACITY;
-  const closeness = Math.min(1, 2 * (1 - getAngleFromCenter(center, view) / FIGURE_FADE_ANGLE));
+  const closeness = Math.min(1, 2 * (1 - getAngleBetween(center, view.forward) / FIGURE_FADE_ANGLE));
   return closeness * (selectedId ? BACKGROUND_FIGURE_OPACITY : FIGURE_OPACITY);
 }
 
-function layOutFigures(patterns: Pattern[], view: SkyView, selectedId: string | undefined): ChartFigure[] {
+function layOutFigures(figures: Figure[], view: SkyView, selectedId: string | undefined): ChartFigure[] {
   'worklet';
-  return patterns.flatMap((pattern) => {
-    const opacity = getFigureOpacity(pattern, view, selectedId);
-    if (!pattern.figure || opacity <= 0) return [];
-    const vertices = pattern.figure.mesh.map((direction) => projectDirection(direction, view));
-    return { imageAsset: pattern.figure.imageAsset, vertices, opacity };
+  const project = createSkyProjection(view);
+  return figures.flatMap((figure) => {
+    const opacity = getFigureOpacity(figure, view, selectedId);
+    return opacity > 0 ? { imageAsset: figure.imageAsset, vertices: figure.mesh.map(project), opacity } : [];
   });
 }
 
-function layOutBody(body: SkyBody, direction: Direction, { view, sunDirection }: SkyState): ChartBody {
+function layOutBody(body: SkyBody, direction: Direction, sunDirection: Direction, project: SkyProjection): ChartBody {
   'worklet';
-  const { x, y } = projectDirection(direction, view);
-  const sunward = projectDirection(blendDirections([direction, sunDirection], [1, 0.01]), view);
+  const { x, y } = project(direction);
+  const sunward = project(blendDirections([direction, sunDirection], [1, 0.01]));
   const sunAngle = Math.atan2(sunward.y - y, sunward.x - x) / RADIANS_PER_DEGREE;
   return { body, x, y, sunAngle, elongationCosine: getDotProduct(direction, sunDirection) };
 }
@@ -131,14 +106,13 @@ export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout
   const center = { x: width / 2, y: height / 2 + topInset / 3 };
   const view = createHorizonView(horizon, camera, camera.scale, center);
   const sky = { view, horizon, sunDirection: getBodyDirection(night.sun, night, camera.minute) };
-  const cornerAngle = 2 * Math.atan(Math.hypot(center.x, center.y) / view.scale);
+  const project = createSkyProjection(view);
+  const viewCones = getViewCones(view, width, height);
+  const cornerAngle = getCornerAngle(view, width, height);
 
-  const patterns = model.patterns.filter(
-    (pattern) => getAngleFromCenter(pattern.center, view) < cornerAngle + pattern.radius,
-  );
   const bodies = [night.sun, ...night.bodies]
     .map((body) => ({ body, direction: getBodyDirection(body, night, camera.minute) }))
-    .filter(({ direction }) => getAngleFromCenter(direction, view) < cornerAngle);
+    .filter(({ direction }) => getAngleBetween(direction, view.forward) < cornerAngle);
   const bodyLabels = bodies.map(({ body, direction }): LabelSource => ({
     text: body.name,
     kind: 'body',
@@ -158,11 +132,9 @@ export function layOutChart(scene: ChartScene, camera: CameraState): ChartLayout
 
   return {
     sky,
-    patterns: patterns
-      .map((pattern) => ({ id: pattern.id, linePoints: projectLines(pattern, view) }))
-      .filter(({ linePoints }) => linePoints.length > 0),
-    figures: layOutFigures(patterns, view, selectedId),
-    bodies: bodies.map(({ body, direction }) => layOutBody(body, direction, sky)),
+    patterns: layOutPatterns(selectInView(model.patterns, viewCones), view, width, height),
+    figures: layOutFigures(selectInView(model.figures, viewCones), view, selectedId),
+    bodies: bodies.map(({ body, direction }) => layOutBody(body, direction, sky.sunDirection, project)),
     labels: layOutLabels([...compassLabels, ...skyLabels], view, scene),
   };
 }

@@ -1,9 +1,9 @@
 import { createFrameView, unprojectPoint } from '../../../components/scene/sky-projection.rules';
 import type { Direction } from '../../../components/scene/sky-projection.types';
-import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 import type { Point } from '../../../platform/point.rules';
 import { getFigureAsset, getStar, STAR_NAMES } from '../catalog.rules';
 import type { Constellation } from '../constellations.types';
+import { getBoundingCone, type Cone } from '../sky-culling.rules';
 import { FIGURE_IMAGE_SIZE } from './chart.constants';
 
 const MESH_CELL_COUNT = 4;
@@ -28,15 +28,17 @@ export const MESH_TRIANGLES: number[] = Array.from({ length: MESH_CELL_COUNT ** 
   return [topLeft, topLeft + 1, bottomLeft, topLeft + 1, bottomLeft + 1, bottomLeft];
 }).flat();
 
-/** The geometry of a constellation, without the text that the UI thread does not need. */
+/** The stars and lines of a constellation, without the text that the UI thread does not need. */
 export type Pattern = {
   id: string;
-  center: Direction;
-  /** The angle from `center` to the corners of its frame, in radians. */
-  radius: number;
-  lines: { start: Direction; end: Direction }[];
-  figure: { imageAsset: string; mesh: Direction[] } | null;
+  bounds: Cone;
+  stars: Direction[];
+  /** Indexes into `stars`. */
+  lines: { startIndex: number; endIndex: number }[];
 };
+
+/** `id` is the constellation's. `mesh` has a direction for each of `MESH_IMAGE_POINTS`. */
+export type Figure = { id: string; bounds: Cone; center: Direction; imageAsset: string; mesh: Direction[] };
 
 export type LabelKind = 'constellation' | 'star' | 'body' | 'compass';
 
@@ -53,25 +55,29 @@ export type LabelSource = {
 
 export type ChartModel = {
   patterns: Pattern[];
+  figures: Figure[];
   /** Where two overlap, the earlier one is shown. */
   labels: LabelSource[];
 };
 
-function createPattern(constellation: Constellation): Pattern {
-  const { id, center, frame, lines, hasFigure } = constellation;
-  const imageView = createFrameView(frame, FIGURE_IMAGE_SIZE);
+function createPattern({ id, starIndexes, lines }: Constellation): Pattern {
+  const stars = starIndexes.map((starIndex) => getStar(starIndex).direction);
   return {
     id,
-    center,
-    radius: frame.width * Math.SQRT1_2 * RADIANS_PER_DEGREE,
-    lines: lines.map(([start, end]) => ({ start: getStar(start).direction, end: getStar(end).direction })),
-    figure: hasFigure
-      ? {
-          imageAsset: getFigureAsset(constellation),
-          mesh: MESH_IMAGE_POINTS.map((point) => unprojectPoint(point, imageView)),
-        }
-      : null,
+    bounds: getBoundingCone(stars),
+    stars,
+    lines: lines.map(([start, end]) => ({
+      startIndex: starIndexes.indexOf(start),
+      endIndex: starIndexes.indexOf(end),
+    })),
   };
+}
+
+function createFigure(constellation: Constellation): Figure {
+  const { id, center, frame } = constellation;
+  const imageView = createFrameView(frame, FIGURE_IMAGE_SIZE);
+  const mesh = MESH_IMAGE_POINTS.map((point) => unprojectPoint(point, imageView));
+  return { id, bounds: getBoundingCone(mesh), center, imageAsset: getFigureAsset(constellation), mesh };
 }
 
 /** The names of faint constellations appear as the view zooms in. */
@@ -108,6 +114,7 @@ export function createChartModel(constellations: Constellation[]): ChartModel {
   const labels = [...constellations.map(createConstellationLabel), ...[...STAR_NAMES].map(createStarLabel)];
   return {
     patterns: constellations.map(createPattern),
+    figures: constellations.filter(({ hasFigure }) => hasFigure).map(createFigure),
     labels: labels.sort((first, second) => first.minimumScale - second.minimumScale),
   };
 }

@@ -1,4 +1,4 @@
-import { projectDirection } from '../../../components/scene/sky-projection.rules';
+import { createSkyProjection } from '../../../components/scene/sky-projection.rules';
 import type { SkyView } from '../../../components/scene/sky-projection.types';
 import type { Point } from '../../../platform/point.rules';
 import type { LabelKind, LabelSource } from './chart-model.rules';
@@ -19,10 +19,11 @@ type LabelArea = { width: number; height: number; topInset: number; textWidths: 
 /** Keeps the labels that are on screen and that overlap no earlier one. */
 export function layOutLabels(sources: LabelSource[], view: SkyView, area: LabelArea): ChartLabel[] {
   'worklet';
+  const project = createSkyProjection(view);
   const labels: ChartLabel[] = [];
   sources.forEach(({ text, kind, direction, offsetY, minimumScale }) => {
     if (view.scale < minimumScale) return;
-    const anchor = projectDirection(direction, view);
+    const anchor = project(direction);
     const { x } = anchor;
     const y = anchor.y + offsetY;
     const width = area.textWidths[text] ?? 0;

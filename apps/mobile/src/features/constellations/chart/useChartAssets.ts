@@ -2,19 +2,21 @@ import { fontSources } from '@orbitling/ui';
 import { useFont, type SkFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { measureTextWidth } from '../../../components/scene/text-metrics';
-import { useSceneImages } from '../../../components/scene/useSceneImages';
+import { useSceneImages, type SceneImages } from '../../../components/scene/useSceneImages';
 import { CONSTELLATIONS, getFigureAsset, STAR_NAMES } from '../catalog.rules';
 import { constellationMessages as messages } from '../constellations.messages';
 import BODY_ROWS from '../data/bodies.json';
-import type { ChartAssets } from './chart-drawing';
+import { createFigurePaint, type ChartAssets } from './chart-drawing';
 import type { TextWidths } from './label-layout.rules';
 import { useMilkyWayShader } from './useMilkyWayShader';
 
 const BODIES = Object.values(BODY_ROWS);
-const IMAGE_ASSETS = [
-  ...CONSTELLATIONS.filter(({ hasFigure }) => hasFigure).map(getFigureAsset),
-  ...BODIES.map(({ imageAsset }) => imageAsset),
-];
+const FIGURE_ASSETS = CONSTELLATIONS.filter(({ hasFigure }) => hasFigure).map(getFigureAsset);
+const IMAGE_ASSETS = [...FIGURE_ASSETS, ...BODIES.map(({ imageAsset }) => imageAsset)];
+
+function createFigurePaints(images: SceneImages): ChartAssets['figurePaints'] {
+  return Object.fromEntries(FIGURE_ASSETS.map((asset) => [asset, images[asset] && createFigurePaint(images[asset])]));
+}
 
 function measureTexts(texts: string[], font: SkFont | null): TextWidths {
   if (!font) return {};
@@ -27,12 +29,14 @@ export function useChartAssets(): { assets: ChartAssets; textWidths: TextWidths 
   const compassFont = useFont(fontSources.Fredoka_600SemiBold, 18);
   const starFont = useFont(fontSources.Lexend_400Regular, 11);
   const images = useSceneImages(IMAGE_ASSETS);
+  const figurePaints = useMemo(() => createFigurePaints(images), [images]);
 
   return useMemo(
     () => ({
       assets: {
         milkyWay,
         images,
+        figurePaints,
         fonts: { constellation: nameFont, body: nameFont, star: starFont, compass: compassFont },
       },
       textWidths: {
@@ -44,6 +48,6 @@ export function useChartAssets(): { assets: ChartAssets; textWidths: TextWidths 
         ...measureTexts(messages.compassPoints, compassFont),
       },
     }),
-    [compassFont, images, milkyWay, nameFont, starFont],
+    [compassFont, figurePaints, images, milkyWay, nameFont, starFont],
   );
 }

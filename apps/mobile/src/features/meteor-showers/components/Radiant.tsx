@@ -21,6 +21,7 @@ const STREAK_TAIL = { x: -100, y: 0 };
 const STREAK_CORE_PATH = 'M-100 0L-3 -1.7Q2 0 -3 1.7Z';
 const STREAK_GLOW_PATH = 'M-100 0L-5 -5Q9 0 -5 5Z';
 const STREAK_TINTS = [colors.foreground.cyan, colors.foreground.primary, colors.foreground.pink];
+const STREAK_INDEXES = Array.from({ length: MAX_STREAK_COUNT }, (_, index) => index);
 const STILL_PROGRESS = 0.6;
 
 type RadiantProps = {
@@ -33,7 +34,6 @@ type RadiantProps = {
 
 function MeteorStreak({ view, shower, streakCount, seconds, index }: RadiantProps & { index: number }): ReactElement {
   const { speedKmPerSecond } = shower;
-  const tint = STREAK_TINTS[index % STREAK_TINTS.length];
   const streak = useDerivedValue(() =>
     seconds ? getAnimatedStreak(index, seconds.get(), speedKmPerSecond) : getStreak(index + 1, STILL_PROGRESS),
   );
@@ -46,11 +46,22 @@ function MeteorStreak({ view, shower, streakCount, seconds, index }: RadiantProp
 
   return (
     <Group transform={transform} opacity={opacity}>
-      <LinearGradient start={STREAK_TAIL} end={ORIGIN} colors={[`${tint}00`, `${tint}CC`, colors.foreground.default]} />
       <Path path={STREAK_GLOW_PATH} opacity={0.2} />
       <Path path={STREAK_CORE_PATH} />
     </Group>
   );
+}
+
+/** The streaks of one tint share a gradient, because Skia builds each gradient again on every frame. */
+function MeteorStreaks(props: RadiantProps): ReactElement[] {
+  return STREAK_TINTS.map((tint, tintIndex) => (
+    <Group key={tint}>
+      <LinearGradient start={STREAK_TAIL} end={ORIGIN} colors={[`${tint}00`, `${tint}CC`, colors.foreground.default]} />
+      {STREAK_INDEXES.filter((index) => index % STREAK_TINTS.length === tintIndex).map((index) => (
+        <MeteorStreak key={index} {...props} index={index} />
+      ))}
+    </Group>
+  ));
 }
 
 export function Radiant(props: RadiantProps): ReactElement {
@@ -71,9 +82,7 @@ export function Radiant(props: RadiantProps): ReactElement {
         <Circle c={ORIGIN} r={GLOW_RADIUS}>
           <RadialGradient c={ORIGIN} r={GLOW_RADIUS} colors={GLOW_COLORS} />
         </Circle>
-        {Array.from({ length: MAX_STREAK_COUNT }, (_, index) => (
-          <MeteorStreak key={index} {...props} index={index} />
-        ))}
+        <MeteorStreaks {...props} />
         <Circle
           c={ORIGIN}
           r={RING_RADIUS}
