@@ -169,7 +169,8 @@ export const BODIES: readonly Body[] = [
       orbitDays: 90_560,
       dayHours: 153.3,
       meanCelsius: -225,
-      gravity: 0.7,
+      // From Pluto's mass and diameter; the fact sheet prints 0.7.
+      gravity: 0.62,
       moonCount: 5,
     },
   },

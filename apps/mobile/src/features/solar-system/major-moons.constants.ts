@@ -32,7 +32,7 @@ export const MAJOR_MOONS: readonly MajorMoon[] = [
   {
     planetId: 'jupiter',
     name: 'Europa',
-    fact: 'Hides an ocean under its ice',
+    fact: 'Probably hides an ocean under its ice',
     imageAsset: 'objects/europa',
     diameterKm: 3122,
     orbitRadiusKm: 671_100,

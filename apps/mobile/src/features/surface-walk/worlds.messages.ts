@@ -27,7 +27,7 @@ export const WORLD_MESSAGES = {
     name: 'Io',
     tagline: 'Volcanoes and lava',
     description:
-      'Lakes of lava glow on yellow plains between steep volcanoes. Giant, striped Jupiter fills the dark sky.',
+      'Lakes of lava glow on yellow plains between steep mountains. Giant, striped Jupiter fills the dark sky.',
   },
   europa: {
     name: 'Europa',
@@ -92,7 +92,7 @@ export const OBJECT_MESSAGES = {
   },
   'maat-mons': {
     name: 'Maat Mons',
-    fact: 'This volcano is almost as high as Mount Everest. Radar pictures show that one of its vents changed shape, so it may still erupt.',
+    fact: 'This volcano is almost as high as Mount Everest. In radar pictures, one of its vents seems to change shape, so it may still erupt.',
   },
   'pancake-dome': {
     name: 'Pancake dome',
