@@ -215,6 +215,7 @@ captureScreen(
         await saveWhilePaused(page, 'picture-question');
         hasSavedPictureQuestion = true;
       }
+      if (turnIndex === ENTRANTS.length) await saveWhilePaused(page, 'long-question');
       await page.clock.fastForward(1000 * (turnIndex + 1));
       await pressAnswer(page, isCorrect);
       if (turnIndex === 1) await saveWhilePaused(page, 'one-device-reveal');

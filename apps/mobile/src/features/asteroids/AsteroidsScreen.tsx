@@ -1,4 +1,4 @@
-import { Pill, Stack, Text, type Size } from '@orbitling/ui';
+import { Pill, Stack, Text, useLayout, type Size } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlushListGroup } from '../../components/FlushListGroup';
@@ -26,6 +26,7 @@ const MASCOT_POSES: Record<FeedState<unknown>['status'], MascotPose> = {
 
 export function AsteroidsScreen(): ReactElement {
   const feed = useFeed(ASTEROIDS_FEED);
+  const { isLargeText } = useLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const approaches = feed.payload ?? [];
   const selectedApproach = approaches.find(({ id }) => id === selectedId);
@@ -45,7 +46,7 @@ export function AsteroidsScreen(): ReactElement {
 
   const actions = (
     <>
-      <Pill size="small" text={messages.scaleNote} />
+      {!isLargeText && <Pill size="small" text={messages.scaleNote} />}
       <FeedRefreshButton feed={feed} />
     </>
   );
@@ -72,7 +73,7 @@ export function AsteroidsScreen(): ReactElement {
           <LessonLink lessonId="asteroids" />
         </FlushListGroup>
         <Text variant="caption" color="muted" align="center">
-          {messages.credit}
+          {isLargeText ? messages.creditWithScaleNote : messages.credit}
         </Text>
       </SceneScreen>
       {selectedApproach && <AsteroidSheet approach={selectedApproach} onClose={() => setSelectedId(null)} />}

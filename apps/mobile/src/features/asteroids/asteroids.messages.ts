@@ -24,4 +24,5 @@ export const asteroidsMessages = {
   estimateNote: 'Illustration. The size is calculated from how bright the asteroid looks.',
   measurementNote: 'Illustration. Astronomers have measured its size.',
   credit: 'Data from NASA/JPL',
+  creditWithScaleNote: 'Data from NASA/JPL. The picture is not to scale.',
 };

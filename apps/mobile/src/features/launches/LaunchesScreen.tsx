@@ -16,6 +16,7 @@ import { RocketLaunchIcon } from 'phosphor-react-native/src/icons/RocketLaunch';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHasColumns } from '../../components/useHasColumns';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { FeedRefreshButton } from '../feeds/FeedRefreshButton';
 import { FeedStatus } from '../feeds/FeedStatus';
@@ -37,7 +38,8 @@ export function LaunchesScreen({ navigation, route }: ScreenProps<'Launches'>): 
   const [openLaunchId, setOpenLaunchId] = useState<string | null>(null);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { feed, allLaunches, nextLaunch, sections, matchCount } = useLaunches(query ?? '', rocket);
-  const { isWide } = useLayout();
+  const hasColumns = useHasColumns();
+  const isHeaderPinned = useLayout().isHeaderPinned || hasColumns;
   const contentStyle = useScreenContentStyle();
   const isFiltered = query !== null || rocket !== null;
   const openLaunch = allLaunches.find(({ id }) => id === openLaunchId);
@@ -75,6 +77,7 @@ export function LaunchesScreen({ navigation, route }: ScreenProps<'Launches'>): 
   const highlights = <LaunchHighlights nextLaunch={nextLaunch} onOpen={onOpenLaunch} />;
   const listHeader = (
     <Stack>
+      {!isHeaderPinned && header}
       <Row gap="x2" isWrapping>
         {query === null && <Chip icon={MagnifyingGlassIcon} label={messages.search} onPress={() => setQuery('')} />}
         {(query === null || rocket !== null) && (
@@ -87,15 +90,15 @@ export function LaunchesScreen({ navigation, route }: ScreenProps<'Launches'>): 
         </Text>
         <FeedStatus feed={feed} />
       </Row>
-      {!isWide && !isFiltered && highlights}
+      {!hasColumns && !isFiltered && highlights}
     </Stack>
   );
 
   return (
     <>
-      <Screen isScrollable={false} width="page" header={header}>
+      <Screen isScrollable={false} width="page" header={isHeaderPinned && header}>
         <View style={styles.columns}>
-          {isWide && (
+          {hasColumns && (
             <Stack isFlexible style={styles.sideColumn}>
               <ScrollArea contentContainerStyle={contentStyle}>{highlights}</ScrollArea>
             </Stack>

@@ -16,7 +16,7 @@ import { useRocketGallery } from './useRocketGallery';
 
 export function RocketGalleryScreen({ navigation, route }: ScreenProps<'RocketGallery'>): ReactElement {
   const { rocket, launchCount, onSelect } = useRocketGallery(route.params?.rocketId);
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
   const height = formatLength(rocket.heightMeters, usePreferences().unitSystem);
   const readAloud = useReadAloud([rocket.name, rocket.story]);
   useAnnouncement(messages.announcement(rocket.name, height));
@@ -24,7 +24,7 @@ export function RocketGalleryScreen({ navigation, route }: ScreenProps<'RocketGa
   return (
     <SceneScreen
       renderScene={(size) => <RocketLineup size={size} selectedId={rocket.id} onSelect={onSelect} />}
-      actions={<Pill size="small" text={messages.scaleNote} />}
+      actions={!isLargeText && <Pill size="small" text={messages.scaleNote} />}
       panelKey={rocket.id}
       panelHeightFraction={isWide ? 0.34 : 0.44}
     >
@@ -47,6 +47,11 @@ export function RocketGalleryScreen({ navigation, route }: ScreenProps<'RocketGa
       <FlushListGroup>
         <LessonLink lessonId={rocket.lessonId} />
       </FlushListGroup>
+      {isLargeText && (
+        <Text variant="caption" color="muted" align="center">
+          {messages.scaleNote}
+        </Text>
+      )}
     </SceneScreen>
   );
 }

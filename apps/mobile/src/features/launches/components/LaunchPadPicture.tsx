@@ -1,4 +1,4 @@
-import { Pill, spacing } from '@orbitling/ui';
+import { colors, Pill, spacing, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -9,14 +9,23 @@ import { GENERIC_ROCKET_ASSET } from '../rockets.rules';
 const ASPECT_RATIO = 400 / 240;
 
 export function LaunchPadPicture({ launch, style }: { launch: Launch; style?: StyleProp<ViewStyle> }): ReactElement {
-  const isGeneric = launch.vehicleImageAsset === GENERIC_ROCKET_ASSET;
+  const { isLargeText } = useLayout();
+  const note = launch.vehicleImageAsset === GENERIC_ROCKET_ASSET ? messages.genericIllustration : messages.illustration;
   return (
     <View aria-hidden style={[styles.picture, style]}>
-      <Illustration asset="launch-scenes/pad" aspectRatio={ASPECT_RATIO} />
-      <Illustration asset={launch.vehicleImageAsset} style={styles.rocket} />
-      <View style={styles.note}>
-        <Pill size="small" text={isGeneric ? messages.genericIllustration : messages.illustration} />
+      <View>
+        <Illustration asset="launch-scenes/pad" aspectRatio={ASPECT_RATIO} />
+        <Illustration asset={launch.vehicleImageAsset} style={styles.rocket} />
       </View>
+      {isLargeText ? (
+        <Text variant="caption" color="reading" align="center" style={styles.caption}>
+          {note}
+        </Text>
+      ) : (
+        <View style={styles.note}>
+          <Pill size="small" text={note} />
+        </View>
+      )}
     </View>
   );
 }
@@ -25,5 +34,6 @@ const styles = StyleSheet.create({
   picture: { overflow: 'hidden' },
   // The picture's pad is 72% from its left edge and 15% from its bottom edge.
   rocket: { position: 'absolute', left: '57%', bottom: '15%', width: '30%', height: '80%' },
+  caption: { padding: spacing.x0_5, backgroundColor: colors.background.raised },
   note: { position: 'absolute', top: spacing.x3, left: spacing.x3 },
 });

@@ -1,7 +1,8 @@
-import { colors, PressableSurface, radii, spacing, Stack, Text, useLayout } from '@orbitling/ui';
+import { colors, PressableSurface, radii, spacing, Text, useLayout } from '@orbitling/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { MediaRow } from '../../../components/MediaRow';
 import { formatLaunchDate } from '../launch-date.rules';
 import type { Launch } from '../launches.types';
 import { RocketThumbnail } from './RocketThumbnail';
@@ -12,8 +13,10 @@ export const LaunchRow = memo(function LaunchRow({ launch, onOpen }: LaunchRowPr
   const { isCompact } = useLayout();
   return (
     <PressableSurface onPress={() => onOpen(launch.id)} style={styles.row}>
-      <RocketThumbnail asset={launch.vehicleImageAsset} size={isCompact ? 48 : 72} />
-      <Stack gap="x0_5" isFlexible>
+      <MediaRow
+        leading={<RocketThumbnail asset={launch.vehicleImageAsset} size={isCompact ? 48 : 72} />}
+        trailing={<CaretRightIcon size={18} weight="bold" color={colors.foreground.muted} />}
+      >
         <Text variant="captionStrong" color="primary">
           {formatLaunchDate(launch)}
         </Text>
@@ -21,12 +24,11 @@ export const LaunchRow = memo(function LaunchRow({ launch, onOpen }: LaunchRowPr
         <Text variant="caption" color="muted">
           {launch.vehicleName}
         </Text>
-      </Stack>
-      <CaretRightIcon size={18} weight="bold" color={colors.foreground.muted} />
+      </MediaRow>
     </PressableSurface>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.x3, padding: spacing.x3, borderRadius: radii.card },
+  row: { padding: spacing.x3, borderRadius: radii.card },
 });

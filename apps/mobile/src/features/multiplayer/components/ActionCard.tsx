@@ -1,7 +1,8 @@
-import { Card, colors, Row, Stack, Text, type ForegroundColor, type Surface } from '@orbitling/ui';
+import { Card, colors, Text, type ForegroundColor, type Surface } from '@orbitling/ui';
 import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
+import { MediaRow } from '../../../components/MediaRow';
 import { IconBadge } from './IconBadge';
 
 type ActionCardProps = {
@@ -16,16 +17,15 @@ type ActionCardProps = {
 export function ActionCard({ icon, color, title, detail, ...cardProps }: ActionCardProps): ReactElement {
   return (
     <Card {...cardProps}>
-      <Row>
-        <IconBadge icon={icon} color={color} size={54} />
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="reading">
-            {detail}
-          </Text>
-        </Stack>
-        <CaretRightIcon size={18} weight="bold" color={colors.foreground.muted} />
-      </Row>
+      <MediaRow
+        leading={<IconBadge icon={icon} color={color} size={54} />}
+        trailing={<CaretRightIcon size={18} weight="bold" color={colors.foreground.muted} />}
+      >
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" color="reading">
+          {detail}
+        </Text>
+      </MediaRow>
     </Card>
   );
 }

@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import type { PublicQuestion } from '../protocol/game-message.schema';
-import { useStageScale } from '../useStageScale';
+import { useStageScale, useTimedBaseSize } from '../useStageScale';
 import { getChoiceSymbol } from './choice-symbols';
 import { StageText } from './StageText';
 
 const FRAME_WIDTH = spacing.x1;
 const EDGE_HEIGHT = spacing.x1_5;
+const PICTURE_SIZES = { standard: 92, largeTextTablet: 72, largeTextPhone: 46 };
+const PICTURE_PADDING = spacing.x1_5;
+/** The screen's edges, the padding of a row and the gap after its symbol. */
+const ROW_SPACING = 2 * (spacing.screenEdge + spacing.x3) + spacing.x2;
 /** Choices up to this many characters fit on one line at the larger font size. */
 const MAX_SHORT_CHOICE_LENGTH = 9;
 
@@ -16,18 +20,23 @@ type TileFaceProps = { question: PublicQuestion; choiceIndex: number };
 
 function TileFace({ question: { choices, choiceImageAssets }, choiceIndex }: TileFaceProps): ReactElement {
   const scale = useStageScale();
-  const { isLandscape, isLargeText } = useLayout();
+  const baseSize = useTimedBaseSize();
+  const { isWide, isLandscape, isLargeText } = useLayout();
   const isRow = isLandscape || isLargeText;
   const { icon: SymbolIcon, color } = getChoiceSymbol(choiceIndex);
   const imageAsset = choiceImageAssets?.[choiceIndex];
   const hasPicture = imageAsset !== undefined;
   const hasShortChoices = choices.every((choice) => choice.length <= MAX_SHORT_CHOICE_LENGTH);
+  const symbolSize = (hasPicture || isLargeText ? 28 : 42) * scale;
+  const largeTextPictureSize = isWide ? PICTURE_SIZES.largeTextTablet : PICTURE_SIZES.largeTextPhone;
+  const pictureSize = (isLargeText ? largeTextPictureSize : PICTURE_SIZES.standard) * scale;
+  const pictureWidth = hasPicture ? pictureSize + 2 * PICTURE_PADDING + spacing.x2 : 0;
   return (
     <View
       style={[
         styles.face,
         isRow && styles.rowFace,
-        isLandscape && styles.landscapeFace,
+        isRow && isWide && (isLargeText ? styles.largeTextTabletFace : styles.tabletFace),
         { backgroundColor: colors.foreground[color] },
       ]}
     >
@@ -36,14 +45,20 @@ function TileFace({ question: { choices, choiceImageAssets }, choiceIndex }: Til
       </View>
       <View style={styles.edge} />
       <View style={hasPicture && !isRow && styles.cornerSymbol}>
-        <SymbolIcon size={(hasPicture ? 28 : 42) * scale} weight="fill" color={colors.foreground.onPrimary} />
+        <SymbolIcon size={symbolSize} weight="fill" color={colors.foreground.onPrimary} />
       </View>
       {hasPicture && (
         <View style={styles.pictureFrame}>
-          <Illustration asset={imageAsset} size={(isLargeText ? 64 : 92) * scale} />
+          <Illustration asset={imageAsset} size={pictureSize} />
         </View>
       )}
-      <StageText size={hasShortChoices ? 26 : 20} color="onPrimary" align={isRow ? 'left' : 'center'}>
+      <StageText
+        size={hasShortChoices ? 26 : 20}
+        baseSize={baseSize}
+        reservedWidth={ROW_SPACING + symbolSize + pictureWidth}
+        color="onPrimary"
+        align={isRow ? 'left' : 'center'}
+      >
         {choices[choiceIndex]}
       </StageText>
     </View>
@@ -81,7 +96,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   rowFace: { flexDirection: 'row', justifyContent: 'flex-start', gap: spacing.x2, paddingHorizontal: spacing.x3 },
-  landscapeFace: { gap: spacing.x5, paddingHorizontal: spacing.x6 },
+  tabletFace: { gap: spacing.x5, paddingHorizontal: spacing.x6 },
+  largeTextTabletFace: { gap: spacing.x3, paddingLeft: spacing.x4 },
   watermark: {
     position: 'absolute',
     right: -spacing.x10,
@@ -100,7 +116,7 @@ const styles = StyleSheet.create({
   },
   cornerSymbol: { position: 'absolute', top: spacing.x2, left: spacing.x2 },
   pictureFrame: {
-    padding: spacing.x1_5,
+    padding: PICTURE_PADDING,
     borderRadius: radii.pill,
     overflow: 'hidden',
     backgroundColor: colors.background.card,

@@ -6,13 +6,16 @@ import Svg, { Circle } from 'react-native-svg';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 import { useFeedbackEffect } from '../useFeedbackEffect';
 import { useSecondsLeft } from '../useSecondsLeft';
-import { useStageScale } from '../useStageScale';
+import { useStageFontSize, useStageScale, useTimedBaseSize } from '../useStageScale';
 import { StageText } from './StageText';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 10 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const URGENT_SECONDS = 5;
+/** Of the diameter. Beyond the maximum, the ring grows with its text. */
+const FONT_SIZE_FRACTION = 0.42;
+const MAX_FONT_SIZE_FRACTION = 0.5;
 
 type CountdownRingProps = {
   /** On the monotonic clock. */
@@ -25,7 +28,8 @@ type CountdownRingProps = {
 };
 
 export function CountdownRing({ deadlineMs, durationMs, size, hasSound }: CountdownRingProps): ReactElement {
-  const diameter = size * useStageScale();
+  const font = { size: size * FONT_SIZE_FRACTION, baseSize: useTimedBaseSize() };
+  const diameter = Math.max(size * useStageScale(), useStageFontSize(font) / MAX_FONT_SIZE_FRACTION);
   const secondsLeft = useSecondsLeft(deadlineMs);
   const isUrgent = secondsLeft <= URGENT_SECONDS;
   const fraction = useEasedValue(Math.min(1, (secondsLeft * 1000) / durationMs), {
@@ -53,9 +57,7 @@ export function CountdownRing({ deadlineMs, durationMs, size, hasSound }: Countd
           />
         </Svg>
       </View>
-      <StageText size={size * 0.42} isFixedSize>
-        {secondsLeft}
-      </StageText>
+      <StageText {...font}>{secondsLeft}</StageText>
     </View>
   );
 }

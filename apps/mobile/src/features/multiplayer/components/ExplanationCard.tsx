@@ -1,6 +1,7 @@
-import { Card, Row, Stack } from '@orbitling/ui';
+import { Card, Stack } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Illustration } from '../../../components/Illustration';
+import { MediaRow } from '../../../components/MediaRow';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
@@ -17,22 +18,22 @@ export function ExplanationCard({ question }: { question: RevealedQuestion }): R
   const answer = choices[correctIndex] ?? '';
   const imageAsset = choiceImageAssets?.[correctIndex];
   const readAloud = useReadAloud([quizMessages.answerIs(answer), explanation]);
+  const picture =
+    imageAsset === undefined ? (
+      <IconBadge {...getChoiceSymbol(correctIndex)} size={size} />
+    ) : (
+      <Illustration asset={imageAsset} size={size} />
+    );
   return (
     <Card surface="success">
-      <Row>
-        {imageAsset === undefined ? (
-          <IconBadge {...getChoiceSymbol(correctIndex)} size={size} />
-        ) : (
-          <Illustration asset={imageAsset} size={size} />
-        )}
-        <Stack accessible gap="x0_5" isFlexible>
+      <MediaRow leading={picture} trailing={<ReadAloudButton readAloud={readAloud} />}>
+        <Stack accessible gap="x0_5">
           <StageText variant="captionStrong" size={13} color="success">
             {messages.correctAnswer}
           </StageText>
           <StageText size={22}>{answer}</StageText>
         </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      </MediaRow>
       <StageText variant="body" size={18} color="reading">
         {explanation}
       </StageText>

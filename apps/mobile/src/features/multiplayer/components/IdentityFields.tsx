@@ -6,6 +6,7 @@ import { AvatarPicker } from '../../profiles/AvatarPicker';
 import { findNameProblem, MAX_NAME_CODE_UNITS } from '../../profiles/name.rules';
 import { NAME_PROBLEM_MESSAGES } from '../../profiles/profiles.messages';
 import type { PlayerIdentity } from '../multiplayer.types';
+import { useIsStacked } from '../useIsStacked';
 
 type IdentityFieldsProps = {
   nameLabel: string;
@@ -16,13 +17,16 @@ type IdentityFieldsProps = {
 };
 
 export function IdentityFields({ nameLabel, identity, isSubmitted, onChange }: IdentityFieldsProps): ReactElement {
+  const isStacked = useIsStacked();
   const nameProblem = isSubmitted ? findNameProblem(identity.name) : null;
   return (
     <>
       <Row align="flex-start">
-        <View style={styles.avatar}>
-          <Avatar avatarId={identity.avatarId} size={72} />
-        </View>
+        {!isStacked && (
+          <View style={styles.avatar}>
+            <Avatar avatarId={identity.avatarId} size={72} />
+          </View>
+        )}
         <Stack isFlexible>
           <TextField
             label={nameLabel}

@@ -19,12 +19,15 @@ import { multiplayerMessages as messages } from '../multiplayer.messages';
 import type { Standing } from '../protocol/game-message.schema';
 import { isWinner } from '../scoring.rules';
 import { useFeedbackEffect } from '../useFeedbackEffect';
-import { useStageScale } from '../useStageScale';
+import { useStageFontSize, useStageScale } from '../useStageScale';
 import { StageText } from './StageText';
 import { StandingRow } from './StandingRow';
 
 const RACE_DURATION_MS = 3 * durationsMs.emphasis;
 const MAX_LANDSCAPE_ROW_COUNT = 5;
+const DELTA_FONT = { size: 14 };
+/** The width of the streak icon and "+1,000", in font sizes. All tracks then have the same length. */
+const DELTA_WIDTH_RATIO = 4.6;
 
 /** A rocket that flies from the player's previous score to the new one. The track ends at `topScore`. */
 function ScoreTrack({ standing, topScore }: { standing: Standing; topScore: number }): ReactElement {
@@ -37,6 +40,7 @@ function ScoreTrack({ standing, topScore }: { standing: Standing; topScore: numb
     durationMs: RACE_DURATION_MS,
   });
   const trailStyle = useAnimatedStyle(() => ({ width: `${fraction.get() * 100}%` }));
+  const deltaWidth = useStageFontSize(DELTA_FONT) * DELTA_WIDTH_RATIO;
   const iconSize = 20 * scale;
   return (
     <Row gap="x1">
@@ -46,14 +50,14 @@ function ScoreTrack({ standing, topScore }: { standing: Standing; topScore: numb
           <RocketIcon size={iconSize} weight="fill" color={colors.foreground.reading} />
         </View>
       </View>
-      <Row gap="x0_5" justify="flex-end" style={{ minWidth: 68 * scale }}>
+      <Row gap="x0_5" justify="flex-end" style={{ minWidth: deltaWidth }}>
         {streak > 1 && (
           <View role="img" aria-label={messages.streak(streak)}>
             <FireIcon size={15 * scale} weight="fill" color={colors.foreground.streak} />
           </View>
         )}
         {lastPoints > 0 && (
-          <StageText size={14} color="success">
+          <StageText {...DELTA_FONT} color="success">
             {messages.pointsDelta(lastPoints)}
           </StageText>
         )}

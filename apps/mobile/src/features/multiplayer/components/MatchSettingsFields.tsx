@@ -1,27 +1,13 @@
-import { CATEGORIES, CATEGORY_TITLES } from '@orbitling/content';
-import {
-  AnimatedText,
-  Card,
-  colors,
-  Grid,
-  PressableSurface,
-  radii,
-  Row,
-  SectionTitle,
-  Slider,
-  spacing,
-  Stack,
-  Text,
-  useLayout,
-} from '@orbitling/ui';
+import { AnimatedText, Card, Row, Slider, spacing, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { Illustration } from '../../../components/Illustration';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 import type { MatchSettings } from '../multiplayer.types';
+import { TopicPicker } from './TopicPicker';
 
-const TOPICS = ['mixed', ...CATEGORIES] as const;
+/** Two digits at the default font scale. */
+const COUNT_WIDTH = 30;
 
 type MatchSettingsFieldsProps = {
   settings: MatchSettings;
@@ -36,8 +22,7 @@ export function MatchSettingsFields({
   countRange,
   onChange,
 }: MatchSettingsFieldsProps): ReactElement {
-  const { isWide, isLargeText } = useLayout();
-  const columnCount = (isWide ? 4 : 3) - (isLargeText ? 1 : 0);
+  const { fontScale } = useLayout();
   const count = useSharedValue(settings.questionCount);
   const countText = useDerivedValue(() => String(count.get()));
   return (
@@ -46,7 +31,7 @@ export function MatchSettingsFields({
         <View style={styles.count}>
           <Row justify="space-between">
             <Text variant="heading">{countLabel}</Text>
-            <View style={{ width: isLargeText ? 72 : 40 }}>
+            <View style={{ width: COUNT_WIDTH * fontScale }}>
               <AnimatedText text={countText} label={countLabel} variant="title" color="primary" align="right" />
             </View>
           </Row>
@@ -62,45 +47,11 @@ export function MatchSettingsFields({
           />
         </View>
       </Card>
-      <Stack role="radiogroup" aria-label={messages.topic}>
-        <SectionTitle>{messages.topic}</SectionTitle>
-        <Grid columnCount={columnCount} gap="x1_5">
-          {TOPICS.map((topic) => {
-            const isSelected = topic === settings.topic;
-            return (
-              <PressableSurface
-                key={topic}
-                role="radio"
-                aria-checked={isSelected}
-                surface={isSelected ? 'primary' : 'raised'}
-                feedback="select"
-                onPress={() => onChange({ ...settings, topic })}
-                style={styles.topic}
-              >
-                <Illustration
-                  asset={topic === 'mixed' ? 'explore/solar-system' : `categories/${topic}`}
-                  aspectRatio={1.5}
-                  style={styles.picture}
-                />
-                <View style={styles.caption}>
-                  <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'default'} align="center">
-                    {CATEGORY_TITLES[topic]}
-                  </Text>
-                </View>
-              </PressableSurface>
-            );
-          })}
-        </Grid>
-      </Stack>
+      <TopicPicker selectedTopic={settings.topic} onSelect={(topic) => onChange({ ...settings, topic })} />
     </>
   );
 }
 
-const PICTURE_INSET = 3;
-
 const styles = StyleSheet.create({
   count: { marginBottom: -spacing.x2 },
-  topic: { flexGrow: 1, padding: PICTURE_INSET, borderRadius: radii.button },
-  picture: { borderRadius: radii.button - PICTURE_INSET, backgroundColor: colors.background.page },
-  caption: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.x1 },
 });

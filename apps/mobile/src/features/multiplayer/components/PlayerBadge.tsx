@@ -13,7 +13,7 @@ export function PlayerBadge({ standing: { name, avatarId, score } }: { standing:
   return (
     <Stack accessible role="img" aria-label={`${name}, ${messages.points(score)}`} align="center" gap="x0_5">
       <Avatar avatarId={avatarId} size={54 * scale} />
-      <StageText size={16} color="primary" isFixedSize>
+      <StageText size={16} color="primary">
         {formatNumber(score)}
       </StageText>
     </Stack>

@@ -19,6 +19,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_PLAYER_COUNT } from '../multiplayer.constants';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 import type { Player } from '../multiplayer.types';
+import { useIsStacked } from '../useIsStacked';
 import { useStageScale } from '../useStageScale';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerStatus } from './PlayerStatus';
@@ -31,8 +32,9 @@ type ListedPlayer = Omit<Player, 'points'>;
 type PlayerSlotProps = { player: ListedPlayer; size: number; isOwn: boolean; onRemove?: (playerId: string) => void };
 
 function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactElement {
+  const isList = useIsStacked();
   const content = (
-    <Entrance style={styles.slot}>
+    <Entrance style={[styles.slot, isList && styles.listSlot]}>
       <View>
         <PlayerAvatar player={player} size={size} />
         {onRemove && (
@@ -41,10 +43,12 @@ function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactEl
           </View>
         )}
       </View>
-      <StageText variant="captionStrong" size={13} align="center">
-        {player.name}
-      </StageText>
-      <PlayerStatus isAway={player.isAway} isOwn={isOwn} />
+      <Stack gap="x0_5" align={isList ? 'flex-start' : 'center'} style={styles.caption}>
+        <StageText variant="captionStrong" size={13} align={isList ? 'left' : 'center'}>
+          {player.name}
+        </StageText>
+        <PlayerStatus isAway={player.isAway} isOwn={isOwn} />
+      </Stack>
     </Entrance>
   );
   if (!onRemove) return <View accessible>{content}</View>;
@@ -72,12 +76,15 @@ type PlayerGridProps = {
 export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGridProps): ReactElement {
   const size = AVATAR_SIZE * useStageScale();
   const { isWide, isLargeText } = useLayout();
-  const columnCount = isLargeText ? 2 : 4;
+  const isList = useIsStacked();
+  const slotStyle = [styles.slot, isList && styles.listSlot];
+  const gridColumnCount = isLargeText ? 3 : 4;
+  const columnCount = isList ? 1 : gridColumnCount;
   const rowCount = Math.ceil((players.length + 1) / columnCount);
   const slotCount = isWide ? MAX_PLAYER_COUNT : Math.min(MAX_PLAYER_COUNT, rowCount * columnCount);
   return (
     <Stack gap="x2">
-      <Row justify="space-between">
+      <Row gap="x1" justify="space-between" isWrapping>
         <Text variant="title" role="heading">
           {messages.players}
         </Text>
@@ -95,7 +102,7 @@ export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGrid
         ))}
         {Array.from({ length: slotCount - players.length }, (_, index) =>
           index === 0 && onAdd ? (
-            <PressableSurface key={index} surface="clear" onPress={onAdd} style={[styles.slot, styles.button]}>
+            <PressableSurface key={index} surface="clear" onPress={onAdd} style={[slotStyle, styles.button]}>
               <View style={[styles.emptySlot, styles.addSlot, { width: size, height: size }]}>
                 <PlusCircleIcon size={size * 0.6} weight="fill" color={colors.foreground.primary} />
               </View>
@@ -104,7 +111,7 @@ export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGrid
               </StageText>
             </PressableSurface>
           ) : (
-            <View key={index} style={styles.slot}>
+            <View key={index} style={slotStyle}>
               <View style={[styles.emptySlot, { width: size, height: size }]} />
             </View>
           ),
@@ -116,6 +123,8 @@ export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGrid
 
 const styles = StyleSheet.create({
   slot: { alignItems: 'center', gap: spacing.x0_5, paddingVertical: spacing.x1 },
+  listSlot: { flexDirection: 'row', gap: spacing.x3 },
+  caption: { flexShrink: 1, maxWidth: '100%' },
   button: { borderRadius: radii.button },
   removeBadge: {
     position: 'absolute',

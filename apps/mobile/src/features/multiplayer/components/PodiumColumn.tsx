@@ -21,7 +21,9 @@ const STEPS = [
   THIRD_STEP,
 ];
 
-export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: boolean }): ReactElement {
+type PodiumColumnProps = { standing: Standing; isOwn: boolean; hasCaption: boolean };
+
+export function PodiumColumn({ standing, isOwn, hasCaption }: PodiumColumnProps): ReactElement {
   const { name, score, position, isAway } = standing;
   const { color, height, avatarSize, delayMs } = STEPS[position - 1] ?? THIRD_STEP;
   const scale = useStageScale();
@@ -46,20 +48,24 @@ export function PodiumColumn({ standing, isOwn }: { standing: Standing; isOwn: b
       <Stack align="center" gap="x0_5">
         {isWinner(standing) && <CrownIcon size={34 * scale} weight="fill" color={color} />}
         <PlayerAvatar player={standing} size={avatarSize * scale} />
-        <StageText variant="bodyStrong" size={16} align="center">
-          {name}
-        </StageText>
-        <PlayerStatus isAway={isAway} isOwn={isOwn} />
-        <StageText variant="caption" size={14} color="reading">
-          {formatNumber(score)}
-        </StageText>
+        {hasCaption && (
+          <>
+            <StageText variant="bodyStrong" size={16} align="center">
+              {name}
+            </StageText>
+            <PlayerStatus isAway={isAway} isOwn={isOwn} />
+            <StageText variant="caption" size={14} color="reading">
+              {formatNumber(score)}
+            </StageText>
+          </>
+        )}
       </Stack>
       <LinearGradient
         colors={[color, color, `${color}00`]}
         locations={[0, 0.5, 1]}
         style={[styles.step, { height: height * scale }]}
       >
-        <StageText size={36} color="onPrimary" isFixedSize>
+        <StageText size={36} baseSize={24} color="onPrimary">
           {position}
         </StageText>
       </LinearGradient>

@@ -25,8 +25,10 @@ function getHeadline(standings: readonly Standing[]): string {
 }
 
 export function PodiumView({ settings, standings, ownPlayerId, footer }: PodiumViewProps): ReactElement {
-  const { isLandscape } = useLayout();
+  const { isLandscape, isLargeText } = useLayout();
   const [first, second, third, ...others] = standings;
+  // Large text does not fit over a step, so the list then names every player.
+  const listedStandings = isLargeText ? standings : others;
   const headline = getHeadline(standings);
   useFeedbackEffect('reward');
   useAnnouncement(headline);
@@ -38,16 +40,23 @@ export function PodiumView({ settings, standings, ownPlayerId, footer }: PodiumV
             {messages.matchSummary(settings)}
           </StageText>
           <NameHeading text={headline} />
-          <Row gap="x2" align="flex-end" justify="center">
+          <Row aria-hidden={isLargeText} gap="x2" align="flex-end" justify="center">
             {[second, first, third].map(
               (standing) =>
-                standing && <PodiumColumn key={standing.id} standing={standing} isOwn={standing.id === ownPlayerId} />,
+                standing && (
+                  <PodiumColumn
+                    key={standing.id}
+                    standing={standing}
+                    hasCaption={!isLargeText}
+                    isOwn={standing.id === ownPlayerId}
+                  />
+                ),
             )}
           </Row>
         </Stack>
-        {others.length > 0 && (
+        {listedStandings.length > 0 && (
           <Stack gap="x2" style={styles.section}>
-            {others.map((standing) => (
+            {listedStandings.map((standing) => (
               <StandingRow key={standing.id} standing={standing} isOwn={standing.id === ownPlayerId} />
             ))}
           </Stack>

@@ -4,7 +4,8 @@ import { Mascot } from '../../../components/Mascot';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { PREVIEW_DURATION_MS } from '../multiplayer.constants';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
-import { useStageScale } from '../useStageScale';
+import { useIsStacked } from '../useIsStacked';
+import { useStageScale, useTimedBaseSize } from '../useStageScale';
 import { CenteredStage } from './CenteredStage';
 import { CountdownRing } from './CountdownRing';
 import { StageText } from './StageText';
@@ -25,16 +26,18 @@ export function QuestionPreview({
   ...countdown
 }: QuestionPreviewProps): ReactElement {
   const scale = useStageScale();
+  const baseSize = useTimedBaseSize();
+  const isStacked = useIsStacked();
   const label =
     questionNumber === questionCount ? messages.lastQuestion : quizMessages.progress(questionNumber, questionCount);
   useAnnouncement(`${label}. ${prompt}`);
   return (
     <CenteredStage>
-      <Mascot pose="read" size={130 * scale} />
-      <StageText size={18} color="primary">
+      {!isStacked && <Mascot pose="read" size={130 * scale} />}
+      <StageText size={18} color="primary" align="center">
         {label}
       </StageText>
-      <StageText role="heading" size={32} align="center">
+      <StageText role="heading" size={32} baseSize={baseSize} align="center">
         {prompt}
       </StageText>
       <CountdownRing {...countdown} durationMs={PREVIEW_DURATION_MS} size={104} />

@@ -1,89 +1,122 @@
-import { radii, Row, spacing, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
+import { radii, Row, Screen, ScrollArea, useAnnouncement, useLayout, useScreenContentStyle } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { Mascot } from '../../../components/Mascot';
+import { StepHeader } from '../../../components/StepHeader';
+import { QuestionHeader } from '../../quiz/QuestionHeader';
+import { quizMessages } from '../../quiz/quiz.messages';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { ANSWER_WINDOW_MS } from '../multiplayer.constants';
 import type { PublicQuestion } from '../protocol/game-message.schema';
-import { useStageScale } from '../useStageScale';
-import { AnswerTile } from './AnswerTile';
+import { useIsStacked } from '../useIsStacked';
+import { useStageScale, useTimedBaseSize } from '../useStageScale';
+import { AnswerGrid } from './AnswerGrid';
 import { CountdownRing } from './CountdownRing';
 import { StageText } from './StageText';
 
 const RING_SIZE = 72;
-const PICTURE_HEIGHT = 136;
+const PICTURE_HEIGHTS = { regular: 136, uprightTablet: 196, largeText: 80 };
 /** A longer prompt takes a smaller font size, which leaves room for all four answers. */
 const MAX_SHORT_PROMPT_LENGTH = 70;
-const GRID_ROWS = [
-  [0, 1],
-  [2, 3],
-];
-const LIST_ROWS = [[0], [1], [2], [3]];
+
+function QuestionPicture({ asset }: { asset: string | undefined }): ReactElement {
+  const scale = useStageScale();
+  const { isWide, isLandscape, isLargeText } = useLayout();
+  if (asset === undefined) return <Mascot pose="think" size={RING_SIZE * scale} />;
+  const standardHeight = isWide && !isLandscape ? PICTURE_HEIGHTS.uprightTablet : PICTURE_HEIGHTS.regular;
+  // Squared, because the picture gives up more height than the text on a small screen.
+  const height = (isLargeText ? PICTURE_HEIGHTS.largeText : standardHeight) * Math.min(scale, scale ** 2);
+  return <Illustration asset={asset} fit="cover" style={[styles.picture, { height, maxWidth: 1.7 * height }]} />;
+}
 
 type QuestionStageProps = {
   question: PublicQuestion;
+  questionNumber: number;
+  questionCount: number;
   /** On the monotonic clock. */
   deadlineMs: number;
   hasSound: boolean;
-  /** Shown opposite the countdown. */
+  /** Shown opposite the countdown, or after the answers where the layout is stacked. */
   status: ReactNode;
+  footer?: ReactNode;
   onAnswer?: (choiceIndex: number) => void;
 };
 
-/** An open question: the countdown, the prompt and four answers that fill the rest of the screen. */
-export function QuestionStage({ question, deadlineMs, hasSound, status, onAnswer }: QuestionStageProps): ReactElement {
+/** The screen of an open question. In a stacked layout the answers may scroll, so the header holds the countdown. */
+export function QuestionStage(props: QuestionStageProps): ReactElement {
+  const { question, questionNumber, questionCount, deadlineMs, hasSound, status, footer, onAnswer } = props;
   const { prompt, choices, imageAsset } = question;
   const scale = useStageScale();
-  const { isLargeText } = useLayout();
+  const baseSize = useTimedBaseSize();
+  const isStacked = useIsStacked();
+  const contentStyle = useScreenContentStyle();
   const readAloud = useReadAloud([prompt, ...choices]);
-  // Squared, because the picture gives up more height than the text on a small screen.
-  const pictureHeight = PICTURE_HEIGHT * Math.min(scale, scale ** 2);
   useAnnouncement(prompt);
+
+  const countdown = (
+    <CountdownRing deadlineMs={deadlineMs} durationMs={ANSWER_WINDOW_MS} size={RING_SIZE} hasSound={hasSound} />
+  );
+  const heading = (
+    <StageText
+      role="heading"
+      size={prompt.length <= MAX_SHORT_PROMPT_LENGTH ? 26 : 21}
+      baseSize={baseSize}
+      testID="question-prompt"
+    >
+      {prompt}
+    </StageText>
+  );
+  const spokenIndex = (readAloud.position?.partIndex ?? 0) - 1;
+  const answers = <AnswerGrid question={question} spokenIndex={spokenIndex} onAnswer={onAnswer} />;
+
+  if (isStacked) {
+    const progressLabel = quizMessages.progress(questionNumber, questionCount);
+    const header = (
+      <StepHeader color="success" fraction={questionNumber / questionCount} label={progressLabel}>
+        {countdown}
+        <ReadAloudButton readAloud={readAloud} />
+      </StepHeader>
+    );
+    return (
+      <Screen isScrollable={false} header={header} footer={footer}>
+        <ScrollArea contentContainerStyle={contentStyle}>
+          {heading}
+          {answers}
+          <Row justify="space-between">
+            <StageText variant="caption" size={13} color="muted">
+              {progressLabel}
+            </StageText>
+            {status}
+          </Row>
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
   return (
-    <>
+    <Screen
+      width="page"
+      header={
+        <QuestionHeader questionNumber={questionNumber} questionCount={questionCount} answerCount={questionNumber} />
+      }
+      footer={footer}
+    >
       <Row justify="space-between">
-        <CountdownRing deadlineMs={deadlineMs} durationMs={ANSWER_WINDOW_MS} size={RING_SIZE} hasSound={hasSound} />
-        {imageAsset === undefined ? (
-          <Mascot pose="think" size={RING_SIZE * scale} />
-        ) : (
-          <Illustration
-            asset={imageAsset}
-            fit="cover"
-            style={[styles.picture, { height: pictureHeight, maxWidth: 1.7 * pictureHeight }]}
-          />
-        )}
-        <View style={{ width: Math.max(RING_SIZE, RING_SIZE * scale) }}>{status}</View>
+        {countdown}
+        <QuestionPicture asset={imageAsset} />
+        <View style={{ minWidth: Math.max(RING_SIZE, RING_SIZE * scale) }}>{status}</View>
       </Row>
       <Row justify="space-between">
-        <StageText role="heading" size={prompt.length <= MAX_SHORT_PROMPT_LENGTH ? 26 : 21} testID="question-prompt">
-          {prompt}
-        </StageText>
+        {heading}
         <ReadAloudButton readAloud={readAloud} />
       </Row>
-      <View style={styles.answers}>
-        {(isLargeText ? LIST_ROWS : GRID_ROWS).map((choiceIndexes, rowIndex) => (
-          <View key={rowIndex} style={styles.answerRow}>
-            {choiceIndexes.map((choiceIndex) => (
-              <Stack key={choiceIndex} isFlexible>
-                <AnswerTile
-                  question={question}
-                  choiceIndex={choiceIndex}
-                  isSpoken={readAloud.position?.partIndex === choiceIndex + 1}
-                  onAnswer={onAnswer}
-                />
-              </Stack>
-            ))}
-          </View>
-        ))}
-      </View>
-    </>
+      {answers}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { flex: 1, borderRadius: radii.card },
-  answers: { flexGrow: 1, margin: -spacing.x1 },
-  answerRow: { flexGrow: 1, flexDirection: 'row' },
 });

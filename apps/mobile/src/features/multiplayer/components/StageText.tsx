@@ -1,19 +1,17 @@
-import { Text } from '@orbitling/ui';
+import { Text, useLayout } from '@orbitling/ui';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStageScale } from '../useStageScale';
+import type { StageFont } from '../stage-font.rules';
+import { useStageFontSize } from '../useStageScale';
 
 const LINE_HEIGHT_RATIO = 1.25;
-const MIN_FONT_SIZE = 13;
 
-type StageTextProps = ComponentProps<typeof Text> & {
-  /** The font size on a regular phone. */
-  size: number;
-};
+type StageTextProps = Omit<ComponentProps<typeof Text>, 'isFixedSize'> & StageFont;
 
 /** Text that grows with `useStageScale`. */
-export function StageText({ size, style, ...props }: StageTextProps): ReactElement {
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * useStageScale()));
+export function StageText({ size, baseSize, style, ...props }: StageTextProps): ReactElement {
+  // `Text` multiplies by the font scale again.
+  const fontSize = useStageFontSize({ size, baseSize }) / useLayout().fontScale;
   return (
     <Text
       variant="title"

@@ -3,41 +3,70 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../../platform/number-format.rules';
 import type { Standing } from '../protocol/game-message.schema';
-import { useStageScale } from '../useStageScale';
+import { useIsStacked } from '../useIsStacked';
+import { useStageFontSize, useStageScale } from '../useStageScale';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerStatus } from './PlayerStatus';
 import { StageText } from './StageText';
 
+const POSITION_FONT = { size: 20 };
+/** The width of the widest digit, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.7;
+
 type StandingRowProps = { standing: Standing; isOwn?: boolean; children?: ReactNode };
 
-/** `children` form a second line under the name and score. */
+/** `children` form a line under the name and score. */
 export function StandingRow({ standing, isOwn = false, children }: StandingRowProps): ReactElement {
   const { position, name, score, isAway } = standing;
   const scale = useStageScale();
-  return (
-    <Row accessible style={styles.row}>
+  const isStacked = useIsStacked();
+  const positionWidth = useStageFontSize(POSITION_FONT) * DIGIT_WIDTH_RATIO;
+  const leading = (
+    <>
       <StageText
-        size={20}
+        {...POSITION_FONT}
         color={position === 1 ? 'primary' : 'muted'}
         align="center"
-        style={[styles.number, { minWidth: 14 * scale }]}
+        style={[styles.number, { minWidth: positionWidth }]}
       >
         {position}
       </StageText>
       <PlayerAvatar player={standing} size={44 * scale} />
+    </>
+  );
+  const nameLine = (
+    <Row isWrapping isFlexible={!isStacked} style={styles.nameLine}>
+      <StageText variant="bodyStrong" size={16}>
+        {name}
+      </StageText>
+      <PlayerStatus isAway={isAway} isOwn={isOwn} />
+    </Row>
+  );
+  const scoreText = (
+    <StageText size={19} style={[styles.number, styles.score]}>
+      {formatNumber(score)}
+    </StageText>
+  );
+
+  if (isStacked) {
+    return (
+      <Stack accessible gap="x0_5" style={styles.row}>
+        <Row>
+          {leading}
+          {scoreText}
+        </Row>
+        {nameLine}
+        {children}
+      </Stack>
+    );
+  }
+  return (
+    <Row accessible style={styles.row}>
+      {leading}
       <Stack gap="x0_5" isFlexible>
         <Row gap="x2">
-          <Row gap="x2" isFlexible>
-            <StageText variant="bodyStrong" size={16}>
-              {name}
-            </StageText>
-            <Stack>
-              <PlayerStatus isAway={isAway} isOwn={isOwn} />
-            </Stack>
-          </Row>
-          <StageText size={19} style={styles.number}>
-            {formatNumber(score)}
-          </StageText>
+          {nameLine}
+          {scoreText}
         </Row>
         {children}
       </Stack>
@@ -52,5 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.background.card,
   },
+  nameLine: { columnGap: spacing.x2, rowGap: 0 },
   number: { flexShrink: 0 },
+  score: { marginLeft: 'auto' },
 });

@@ -3,6 +3,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MediaRow } from '../../../components/MediaRow';
 import { getChoiceSymbol } from '../components/choice-symbols';
 import { IconBadge } from '../components/IconBadge';
 import { StageText } from '../components/StageText';
@@ -34,15 +35,20 @@ function ChoiceBar({
   });
   const fillStyle = useAnimatedStyle(() => ({ width: `${easedFraction.get() * 100}%` }));
   return (
-    <Row
+    <MediaRow
       accessible
       role="group"
       aria-label={`${text}, ${messages.answerCount(count)}`}
       accessibilityHint={isCorrect ? multiplayerMessages.correctAnswer : undefined}
+      leading={<IconBadge {...symbol} size={44 * scale} />}
+      trailing={
+        <StageText size={26} color={isCorrect ? 'success' : 'muted'} align="center" style={{ minWidth: 26 * scale }}>
+          {count}
+        </StageText>
+      }
       style={[styles.row, isCorrect && styles.correctRow]}
     >
-      <IconBadge {...symbol} size={44 * scale} />
-      <Stack gap="x1" isFlexible>
+      <Stack gap="x1">
         <Row gap="x1_5">
           <StageText size={18} color={isCorrect ? 'default' : 'muted'}>
             {text}
@@ -53,10 +59,7 @@ function ChoiceBar({
           <Animated.View style={[styles.fill, { backgroundColor: colors.foreground[symbol.color] }, fillStyle]} />
         </View>
       </Stack>
-      <StageText size={26} color={isCorrect ? 'success' : 'muted'} align="center" style={{ minWidth: 26 * scale }}>
-        {count}
-      </StageText>
-    </Row>
+    </MediaRow>
   );
 }
 

@@ -2,11 +2,11 @@ import { Button, Dialog, ListGroup, ListRow, Screen, Sheet, useAnnouncement } fr
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactElement } from 'react';
+import { Columns } from '../../../components/Columns';
 import { commonMessages } from '../../../components/common.messages';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
 import { Avatar } from '../../profiles/Avatar';
-import { LandscapeColumns } from '../components/LandscapeColumns';
 import { MatchSettingsFields } from '../components/MatchSettingsFields';
 import { PlayerGrid } from '../components/PlayerGrid';
 import { HOSTED_QUESTION_COUNTS } from '../multiplayer.constants';
@@ -42,7 +42,7 @@ export function HostLobby({ model, invitation }: { model: HostGameModel; invitat
           />
         }
       >
-        <LandscapeColumns leading={<InvitationCard invitation={invitation} />}>
+        <Columns isLandscapeOnly leading={<InvitationCard invitation={invitation} />}>
           <PlayerGrid players={players} onRemove={setSelectedPlayerId} />
           <ListGroup>
             <ListRow
@@ -61,7 +61,7 @@ export function HostLobby({ model, invitation }: { model: HostGameModel; invitat
               />
             )}
           </ListGroup>
-        </LandscapeColumns>
+        </Columns>
       </Screen>
       {isEditing && (
         <Sheet

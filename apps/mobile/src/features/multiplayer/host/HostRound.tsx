@@ -1,11 +1,11 @@
 import { Button, radii, Screen, Stack, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Columns } from '../../../components/Columns';
 import { Illustration } from '../../../components/Illustration';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { ExplanationCard } from '../components/ExplanationCard';
-import { LandscapeColumns } from '../components/LandscapeColumns';
 import { Leaderboard } from '../components/Leaderboard';
 import { QuestionPreview } from '../components/QuestionPreview';
 import { QuestionStage } from '../components/QuestionStage';
@@ -30,10 +30,10 @@ function AnswerCounter({ state }: { state: HostState }): ReactElement {
       align="center"
       gap="x0_5"
     >
-      <StageText size={30} color="primary" isFixedSize>
+      <StageText size={30} color="primary">
         {messages.answerFraction(answerCount, playerCount)}
       </StageText>
-      <StageText variant="caption" size={13} color="reading" isFixedSize>
+      <StageText variant="caption" size={13} color="reading">
         {messages.answered}
       </StageText>
     </Stack>
@@ -50,12 +50,15 @@ function HostReveal({ state }: { state: HostState }): ReactElement {
       <StageText role="heading" size={24}>
         {question.prompt}
       </StageText>
-      <LandscapeColumns leading={<AnswerDistribution question={question} answerCounts={countAnswersByChoice(state)} />}>
+      <Columns
+        isLandscapeOnly
+        leading={<AnswerDistribution question={question} answerCounts={countAnswersByChoice(state)} />}
+      >
         <ExplanationCard question={question} />
         {isWide && question.imageAsset !== undefined && (
           <Illustration asset={question.imageAsset} aspectRatio={2} style={styles.picture} />
         )}
-      </LandscapeColumns>
+      </Columns>
     </>
   );
 }
@@ -73,6 +76,9 @@ export function HostRound({ state, onAdvance }: { state: HostState; onAdvance: (
   const progress = { questionNumber: questionIndex + 1, questionCount: match.questionCount };
   const countdown = { deadlineMs: getDeadlineMs(state), hasSound: true };
   const advanceLabel = getAdvanceLabel(state);
+  if (phase === 'question') {
+    return <QuestionStage {...progress} {...countdown} question={question} status={<AnswerCounter state={state} />} />;
+  }
   return (
     <Screen
       key={phase}
@@ -82,9 +88,6 @@ export function HostRound({ state, onAdvance }: { state: HostState; onAdvance: (
       footer={advanceLabel !== null && <Button label={advanceLabel} onPress={onAdvance} />}
     >
       {phase === 'preview' && <QuestionPreview {...progress} {...countdown} prompt={question.prompt} />}
-      {phase === 'question' && (
-        <QuestionStage {...countdown} question={question} status={<AnswerCounter state={state} />} />
-      )}
       {phase === 'reveal' && <HostReveal state={state} />}
       {phase === 'leaderboard' && <Leaderboard standings={getStandings(players)} />}
     </Screen>

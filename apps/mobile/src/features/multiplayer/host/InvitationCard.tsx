@@ -5,16 +5,21 @@ import QRCode from 'react-native-qrcode-svg';
 import { StageText } from '../components/StageText';
 import { formatQrText, type Invitation } from '../protocol/invitation.rules';
 import { formatJoinCode } from '../protocol/join-code.rules';
+import { useIsStacked } from '../useIsStacked';
 import { useStageScale } from '../useStageScale';
 import { hostMessages as messages } from './host.messages';
 
 /** The light margin that a scanner needs, as a fraction of the code's side. */
 const QUIET_ZONE_FRACTION = 0.1;
+const STEP_NUMBER_SIZE = 24;
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
-  const { isWide, isLandscape, isLargeText } = useLayout();
-  const isStacked = isLandscape || isLargeText;
-  const qrSize = (isWide ? 160 : 118) * useStageScale();
+  const { isWide, isLandscape, isLargeText, fontScale } = useLayout();
+  const hasStepsBelow = isLandscape || isLargeText;
+  const qrSize = (isWide || hasStepsBelow ? 160 : 118) * useStageScale();
+  const stepNumberSize = STEP_NUMBER_SIZE * fontScale;
+  const hasTwoCodeLines = useIsStacked();
+  const code = formatJoinCode(invitation.code);
   return (
     <Card surface="feature">
       <Stack align="center" gap="x0_5">
@@ -24,16 +29,17 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         <StageText
           variant="name"
           size={42}
-          isFixedSize
-          numberOfLines={1}
+          baseSize={36}
+          numberOfLines={hasTwoCodeLines ? 2 : 1}
           adjustsFontSizeToFit
+          align="center"
           testID="join-code"
           style={styles.code}
         >
-          {formatJoinCode(invitation.code)}
+          {hasTwoCodeLines ? code.replace('-', '-\n') : code}
         </StageText>
       </Stack>
-      <Row gap="x4" style={isStacked && styles.stacked}>
+      <Row gap="x4" style={hasStepsBelow && styles.stacked}>
         <View
           accessible
           role="img"
@@ -42,13 +48,11 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         >
           <QRCode value={formatQrText(invitation)} size={qrSize} color={colors.background.page} />
         </View>
-        <Stack gap="x2" isFlexible={!isStacked}>
+        <Stack gap="x2" isFlexible={!hasStepsBelow} style={styles.steps}>
           {messages.joinSteps.map((step, index) => (
             <Row key={step} accessible gap="x2">
-              <View style={styles.stepNumber}>
-                <Text variant="captionStrong" isFixedSize>
-                  {index + 1}
-                </Text>
+              <View style={[styles.stepNumber, { width: stepNumberSize, height: stepNumberSize }]}>
+                <Text variant="captionStrong">{index + 1}</Text>
               </View>
               <StageText variant="body" size={14}>
                 {step}
@@ -65,9 +69,8 @@ const styles = StyleSheet.create({
   code: { letterSpacing: 2 },
   qrCode: { borderRadius: radii.medium, backgroundColor: colors.foreground.default },
   stacked: { flexDirection: 'column' },
+  steps: { maxWidth: '100%' },
   stepNumber: {
-    width: 24,
-    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

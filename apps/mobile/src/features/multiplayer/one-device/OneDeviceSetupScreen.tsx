@@ -1,9 +1,9 @@
 import { Button, Screen } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
+import { Columns } from '../../../components/Columns';
 import { LeaveDialog } from '../../../components/LeaveDialog';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useLeaveConfirmation } from '../../../components/useLeaveConfirmation';
-import { LandscapeColumns } from '../components/LandscapeColumns';
 import { MatchSettingsFields } from '../components/MatchSettingsFields';
 import { PlayerGrid } from '../components/PlayerGrid';
 import { ONE_DEVICE_QUESTION_COUNTS } from '../multiplayer.constants';
@@ -31,7 +31,8 @@ export function OneDeviceSetupScreen(): ReactElement {
           />
         }
       >
-        <LandscapeColumns
+        <Columns
+          isLandscapeOnly
           leading={<PlayerGrid players={players} onRemove={model.onRemove} onAdd={() => setIsAdding(true)} />}
         >
           <MatchSettingsFields
@@ -40,7 +41,7 @@ export function OneDeviceSetupScreen(): ReactElement {
             countRange={ONE_DEVICE_QUESTION_COUNTS}
             onChange={model.onChangeSettings}
           />
-        </LandscapeColumns>
+        </Columns>
       </Screen>
       {isAdding && <AddEntrantSheet model={model} onClose={() => setIsAdding(false)} />}
       <LeaveDialog confirmation={confirmation} {...messages.discard} />

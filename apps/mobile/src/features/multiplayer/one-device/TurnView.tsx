@@ -17,6 +17,7 @@ import { ANSWER_WINDOW_MS } from '../multiplayer.constants';
 import { multiplayerMessages } from '../multiplayer.messages';
 import type { Standing } from '../protocol/game-message.schema';
 import { getStandings } from '../scoring.rules';
+import { useIsStacked } from '../useIsStacked';
 import { useStageScale } from '../useStageScale';
 import { oneDeviceMessages as messages } from './one-device.messages';
 import { getCurrentStanding, getPhaseAfterReveal, getRoundNumber, type OneDeviceState } from './one-device.rules';
@@ -36,14 +37,14 @@ function getAdvanceLabel(state: OneDeviceState): string | null {
 type HandoverProps = { standing: Standing; roundLabel: string; onReady: () => void };
 
 function Handover({ standing: { name, avatarId }, roundLabel, onReady }: HandoverProps): ReactElement {
-  const scale = useStageScale();
+  const avatarSize = (useIsStacked() ? 110 : 170) * useStageScale();
   useAnnouncement(`${messages.handover} ${name}`);
   return (
     <CenteredStage>
       <StageText size={18} color="primary">
         {roundLabel}
       </StageText>
-      <Avatar avatarId={avatarId} size={170 * scale} />
+      <Avatar avatarId={avatarId} size={avatarSize} />
       <View accessible style={styles.name}>
         <StageText variant="body" size={18} color="reading" align="center">
           {messages.handover}
@@ -60,16 +61,30 @@ export function TurnView({ model: { state, onAdvance, onAnswer } }: { model: One
   const question = getMatchQuestion(match, turnIndex);
   const standing = getCurrentStanding(state);
   const roundNumber = getRoundNumber(state);
+  const progress = { questionNumber: roundNumber, questionCount: match.questionCount };
   const advanceLabel = getAdvanceLabel(state);
+  if (phase === 'question') {
+    return (
+      <>
+        <QuestionStage
+          {...progress}
+          question={question}
+          deadlineMs={questionStartMs + ANSWER_WINDOW_MS}
+          hasSound
+          status={<PlayerBadge standing={standing} />}
+          onAnswer={onAnswer}
+        />
+        <DoubleTapGuard />
+      </>
+    );
+  }
   return (
     <Screen
       key={phase}
       width="page"
       glow={phase === 'handover' || phase === 'reveal' ? 'violet' : 'corner'}
       hasConfetti={phase === 'reveal' && standing.lastPoints > 0}
-      header={
-        <QuestionHeader questionNumber={roundNumber} questionCount={match.questionCount} answerCount={roundNumber} />
-      }
+      header={<QuestionHeader {...progress} answerCount={roundNumber} />}
       footer={advanceLabel !== null && <Button label={advanceLabel} onPress={onAdvance} />}
     >
       {phase === 'handover' && (
@@ -77,15 +92,6 @@ export function TurnView({ model: { state, onAdvance, onAnswer } }: { model: One
           standing={standing}
           roundLabel={messages.round(roundNumber, match.questionCount)}
           onReady={onAdvance}
-        />
-      )}
-      {phase === 'question' && (
-        <QuestionStage
-          question={question}
-          deadlineMs={questionStartMs + ANSWER_WINDOW_MS}
-          hasSound
-          status={<PlayerBadge standing={standing} />}
-          onAnswer={onAnswer}
         />
       )}
       {phase === 'reveal' && (
@@ -101,5 +107,5 @@ export function TurnView({ model: { state, onAdvance, onAnswer } }: { model: One
 
 const styles = StyleSheet.create({
   name: { alignSelf: 'stretch' },
-  readyButton: { width: 240 },
+  readyButton: { minWidth: 240 },
 });

@@ -1,4 +1,4 @@
-import { Button, fontFamilies, Screen, TextField } from '@orbitling/ui';
+import { Button, fontFamilies, Screen, TextField, useLayout } from '@orbitling/ui';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { useState, type ReactElement } from 'react';
@@ -14,9 +14,14 @@ import type { JoinFormModel } from './useJoinForm';
 
 /** Seven characters, with room for spaces and hyphens between them. */
 const MAX_CODE_TEXT_LENGTH = 16;
+const CODE_FONT_SIZE = 28;
+/** Of the window's width. At a larger font size a whole code does not fit the field. */
+const MAX_CODE_FONT_FRACTION = 0.11;
 
 export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
   const [isScanning, setIsScanning] = useState(false);
+  const { width, fontScale } = useLayout();
+  const codeFontSize = Math.min(CODE_FONT_SIZE, (width * MAX_CODE_FONT_FRACTION) / fontScale);
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -57,7 +62,7 @@ export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
           returnKeyType="go"
           onChangeText={form.onChangeCode}
           onSubmitEditing={form.onSubmit}
-          style={styles.code}
+          style={[styles.code, { fontSize: codeFontSize }]}
         />
         <IdentityFields
           nameLabel={messages.nicknameLabel}
@@ -72,5 +77,5 @@ export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  code: { minHeight: 68, fontFamily: fontFamilies.strong, fontSize: 28, letterSpacing: 3, textAlign: 'center' },
+  code: { minHeight: 68, fontFamily: fontFamilies.strong, letterSpacing: 3, textAlign: 'center' },
 });

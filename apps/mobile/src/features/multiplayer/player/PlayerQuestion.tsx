@@ -1,4 +1,4 @@
-import { Screen, useAnnouncement } from '@orbitling/ui';
+import { Screen, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { QuestionHeader } from '../../quiz/QuestionHeader';
@@ -20,13 +20,14 @@ type LockedAnswerProps = { question: PublicQuestion; choiceIndex: number; deadli
 
 function LockedAnswer({ question, choiceIndex, deadlineMs }: LockedAnswerProps): ReactElement {
   const scale = useStageScale();
+  const { fontScale } = useLayout();
   useAnnouncement(messages.answerLocked);
   return (
     <CenteredStage>
       <StageText role="heading" size={32} align="center">
         {messages.answerLocked}
       </StageText>
-      <View style={{ width: 280 * scale, minHeight: 190 * Math.min(1, scale) }}>
+      <View style={{ width: '100%', maxWidth: 280 * Math.max(scale, fontScale), minHeight: 190 * Math.min(1, scale) }}>
         <AnswerTile question={question} choiceIndex={choiceIndex} />
       </View>
       <CountdownRing deadlineMs={deadlineMs} durationMs={ANSWER_WINDOW_MS} size={72} hasSound={false} />
@@ -44,23 +45,26 @@ export function PlayerQuestion({ snapshot, ownStanding, footer, onAnswer }: Play
   const question = omitUnknownImages(snapshot.question);
   const progress = { questionNumber: questionIndex + 1, questionCount };
   const countdown = { deadlineMs, hasSound: false };
-  const canAnswer = isOpen && selectedIndex === null;
+  if (isOpen && selectedIndex === null) {
+    return (
+      <QuestionStage
+        {...progress}
+        {...countdown}
+        question={question}
+        status={<PlayerBadge standing={ownStanding} />}
+        footer={footer}
+        onAnswer={onAnswer}
+      />
+    );
+  }
   return (
     <Screen
       width="page"
-      glow={canAnswer ? 'corner' : 'violet'}
+      glow="violet"
       header={<QuestionHeader {...progress} answerCount={progress.questionNumber} />}
       footer={footer}
     >
       {!isOpen && <QuestionPreview {...progress} {...countdown} prompt={question.prompt} />}
-      {canAnswer && (
-        <QuestionStage
-          {...countdown}
-          question={question}
-          status={<PlayerBadge standing={ownStanding} />}
-          onAnswer={onAnswer}
-        />
-      )}
       {selectedIndex !== null && (
         <LockedAnswer question={question} choiceIndex={selectedIndex} deadlineMs={deadlineMs} />
       )}

@@ -7,6 +7,7 @@ import { StateArtwork } from '../../../components/StateArtwork';
 import { useServices } from '../../../platform/useServices';
 import { useExternalLinks } from '../../parent-gate/useExternalLinks';
 import { parseQrText, type Invitation } from '../protocol/invitation.rules';
+import { useIsStacked } from '../useIsStacked';
 import { playerMessages as messages } from './player.messages';
 
 const CORNER_MARKS_PATH = 'M12 28V18q0-6 6-6h10M72 12h10q6 0 6 6v10M88 72v10q0 6-6 6H72M28 88H18q-6 0-6-6V72';
@@ -37,6 +38,7 @@ function CameraProblem({ problem, onClose }: { problem: 'denied' | 'failed'; onC
 export function ScannerSheet({ onInvitation, onClose }: ScannerSheetProps): ReactElement {
   const { requestPermission, Viewfinder } = useServices().qrScanner;
   const playFeedback = useFeedback();
+  const viewfinderSize = useIsStacked() ? 200 : 280;
   const [camera, setCamera] = useState<'asking' | 'granted' | 'denied' | 'failed'>('asking');
   const [hasSeenOtherCode, setHasSeenOtherCode] = useState(false);
   useAnnouncement(hasSeenOtherCode ? messages.otherQrCode : null);
@@ -59,7 +61,7 @@ export function ScannerSheet({ onInvitation, onClose }: ScannerSheetProps): Reac
         <CameraProblem problem={camera} onClose={onClose} />
       ) : (
         <>
-          <View style={styles.viewfinder}>
+          <View style={[styles.viewfinder, { width: viewfinderSize, height: viewfinderSize }]}>
             {camera === 'granted' && <Viewfinder onScan={handleScan} onError={() => setCamera('failed')} />}
             <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
               <Path
@@ -83,8 +85,6 @@ export function ScannerSheet({ onInvitation, onClose }: ScannerSheetProps): Reac
 const styles = StyleSheet.create({
   viewfinder: {
     alignSelf: 'center',
-    width: 280,
-    height: 280,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: colors.background.page,
