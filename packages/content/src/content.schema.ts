@@ -49,7 +49,8 @@ export const lessonSchema = z.strictObject({
 });
 
 export const questionSchema = z.strictObject({
-  id: idSchema,
+  /** Progress stores a question by this number, 01 to 99. */
+  id: idSchema.regex(/-(?!00)\d\d$/),
   lessonId: idSchema,
   category: z.enum(CATEGORIES),
   difficulty: z.number().int().min(1).max(5),

@@ -45,7 +45,7 @@ export function addLearner(
 
   function recordPastActivity(activity: Activity, daysAgo: number): void {
     recordActivity(records, id, activity, subDays(now, daysAgo));
-    overrideProgress({ pendingRewards: [] });
+    overrideProgress({ pendingRewardIds: [] });
   }
 
   function readLesson(lessonId: string, daysAgo: number): void {

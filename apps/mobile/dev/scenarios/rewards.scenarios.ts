@@ -1,5 +1,6 @@
 import { ACHIEVEMENTS, COURSES, STAR_CARDS } from '@orbitling/content';
 import { subDays } from 'date-fns/subDays';
+import { addCompletedChallenge } from '../../src/features/progress/challenge-dates.rules';
 import { toLocalDate } from '../../src/platform/local-date.rules';
 import { addLearner, type Scenario } from './learner-builder';
 
@@ -12,11 +13,7 @@ export const REWARDS_SCENARIOS: Record<string, Scenario> = {
     mia.passCourse('home-in-space', 18, 0);
     mia.overrideProgress({
       ownedCards: { 'black-hole': { earnedAt: now.toISOString(), count: 1 } },
-      pendingRewards: [
-        { kind: 'card', cardId: 'black-hole', isDuplicate: false },
-        { kind: 'rank', rankIndex: 1 },
-        { kind: 'achievement', achievementId: 'first-certificate' },
-      ],
+      pendingRewardIds: ['card/black-hole/1', 'rank/1', 'achievement/first-certificate'],
     });
   },
   /** Mia has every certificate, card and achievement, and has finished today's challenge. */
@@ -29,7 +26,7 @@ export const REWARDS_SCENARIOS: Record<string, Scenario> = {
       streakDays: 371,
       bestStreakDays: 371,
       lastActiveDate: toLocalDate(now),
-      completedChallengeDates: [toLocalDate(now)],
+      challengeStatuses: addCompletedChallenge({}, toLocalDate(now)),
       ownedCards: Object.fromEntries(
         STAR_CARDS.map(({ id }, index) => [id, { earnedAt: getEarnedAt(index), count: index === 0 ? 2 : 1 }]),
       ),

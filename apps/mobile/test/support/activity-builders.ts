@@ -10,7 +10,7 @@ function createActivity(kind, fields) {
 
 function createAnswers(score, total) {
   return Array.from({ length: total }, (_, index) => ({
-    questionId: `question-${index}`,
+    questionId: `question-${String(index + 1).padStart(2, '0')}`,
     category: 'planets',
     isCorrect: index < score,
   }));

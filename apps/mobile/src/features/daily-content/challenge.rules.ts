@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../platform/local-date.rules';
+import { isChallengeCompleted } from '../progress/challenge-dates.rules';
 import type { Progress } from '../progress/progress.types';
 import type { Challenge } from './challenge.schema';
 
@@ -12,6 +13,6 @@ export function getChallengeState(
 ): ChallengeState {
   const items = savedChallenge?.startedOn === today ? savedChallenge.session.items : [];
   const answerCount = items.filter(({ selectedIndex }) => selectedIndex !== null).length;
-  if (progress.completedChallengeDates.includes(today)) return { status: 'done', answerCount };
+  if (isChallengeCompleted(progress, today)) return { status: 'done', answerCount };
   return { status: answerCount > 0 ? 'in-progress' : 'ready', answerCount };
 }

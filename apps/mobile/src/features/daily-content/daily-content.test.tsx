@@ -9,6 +9,7 @@ import {
   renderApp,
   setAppState,
 } from '../../../test/support/render-app';
+import { getCompletedChallengeDates } from '../progress/challenge-dates.rules';
 import { findDailyEntry } from './daily-entry.rules';
 
 const ENTRY = findDailyEntry('2027-01-08');
@@ -80,7 +81,7 @@ describe('Daily Challenge', () => {
     await answerQuiz(3);
     await pressButton('Close');
 
-    expect(app.getSavedProgress().completedChallengeDates).toEqual(['2027-01-08']);
+    expect(getCompletedChallengeDates(app.getSavedProgress())).toEqual(['2027-01-08']);
     expect(screen.getByRole('button', { name: 'Play · 50 XP' })).toBeOnTheScreen();
   });
 

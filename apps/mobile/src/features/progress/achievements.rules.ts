@@ -1,6 +1,8 @@
 import { ACHIEVEMENTS, type Achievement, type ProgressMetric } from '@orbitling/content';
+import { getCompletedChallengeDates } from './challenge-dates.rules';
 import { EXAM_QUESTION_COUNT } from './progress.constants';
-import type { Progress, Reward } from './progress.types';
+import type { Progress } from './progress.types';
+import { formatAchievementRewardId } from './reward-id.rules';
 
 const METRICS: Record<ProgressMetric, (progress: Progress) => number> = {
   'lessons-read': ({ readLessons }) => Object.keys(readLessons).length,
@@ -12,7 +14,7 @@ const METRICS: Record<ProgressMetric, (progress: Progress) => number> = {
   'correct-answers': ({ categoryScores }) =>
     Object.values(categoryScores).reduce((sum, { correctCount }) => sum + correctCount, 0),
   'categories-played': ({ categoryScores }) => Object.keys(categoryScores).length,
-  'daily-challenges': ({ completedChallengeDates }) => completedChallengeDates.length,
+  'daily-challenges': (progress) => getCompletedChallengeDates(progress).length,
   'best-streak': ({ bestStreakDays }) => bestStreakDays,
   xp: ({ xp }) => xp,
   'star-cards': ({ ownedCards }) => Object.keys(ownedCards).length,
@@ -35,10 +37,11 @@ export function awardAchievements(progress: Progress, now: Date): Progress {
   const earnedIds = ACHIEVEMENTS.filter(
     ({ id, condition, target }) => !progress.achievements[id] && getConditionValue(progress, condition) >= target,
   ).map(({ id }) => id);
-  const rewards = earnedIds.map((achievementId): Reward => ({ kind: 'achievement', achievementId }));
+  if (earnedIds.length === 0) return progress;
+
   return {
     ...progress,
     achievements: { ...progress.achievements, ...Object.fromEntries(earnedIds.map((id) => [id, now.toISOString()])) },
-    pendingRewards: [...progress.pendingRewards, ...rewards],
+    pendingRewardIds: [...progress.pendingRewardIds, ...earnedIds.map(formatAchievementRewardId)],
   };
 }

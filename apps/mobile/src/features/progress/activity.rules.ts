@@ -2,9 +2,11 @@ import type { DiscoveryTopic } from '@orbitling/content';
 import { toLocalDate, type LocalDate } from '../../platform/local-date.rules';
 import { awardAchievements } from './achievements.rules';
 import { applyAnswers, countCorrect } from './answers.rules';
+import { addCompletedChallenge, isChallengeCompleted } from './challenge-dates.rules';
 import { applyExamPass, isExamPass, issuePendingCertificates } from './exam-pass.rules';
 import { STREAK_DAYS_PER_CARD, XP_AWARDS } from './progress.constants';
 import type { Activity, ActivityResult, Progress } from './progress.types';
+import { formatRankRewardId, parseRewardId } from './reward-id.rules';
 import { updateSkillRating } from './skill.rules';
 import { awardStarCard } from './star-cards.rules';
 import { updateStreak } from './streak.rules';
@@ -23,7 +25,7 @@ export function applyActivity(progress: Progress, activity: Activity, now: Date)
   if (isExamPass(activity)) next = awardStarCard(next, `${activity.id}/exam`, now);
   if (countsTowardStreak(activity)) next = applyStreakDay(next, activity.id, now);
   if (next.rankIndex > progress.rankIndex)
-    next = { ...next, pendingRewards: [...next.pendingRewards, { kind: 'rank', rankIndex: next.rankIndex }] };
+    next = { ...next, pendingRewardIds: [...next.pendingRewardIds, formatRankRewardId(next.rankIndex)] };
   next = awardAchievements(next, now);
 
   return {
@@ -32,7 +34,7 @@ export function applyActivity(progress: Progress, activity: Activity, now: Date)
       recentActivityIds: [...progress.recentActivityIds, activity.id].slice(-RECENT_ACTIVITY_COUNT),
     },
     xpEarned: next.xp - progress.xp,
-    rewards: next.pendingRewards.slice(progress.pendingRewards.length),
+    rewards: next.pendingRewardIds.slice(progress.pendingRewardIds.length).map(parseRewardId),
   };
 }
 
@@ -87,12 +89,12 @@ function applyQuiz(progress: Progress, { answers, isFinished }: ActivityOf<'quiz
 
 function applyDailyChallenge(progress: Progress, { answers, startedOn }: ActivityOf<'daily'>): Progress {
   const skillRating = updateSkillRating(progress.skillRating, answers);
-  if (progress.completedChallengeDates.includes(startedOn)) return { ...progress, skillRating };
+  if (isChallengeCompleted(progress, startedOn)) return { ...progress, skillRating };
   return {
     ...progress,
     skillRating,
     xp: progress.xp + XP_AWARDS.dailyChallenge,
-    completedChallengeDates: progress.completedChallengeDates.concat(startedOn),
+    challengeStatuses: addCompletedChallenge(progress.challengeStatuses, startedOn),
   };
 }
 

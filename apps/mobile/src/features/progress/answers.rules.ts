@@ -1,7 +1,10 @@
 import type { LocalDate } from '../../platform/local-date.rules';
 import type { Answer, Progress } from './progress.types';
+import { findIds, getStatus, setStatuses } from './status-table.rules';
 
-const CORRECT_ANSWERS_TO_FIX_MISTAKE = 2;
+/** `recalled` is a mistake that has been answered correctly once. */
+const STATUSES = { seen: 's', missed: 'm', recalled: 'r' };
+const MISTAKE_STATUSES = [STATUSES.missed, STATUSES.recalled];
 
 export function countCorrect(answers: readonly Answer[]): number {
   return answers.filter(({ isCorrect }) => isCorrect).length;
@@ -16,45 +19,48 @@ function updateCategoryScores(progress: Progress, answers: readonly Answer[]): P
   return scores;
 }
 
-/** A mistake is fixed by a correct answer on each of two later days. A new miss starts it again. */
-function updateMistakes(
-  progress: Progress,
-  answers: readonly Answer[],
-  today: LocalDate,
-): Pick<Progress, 'mistakes' | 'counters'> {
-  const mistakes = { ...progress.mistakes };
-  let { mistakesFixed } = progress.counters;
-  for (const { questionId, isCorrect } of answers) {
-    if (!isCorrect) mistakes[questionId] = { correctCount: 0, lastAnsweredOn: today };
-    const mistake = mistakes[questionId];
-    if (!mistake || mistake.lastAnsweredOn === today) continue;
+function getPracticedIds({ practicedMistakes }: Progress, today: LocalDate): string[] {
+  return practicedMistakes?.date === today ? practicedMistakes.questionIds : [];
+}
 
-    const correctCount = mistake.correctCount + 1;
-    if (correctCount < CORRECT_ANSWERS_TO_FIX_MISTAKE) {
-      mistakes[questionId] = { correctCount, lastAnsweredOn: today };
-    } else {
-      delete mistakes[questionId];
-      mistakesFixed += 1;
-    }
-  }
-  return { mistakes, counters: { ...progress.counters, mistakesFixed } };
+/** A mistake is fixed by a correct answer on each of two later days. A new miss starts it again. */
+function getNextStatus(status: string, isCorrect: boolean): string {
+  if (!isCorrect) return STATUSES.missed;
+  return status === STATUSES.missed ? STATUSES.recalled : STATUSES.seen;
 }
 
 /** What every quiz, exam and Daily Challenge records, whatever it awards. */
 export function applyAnswers(progress: Progress, answers: readonly Answer[], today: LocalDate): Progress {
-  const { mistakes, counters } = updateMistakes(progress, answers, today);
-  const newQuestionIds = answers
-    .map(({ questionId }) => questionId)
-    .filter((id) => !progress.seenQuestionIds.includes(id));
+  const practicedIds = new Set(getPracticedIds(progress, today));
+  const nextStatuses: Record<string, string> = {};
+  let { mistakesFixed } = progress.counters;
+  for (const { questionId, isCorrect } of answers) {
+    if (isCorrect && practicedIds.has(questionId)) continue;
+    const status = getStatus(progress.questionStatuses, questionId);
+    const nextStatus = getNextStatus(status, isCorrect);
+    nextStatuses[questionId] = nextStatus;
+    if (nextStatus !== STATUSES.seen) practicedIds.add(questionId);
+    else if (status === STATUSES.recalled) mistakesFixed += 1;
+  }
   return {
     ...progress,
-    mistakes,
-    counters: { ...counters, attempts: counters.attempts + 1 },
+    questionStatuses: setStatuses(progress.questionStatuses, nextStatuses),
+    practicedMistakes: { date: today, questionIds: [...practicedIds] },
     categoryScores: updateCategoryScores(progress, answers),
-    seenQuestionIds: progress.seenQuestionIds.concat(newQuestionIds),
+    counters: { ...progress.counters, mistakesFixed, attempts: progress.counters.attempts + 1 },
   };
 }
 
-export function getDueMistakeIds({ mistakes }: Progress, today: LocalDate): string[] {
-  return Object.keys(mistakes).filter((questionId) => mistakes[questionId]?.lastAnsweredOn !== today);
+export function getSeenQuestionIds({ questionStatuses }: Progress): string[] {
+  return findIds(questionStatuses, Object.values(STATUSES));
+}
+
+/** Missed questions that are still being practiced. */
+export function getMistakeIds({ questionStatuses }: Progress): string[] {
+  return findIds(questionStatuses, MISTAKE_STATUSES);
+}
+
+export function getDueMistakeIds(progress: Progress, today: LocalDate): string[] {
+  const practicedIds = getPracticedIds(progress, today);
+  return getMistakeIds(progress).filter((questionId) => !practicedIds.includes(questionId));
 }

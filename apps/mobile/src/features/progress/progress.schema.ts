@@ -6,12 +6,7 @@ import { MAX_NAME_CODE_UNITS } from '../profiles/name.rules';
 const countSchema = z.number().int().min(0);
 const localDateSchema = z.string().date();
 const rankIndexSchema = countSchema.max(RANK_TITLES.length - 1);
-
-const rewardSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('card'), cardId: z.string(), isDuplicate: z.boolean() }),
-  z.object({ kind: z.literal('rank'), rankIndex: rankIndexSchema }),
-  z.object({ kind: z.literal('achievement'), achievementId: z.string() }),
-]);
+const rewardIdSchema = z.string().regex(/^(card\/[\w-]+\/\d+|rank\/\d+|achievement\/[\w-]+)$/);
 
 const certificateSchema = z.object({
   courseId: z.string(),
@@ -40,12 +35,14 @@ export const progressSchema = z.object({
   /** By achievement id: when it was earned. */
   achievements: z.record(instantSchema),
   /** Earned, and not yet shown to the learner. */
-  pendingRewards: z.array(rewardSchema),
-  seenQuestionIds: z.array(z.string()),
-  /** By question id: missed questions that are still being practiced. */
-  mistakes: z.record(z.object({ correctCount: countSchema, lastAnsweredOn: localDateSchema })),
+  pendingRewardIds: z.array(rewardIdSchema),
+  /** A status table of question ids: seen, missed or recalled. */
+  questionStatuses: z.record(z.string().regex(/^[-smr]{1,99}$/)),
+  /** The mistakes that were answered on `date`. They are not due again on that date. */
+  practicedMistakes: z.object({ date: localDateSchema, questionIds: z.array(z.string()) }).nullable(),
   categoryScores: z.record(z.enum(CATEGORIES), z.object({ correctCount: countSchema, answerCount: countSchema })),
-  completedChallengeDates: z.array(localDateSchema),
+  /** A status table of dates: completed. */
+  challengeStatuses: z.record(z.string().regex(/^[-c]{1,31}$/)),
   discoveries: z.record(z.enum(DISCOVERY_TOPICS), z.array(z.string())),
   counters: z.object({
     attempts: countSchema,

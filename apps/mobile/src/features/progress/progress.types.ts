@@ -6,7 +6,11 @@ import type { attemptSchema, progressSchema } from './progress.schema';
 export type Progress = z.infer<typeof progressSchema>;
 export type Attempt = z.infer<typeof attemptSchema>;
 export type Certificate = Progress['certificates'][string];
-export type Reward = Progress['pendingRewards'][number];
+
+export type Reward =
+  | { id: string; kind: 'card'; cardId: string; isDuplicate: boolean }
+  | { id: string; kind: 'rank'; rankIndex: number }
+  | { id: string; kind: 'achievement'; achievementId: string };
 
 export type Answer = { questionId: string; category: Category; isCorrect: boolean };
 

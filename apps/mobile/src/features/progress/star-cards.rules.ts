@@ -1,6 +1,7 @@
 import { STAR_CARDS } from '@orbitling/content';
 import { createSeededRandom, pickItem } from '../../platform/random.rules';
 import type { Progress } from './progress.types';
+import { formatCardRewardId } from './reward-id.rules';
 
 /** Draws a card that the learner does not own, or any card once all are owned. `seed` keeps the draw pure. */
 export function awardStarCard(progress: Progress, seed: string, now: Date): Progress {
@@ -11,6 +12,6 @@ export function awardStarCard(progress: Progress, seed: string, now: Date): Prog
   return {
     ...progress,
     ownedCards: { ...progress.ownedCards, [cardId]: { earnedAt, count: count + 1 } },
-    pendingRewards: [...progress.pendingRewards, { kind: 'card', cardId, isDuplicate }],
+    pendingRewardIds: [...progress.pendingRewardIds, formatCardRewardId(cardId, count + 1)],
   };
 }

@@ -4,7 +4,7 @@ import { useLeaveConfirmation, type LeaveConfirmation } from '../../components/u
 import type { RootParamList } from '../../platform/navigation.types';
 import { useToday } from '../../platform/useNow';
 import { useServices } from '../../platform/useServices';
-import { getDueMistakeIds } from '../progress/answers.rules';
+import { getDueMistakeIds, getSeenQuestionIds } from '../progress/answers.rules';
 import type { ActivityResult, Answer } from '../progress/progress.types';
 import { updateSkillRating } from '../progress/skill.rules';
 import { useProgress } from '../progress/useProgress';
@@ -44,7 +44,7 @@ export function useQuiz(pool: readonly Question[]): QuizModel {
   function selectNextId(answers: Answer[]): string {
     const context = {
       skillRating: updateSkillRating(progress.skillRating, answers),
-      seenIds: progress.seenQuestionIds,
+      seenIds: getSeenQuestionIds(progress),
       askedIds: answers.map(({ questionId }) => questionId),
     };
     return selectQuestion(pool, context, random).id;

@@ -1,20 +1,24 @@
 import { dequeueReward, getRewardQueue } from './reward-queue.rules';
 
-const CARD = { kind: 'card', cardId: 'mars', isDuplicate: true };
-const RANK = { kind: 'rank', rankIndex: 1 };
-const UNKNOWN_CARD = { kind: 'card', cardId: 'removed', isDuplicate: false };
-const UNKNOWN_ACHIEVEMENT = { kind: 'achievement', achievementId: 'removed' };
-
 test('the queue skips ids that the content lacks', () => {
-  expect(getRewardQueue({ pendingRewards: [UNKNOWN_CARD, CARD, UNKNOWN_ACHIEVEMENT, RANK] })).toEqual([CARD, RANK]);
+  const pendingRewardIds = ['card/removed/1', 'card/mars/2', 'achievement/removed', 'rank/1', 'rank/11'];
+
+  expect(getRewardQueue({ pendingRewardIds })).toMatchObject([
+    { kind: 'card', cardId: 'mars', isDuplicate: true },
+    { kind: 'rank', rankIndex: 1 },
+  ]);
 });
 
 test('dequeuing also drops the skipped entries before the reward', () => {
-  expect(dequeueReward({ pendingRewards: [UNKNOWN_CARD, CARD, RANK] }, CARD).pendingRewards).toEqual([RANK]);
+  const progress = { pendingRewardIds: ['card/removed/1', 'card/mars/1', 'rank/1'] };
+
+  expect(dequeueReward(progress, 'card/mars/1').pendingRewardIds).toEqual(['rank/1']);
 });
 
-test('dequeuing a reward twice leaves an equal reward in the queue', () => {
-  const progress = { pendingRewards: [CARD, { ...CARD }] };
+test('dequeuing a reward twice leaves another copy of its card in the queue', () => {
+  const progress = { pendingRewardIds: ['card/mars/2', 'card/mars/3'] };
 
-  expect(dequeueReward(dequeueReward(progress, CARD), CARD).pendingRewards).toEqual([CARD]);
+  expect(dequeueReward(dequeueReward(progress, 'card/mars/2'), 'card/mars/2').pendingRewardIds).toEqual([
+    'card/mars/3',
+  ]);
 });

@@ -1,18 +1,23 @@
-import { ACHIEVEMENTS, STAR_CARDS } from '@orbitling/content';
+import { ACHIEVEMENTS, RANK_TITLES, STAR_CARDS } from '@orbitling/content';
 import type { Progress, Reward } from '../progress/progress.types';
+import { parseRewardId } from '../progress/reward-id.rules';
 
 /** A stored id can outlive its card or achievement when a release changes the content. */
 function hasContent(reward: Reward): boolean {
   if (reward.kind === 'card') return STAR_CARDS.some(({ id }) => id === reward.cardId);
-  return reward.kind === 'rank' || ACHIEVEMENTS.some(({ id }) => id === reward.achievementId);
+  if (reward.kind === 'rank') return reward.rankIndex < RANK_TITLES.length;
+  return ACHIEVEMENTS.some(({ id }) => id === reward.achievementId);
 }
 
 /** The rewards to present, oldest first. */
-export function getRewardQueue({ pendingRewards }: Progress): Reward[] {
-  return pendingRewards.filter(hasContent);
+export function getRewardQueue({ pendingRewardIds }: Progress): Reward[] {
+  return pendingRewardIds.map(parseRewardId).filter(hasContent);
 }
 
-/** Removes `reward` and the skipped entries before it. It is matched by identity, because two rewards can be equal. */
-export function dequeueReward(progress: Progress, reward: Reward): Progress {
-  return { ...progress, pendingRewards: progress.pendingRewards.slice(progress.pendingRewards.indexOf(reward) + 1) };
+/** Removes the reward and the skipped entries before it. */
+export function dequeueReward(progress: Progress, rewardId: string): Progress {
+  return {
+    ...progress,
+    pendingRewardIds: progress.pendingRewardIds.slice(progress.pendingRewardIds.indexOf(rewardId) + 1),
+  };
 }

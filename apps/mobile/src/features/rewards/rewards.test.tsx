@@ -165,7 +165,7 @@ describe('the Rewards tab', () => {
     const seed = seedProgress({
       ownedCards: { removed: { earnedAt, count: 1 } },
       achievements: { removed: earnedAt },
-      pendingRewards: [{ kind: 'achievement', achievementId: 'removed' }],
+      pendingRewardIds: ['achievement/removed'],
     });
 
     await renderApp({ ...REWARDS_TAB, seed });

@@ -48,7 +48,7 @@ export function useRewardReveal(): RewardRevealModel {
   useEffect(() => {
     if (!reward || phase !== 'revealed') return;
     playFeedback('reward');
-    markRewardSeen(records, profileId, reward);
+    markRewardSeen(records, profileId, reward.id);
   }, [phase, playFeedback, profileId, records, reward]);
 
   function showNextReward(): void {

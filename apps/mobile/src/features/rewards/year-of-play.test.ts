@@ -4,6 +4,7 @@ import { addLocalDays } from '../../platform/local-date.rules';
 import { findDailyEntry } from '../daily-content/daily-entry.rules';
 import { applyActivity } from '../progress/activity.rules';
 import { INITIAL_PROGRESS } from '../progress/progress.rules';
+import { getRewardQueue } from './reward-queue.rules';
 
 /** 54 streak cards and 11 exam cards make 65. */
 const DAY_COUNT = 54 * 7;
@@ -35,7 +36,7 @@ function simulateDailyPlay() {
       progress = applyActivity(progress, activity, new Date(`${date}T16:00`)).progress;
     }
   }
-  return progress.pendingRewards;
+  return getRewardQueue(progress);
 }
 
 const rewards = simulateDailyPlay();

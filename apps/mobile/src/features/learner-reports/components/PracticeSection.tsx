@@ -3,6 +3,7 @@ import { Callout, ListGroup, ListRow, SectionTitle } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { RowThumbnail } from '../../../components/LessonLink';
 import { getCourseCover, getNextStep } from '../../learn/next-step.rules';
+import { getMistakeIds } from '../../progress/answers.rules';
 import type { Progress } from '../../progress/progress.types';
 import { groupByLesson } from '../../quiz/quiz-result.rules';
 import { reportMessages as messages } from '../learner-reports.messages';
@@ -16,7 +17,7 @@ function LessonRow({ lessonId, detail }: { lessonId: string; detail: string }): 
 
 /** The lessons with the most open mistakes, then the learner's next step. */
 export function PracticeSection({ progress }: { progress: Progress }): ReactElement {
-  const missedLessons = groupByLesson(Object.keys(progress.mistakes).filter(hasQuestion)).slice(0, REVIEW_LESSON_COUNT);
+  const missedLessons = groupByLesson(getMistakeIds(progress).filter(hasQuestion)).slice(0, REVIEW_LESSON_COUNT);
   const step = getNextStep(progress);
   return (
     <>
