@@ -1,9 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { doublePress, passParentGate, pressButton, pressControl, renderApp } from '../../../test/support/render-app';
+import {
+  advanceTime,
+  doublePress,
+  passParentGate,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/support/render-app';
 import { RecordStore } from '../../platform/records/record.store';
 import { readProfiles } from '../profiles/profiles.service';
 
 const BACKUP = { scenario: 'week', route: 'Backup' };
+/** Longer than the timers between a small backup's batches. */
+const TASK_DURATION_MS = 20;
 
 function queueFile({ documentPicker }, text) {
   documentPicker.queuedDocuments.push({
@@ -24,11 +33,14 @@ test('only the chosen profiles are added, once each', async () => {
   const { services } = await renderApp(BACKUP);
   await pressButton('Save a backup');
   await passParentGate();
+  await advanceTime(TASK_DURATION_MS);
   queueFile(services, services.shareSheet.sharedFiles[0].contents);
 
   await pressButton('Restore from a backup');
+  await advanceTime(TASK_DURATION_MS);
   await pressControl('switch', 'Kenji');
   await doublePress(screen.getByRole('button', { name: 'Add 1 profile' }));
+  await advanceTime(TASK_DURATION_MS);
 
   expect(readProfiles(new RecordStore(services.storage)).map(({ name }) => name)).toEqual(['Kenji', 'Mia', 'Mia']);
 });

@@ -11,13 +11,13 @@ import { BACKUP_PROBLEM_MESSAGES, backupMessages as messages } from './backup.me
 import { ImportPreview } from './components/ImportPreview';
 import { useBackup } from './useBackup';
 
-const BUSY_ROW = {
-  trailing: <ActivityIndicator aria-label={messages.working} color={colors.foreground.information} />,
-};
-
 export function BackupScreen(): ReactElement {
   const model = useBackup();
   const problemMessage = model.rejection && BACKUP_PROBLEM_MESSAGES[model.rejection.problem];
+  const busyRow = {
+    detail: model.taskProgress ? messages.taskProgress(model.taskProgress) : messages.working,
+    trailing: <ActivityIndicator aria-label={messages.working} color={colors.foreground.information} />,
+  };
   return (
     <>
       <Screen glow="blue" header={<ScreenHeader title={messages.title} />}>
@@ -31,7 +31,7 @@ export function BackupScreen(): ReactElement {
             title={messages.exportTitle}
             detail={messages.exportDetail(model.profileCount)}
             onPress={model.profileCount > 0 ? model.onExport : undefined}
-            {...(model.runningTask === 'export' && BUSY_ROW)}
+            {...(model.runningTask === 'export' && busyRow)}
           />
           <ListRow
             icon={DownloadSimpleIcon}
@@ -39,7 +39,7 @@ export function BackupScreen(): ReactElement {
             title={messages.importTitle}
             detail={messages.importDetail}
             onPress={model.onChooseFile}
-            {...(model.runningTask === 'import' && BUSY_ROW)}
+            {...((model.runningTask === 'import' || model.runningTask === 'add') && busyRow)}
           />
         </ListGroup>
         <Callout text={messages.purchaseNote} />

@@ -4,20 +4,29 @@ import { getProfileKeyPrefix } from '../profiles/profile-key.rules';
 import { readProfiles } from '../profiles/profiles.service';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup.constants';
 import { findBackupRecord } from './backup.repository';
+import type { ProgressListener } from './backup.types';
+import { mapInBatches } from './map-in-batches';
 
-function readEnvelopes(records: RecordStore, profileId: string): Record<string, unknown> {
+async function readEnvelopes(records: RecordStore, profileId: string): Promise<Record<string, unknown>> {
   const keyPrefix = getProfileKeyPrefix(profileId);
-  const envelopes: Record<string, unknown> = {};
-  for (const key of records.getKeys().filter((storedKey) => storedKey.startsWith(keyPrefix))) {
-    const recordName = key.slice(keyPrefix.length);
-    const definition = findBackupRecord(profileId, recordName);
-    if (definition) envelopes[recordName] = createEnvelope(definition, records.read(definition));
-  }
-  return envelopes;
+  const definitions = records
+    .getKeys()
+    .filter((key) => key.startsWith(keyPrefix))
+    .flatMap((key) => findBackupRecord(profileId, key.slice(keyPrefix.length)) ?? []);
+  const entries = await mapInBatches(definitions, (definition) => [
+    definition.key.slice(keyPrefix.length),
+    createEnvelope(definition, records.read(definition)),
+  ]);
+  return Object.fromEntries(entries);
 }
 
 /** The text of a backup file with every profile. */
-export function createBackup(records: RecordStore): string {
-  const profiles = readProfiles(records).map(({ id }) => readEnvelopes(records, id));
+export async function createBackup(records: RecordStore, onProgress?: ProgressListener): Promise<string> {
+  const storedProfiles = readProfiles(records);
+  const profiles: Record<string, unknown>[] = [];
+  for (const { id } of storedProfiles) {
+    profiles.push(await readEnvelopes(records, id));
+    onProgress?.({ doneCount: profiles.length, totalCount: storedProfiles.length });
+  }
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, profiles });
 }

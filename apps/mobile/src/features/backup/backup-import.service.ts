@@ -9,7 +9,8 @@ import { getProgressRecord } from '../progress/progress.repository';
 import { BackupError } from './backup-error';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_MB } from './backup.constants';
 import { findBackupRecord } from './backup.repository';
-import type { BackupProblem, BackupProfile } from './backup.types';
+import type { BackupProblem, BackupProfile, ProgressListener } from './backup.types';
+import { mapInBatches } from './map-in-batches';
 
 /** A record is validated before its profile has an id, and only the key depends on the id. */
 const UNASSIGNED_ID = 'unassigned';
@@ -38,18 +39,18 @@ function parseRecord<Value>(definition: RecordDefinition<Value> | undefined, env
   return result.value;
 }
 
-function parseProfile({
+async function parseProfile({
   details: detailsEnvelope,
   progress: progressEnvelope,
   ...otherEnvelopes
-}: Record<string, unknown>): BackupProfile {
+}: Record<string, unknown>): Promise<BackupProfile> {
   const details = parseRecord(getProfileRecord(UNASSIGNED_ID), detailsEnvelope);
   if (findNameProblem(details.name) === 'too-long') throw new BackupError('invalid-value', 'name');
   return {
     details: { ...details, name: normalizeName(details.name) },
     progress: parseRecord(getProgressRecord(UNASSIGNED_ID), progressEnvelope),
     otherRecords: new Map(
-      Object.entries(otherEnvelopes).map(([name, envelope]) => [
+      await mapInBatches(Object.entries(otherEnvelopes), ([name, envelope]): [string, unknown] => [
         name,
         parseRecord(findBackupRecord(UNASSIGNED_ID, name), envelope),
       ]),
@@ -58,7 +59,10 @@ function parseProfile({
 }
 
 /** Validates the whole file and changes nothing. Rejects with a `BackupError`. */
-export async function readBackup({ sizeBytes, readBytes }: PickedDocument): Promise<BackupProfile[]> {
+export async function readBackup(
+  { sizeBytes, readBytes }: PickedDocument,
+  onProgress?: ProgressListener,
+): Promise<BackupProfile[]> {
   if (sizeBytes > MAX_BACKUP_MB * 1e6) throw new BackupError('too-large');
   const bytes = await readBytes();
   const text = runOrReject('not-utf-8', () => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
@@ -67,20 +71,26 @@ export async function readBackup({ sizeBytes, readBytes }: PickedDocument): Prom
   if (header.version > BACKUP_VERSION) throw new BackupError('newer');
   const profiles = runOrReject('damaged', () => profilesSchema.parse(header.profiles));
   if (profiles.length === 0) throw new BackupError('empty');
-  return profiles.map(parseProfile);
+
+  const parsedProfiles: BackupProfile[] = [];
+  for (const envelopes of profiles) {
+    parsedProfiles.push(await parseProfile(envelopes));
+    onProgress?.({ doneCount: parsedProfiles.length, totalCount: profiles.length });
+  }
+  return parsedProfiles;
 }
 
 /** `details` is written last, so that a profile appears only when it is whole. */
-export function addBackupProfile(
+export async function addBackupProfile(
   records: RecordStore,
   { details, progress, otherRecords }: BackupProfile,
   profileId: string,
   now: Date,
-): void {
-  for (const [recordName, value] of otherRecords) {
+): Promise<void> {
+  await mapInBatches([...otherRecords], ([recordName, value]) => {
     const definition = findBackupRecord(profileId, recordName);
     if (definition) records.write(definition, value);
-  }
+  });
   records.write(getProgressRecord(profileId), progress);
   records.write(getProfileRecord(profileId), { ...details, id: profileId, createdAt: now.toISOString() });
 }

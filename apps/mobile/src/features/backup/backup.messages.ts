@@ -1,6 +1,6 @@
 import { formatCount } from '../../platform/number-format.rules';
 import { MAX_BACKUP_MB } from './backup.constants';
-import type { BackupProblem } from './backup.types';
+import type { BackupProblem, TaskProgress } from './backup.types';
 
 export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, { title: string; remedy: string }> = {
   'too-large': { title: 'That file is too large', remedy: `A backup can be up to ${MAX_BACKUP_MB} MB.` },
@@ -37,8 +37,12 @@ export const backupMessages = {
   failures: {
     export: "The backup wasn't saved. Free up some space and try again.",
     import: "The file wasn't opened. Try again.",
+    add: 'Not every profile was added. Check the profile list, then try again.',
   },
   working: 'Working',
+  stillWorking: 'The profiles are still being added.',
+  taskProgress: ({ doneCount, totalCount }: TaskProgress): string =>
+    `${doneCount} of ${formatCount(totalCount, 'profile')} ready`,
   problemText: (remedy: string, fieldPath: string | undefined): string =>
     `${fieldPath ? `The value is "${fieldPath}". ` : ''}${remedy} Nothing on this device has changed.`,
   chooseAnother: 'Choose another file',

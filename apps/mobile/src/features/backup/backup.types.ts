@@ -11,3 +11,8 @@ export type BackupProfile = {
   /** The remaining records, by name. */
   otherRecords: Map<string, unknown>;
 };
+
+/** Counts profiles. */
+export type TaskProgress = { doneCount: number; totalCount: number };
+
+export type ProgressListener = (progress: TaskProgress) => void;

@@ -1,4 +1,5 @@
 import { useToast } from '@orbitling/ui';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useExclusiveTask } from '../../components/useExclusiveTask';
 import { toLocalDate } from '../../platform/local-date.rules';
@@ -12,19 +13,19 @@ import { createBackup } from './backup-export.service';
 import { addBackupProfile, readBackup } from './backup-import.service';
 import { BACKUP_FORMAT } from './backup.constants';
 import { backupMessages as messages } from './backup.messages';
-import type { BackupProfile } from './backup.types';
+import type { BackupProfile, TaskProgress } from './backup.types';
 
-/** The new id is drawn for the preview, so that a double tap on "Add" writes the same profile twice and not two. */
-export type ImportCandidate = { newId: string; profile: BackupProfile };
+type BackupTask = keyof typeof messages.failures;
 
 type BackupModel = {
   profileCount: number;
-  runningTask: 'export' | 'import' | null;
-  candidates: ImportCandidate[] | null;
+  runningTask: BackupTask | null;
+  taskProgress: TaskProgress | null;
+  candidates: BackupProfile[] | null;
   rejection: BackupError | null;
   onExport: () => Promise<void>;
   onChooseFile: () => Promise<void>;
-  onAdd: (candidates: ImportCandidate[]) => void;
+  onAdd: (candidates: BackupProfile[]) => Promise<void>;
   onDismiss: () => void;
 };
 
@@ -36,8 +37,15 @@ export function useBackup(): BackupModel {
   const showToast = useToast();
   const { runningTask, runTask } = useExclusiveTask(messages.failures);
   const profileCount = useRecordSelector(readProfiles).length;
-  const [candidates, setCandidates] = useState<ImportCandidate[] | null>(null);
+  const [candidates, setCandidates] = useState<BackupProfile[] | null>(null);
   const [rejection, setRejection] = useState<BackupError | null>(null);
+  const [taskProgress, setTaskProgress] = useState<TaskProgress | null>(null);
+  // Adding spans many frames, and "Delete all data" in between would leave a profile without its history.
+  usePreventRemove(runningTask === 'add', () => showToast({ tone: 'information', text: messages.stillWorking }));
+
+  async function runBackupTask(name: BackupTask, task: () => Promise<void>): Promise<void> {
+    await runTask(name, () => task().finally(() => setTaskProgress(null)));
+  }
 
   function onDismiss(): void {
     setCandidates(null);
@@ -47,15 +55,16 @@ export function useBackup(): BackupModel {
   async function onExport(): Promise<void> {
     if (!(await passParentGate())) return;
     const fileName = `${BACKUP_FORMAT}-${toLocalDate(clock.getNow())}.json`;
-    await runTask('export', () => shareSheet.shareJsonFile(fileName, createBackup(records)));
+    await runBackupTask('export', async () =>
+      shareSheet.shareJsonFile(fileName, await createBackup(records, setTaskProgress)),
+    );
   }
 
   async function previewFile(): Promise<void> {
     const pickedDocument = await documentPicker.pickDocument();
     if (!pickedDocument) return;
     try {
-      const profiles = await readBackup(pickedDocument);
-      setCandidates(profiles.map((profile) => ({ newId: randomSource.createId(), profile })));
+      setCandidates(await readBackup(pickedDocument, setTaskProgress));
     } catch (error) {
       setRejection(error instanceof BackupError ? error : new BackupError('unopenable'));
     }
@@ -63,15 +72,20 @@ export function useBackup(): BackupModel {
 
   async function onChooseFile(): Promise<void> {
     onDismiss();
-    if (await passParentGate()) await runTask('import', previewFile);
+    if (await passParentGate()) await runBackupTask('import', previewFile);
   }
 
-  function onAdd(selectedCandidates: ImportCandidate[]): void {
-    for (const { newId, profile } of selectedCandidates) addBackupProfile(records, profile, newId, clock.getNow());
+  async function addProfiles(profiles: BackupProfile[]): Promise<void> {
     onDismiss();
-    showToast({ tone: 'success', text: messages.added(selectedCandidates.length) });
+    for (const [index, profile] of profiles.entries()) {
+      await addBackupProfile(records, profile, randomSource.createId(), clock.getNow());
+      setTaskProgress({ doneCount: index + 1, totalCount: profiles.length });
+    }
+    showToast({ tone: 'success', text: messages.added(profiles.length) });
     navigation.navigate('Profiles');
   }
 
-  return { profileCount, runningTask, candidates, rejection, onExport, onChooseFile, onAdd, onDismiss };
+  const onAdd = (profiles: BackupProfile[]): Promise<void> => runBackupTask('add', () => addProfiles(profiles));
+
+  return { profileCount, runningTask, taskProgress, candidates, rejection, onExport, onChooseFile, onAdd, onDismiss };
 }

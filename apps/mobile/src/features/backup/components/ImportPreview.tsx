@@ -8,11 +8,11 @@ import { Avatar } from '../../profiles/Avatar';
 import { getDisplayName, profileMessages } from '../../profiles/profiles.messages';
 import { readProfiles } from '../../profiles/profiles.service';
 import { backupMessages as messages } from '../backup.messages';
-import type { ImportCandidate } from '../useBackup';
+import type { BackupProfile } from '../backup.types';
 
 type ImportPreviewProps = {
-  candidates: ImportCandidate[];
-  onAdd: (candidates: ImportCandidate[]) => void;
+  candidates: BackupProfile[];
+  onAdd: (candidates: BackupProfile[]) => void;
   onClose: () => void;
 };
 
@@ -20,7 +20,7 @@ export function ImportPreview({ candidates, onAdd, onClose }: ImportPreviewProps
   const existingNames = useRecordSelector(readProfiles).map(({ name }) => name);
   const [selection, setSelection] = useState(candidates);
 
-  function setIsSelected(changedCandidate: ImportCandidate, isSelected: boolean): void {
+  function setIsSelected(changedCandidate: BackupProfile, isSelected: boolean): void {
     setSelection(
       candidates.filter((candidate) => (candidate === changedCandidate ? isSelected : selection.includes(candidate))),
     );
@@ -47,12 +47,12 @@ export function ImportPreview({ candidates, onAdd, onClose }: ImportPreviewProps
             onChange={(isOn) => setSelection(isOn ? candidates : [])}
           />
         )}
-        {candidates.map((candidate) => {
-          const { details, progress } = candidate.profile;
+        {candidates.map((candidate, index) => {
+          const { details, progress } = candidate;
           const summary = profileMessages.summary(getRankTitle(progress.rankIndex), progress.xp);
           return (
             <SwitchRow
-              key={candidate.newId}
+              key={index}
               leading={<Avatar avatarId={details.avatarId} size={48} />}
               title={getDisplayName(details.name)}
               detail={existingNames.includes(details.name) ? `${summary}\n${messages.sameName}` : summary}
