@@ -14,6 +14,8 @@ type Layout = {
   /** A phone with little height: pictures give way to text. */
   isShort: boolean;
   isLargeText: boolean;
+  /** Large text on a phone: text needs the full width, so a picture beside it moves above it. */
+  isStacked: boolean;
   /** False where large text leaves so few lines that a header has to scroll with the content. */
   isHeaderPinned: boolean;
   /** False where it leaves even fewer, so that a footer has to follow the content. */
@@ -34,6 +36,7 @@ export function useLayout(): Layout {
     isCompact: width / fontScale < 350,
     isShort: !isWide && height < 640,
     isLargeText,
+    isStacked: isLargeText && !isWide,
     isHeaderPinned: !isLargeText || height / fontScale >= 480,
     isFooterPinned: !isLargeText || height / fontScale >= 380,
   };
