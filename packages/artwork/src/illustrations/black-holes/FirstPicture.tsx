@@ -24,14 +24,14 @@ function RingImage(transform: TransformProps): ReactElement {
   );
 }
 
-export function FirstPicture(): ReactElement {
+export function FirstPicture({ hasLeaderLines = true }: { hasLeaderLines?: boolean }): ReactElement {
   return (
     <SceneFrame>
       <Interior wallColors={['#22308C', '#4A6FD6']} floorColor="#39429E" floorY={384} />
       <path d="M100 0V120M300 0V120" stroke={PALETTE.darkMetal} strokeWidth={4} />
       <rect x={40} y={118} width={320} height={190} rx={16} fill="#0D0620" stroke={PALETTE.metal} strokeWidth={7} />
       <RingImage x={200} y={210} />
-      <path d="M204 206 272 174M132 264 166 248" stroke={PALETTE.white} strokeWidth={1.5} />
+      {hasLeaderLines && <path d="M204 206 272 174M132 264 166 248" stroke={PALETTE.white} strokeWidth={1.5} />}
       <Confetti x={200} y={400} radius={80} />
       <Person
         x={54}

@@ -75,18 +75,20 @@ function OpenRocket(transform: TransformProps): ReactElement {
   );
 }
 
-export function RocketCutaway(): ReactElement {
+export function RocketCutaway({ hasLeaderLines = true }: { hasLeaderLines?: boolean }): ReactElement {
   return (
     <SceneFrame>
       <Sky colors={['#16277A', '#2456C4']} />
       <BlueprintGrid />
       <Glow x={200} y={250} radius={200} color={PALETTE.sky} opacity={0.4} />
       <OpenRocket x={112} y={352} rotation={42} />
-      <path
-        d="M176 160 224 212M116 226 168 268M214 346 150 321M168 392 130 356"
-        stroke={PALETTE.white}
-        strokeWidth={1.5}
-      />
+      {hasLeaderLines && (
+        <path
+          d="M176 160 224 212M116 226 168 268M214 346 150 321M168 392 130 356"
+          stroke={PALETTE.white}
+          strokeWidth={1.5}
+        />
+      )}
       <Person
         x={342}
         y={436}

@@ -82,13 +82,13 @@ function Teaspoon(transform: TransformProps): ReactElement {
   );
 }
 
-export function WhiteDwarf(): ReactElement {
+export function WhiteDwarf({ hasLeaderLines = true }: { hasLeaderLines?: boolean }): ReactElement {
   return (
     <SceneFrame>
       <Space seed={26} tone="blue" />
       <GasShells x={205} y={190} />
       <Star x={205} y={190} radius={5} color={PALETTE.white} hasSpikes glowScale={4.5} />
-      <path d="M218 185 282 156" stroke={PALETTE.white} strokeWidth={1.5} />
+      {hasLeaderLines && <path d="M218 185 282 156" stroke={PALETTE.white} strokeWidth={1.5} />}
       <Hills y={420} height={22} color="#2AA58F" />
       <Seesaw />
       <Elephant x={88} y={368} />
