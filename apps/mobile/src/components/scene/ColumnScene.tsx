@@ -1,6 +1,6 @@
-import { colors, radii, spacing, Text, useFeedback, useIsReducedMotion, type Size } from '@orbitling/ui';
+import { colors, radii, spacing, Text, useFeedback, useIsReducedMotion, useLayout, type Size } from '@orbitling/ui';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Illustration } from '../Illustration';
 import { useSceneTopInset } from './useSceneTopInset';
 
@@ -19,7 +19,7 @@ type ColumnSceneProps<Item> = {
   /** A picture of 1400 × 130 units, with the baseline 30 units under its top. */
   groundAsset: string;
   gridLines: readonly GridLine[];
-  /** Columns grow beyond it when they all fit the scene. */
+  /** Columns grow beyond it when they all fit the scene, or when enlarged text needs the room. */
   minColumnWidth: number;
   items: readonly Item[];
   selectedId: string | null;
@@ -33,18 +33,26 @@ type ColumnSceneProps<Item> = {
 export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps<Item>): ReactElement {
   const { size, skyAsset, groundAsset, gridLines, items, selectedId, getLabel, renderItem, onSelect } = props;
   const scrollRef = useRef<ScrollView>(null);
+  const columnCentersRef = useRef(new Map<string, number>());
+  const { fontScale } = useLayout();
   const playFeedback = useFeedback();
   const isReducedMotion = useIsReducedMotion();
   const plotHeight = size.height - BASELINE_HEIGHT - useSceneTopInset() - spacing.x4;
   const columnWidth = Math.max(props.minColumnWidth, (size.width - AXIS_WIDTH - spacing.screenEdge) / items.length);
-  const selectedIndex = items.findIndex(({ id }) => id === selectedId);
-  const selectedOffset =
-    selectedIndex === -1 ? null : Math.max(0, AXIS_WIDTH + (selectedIndex + 0.5) * columnWidth - size.width / 2);
+  // The ground has room for only one line of enlarged text, so a column is then at least as wide as its label.
+  const widthStyle = fontScale > 1 ? { minWidth: columnWidth } : { width: columnWidth };
 
   const scrollToSelected = useCallback(() => {
-    if (selectedOffset !== null) scrollRef.current?.scrollTo({ x: selectedOffset, animated: !isReducedMotion });
-  }, [isReducedMotion, selectedOffset]);
+    const centerX = selectedId === null ? undefined : columnCentersRef.current.get(selectedId);
+    if (centerX === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, centerX - size.width / 2), animated: !isReducedMotion });
+  }, [isReducedMotion, selectedId, size.width]);
   useEffect(() => scrollToSelected(), [scrollToSelected]);
+
+  function onLayoutItem(id: string, { x, width }: LayoutRectangle): void {
+    columnCentersRef.current.set(id, x + width / 2);
+    if (id === selectedId) scrollToSelected();
+  }
 
   function onPressItem(id: string): void {
     playFeedback('tap');
@@ -69,8 +77,9 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
           <Pressable
             key={item.id}
             role="button"
+            onLayout={({ nativeEvent }) => onLayoutItem(item.id, nativeEvent.layout)}
             onPress={() => onPressItem(item.id)}
-            style={({ pressed }) => [styles.column, { width: columnWidth }, pressed && styles.pressedColumn]}
+            style={({ pressed }) => [styles.column, widthStyle, pressed && styles.pressedColumn]}
           >
             <View style={[styles.plot, { height: plotHeight }]}>{renderItem(item, plotHeight)}</View>
             <View style={styles.columnFooter}>
@@ -82,18 +91,29 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
       {gridLines.map(({ fraction, label, imageAsset }) => (
         <View key={label} aria-hidden style={[styles.axisLabel, { bottom: BASELINE_HEIGHT + fraction * plotHeight }]}>
           {imageAsset !== undefined && <Illustration asset={imageAsset} size={AXIS_LABEL_HEIGHT} />}
-          <SceneLabel text={label} />
+          <SceneLabel text={label} isFixedSize />
         </View>
       ))}
     </>
   );
 }
 
-/** It does not grow with the text size, so that it covers no picture. The screen's panel repeats it in full. */
-function SceneLabel({ text, isSelected }: { text: string; isSelected?: boolean }): ReactElement {
+type SceneLabelProps = {
+  text: string;
+  isSelected?: boolean;
+  /** For the axis, whose labels would cover each other. The screen's panel gives the measurements. */
+  isFixedSize?: boolean;
+};
+
+function SceneLabel({ text, isSelected, isFixedSize }: SceneLabelProps): ReactElement {
   return (
     <View style={[styles.label, isSelected && styles.selectedLabel]}>
-      <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'default'} align="center" isFixedSize>
+      <Text
+        variant="captionStrong"
+        color={isSelected ? 'onPrimary' : 'default'}
+        align="center"
+        isFixedSize={isFixedSize}
+      >
         {text}
       </Text>
     </View>
