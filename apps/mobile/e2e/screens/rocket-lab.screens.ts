@@ -33,7 +33,9 @@ captureScreen(
     await saveScreenshot(page, 'rocket-briefing');
     await pressButton(page, 'Build my rocket');
     await saveScreenshot(page, 'rocket-builder');
-    for (const name of ['3 stages', 'Purple', 'Teddy']) await getControl(page, 'radio', name).click();
+    await page.getByRole('slider', { name: 'Cargo weight' }).click();
+    await saveScreenshot(page, 'rocket-builder-cargo');
+    for (const name of [/^3/, 'Purple', 'Teddy']) await getControl(page, 'radio', name).click();
   },
 );
 
@@ -68,7 +70,7 @@ captureScreen('rocket-flight-aurora', createFlightLaunch('aurora', 'rocket-pilot
 captureScreen('rocket-result-overshot', createFlightLaunch('balloon'), async (page) => {
   await saveScreenshot(page, 'rocket-flight-countdown');
   await pressButton(page, 'Play');
-  await getControl(page, 'checkbox', 'Faster').click();
+  await page.getByLabel('Faster').click();
   await saveScreenshot(page, 'rocket-flight-playing');
   await page.getByText('Flew past the goal').waitFor({ timeout: 120_000 });
 });

@@ -61,13 +61,13 @@ export function RocketLabScreen(): ReactElement {
   const records = [
     { value: formatAltitude(lab.bestApogee, unitSystem), label: messages.highest },
     { value: formatFlightSpeed(lab.bestSpeed, unitSystem), label: messages.fastest },
+    { value: formatNumber(lab.flightCount), label: messages.flights(lab.flightCount) },
   ];
-  const flightCount = { value: formatNumber(lab.flightCount), label: messages.flights(lab.flightCount) };
 
   return (
     <Screen width="page" header={header}>
       <Columns leading={freeFlightCard}>
-        {lab.flightCount > 0 && <StatRow stats={isCompact ? records : [...records, flightCount]} />}
+        {lab.flightCount > 0 && <StatRow stats={records} />}
         {isWide && <RocketLessons />}
       </Columns>
       <SectionTitle>{messages.missions}</SectionTitle>

@@ -18,8 +18,7 @@ import { useBuilder } from './useBuilder';
 
 function Builder({ mission }: { mission: Mission }): ReactElement {
   const { unitSystem } = usePreferences();
-  const { isLandscape, isLargeText, isWide } = useLayout();
-  const hasRoomForGoal = isWide || !isLargeText;
+  const { isStacked, isWide } = useLayout();
   const builder = useBuilder(mission);
   const { design, liveDesign, options } = builder;
   const [isBriefingOpen, setIsBriefingOpen] = useState(builder.isFirstVisit);
@@ -31,15 +30,16 @@ function Builder({ mission }: { mission: Mission }): ReactElement {
         actions={
           <Chip
             icon={TrophyIcon}
-            label={hasRoomForGoal ? formatGoal(mission.goal, unitSystem) : messages.goal}
+            label={isStacked ? messages.goal : formatGoal(mission.goal, unitSystem)}
             onPress={() => setIsBriefingOpen(true)}
           />
         }
         controls={<DesignGauges mission={mission} design={design} liveDesign={liveDesign} />}
         panelHeightFraction={0.5}
         panelFooter={<Button label={messages.launch} icon={RocketLaunchIcon} onPress={builder.onLaunch} />}
+        isFooterAlwaysPinned
       >
-        {isLandscape && (
+        {isWide && (
           <Text variant="title" role="heading">
             {mission.title}
           </Text>

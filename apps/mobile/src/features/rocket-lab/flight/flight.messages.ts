@@ -36,6 +36,7 @@ export const flightMessages = {
   pause: 'Pause',
   nextStep: 'Next',
   speedUp: 'Faster',
+  slowDown: 'Slower',
   skip: 'Skip',
   dropStage: 'Drop stage',
 };

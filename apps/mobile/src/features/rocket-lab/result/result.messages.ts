@@ -67,5 +67,5 @@ export const resultMessages = {
   yourRocket: 'Your rocket',
   path: (apogee: string) => `The calculated flight path. Highest point: ${apogee}.`,
   topSpeed: (speed: string) => `Top speed: ${speed}`,
-  pathCaption: 'Calculated, not to scale',
+  pathNote: 'The path is calculated, and not to scale.',
 };

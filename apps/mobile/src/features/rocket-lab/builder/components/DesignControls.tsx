@@ -1,31 +1,30 @@
-import { radii, SegmentedControl, SwitchRow, useIsReducedMotion } from '@orbitling/ui';
+import { radii, SwitchRow, useIsReducedMotion } from '@orbitling/ui';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlushListGroup } from '../../../../components/FlushListGroup';
 import { Illustration } from '../../../../components/Illustration';
-import { CARGO_ASSETS, CARGO_IDS, PAINT_COLORS, PAINT_IDS, STAGES } from '../../design.constants';
+import { PanelColumns } from '../../../../components/scene/PanelColumns';
+import { CARGO_ASSETS, CARGO_IDS, PAINT_COLORS, PAINT_IDS } from '../../design.constants';
 import { builderMessages as messages } from '../builder.messages';
 import type { BuilderModel } from '../useBuilder';
 import { DesignSliders } from './DesignSliders';
+import { StagePicker } from './StagePicker';
 import { SwatchPicker } from './SwatchPicker';
-
-const STAGE_OPTIONS = STAGES.map((_, index) => ({ value: index + 1, label: messages.stageCount(index + 1) }));
 
 export function DesignControls({ builder }: { builder: BuilderModel }): ReactElement {
   const { design, options, onChangeDesign, onChangeOptions } = builder;
   const isReducedMotion = useIsReducedMotion();
   // A Slider reads its spoken value on mount, and a hint can change the design while this screen is covered.
   const slidersKey = String(useIsFocused());
-  return (
+  const performanceControls = (
     <>
-      <SegmentedControl
-        label={messages.stages}
-        options={STAGE_OPTIONS}
-        value={design.stageCount}
-        onChange={(stageCount) => onChangeDesign({ stageCount })}
-      />
+      <StagePicker stageCount={design.stageCount} onChange={(stageCount) => onChangeDesign({ stageCount })} />
       <DesignSliders key={slidersKey} builder={builder} />
+    </>
+  );
+  return (
+    <PanelColumns leading={performanceControls}>
       <SwatchPicker
         label={messages.paint}
         ids={PAINT_IDS}
@@ -60,7 +59,7 @@ export function DesignControls({ builder }: { builder: BuilderModel }): ReactEle
           />
         )}
       </FlushListGroup>
-    </>
+    </PanelColumns>
   );
 }
 

@@ -1,4 +1,14 @@
-import { AnimatedText, colors, Row, Slider, spacing, Stack, Text, type ForegroundColor } from '@orbitling/ui';
+import {
+  AnimatedText,
+  colors,
+  Row,
+  Slider,
+  spacing,
+  Stack,
+  Text,
+  useLayout,
+  type ForegroundColor,
+} from '@orbitling/ui';
 import type { Icon } from 'phosphor-react-native';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
@@ -16,15 +26,18 @@ type LabeledSliderProps = ComponentProps<typeof Slider> & {
   icon: Icon;
   color: ForegroundColor;
   text: DerivedValue<string>;
+  /** The width of the longest `text` at the default font scale, in points. */
+  textWidth: number;
 };
 
-function LabeledSlider({ icon: SliderIcon, text, ...slider }: LabeledSliderProps): ReactElement {
+function LabeledSlider({ icon: SliderIcon, text, textWidth, ...slider }: LabeledSliderProps): ReactElement {
+  const minWidth = textWidth * useLayout().fontScale;
   return (
     <View style={styles.slider}>
-      <Row aria-hidden gap="x2" style={styles.heading}>
+      <Row aria-hidden gap="x2" isWrapping style={styles.heading}>
         <SliderIcon size={20} weight="fill" color={colors.foreground[slider.color]} />
         <Text variant="bodyStrong">{slider.label}</Text>
-        <Stack isFlexible style={styles.value}>
+        <Stack isFlexible style={{ minWidth }}>
           <AnimatedText text={text} label={slider.label} color={slider.color} align="right" />
         </Stack>
       </Row>
@@ -50,6 +63,7 @@ export function DesignSliders({ builder }: { builder: BuilderModel }): ReactElem
         icon={FireIcon}
         color="primary"
         text={fuelText}
+        textWidth={50}
         value={builder.fuelPercent}
         {...FUEL_PERCENT}
         formatValue={formatPercent}
@@ -60,6 +74,7 @@ export function DesignSliders({ builder }: { builder: BuilderModel }): ReactElem
         icon={GiftIcon}
         color="information"
         text={payloadText}
+        textWidth={96}
         value={builder.payloadIndex}
         minimum={0}
         maximum={payloadStepsKg.length - 1}
@@ -74,6 +89,5 @@ export function DesignSliders({ builder }: { builder: BuilderModel }): ReactElem
 // A slider's touch target is much taller than its track, so its neighbors move into that space.
 const styles = StyleSheet.create({
   slider: { marginBottom: -spacing.x2 },
-  heading: { marginBottom: -spacing.x1 },
-  value: { minWidth: '45%' },
+  heading: { rowGap: 0, marginBottom: -spacing.x1 },
 });

@@ -32,7 +32,7 @@ function getArcPath(startFraction: number, endFraction: number): string {
 /** A dial whose hub is a check while the needle is in the green zone, and a cross outside it. */
 export function Gauge({ label, description, icon: GaugeIcon, value, scale }: GaugeProps): ReactElement {
   const { goodMinimum, goodMaximum, maximum } = scale;
-  const { isWide } = useLayout();
+  const { isWide, isStacked } = useLayout();
   const zoom = isWide ? TABLET_ZOOM : 1;
   const dialSize = { width: DIAL_SIZE * zoom, height: DIAL_HEIGHT * zoom };
   const needleValue = useSmoothedValue(value);
@@ -60,7 +60,7 @@ export function Gauge({ label, description, icon: GaugeIcon, value, scale }: Gau
         </Animated.View>
       </View>
       <Row gap="x1">
-        <GaugeIcon size={16 * zoom} weight="fill" color={colors.foreground.primary} />
+        {!isStacked && <GaugeIcon size={16 * zoom} weight="fill" color={colors.foreground.primary} />}
         <Text variant={isWide ? 'heading' : 'captionStrong'}>{label}</Text>
       </Row>
     </View>

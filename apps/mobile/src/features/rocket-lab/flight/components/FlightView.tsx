@@ -1,43 +1,32 @@
-import { Chip, colors, DoubleTapGuard, radii, spacing, Text, useLayout } from '@orbitling/ui';
-import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+import { Chip, DoubleTapGuard, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SceneScreen } from '../../../../components/scene/SceneScreen';
 import { COUNTDOWN_DIGITS, CUE_CAPTIONS, flightMessages as messages } from '../flight.messages';
 import { useFlight, type FlightSetup } from '../useFlight';
 import { CountdownDigit } from './CountdownDigit';
 import { FlightButtons } from './FlightButtons';
+import { FlightCaption } from './FlightCaption';
 import { FlightLog } from './FlightLog';
 import { FlightScene } from './FlightScene';
+import { SpeedToggle } from './SpeedToggle';
 import { Telemetry } from './Telemetry';
 
 export function FlightView(setup: FlightSetup): ReactElement {
   const { mission, design, options } = setup;
-  const { isLandscape } = useLayout();
+  const { isLandscape, isShort, isStacked } = useLayout();
+  const isCaptionFloating = !isStacked;
   const model = useFlight(setup);
   const { playback, cueKind } = model;
   const digit = COUNTDOWN_DIGITS[cueKind];
 
   const actions = (
     <>
-      {!playback.isPaused && (
-        <Chip
-          icon={LightningIcon}
-          label={messages.speedUp}
-          isSelected={playback.isFast}
-          onPress={playback.onToggleSpeed}
-        />
-      )}
+      {!playback.isPaused && <SpeedToggle isFast={playback.isFast} onToggle={playback.onToggleSpeed} />}
       <Chip label={messages.skip} onPress={model.onSkip} />
     </>
   );
-  const caption = (
-    <View style={styles.caption}>
-      <Text variant="bodyStrong" align="center" testID="flight-caption">
-        {CUE_CAPTIONS[cueKind]}
-      </Text>
-    </View>
-  );
+  const caption = <FlightCaption text={CUE_CAPTIONS[cueKind]} isFloating={isCaptionFloating} />;
   const footer = (
     <View>
       <FlightButtons model={model} />
@@ -61,21 +50,14 @@ export function FlightView(setup: FlightSetup): ReactElement {
         </>
       )}
       actions={actions}
-      controls={caption}
+      controls={isCaptionFloating && caption}
       panelFooter={footer}
+      panelHeightFraction={isStacked && isShort ? 0.54 : undefined}
+      isFooterAlwaysPinned
     >
+      {!isCaptionFloating && caption}
       <Telemetry frame={playback.frame} />
       {isLandscape && <FlightLog cues={playback.passedCues} />}
     </SceneScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: {
-    alignSelf: 'center',
-    paddingHorizontal: spacing.x4,
-    paddingVertical: spacing.x2,
-    borderRadius: radii.card,
-    backgroundColor: colors.background.label,
-  },
-});

@@ -1,23 +1,54 @@
-import { AnimatedText, colors, radii, Row, Stack, StatRow } from '@orbitling/ui';
+import { AnimatedText, colors, radii, Row, Stack, StatRow, Text, useLayout } from '@orbitling/ui';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { usePreferences } from '../../../settings/usePreferences';
 import { formatAltitude, formatFlightSpeed, formatPercent } from '../../rocket-lab.messages';
 import { flightMessages as messages } from '../flight.messages';
 import type { FrameProps } from './frame-props.types';
 
+/** The width of "100%" at the default font scale, in points. */
+const FUEL_TEXT_WIDTH = 40;
+
+type Reading = { label: string; text: DerivedValue<string> };
+
+/** With large text each reading takes one line, because tiles would not fit the panel. */
+function Readings({ readings }: { readings: readonly Reading[] }): ReactElement {
+  if (!useLayout().isLargeText) {
+    const stats = readings.map((reading) => ({
+      label: reading.label,
+      value: <AnimatedText variant="heading" {...reading} />,
+    }));
+    return <StatRow stats={stats} />;
+  }
+  return (
+    <>
+      {readings.map((reading) => (
+        <Row key={reading.label} gap="x2">
+          <Text variant="caption" color="muted">
+            {reading.label}
+          </Text>
+          <Stack isFlexible>
+            <AnimatedText variant="captionStrong" align="right" {...reading} />
+          </Stack>
+        </Row>
+      ))}
+    </>
+  );
+}
+
 export function Telemetry({ frame }: FrameProps): ReactElement {
   const { unitSystem } = usePreferences();
+  const fuelTextStyle = { width: FUEL_TEXT_WIDTH * useLayout().fontScale };
   const altitudeText = useDerivedValue(() => formatAltitude(frame.get().altitude, unitSystem));
   const speedText = useDerivedValue(() => formatFlightSpeed(frame.get().speed, unitSystem));
   const fuelText = useDerivedValue(() => formatPercent(Math.round(frame.get().fuelFraction * 100)));
   const fuelStyle = useAnimatedStyle(() => ({ width: `${frame.get().fuelFraction * 100}%` }));
-  const stats = [
+  const readings = [
     { label: messages.altitude, text: altitudeText },
     { label: messages.speed, text: speedText },
-  ].map(({ label, text }) => ({ label, value: <AnimatedText variant="heading" label={label} text={text} /> }));
+  ];
 
   return (
     <Stack gap="x2">
@@ -26,18 +57,22 @@ export function Telemetry({ frame }: FrameProps): ReactElement {
         <View style={styles.tank}>
           <Animated.View style={[styles.fuel, fuelStyle]} />
         </View>
-        <Stack isFlexible>
-          <AnimatedText variant="captionStrong" label={messages.fuel} text={fuelText} align="right" />
-        </Stack>
+        <AnimatedText
+          variant="captionStrong"
+          label={messages.fuel}
+          text={fuelText}
+          align="right"
+          style={fuelTextStyle}
+        />
       </Row>
-      <StatRow stats={stats} />
+      <Readings readings={readings} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   tank: {
-    flex: 4,
+    flex: 1,
     height: 10,
     borderRadius: radii.pill,
     overflow: 'hidden',

@@ -1,4 +1,4 @@
-import { colors, Pill, spacing, Text } from '@orbitling/ui';
+import { colors, Pill, spacing, useLayout } from '@orbitling/ui';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -60,6 +60,8 @@ function GoalMoon({ chart }: { chart: PathChart }): ReactElement | null {
 
 /** The flight path in gold, the goal in green and the cargo at the highest point. */
 export function PathPicture({ result: { flight, mission, design } }: { result: FlightResult }): ReactElement {
+  // With large text the pill would cover the path. `HeightComparison` has the same figure.
+  const hasApogeePill = !useLayout().isLargeText;
   const chart = createPathChart(flight, mission.goal);
   const { highestPoint } = chart;
   const apogeeText = formatApogee(flight.apogee, usePreferences().unitSystem);
@@ -93,17 +95,15 @@ export function PathPicture({ result: { flight, mission, design } }: { result: F
       </Svg>
       {mission.goal.kind === 'apogee' && <GoalMoon chart={chart} />}
       <Illustration asset={CARGO_ASSETS[design.cargoId]} style={getSquareStyle(highestPoint, 1.6 * MARKER_RADIUS)} />
-      <Text variant="caption" color="reading" isFixedSize style={styles.caption}>
-        {messages.pathCaption}
-      </Text>
-      <View style={styles.apogee}>
-        <Pill icon={RulerIcon} iconColor="primary" size="small" text={apogeeText} />
-      </View>
+      {hasApogeePill && (
+        <View style={styles.apogee}>
+          <Pill icon={RulerIcon} iconColor="primary" size="small" text={apogeeText} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   apogee: { position: 'absolute', top: spacing.x2, right: spacing.x3 },
-  caption: { position: 'absolute', top: spacing.x2, left: spacing.x3, width: 84 },
 });

@@ -1,6 +1,7 @@
-import { Card, colors, Row, Stack, Text } from '@orbitling/ui';
+import { Card, colors, Text } from '@orbitling/ui';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactElement } from 'react';
+import { MediaRow } from '../../../../components/MediaRow';
 import { ScoreStars } from '../../../../components/ScoreStars';
 import { usePreferences } from '../../../settings/usePreferences';
 import { countStars } from '../../mission.rules';
@@ -14,23 +15,28 @@ const VERDICT_COLORS = { won: 'success', undershot: 'streak', overshot: 'streak'
 export function VerdictCard({ result }: { result: FlightResult }): ReactElement {
   const { mission, design, verdict } = result;
   const { unitSystem } = usePreferences();
+  const verdictIcon = (
+    <>
+      {verdict === 'won' && <ScoreStars starCount={countStars(mission, design.payloadKg)} size={22} />}
+      {(verdict === 'undershot' || verdict === 'overshot') && (
+        <XCircleIcon size={32} weight="fill" color={colors.foreground.streak} />
+      )}
+    </>
+  );
   return (
     <Card media={<PathPicture result={result} />}>
-      <Row gap="x2">
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="title" color={VERDICT_COLORS[verdict]}>
-            {messages.verdicts[verdict]}
-          </Text>
-          <Text variant="caption" color="muted">
-            {messages.goal(formatGoal(mission.goal, unitSystem))}
-          </Text>
-        </Stack>
-        {verdict === 'won' && <ScoreStars starCount={countStars(mission, design.payloadKg)} size={22} />}
-        {(verdict === 'undershot' || verdict === 'overshot') && (
-          <XCircleIcon size={32} weight="fill" color={colors.foreground.streak} />
-        )}
-      </Row>
+      <MediaRow leading={null} trailing={verdictIcon}>
+        <Text variant="title" color={VERDICT_COLORS[verdict]}>
+          {messages.verdicts[verdict]}
+        </Text>
+        <Text variant="caption" color="muted">
+          {messages.goal(formatGoal(mission.goal, unitSystem))}
+        </Text>
+      </MediaRow>
       <Text color="reading">{formatReason(result)}</Text>
+      <Text variant="caption" color="muted">
+        {messages.pathNote}
+      </Text>
     </Card>
   );
 }
