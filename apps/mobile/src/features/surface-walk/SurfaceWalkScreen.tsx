@@ -1,4 +1,4 @@
-import { IconButton, Pill, Row, Stack } from '@orbitling/ui';
+import { IconButton, Pill, Row, Stack, useLayout } from '@orbitling/ui';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useLayoutEffect, type ReactElement } from 'react';
@@ -14,6 +14,7 @@ import { LoadFailure } from './components/LoadFailure';
 import { LoadingWorld } from './components/LoadingWorld';
 import { LookArea } from './components/LookArea';
 import { ObjectSheet } from './components/ObjectSheet';
+import { SkyOverlay } from './components/SkyOverlay';
 import { WalkHint } from './components/WalkHint';
 import { WalkPad } from './components/WalkPad';
 import { WorldBadge } from './components/WorldBadge';
@@ -28,24 +29,29 @@ import { getWorld } from './worlds.constants';
 function Walk({ world, assets }: { world: World; assets: WorldAssets }): ReactElement {
   const walk = useSurfaceWalk(world, assets.terrain);
   const { walker, padInput, pressedKeys, target, sheet, jumpCount } = walk;
+  // With large text on a phone the compass needs a whole row, and a note above the pad would hide the terrain.
+  const hasSkyOverlay = useLayout().isStacked;
 
+  const badge = <WorldBadge world={world} />;
+  const compass = target ? (
+    <Compass walker={walker} target={target} onPress={walk.onGuidedStep} />
+  ) : (
+    <Pill icon={CheckCircleIcon} iconColor="success" text={messages.allFound} />
+  );
+  const note = jumpCount > 0 ? <JumpComparison key={jumpCount} world={world} /> : <WalkHint walker={walker} />;
   const actions = (
     <>
-      {target ? (
-        <Compass walker={walker} target={target} onPress={walk.onGuidedStep} />
-      ) : (
-        <Pill icon={CheckCircleIcon} iconColor="success" text={messages.allFound} />
-      )}
+      {hasSkyOverlay ? badge : compass}
       <IconButton icon={ListBulletsIcon} label={messages.guide} onPress={walk.onOpenGuide} />
     </>
   );
   const controls = (
     <>
-      {jumpCount > 0 ? <JumpComparison key={jumpCount} world={world} /> : <WalkHint walker={walker} />}
+      {!hasSkyOverlay && note}
       <Row align="flex-end" justify="space-between" style={styles.controls}>
         <WalkPad padInput={padInput} pressedKeys={pressedKeys} />
         <Stack align="flex-end" style={styles.controls}>
-          <WorldBadge world={world} />
+          {!hasSkyOverlay && badge}
           <JumpButton onJump={walk.onJump} />
         </Stack>
       </Row>
@@ -58,9 +64,17 @@ function Walk({ world, assets }: { world: World; assets: WorldAssets }): ReactEl
         actions={actions}
         controls={controls}
         renderScene={(size) => (
-          <LookArea size={size} walker={walker} pressedKeys={pressedKeys}>
-            <WorldScene {...size} world={world} walker={walker} assets={assets} target={target} />
-          </LookArea>
+          <>
+            <LookArea size={size} walker={walker} pressedKeys={pressedKeys}>
+              <WorldScene {...size} world={world} walker={walker} assets={assets} target={target} />
+            </LookArea>
+            {hasSkyOverlay && (
+              <SkyOverlay>
+                {compass}
+                {note}
+              </SkyOverlay>
+            )}
+          </>
         )}
       />
       {walk.isRunning && <KeyboardControls pressedKeys={pressedKeys} onJump={walk.onJump} />}

@@ -10,14 +10,16 @@ import { surfaceWalkMessages as messages } from '../surface-walk.messages';
 import type { SurfaceObject, Walker } from '../surface-walk.types';
 
 const DIAL_SIZE = 40;
-const WIDTHS = { regular: 176, largeText: 224 };
+const LABEL_PADDING = { paddingLeft: DIAL_SIZE + spacing.x3, paddingRight: spacing.x2 };
+/** The width of the longest object name at the default font scale, in points. */
+const NAME_WIDTH = 110;
 
 type CompassProps = { walker: SharedValue<Walker>; target: SurfaceObject; onPress: () => void };
 
 /** The labels lie over the button, because `AnimatedText` is a text field and must not be nested in a control. */
 export function Compass({ walker, target, onPress }: CompassProps): ReactElement {
   const { unitSystem } = usePreferences();
-  const width = WIDTHS[useLayout().isLargeText ? 'largeText' : 'regular'];
+  const width = LABEL_PADDING.paddingLeft + NAME_WIDTH * useLayout().fontScale + LABEL_PADDING.paddingRight;
   const distance = useDerivedValue(() => formatLength(Math.round(getGroundDistance(walker.get(), target)), unitSystem));
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${(getBearing(walker.get(), target) - walker.get().heading).toFixed(3)}rad` }],
@@ -44,9 +46,7 @@ export function Compass({ walker, target, onPress }: CompassProps): ReactElement
         </Animated.View>
       </PressableSurface>
       <View aria-hidden style={styles.labels}>
-        <Text variant="captionStrong" numberOfLines={1}>
-          {target.name}
-        </Text>
+        <Text variant="captionStrong">{target.name}</Text>
         <AnimatedText text={distance} label={messages.distance} variant="captionStrong" color="primary" />
       </View>
     </View>
@@ -57,8 +57,7 @@ const styles = StyleSheet.create({
   compass: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   button: { alignItems: 'flex-start', justifyContent: 'center', paddingLeft: spacing.x1, borderRadius: radii.pill },
   labels: {
-    paddingLeft: DIAL_SIZE + spacing.x3,
-    paddingRight: spacing.x2,
+    ...LABEL_PADDING,
     paddingVertical: spacing.x1,
     pointerEvents: 'none',
   },

@@ -1,4 +1,4 @@
-import { colors, radii, Text } from '@orbitling/ui';
+import { colors, radii, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,10 +7,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Illustration } from '../../../components/Illustration';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
 
-const BUTTON_SIZE = 88;
+/** Points. The label grows with the font scale, and the margin around it does not. */
+const LABEL_WIDTH = 44;
+const LABEL_MARGIN = 22;
 
 /** A gesture, because a `Pressable` receives no touch while another finger drives the pad. */
 export function JumpButton({ onJump }: { onJump: () => void }): ReactElement {
+  const diameter = LABEL_WIDTH * useLayout().fontScale + 2 * LABEL_MARGIN;
   const isPressed = useSharedValue(false);
   const tap = Gesture.Tap()
     .onBegin(() => {
@@ -29,7 +32,7 @@ export function JumpButton({ onJump }: { onJump: () => void }): ReactElement {
         role="button"
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={onJump}
-        style={[styles.button, pressStyle]}
+        style={[styles.button, { width: diameter, height: diameter }, pressStyle]}
       >
         <Illustration asset="surface-objects/jumper" size={36} />
         <Text variant="heading" color="onPrimary">
@@ -42,8 +45,6 @@ export function JumpButton({ onJump }: { onJump: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: BUTTON_SIZE,
-    minHeight: BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

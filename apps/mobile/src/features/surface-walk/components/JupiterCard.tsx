@@ -1,6 +1,7 @@
-import { Card, Row, Stack, Text } from '@orbitling/ui';
+import { Card, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Illustration } from '../../../components/Illustration';
+import { MediaRow } from '../../../components/MediaRow';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';
@@ -9,15 +10,14 @@ export function JupiterCard(): ReactElement {
   const readAloud = useReadAloud([messages.jupiterTitle, messages.jupiterExplanation], { isRequestOnly: true });
   return (
     <Card>
-      <Row>
-        <Illustration asset="objects/jupiter" size={64} />
-        <Stack isFlexible>
-          <Text variant="heading" role="heading">
-            {messages.jupiterTitle}
-          </Text>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <MediaRow
+        leading={<Illustration asset="objects/jupiter" size={64} />}
+        trailing={<ReadAloudButton readAloud={readAloud} />}
+      >
+        <Text variant="heading" role="heading">
+          {messages.jupiterTitle}
+        </Text>
+      </MediaRow>
       <Text color="reading">{messages.jupiterExplanation}</Text>
     </Card>
   );
