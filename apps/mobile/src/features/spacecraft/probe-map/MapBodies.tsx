@@ -24,13 +24,13 @@ export function Heliosphere({ layout, font }: LayoutProps & { font: SkFont | nul
   const center = useDerivedValue(() => ({ x: layout.get().sun.x, y: layout.get().sun.y }));
   const radius = useDerivedValue(() => layout.get().heliosphere.radius);
   const opacity = useDerivedValue(() => (radius.get() < MAX_ORBIT_RADIUS ? 1 : 0));
-  const labelCenter = useDerivedValue(() => layout.get().heliosphere.label);
+  const labelBox = useDerivedValue(() => layout.get().heliosphere.label);
   return (
     <Group opacity={opacity}>
       <Circle c={center} r={radius}>
         <RadialGradient c={center} r={radius} colors={HELIOSPHERE_COLORS} positions={HELIOSPHERE_STOPS} />
       </Circle>
-      <MapLabel text={messages.heliosphere} center={labelCenter} font={font} />
+      <MapLabel text={messages.heliosphere} box={labelBox} font={font} />
     </Group>
   );
 }
@@ -78,13 +78,13 @@ export function BodyMarker({ layout, body, index, font }: BodyProps & { font: Sk
     return [{ translateX: x }, { translateY: y }, { scale }];
   });
   const opacity = useDerivedValue(() => (layout.get().bodies[index]?.isVisible ? 1 : 0));
-  const labelCenter = useDerivedValue(() => layout.get().bodies[index]?.label ?? null);
+  const labelBox = useDerivedValue(() => layout.get().bodies[index]?.label ?? null);
   return (
     <>
       <Group transform={transform} opacity={opacity}>
         <Sprite asset={`objects/${id}`} width={size} />
       </Group>
-      <MapLabel text={name} center={labelCenter} font={font} />
+      <MapLabel text={name} box={labelBox} font={font} />
     </>
   );
 }

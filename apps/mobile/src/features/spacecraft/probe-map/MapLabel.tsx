@@ -1,25 +1,28 @@
 import type { SkFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import type { Box } from '../../../components/scene/box.rules';
 import { CanvasLabel } from '../../../components/scene/CanvasLabel';
 import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
-import { ORIGIN, type Point } from '../../../platform/point.rules';
+import { ORIGIN } from '../../../platform/point.rules';
 
 type MapLabelProps = {
   text: string;
   /** `null` hides the label. */
-  center: DerivedValue<Point | null>;
+  box: DerivedValue<Box | null>;
   font: SkFont | null;
   isSelected?: boolean;
 };
 
-export function MapLabel({ center, ...labelProps }: MapLabelProps): ReactElement {
-  const point = useDerivedValue(() => center.get() ?? ORIGIN);
-  const opacity = useDerivedValue((): number => (center.get() ? 1 : 0));
+export function MapLabel({ box, ...labelProps }: MapLabelProps): ReactElement {
+  const topCenter = useDerivedValue(() => {
+    const labelBox = box.get();
+    return labelBox ? { x: labelBox.x, y: labelBox.y - labelBox.height / 2 } : ORIGIN;
+  });
+  const opacity = useDerivedValue((): number => (box.get() ? 1 : 0));
   return (
-    <TranslatedGroup point={point} opacity={opacity}>
-      <CanvasLabel {...labelProps} top={-LABEL_HEIGHT / 2} />
+    <TranslatedGroup point={topCenter} opacity={opacity}>
+      <CanvasLabel {...labelProps} top={0} />
     </TranslatedGroup>
   );
 }

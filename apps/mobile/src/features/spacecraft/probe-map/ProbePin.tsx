@@ -32,7 +32,7 @@ export function ProbePin({ layout, index, probe, font }: ProbePinProps): ReactEl
   const pin = useDerivedValue(() => layout.get().pins[index]);
   const anchor = useDerivedValue(() => pin.get()?.anchor ?? ORIGIN);
   const center = useDerivedValue((): Point => pin.get() ?? ORIGIN);
-  const labelCenter = useDerivedValue(() => pin.get()?.label ?? null);
+  const labelBox = useDerivedValue(() => pin.get()?.label ?? null);
   const dotOpacity = useDerivedValue(() => (pin.get()?.hasDot ? 1 : 0));
   const badgeOpacity = useDerivedValue(() => (pin.get()?.isVisible ? 1 : 0));
   return (
@@ -40,7 +40,7 @@ export function ProbePin({ layout, index, probe, font }: ProbePinProps): ReactEl
       <Circle c={anchor} r={PIN_DOT_SIZE / 2} color={colors.foreground.cyan} opacity={dotOpacity} />
       <Group opacity={badgeOpacity}>
         <PinBadge imageAsset={probe.imageAsset} anchor={anchor} center={center} color={colors.foreground.cyan} />
-        <MapLabel text={probe.shortName} center={labelCenter} font={font} />
+        <MapLabel text={probe.shortName} box={labelBox} font={font} />
       </Group>
     </>
   );

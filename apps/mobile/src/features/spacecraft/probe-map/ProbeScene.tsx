@@ -1,4 +1,4 @@
-import { useFeedback, useLayout, type Size } from '@orbitling/ui';
+import { useFeedback, type Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -10,8 +10,10 @@ import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { StarBackdrop } from '../../../components/scene/StarBackdrop';
 import { StatusBarScrim } from '../../../components/scene/StatusBarScrim';
 import { clampValue } from '../../../platform/interpolation.rules';
+import { usePreferences } from '../../settings/usePreferences';
 import { PROBES } from '../probes.repository';
 import { MAX_ZOOM, MIN_ZOOM } from './camera.rules';
+import { findNearbyStop } from './journey.rules';
 import { JourneyPin } from './JourneyPin';
 import { JourneyTrail } from './JourneyTrail';
 import { layOutMap } from './map-layout.rules';
@@ -26,19 +28,23 @@ import type { ProbeMap } from './useProbeMap';
 
 export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactElement {
   const { now, model, journey, frame, replay, zoom, camera, onSelectProbe } = map;
+  const { position, settledIndex } = replay;
   const viewport = useMapViewport(size);
-  // With large text the scale bar would cover a part of a journey.
-  const hasScaleBar = !useLayout().isLargeText || !journey;
-  const font = useLabelFont();
+  const font = useLabelFont(viewport.labelScale);
+  const { unitSystem } = usePreferences();
   const playFeedback = useFeedback();
   const probePins = useMemo(() => getProbePins(PROBES, now), [now]);
   const pins = probePins.map(({ pin }) => pin);
   const nowMs = now.getTime();
 
   const layout = useDerivedValue(() => {
-    const journeyPoint = frame.get();
-    const content = journeyPoint ? { timeMs: journeyPoint.timeMs, pins: [], journeyPoint } : { timeMs: nowMs, pins };
-    return layOutMap(model, { camera: camera.get(), viewport, ...content });
+    const view = { camera: camera.get(), viewport };
+    const journeyFrame = frame.get();
+    if (!journey || !journeyFrame) return layOutMap(model, { ...view, timeMs: nowMs, pins });
+    const { x, y, timeMs } = journeyFrame;
+    const name = findNearbyStop(journey, position.get())?.title ?? '';
+    const journeyPin = { x, y, name, isMoving: position.get() !== settledIndex };
+    return layOutMap(model, { ...view, timeMs, pins: [], journeyPin });
   });
 
   function selectPin(index: number): void {
@@ -63,6 +69,7 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
         {model.bodies.map((body, index) => (
           <BodyOrbit key={body.id} layout={layout} body={body} index={index} />
         ))}
+        <ScaleBar layout={layout} box={viewport.scaleBar} font={font} unitSystem={unitSystem} />
         <Sun layout={layout} />
         {journey ? (
           <JourneyTrail journey={journey} layout={layout} frame={frame} />
@@ -73,14 +80,7 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
           <BodyMarker key={body.id} layout={layout} body={body} index={index} font={font} />
         ))}
         {journey ? (
-          <JourneyPin
-            journey={journey}
-            layout={layout}
-            position={replay.position}
-            frame={frame}
-            bounds={viewport.bounds}
-            font={font}
-          />
+          <JourneyPin journey={journey} layout={layout} font={font} />
         ) : (
           probePins.map(({ probe }, index) => (
             <ProbePin key={probe.id} layout={layout} index={index} probe={probe} font={font} />
@@ -88,7 +88,6 @@ export function ProbeScene({ size, map }: { size: Size; map: ProbeMap }): ReactE
         )}
         <StatusBarScrim width={size.width} />
       </SceneCanvas>
-      {hasScaleBar && <ScaleBar layout={layout} box={viewport.scaleBar} />}
     </GestureArea>
   );
 }

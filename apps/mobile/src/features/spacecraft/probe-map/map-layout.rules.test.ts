@@ -1,6 +1,7 @@
 import { areBoxesOverlapping } from '../../../components/scene/box.rules';
 import { PROBES } from '../probes.repository';
 import { getNextZoom, getOverviewCamera, INITIAL_ZOOM, MAX_ZOOM, MIN_ZOOM } from './camera.rules';
+import { createJourney, getJourneyFrame } from './journey.rules';
 import { layOutMap } from './map-layout.rules';
 import { createMapModel } from './map-model.rules';
 import { getBodyPoint } from './map-projection.rules';
@@ -13,6 +14,7 @@ const VIEWPORT = {
   bounds: { x: 0, y: 0, width: 380, height: 340 },
   radius: 160,
   scaleBar: { x: -120, y: -145, width: 108, height: 32 },
+  labelScale: 1,
 };
 const INNER_PLANETS_ZOOM = -5.6;
 
@@ -51,6 +53,23 @@ test.each(['2027-01-08', '2027-07-01', '2028-03-01'])('on %s no badge covers the
   );
 
   expect(badges.length).toBeGreaterThan(1);
+  expect(coveredBodies).toEqual([]);
+});
+
+test("the selected probe's badge covers no planet at a stop of its journey", () => {
+  const journey = createJourney(
+    PROBES.find(({ id }) => id === 'voyager-2'),
+    NOW,
+  );
+
+  const coveredBodies = journey.stops.flatMap(({ index, title }) => {
+    const { x, y, camera, timeMs } = getJourneyFrame(journey, index, MODEL.ephemeris);
+    const journeyPin = { x, y, name: title, isMoving: false };
+    const layout = layOutMap(MODEL, { camera, viewport: VIEWPORT, timeMs, pins: [], journeyPin });
+    const badge = getSquareBox(layout.journeyPin, 2 * BADGE_RADIUS);
+    return layout.bodies.filter((body) => body.isVisible && areBoxesOverlapping(badge, body));
+  });
+
   expect(coveredBodies).toEqual([]);
 });
 

@@ -5,17 +5,17 @@ import { clampValue } from '../../../platform/interpolation.rules';
 import { getPolarPoint, type Point } from '../../../platform/point.rules';
 import { getBodyPoint, MAP_UNITS_PER_AU } from './map-projection.rules';
 import {
-  BADGE_LABEL_DISTANCE,
   getSquareBox,
   isBoxFree,
-  PIN_LENGTH,
   placeBadge,
+  placeFixedBadge,
   placeLabel,
+  placeNearestBadge,
   type BadgePlacement,
   type PlacementArea,
 } from './placement.rules';
 import { probeMapMessages } from './probe-map.messages';
-import type { MapBody, MapCamera, MapModel, MapPin, MapViewport } from './probe-map.types';
+import type { JourneyMapPin, MapBody, MapCamera, MapModel, MapPin, MapViewport } from './probe-map.types';
 
 /** Both Voyagers crossed the heliopause near 120 au. */
 const HELIOSPHERE_RADIUS = 120 * MAP_UNITS_PER_AU;
@@ -32,16 +32,13 @@ const MIN_BODY_ORBIT_RADIUS = 24;
 const MIN_LABEL_ORBIT_RADIUS = 48;
 const SUN_SIZE = 38;
 export const PIN_DOT_SIZE = 7;
-/** Holds the selected probe's badge and a stop's title on either side of it. */
-const JOURNEY_PIN_SIZE = 2 * BADGE_LABEL_DISTANCE + LABEL_HEIGHT;
 
 type MapView = {
   camera: MapCamera;
   viewport: MapViewport;
   timeMs: number;
   pins: readonly MapPin[];
-  /** The selected probe's point on the map. */
-  journeyPoint?: Point;
+  journeyPin?: JourneyMapPin;
 };
 
 /** `focus` is the body that it orbits. */
@@ -50,14 +47,17 @@ type BodyPicture = Box & { name: string; scale: number; isVisible: boolean; focu
 /** The point is the center of the badge, and `anchor` is the probe's position. */
 type PinLayout = BadgePlacement & { anchor: Point; hasDot: boolean; isVisible: boolean };
 
+type JourneyPinLayout = BadgePlacement & { anchor: Point; name: string };
+
 export type MapLayout = {
   /** Points per map unit. */
   scale: number;
   sun: Point & { size: number };
-  heliosphere: { radius: number; label: Point | null };
+  heliosphere: { radius: number; label: Box | null };
   /** In the order of the model's bodies. */
-  bodies: (BodyPicture & { label: Point | null })[];
+  bodies: (BodyPicture & { label: Box | null })[];
   pins: PinLayout[];
+  journeyPin: JourneyPinLayout | null;
 };
 
 export function toScenePoint(mapPoint: Point, origin: Point, scale: number): Point {
@@ -101,19 +101,29 @@ function layOutPins(area: PlacementArea, view: MapView, sun: Point, scale: numbe
   });
 }
 
-function placeBodyLabel(area: PlacementArea, { name, x, y, height, orbitRadius }: BodyPicture): Point | null {
+/** The badge keeps to one side while the probe moves, so that a replay is steady. At rest it avoids the pictures. */
+function layOutJourneyPin(area: PlacementArea, pin: JourneyMapPin, sun: Point, scale: number): JourneyPinLayout {
+  'worklet';
+  const { name, isMoving } = pin;
+  const anchor = toScenePoint(pin, sun, scale);
+  area.occupiedBoxes.push(getSquareBox(anchor, PIN_DOT_SIZE));
+  const freeBadge = isMoving ? null : placeNearestBadge(area, name, anchor);
+  return { ...(freeBadge ?? placeFixedBadge(area, name, anchor)), anchor, name };
+}
+
+function placeBodyLabel(area: PlacementArea, { name, x, y, height, orbitRadius }: BodyPicture): Box | null {
   'worklet';
   if (orbitRadius < MIN_LABEL_ORBIT_RADIUS) return null;
-  const distance = Math.ceil((height + LABEL_HEIGHT) / 2) + 1;
+  const distance = Math.ceil((height + LABEL_HEIGHT * area.labelScale) / 2) + 1;
   const centers = [distance, -distance].map((offset) => ({ x, y: y + offset }));
   return placeLabel(area, name, centers);
 }
 
-/** Pictures are fixed. The free space goes to the first body's label, then to badges, then to the other labels. */
+/** Pictures are fixed. Free space goes to the selected probe, the first body's label, badges, then other labels. */
 export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLayout {
   'worklet';
-  const { camera, viewport, timeMs, journeyPoint } = view;
-  const { bounds } = viewport;
+  const { camera, viewport, timeMs } = view;
+  const { bounds, labelScale } = viewport;
   const scale = viewport.radius / camera.radius;
   const sun = { x: bounds.x - camera.x * scale, y: bounds.y - camera.y * scale };
   const sunSize = SUN_SIZE * getPictureScale(MAP_UNITS_PER_AU * scale);
@@ -125,11 +135,8 @@ export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLa
 
   const visiblePictures = pictures.filter(({ isVisible }) => isVisible);
   const sunGlow = getSquareBox(sun, sunSize * SUN_GLOW_RATIO);
-  const area = { bounds, occupiedBoxes: [viewport.scaleBar, sunGlow, ...visiblePictures] };
-  if (journeyPoint) {
-    const { x, y } = toScenePoint(journeyPoint, sun, scale);
-    area.occupiedBoxes.push(getSquareBox({ x: x + PIN_LENGTH, y }, JOURNEY_PIN_SIZE));
-  }
+  const area = { bounds, labelScale, occupiedBoxes: [viewport.scaleBar, sunGlow, ...visiblePictures] };
+  const journeyPin = view.journeyPin ? layOutJourneyPin(area, view.journeyPin, sun, scale) : null;
   const firstLabel = pictures[0] ? placeBodyLabel(area, pictures[0]) : null;
   const pins = layOutPins(area, view, sun, scale);
   const labeledBodies = pictures.map((picture, index) => ({
@@ -140,5 +147,5 @@ export function layOutMap({ ephemeris, bodies }: MapModel, view: MapView): MapLa
   const edgePoints = HELIOSPHERE_LABEL_DIRECTIONS.map((direction) => getPolarPoint(sun, radius, direction));
   const heliosphere = { radius, label: placeLabel(area, HELIOSPHERE_NAME, edgePoints) };
 
-  return { scale, sun: { ...sun, size: sunSize }, heliosphere, bodies: labeledBodies, pins };
+  return { scale, sun: { ...sun, size: sunSize }, heliosphere, bodies: labeledBodies, pins, journeyPin };
 }

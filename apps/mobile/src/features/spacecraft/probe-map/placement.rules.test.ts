@@ -1,10 +1,10 @@
-import { getStopLabelCenter, placeBadge, placeLabel } from './placement.rules';
+import { placeBadge, placeFixedBadge, placeLabel } from './placement.rules';
 
 const BOUNDS = { x: 0, y: 0, width: 400, height: 400 };
 const SUN = { x: 0, y: 0 };
 
 function createArea(occupiedBoxes = []) {
-  return { bounds: BOUNDS, occupiedBoxes };
+  return { bounds: BOUNDS, occupiedBoxes, labelScale: 1 };
 }
 
 test('a badge prefers the side away from the Sun', () => {
@@ -24,13 +24,20 @@ test('a label skips the position of an earlier label', () => {
   const centers = [30, -30].map((y) => ({ x: 0, y }));
   placeLabel(area, 'Earth', centers);
 
-  expect(placeLabel(area, 'Moon', centers)).toEqual(centers[1]);
+  expect(placeLabel(area, 'Moon', centers)).toMatchObject(centers[1]);
 });
 
 test('a label that the bounds would clip is not placed', () => {
   expect(placeLabel(createArea(), 'Mars', [{ x: -190, y: 0 }])).toBeNull();
 });
 
+test('an enlarged label needs more room', () => {
+  const centers = [{ x: -170, y: 0 }];
+
+  expect(placeLabel(createArea(), 'Mars', centers)).toMatchObject(centers[0]);
+  expect(placeLabel({ ...createArea(), labelScale: 2 }, 'Mars', centers)).toBeNull();
+});
+
 test("a stop's title moves below a badge at the top of the bounds", () => {
-  expect(getStopLabelCenter(BOUNDS, 'Today', { x: 0, y: -180 }).y).toBeGreaterThan(-180);
+  expect(placeFixedBadge(createArea(), 'Today', { x: 0, y: -180 }).label.y).toBeGreaterThan(-180);
 });

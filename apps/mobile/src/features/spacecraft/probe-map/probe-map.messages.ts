@@ -11,7 +11,6 @@ export const probeMapMessages = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   mapWidth: (distance: string): string => `${distance} across`,
-  scaleBar: 'Map scale',
   listDistance: (distance: string): string => `${distance} from Earth`,
   listPathEnd: (date: string): string => `Known path ends ${date}`,
   visited: 'Visited',

@@ -14,10 +14,15 @@ export type MapViewport = {
   /** Of the disc at the center of `bounds` that the camera's circle fills. */
   radius: number;
   scaleBar: Box;
+  /** The factor on the size of every label. */
+  labelScale: number;
 };
 
 /** A probe's point on the map, and the text of its label. */
 export type MapPin = Point & { name: string };
+
+/** The selected probe. `name` is the title of the nearby stop, and is empty between stops. */
+export type JourneyMapPin = MapPin & { isMoving: boolean };
 
 export type MapBody = {
   id: Exclude<BodyId, 'sun'>;

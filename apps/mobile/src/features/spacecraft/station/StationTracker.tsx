@@ -1,4 +1,4 @@
-import { Chip, Row } from '@orbitling/ui';
+import { Chip, Row, useLayout } from '@orbitling/ui';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,10 +17,11 @@ import { useStation } from './useStation';
 
 export function StationTracker({ actions }: { actions: ReactNode }): ReactElement {
   const { feed, camera, onFindStation } = useStation();
+  const { isLargeText } = useLayout();
   const isLive = feed.status === 'live';
   const controls = feed.payload && (
-    <Row justify="space-between" style={styles.controls}>
-      <Chip icon={MapPinIcon} label={messages.findStation} onPress={onFindStation} />
+    <Row gap="x2" justify="space-between" style={styles.controls}>
+      <Chip icon={isLargeText ? undefined : MapPinIcon} label={messages.findStation} onPress={onFindStation} />
       <FeedRefreshButton feed={feed} />
     </Row>
   );
