@@ -24,7 +24,7 @@ captureScreen('space-weather-preview', { route: 'SpaceWeather', date: '2027-01-0
 });
 
 captureScreen('space-weather-south-chart', { route: 'SpaceWeather', kp: 'storm' }, async (page) => {
-  await page.getByText('Strong storm').waitFor();
+  await page.getByRole('img', { name: /on a scale from 0 to 9/ }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'space-weather-storm');
   await chooseCity(page, 'Hobart');
   await page.getByRole('img', { name: /highest Kp/ }).scrollIntoViewIfNeeded();

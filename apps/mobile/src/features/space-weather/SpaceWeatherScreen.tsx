@@ -22,7 +22,7 @@ const HEMISPHERE_OPTIONS = [
 ] as const;
 
 export function SpaceWeatherScreen(): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
   const { feed, camera, hemisphere, isPreviewingStorm, ovalKp, onChangeHemisphere, onToggleStormPreview } =
     useSpaceWeather();
 
@@ -40,9 +40,9 @@ export function SpaceWeatherScreen(): ReactElement {
         />
       }
       controls={
-        <Row justify="space-between" style={styles.controls}>
+        <Row gap="x2" justify="space-between" style={styles.controls}>
           <Chip
-            icon={LightningIcon}
+            icon={isLargeText ? undefined : LightningIcon}
             label={messages.previewStorm}
             isSelected={isPreviewingStorm}
             onPress={onToggleStormPreview}

@@ -79,5 +79,6 @@ export const spaceWeatherMessages = {
   forecast: 'Forecast',
   stormLine: 'Storm',
   laterToday: 'Later today',
-  kpNote: "Kp tells how much Earth's magnetic shield is shaking, from 0 to 9. NOAA reports it every three hours.",
+  kpNote:
+    "Kp tells how much Earth's magnetic shield is shaking, from 0 to 9. NOAA reports it every three hours, and we calculate the aurora ring from it.",
 };

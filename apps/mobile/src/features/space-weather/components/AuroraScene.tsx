@@ -8,6 +8,7 @@ import { EarthScene } from '../../../components/scene/EarthScene';
 import { GlobeMarker } from '../../../components/scene/GlobeMarker';
 import { getSubsolarPoint } from '../../../components/scene/subsolar-point.rules';
 import type { GlobeCamera } from '../../../components/scene/useGlobeCamera';
+import { useLabelScale } from '../../../components/scene/useLabelScale';
 import { useSceneDisc } from '../../../components/scene/useSceneDisc';
 import { useSceneFrame } from '../../../components/scene/useSceneFrame';
 import { useNow } from '../../../platform/useNow';
@@ -28,7 +29,8 @@ type AuroraSceneProps = {
 
 export function AuroraScene({ size, camera, hemisphere, kp, isPreview }: AuroraSceneProps): ReactElement {
   const isReducedMotion = useIsReducedMotion();
-  const font = useLabelFont();
+  const labelScale = useLabelScale();
+  const font = useLabelFont(labelScale);
   const { centerX, centerY, radius } = useSceneDisc(size);
   const { cityName, latitude, longitude } = useObserverLocation();
   const cityPoint = useDerivedValue(() => ({ latitude, longitude }));
@@ -65,7 +67,7 @@ export function AuroraScene({ size, camera, hemisphere, kp, isPreview }: AuroraS
               <CanvasLabel
                 text={isPreview ? messages.previewNote : messages.ovalNote(kp)}
                 font={font}
-                top={-LABEL_HEIGHT}
+                top={-LABEL_HEIGHT * labelScale}
               />
             </Group>
           )}

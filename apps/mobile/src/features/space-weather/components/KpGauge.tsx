@@ -1,4 +1,4 @@
-import { colors, Text } from '@orbitling/ui';
+import { colors, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -9,10 +9,12 @@ import { getStormLevel } from '../kp.rules';
 import { MAX_KP, STORM_COLORS, WHOLE_KPS } from '../space-weather.constants';
 import { spaceWeatherMessages as messages } from '../space-weather.messages';
 
+/** Lengths are in points at the default font scale. The gauge grows with its text. */
 const WIDTH = 116;
 const HEIGHT = 96;
 const CENTER = { x: WIDTH / 2, y: WIDTH / 2 };
 const ARC_RADIUS = 47;
+const READOUT_TOP = 34;
 const DEGREES_PER_KP = 25;
 /** Half of a segment's length, in Kp. The rest is the gap between two segments. */
 const SEGMENT_REACH = 0.44;
@@ -28,10 +30,11 @@ function getSegmentPath(kp: number): string {
 }
 
 export function KpGauge({ kp }: { kp: number }): ReactElement {
+  const { fontScale } = useLayout();
   const { x, y } = getArcPoint(kp);
   return (
     <View accessible role="img" aria-label={messages.gauge(kp)}>
-      <Svg width={WIDTH} height={HEIGHT} fill="none">
+      <Svg width={WIDTH * fontScale} height={HEIGHT * fontScale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill="none">
         {WHOLE_KPS.map((wholeKp) => (
           <Path
             key={wholeKp}
@@ -42,11 +45,9 @@ export function KpGauge({ kp }: { kp: number }): ReactElement {
         ))}
         <Circle cx={x} cy={y} r={9} fill={colors.foreground.default} stroke={colors.background.card} strokeWidth={3} />
       </Svg>
-      <View style={styles.readout}>
-        <Text variant="display" isFixedSize>
-          {formatQuantity(kp)}
-        </Text>
-        <Text variant="caption" color="muted" isFixedSize>
+      <View style={[styles.readout, { top: READOUT_TOP * fontScale }]}>
+        <Text variant="display">{formatQuantity(kp)}</Text>
+        <Text variant="caption" color="muted">
           {messages.kp}
         </Text>
       </View>
@@ -55,5 +56,5 @@ export function KpGauge({ kp }: { kp: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: { position: 'absolute', top: 34, alignItems: 'center', width: WIDTH },
+  readout: { position: 'absolute', alignItems: 'center', width: '100%' },
 });

@@ -1,4 +1,4 @@
-import { Row, Stack, Text } from '@orbitling/ui';
+import { Row, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StoryRow } from '../../../components/scene/StoryRow';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
@@ -9,6 +9,17 @@ import { KpGauge } from './KpGauge';
 export function StormSummary({ kp, status }: { kp: number; status: ReactNode }): ReactElement {
   const { title, scale, text } = messages.levels[getStormLevel(kp)];
   const readAloud = useReadAloud([messages.title, title, text]);
+  const { isLargeText } = useLayout();
+  const heading = (
+    <Stack gap="x1" isFlexible={!isLargeText}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      <Text variant="caption" color="muted">
+        {scale}
+      </Text>
+    </Stack>
+  );
   return (
     <>
       <Row gap="x2" justify="space-between" isWrapping>
@@ -17,16 +28,10 @@ export function StormSummary({ kp, status }: { kp: number; status: ReactNode }):
         </Text>
         {status}
       </Row>
-      <Row gap="x4">
+      {isLargeText && heading}
+      <Row gap="x4" justify="center">
         <KpGauge kp={kp} />
-        <Stack gap="x1" align="flex-start" isFlexible>
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {scale}
-          </Text>
-        </Stack>
+        {!isLargeText && heading}
       </Row>
       <StoryRow readAloud={readAloud}>
         <Text color="reading">{text}</Text>
