@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, type ForegroundColor } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
-import { Row, Stack } from './Stack';
+import { MediaRow } from './MediaRow';
 import { Text } from './Text';
 
 type CalloutProps = { title?: string; text: string; icon?: Icon; color?: ForegroundColor };
@@ -17,15 +17,16 @@ export function Callout({
   color = 'information',
 }: CalloutProps): ReactElement {
   return (
-    <Row accessible style={styles.callout}>
-      <CalloutIcon size={26} weight="fill" color={colors.foreground[color]} />
-      <Stack gap="x0_5" isFlexible>
-        {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
-        <Text variant="caption" color="reading">
-          {text}
-        </Text>
-      </Stack>
-    </Row>
+    <MediaRow
+      accessible
+      leading={<CalloutIcon size={26} weight="fill" color={colors.foreground[color]} />}
+      style={styles.callout}
+    >
+      {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+      <Text variant="caption" color="reading">
+        {text}
+      </Text>
+    </MediaRow>
   );
 }
 

@@ -5,9 +5,8 @@ import { useLayout } from '../hooks/useLayout';
 import { colors } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
 import { Button, type ButtonProps } from './Button';
-import { EdgeFade } from './EdgeFade';
 import { Overlay } from './Overlay';
-import { ScrollArea } from './ScrollArea';
+import { PanelScrollArea } from './PanelScrollArea';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -24,16 +23,10 @@ type DialogProps = {
 
 /** A question that closes only by a button. It is open while it is mounted; render it after `Screen`, as its sibling. */
 export function Dialog({ title, description, artwork, confirmAction, cancelAction }: DialogProps): ReactElement {
-  const { fontScale, isLargeText, isFooterPinned } = useLayout();
+  const { fontScale, isLargeText } = useLayout();
   useAnnouncement(title);
   // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
-  const buttons = (
-    <Stack gap="x2">
-      {confirmAction && <Button {...confirmAction} />}
-      <Button variant="secondary" {...cancelAction} />
-    </Stack>
-  );
 
   return (
     <Overlay position="center" onBackPress={cancelAction.onPress}>
@@ -43,7 +36,7 @@ export function Dialog({ title, description, artwork, confirmAction, cancelActio
         aria-label={title}
         style={[styles.dialog, { maxWidth: MAX_WIDTH * fontScale }]}
       >
-        <ScrollArea contentContainerStyle={styles.content}>
+        <PanelScrollArea persistentScrollbar contentContainerStyle={styles.content}>
           {artwork && !isLargeText && <View style={styles.artwork}>{artwork}</View>}
           <Text variant="title" role="heading" align="center">
             {title}
@@ -51,10 +44,11 @@ export function Dialog({ title, description, artwork, confirmAction, cancelActio
           <Text color="reading" align="center">
             {description}
           </Text>
-          {!isFooterPinned && buttons}
-        </ScrollArea>
-        <EdgeFade background="card" />
-        {isFooterPinned && <View style={styles.footer}>{buttons}</View>}
+        </PanelScrollArea>
+        <Stack gap="x2" style={styles.footer}>
+          {confirmAction && <Button {...confirmAction} />}
+          <Button variant="secondary" {...cancelAction} />
+        </Stack>
       </View>
     </Overlay>
   );

@@ -2,11 +2,10 @@ import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../hooks/useLayout';
 import { colors, type ForegroundColor } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
+import { MediaRow } from './MediaRow';
 import { PressableSurface } from './PressableSurface';
-import { Row, Stack } from './Stack';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 
@@ -15,7 +14,7 @@ type RowContentProps = {
   detail?: string;
   icon?: Icon;
   iconColor?: ForegroundColor;
-  /** A picture, in place of `icon`. With large text either stands above the title. */
+  /** A picture, in place of `icon`. */
   leading?: ReactNode;
   trailing?: ReactNode;
 };
@@ -28,11 +27,9 @@ function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactElement {
-  const { isCompact, isLargeText } = useLayout();
   const picture = RowIcon ? <RowIcon size={26} weight="fill" color={colors.foreground[iconColor]} /> : leading;
-  const isStacked = isLargeText && isCompact && Boolean(picture);
-  const texts = (
-    <Stack gap="x0_5" isFlexible={!isStacked}>
+  return (
+    <MediaRow leading={picture} trailing={trailing} style={styles.row}>
       <Text variant="bodyStrong" align="left">
         {title}
       </Text>
@@ -41,25 +38,7 @@ function RowContent({
           {detail}
         </Text>
       )}
-    </Stack>
-  );
-  if (isStacked) {
-    return (
-      <Stack gap="x1" style={styles.row}>
-        <Row justify="space-between">
-          {picture}
-          {trailing}
-        </Row>
-        {texts}
-      </Stack>
-    );
-  }
-  return (
-    <Row style={styles.row}>
-      {picture}
-      {texts}
-      {trailing}
-    </Row>
+    </MediaRow>
   );
 }
 

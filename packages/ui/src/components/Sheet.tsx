@@ -11,10 +11,9 @@ import { useLayout } from '../hooks/useLayout';
 import { useIsReducedMotion } from '../hooks/useUiPreferences';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import { EdgeFade } from './EdgeFade';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { ScrollArea } from './ScrollArea';
+import { PanelScrollArea } from './PanelScrollArea';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -72,12 +71,11 @@ export function Sheet({ title, closeLabel, onClose, headerAction, footer, childr
             </Row>
           </View>
         </GestureDetector>
-        <ScrollArea contentContainerStyle={styles.content}>
+        <PanelScrollArea contentContainerStyle={styles.content}>
           {isLargeText && heading}
           {children}
           {!isFooterPinned && footer}
-        </ScrollArea>
-        <EdgeFade background="card" />
+        </PanelScrollArea>
         {isFooterPinned && footer && <Stack style={styles.footer}>{footer}</Stack>}
       </Animated.View>
     </Overlay>
