@@ -2,14 +2,17 @@ import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { findAccessibilityProblems } from './accessibility';
 import { getDeviceOptions, openApp, test, type Launch } from './app';
+import { trackRequests, waitForRequests } from './pending-requests';
 import { findTextLayoutProblems } from './text-layout';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../screenshots');
-const SETTLE_MS = 400;
+const SETTLE_MS = 250;
 
 /** Writes `screenshots/<size>/<name>.png`. It also checks accessibility and the layout of text. */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const sizeName = test.info().project.name;
+  await page.waitForTimeout(SETTLE_MS);
+  await waitForRequests(page);
   await page.waitForTimeout(SETTLE_MS);
   await page.waitForFunction(() =>
     [...document.images].every(
@@ -39,6 +42,7 @@ export function captureScreen(
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: getDeviceOptions().safeAreaInsets });
     await page.emulateMedia({ reducedMotion: hasMotion ? 'no-preference' : 'reduce' });
+    trackRequests(page);
     await openApp(page, launch);
     await prepare?.(page);
     await saveScreenshot(page, name);
