@@ -31,10 +31,9 @@ export function createFakeQrScanner({ options }: FakeContext): FakeQrScanner {
         variant: 'caption',
         color: 'muted',
         align: 'center',
-        isFixedSize: true,
         style: { margin: 'auto', padding: 2 * spacing.x8 },
       },
-      'The preview has no camera. Press F2 to show it a QR code.',
+      'Press F2 to show a code',
     );
   }
 

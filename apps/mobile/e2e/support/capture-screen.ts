@@ -15,14 +15,11 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await waitForRequests(page);
   await page.waitForTimeout(SETTLE_MS);
   await page.waitForFunction(() =>
-    [...document.images].every(
-      (image) =>
-        image.complete ||
-        !image.checkVisibility() ||
-        image.getBoundingClientRect().bottom < 0 ||
-        image.getBoundingClientRect().top > innerHeight ||
-        image.getBoundingClientRect().left > innerWidth,
-    ),
+    [...document.images].every((image) => {
+      const { left, top, right, bottom } = image.getBoundingClientRect();
+      const isInViewport = right >= 0 && bottom >= 0 && left <= innerWidth && top <= innerHeight;
+      return image.complete || !isInViewport || !image.checkVisibility();
+    }),
   );
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, sizeName, `${name}.png`) });
   const problems = [...(await findAccessibilityProblems(page)), ...(await findTextLayoutProblems(page))];

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: spacing.x1_5,
     paddingHorizontal: spacing.x3,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     backgroundColor: colors.background.raised,
   },
   medium: { paddingVertical: spacing.x2 },
