@@ -1,11 +1,15 @@
-import { pressButton } from '../support/app';
+import { getButton, pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
 import { turnToLastPage } from '../support/learning-steps';
 
 captureScreen('learn-course', { scenario: 'week', route: 'Tabs', params: { screen: 'Learn' } }, async (page) => {
   await saveScreenshot(page, 'learn');
+  await getButton(page, 'Rocky Worlds').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'learn-course-list');
   await pressButton(page, 'The Sun');
   await saveScreenshot(page, 'learn-course-passed');
+  await getButton(page, 'See your certificate').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'learn-course-exam');
   await pressButton(page, 'Back');
   await pressButton(page, 'Rocky Worlds');
 });
@@ -15,6 +19,8 @@ captureScreen('lesson-complete', { route: 'Lesson', params: { lessonId: 'planet-
   await pressButton(page, 'Read aloud');
   await page.waitForTimeout(2500);
   await saveScreenshot(page, 'lesson-read-aloud');
+  await page.getByText('Whoa!').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'lesson-aside');
   await page.getByRole('link').first().click();
   await saveScreenshot(page, 'lesson-glossary-term');
   await pressButton(page, 'Close');
@@ -25,6 +31,8 @@ captureScreen('lesson-complete', { route: 'Lesson', params: { lessonId: 'planet-
   await pressButton(page, 'Close');
   await pressButton(page, 'Mark read');
 });
+
+captureScreen('lesson-labels', { route: 'Lesson', params: { lessonId: 'todays-rockets' } });
 
 captureScreen(
   'lesson-no-voice',

@@ -5,12 +5,20 @@ import { StyleSheet, View } from 'react-native';
 const ANCHOR_WIDTH = 240;
 const ANCHOR_HEIGHT = 40;
 
+export function LabelPill({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.label}>
+      <Text variant="captionStrong">{text}</Text>
+    </View>
+  );
+}
+
 type PictureLabelProps = {
   text: string;
   /** The label's center, in the picture's drawing units. */
   x: number;
   y: number;
-  /** Points per drawing unit. The label grows with its picture and not with the text size, so that it covers nothing. */
+  /** Points per drawing unit. The label grows with its picture. */
   scale: number;
 };
 
@@ -22,11 +30,7 @@ export function PictureLabel({ text, x, y, scale }: PictureLabelProps): ReactEle
         { left: x * scale - ANCHOR_WIDTH / 2, top: y * scale - ANCHOR_HEIGHT / 2, transform: [{ scale }] },
       ]}
     >
-      <View style={styles.label}>
-        <Text variant="captionStrong" isFixedSize>
-          {text}
-        </Text>
-      </View>
+      <LabelPill text={text} />
     </View>
   );
 }
@@ -41,6 +45,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   label: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.x2,
     paddingVertical: 3,
     borderRadius: radii.pill,

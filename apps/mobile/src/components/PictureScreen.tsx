@@ -40,7 +40,7 @@ export function PictureScreen(props: PictureScreenProps): ReactElement {
 }
 
 function PhoneLayout({ renderPicture, header, footer, contentKey, children }: PictureScreenProps): ReactElement {
-  const { width, isShort, isLargeText } = useLayout();
+  const { width, isShort, isLargeText, isFooterPinned } = useLayout();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isOverlayOpen = useIsOverlayOpen();
@@ -50,6 +50,11 @@ function PhoneLayout({ renderPicture, header, footer, contentKey, children }: Pi
   const pictureSize = fitScene({ width: isCard ? width - 2 * spacing.screenEdge : width, height: Infinity });
   const topCrop = getTopCrop(pictureSize, isCard ? 0 : headerHeight);
   const frameStyle = isCard ? styles.pictureCard : styles.phonePicture;
+  const paddedFooter = (
+    <Stack gap="x2" style={[styles.phoneFooter, { paddingBottom }]}>
+      {footer}
+    </Stack>
+  );
   return (
     <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.phone}>
       {header && (
@@ -65,11 +70,10 @@ function PhoneLayout({ renderPicture, header, footer, contentKey, children }: Pi
           <View style={{ marginTop: -topCrop }}>{renderPicture(pictureSize)}</View>
         </View>
         <Stack style={[styles.phoneText, isShort && styles.shortText]}>{children}</Stack>
+        {!isFooterPinned && paddedFooter}
       </ScrollArea>
       <EdgeFade background="page" />
-      <Stack gap="x2" style={[styles.phoneFooter, { paddingBottom }]}>
-        {footer}
-      </Stack>
+      {isFooterPinned && paddedFooter}
     </View>
   );
 }
@@ -112,5 +116,6 @@ const styles = StyleSheet.create({
     gap: spacing.x4,
     width: '100%',
     maxWidth: sizes.column,
+    paddingBottom: spacing.x4,
   },
 });

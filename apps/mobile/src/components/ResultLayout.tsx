@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 /** Puts `heading` above the content, or beside it in landscape, where there is no height for both. */
 export function ResultLayout({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactElement {
-  const { isLandscape } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   return (
-    <Stack gap="x5" align="center" style={isLandscape && styles.landscape}>
+    <Stack gap="x5" align="center" style={[isWide && styles.centered, isLandscape && styles.landscape]}>
       <Stack isFlexible={isLandscape}>{heading}</Stack>
       <Stack style={styles.content}>{children}</Stack>
     </Stack>
@@ -14,6 +14,7 @@ export function ResultLayout({ heading, children }: { heading: ReactNode; childr
 }
 
 const styles = StyleSheet.create({
-  landscape: { flexGrow: 1, flexDirection: 'row' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  landscape: { flexDirection: 'row' },
   content: { width: '100%', maxWidth: sizes.column },
 });

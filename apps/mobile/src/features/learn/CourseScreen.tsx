@@ -1,5 +1,5 @@
 import { getRankTitle } from '@orbitling/content';
-import { Button, Card, ProgressRing, Row, Screen, SectionTitle, Stack, Text, useLayout } from '@orbitling/ui';
+import { Button, Card, MediaRow, ProgressRing, Screen, SectionTitle, Text, useLayout } from '@orbitling/ui';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
@@ -34,16 +34,15 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   );
   const overview = (
     <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isLandscape ? 1.1 : 2.1} />}>
-      <Row>
-        <Illustration asset={`patches/${course.id}`} size={56} />
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="captionStrong" color="primary">
-            {messages.courseNumber(course.order)}
-          </Text>
-          {!isCompact && summary}
-        </Stack>
-        <ProgressRing fraction={model.fraction} />
-      </Row>
+      <MediaRow
+        leading={<Illustration asset={`patches/${course.id}`} size={56} />}
+        trailing={<ProgressRing fraction={model.fraction} />}
+      >
+        <Text variant="captionStrong" color="primary">
+          {messages.courseNumber(course.order)}
+        </Text>
+        {!isCompact && summary}
+      </MediaRow>
       {isCompact && summary}
     </Card>
   );
@@ -75,17 +74,14 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
           />
         ))}
         <Card>
-          <Row>
-            <RankBadge rankIndex={course.rankAwarded} size={64} />
-            <Stack gap="x0_5" isFlexible>
-              <Text variant="heading">{messages.finalExam}</Text>
-              <Text variant="caption" color="muted">
-                {bestScore === undefined
-                  ? messages.examRules(getRankTitle(course.rankAwarded))
-                  : messages.examPassed(bestScore)}
-              </Text>
-            </Stack>
-          </Row>
+          <MediaRow leading={<RankBadge rankIndex={course.rankAwarded} size={64} />}>
+            <Text variant="heading">{messages.finalExam}</Text>
+            <Text variant="caption" color="muted">
+              {bestScore === undefined
+                ? messages.examRules(getRankTitle(course.rankAwarded))
+                : messages.examPassed(bestScore)}
+            </Text>
+          </MediaRow>
           {nextLesson && examButton}
           {bestScore !== undefined && (
             <Button

@@ -1,5 +1,14 @@
 import { getGlossary } from '@orbitling/content';
-import { ListGroup, ListRow, Screen, Stack, StateView, TextField, useScreenContentStyle } from '@orbitling/ui';
+import {
+  ListGroup,
+  ListRow,
+  Screen,
+  Stack,
+  StateView,
+  TextField,
+  useLayout,
+  useScreenContentStyle,
+} from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 import { RowThumbnail } from '../../components/LessonLink';
@@ -12,6 +21,7 @@ import { learnMessages as messages } from './learn.messages';
 export function GlossaryScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [openTerm, setOpenTerm] = useState<string | null>(null);
+  const { isHeaderPinned } = useLayout();
   const contentStyle = useScreenContentStyle();
 
   function onOpenTerm(term: string): void {
@@ -34,12 +44,13 @@ export function GlossaryScreen(): ReactElement {
 
   return (
     <>
-      <Screen isScrollable={false} header={header}>
+      <Screen isScrollable={false} header={isHeaderPinned && header}>
         <FlatList
           data={searchGlossary(getGlossary(), query)}
           keyExtractor={({ term }) => term}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={contentStyle}
+          ListHeaderComponent={isHeaderPinned ? null : header}
           ListEmptyComponent={
             <StateView
               artwork={<Mascot pose="puzzled" size={140} />}

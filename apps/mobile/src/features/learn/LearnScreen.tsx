@@ -12,7 +12,7 @@ import { useLearn } from './useLearn';
 
 export function LearnScreen(): ReactElement {
   const model = useLearn();
-  const { isWide, isLandscape } = useLayout();
+  const { isWide, isLandscape, isLargeText } = useLayout();
   return (
     <Screen
       width="page"
@@ -29,7 +29,7 @@ export function LearnScreen(): ReactElement {
     >
       <Columns isLandscapeOnly leading={<NextStepCard aspectRatio={isLandscape ? 1 : undefined} />}>
         <SectionTitle>{messages.courses}</SectionTitle>
-        <Grid columnCount={isWide && !isLandscape ? 2 : 1}>
+        <Grid columnCount={isWide && !isLandscape && !isLargeText ? 2 : 1}>
           {model.courses.map(({ course, progress }) => (
             <CourseRow
               key={course.id}

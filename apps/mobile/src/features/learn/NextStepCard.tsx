@@ -1,5 +1,5 @@
 import { getLessonSummary } from '@orbitling/content';
-import { Card, colors, radii, Row, sizes, Stack, Text } from '@orbitling/ui';
+import { Card, colors, radii, Row, sizes, spacing, Stack, Text, useLayout } from '@orbitling/ui';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,12 +26,24 @@ export function NextStepCard({
   method?: 'replace';
   aspectRatio?: number;
 }): ReactElement {
+  const { isLargeText } = useLayout();
   const progress = useProgress();
   const openStep = useOpenStep(method);
   const step = getNextStep(progress);
   const { eyebrow, title, asset } = describeStep(step, Object.keys(progress.readLessons).length === 0);
+  const playBadge = (
+    <View style={styles.play}>
+      <PlayIcon size={22} weight="fill" color={colors.foreground.onPrimary} />
+    </View>
+  );
+  const media = (
+    <View>
+      <Illustration asset={asset} aspectRatio={aspectRatio} />
+      {isLargeText && <View style={styles.corner}>{playBadge}</View>}
+    </View>
+  );
   return (
-    <Card media={<Illustration asset={asset} aspectRatio={aspectRatio} />} onPress={() => openStep(step)}>
+    <Card media={media} onPress={() => openStep(step)}>
       <Row>
         <Stack gap="x0_5" isFlexible>
           <Text variant="captionStrong" color="primary">
@@ -39,15 +51,14 @@ export function NextStepCard({
           </Text>
           <Text variant="title">{title}</Text>
         </Stack>
-        <View style={styles.play}>
-          <PlayIcon size={22} weight="fill" color={colors.foreground.onPrimary} />
-        </View>
+        {!isLargeText && playBadge}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  corner: { position: 'absolute', right: spacing.x3, bottom: spacing.x3 },
   play: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

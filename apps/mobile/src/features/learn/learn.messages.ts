@@ -32,6 +32,7 @@ export const learnMessages = {
   nextPage: 'Next',
   markRead: 'Mark read',
   illustration: 'Illustration',
+  labelLetters: 'ABCDEFGHIJKLMNOPQRSTUVWXYZ',
   asides: { whoa: 'Whoa!', try: 'Try it', think: 'Think about it' },
   goDeeper: 'Go deeper',
   goDeeperDetail: 'The figures and the reasons behind them',

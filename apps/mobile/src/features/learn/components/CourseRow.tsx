@@ -1,5 +1,5 @@
 import type { Course } from '@orbitling/content';
-import { colors, PressableSurface, ProgressRing, radii, spacing, Stack, Text } from '@orbitling/ui';
+import { colors, MediaRow, PressableSurface, ProgressRing, radii, spacing, Text } from '@orbitling/ui';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,32 +10,24 @@ import { learnMessages as messages } from '../learn.messages';
 type CourseRowProps = { course: Course; progress: CourseProgress; onPress: () => void };
 
 export function CourseRow({ course, progress, onPress }: CourseRowProps): ReactElement {
-  const status = messages.describeCourse(progress, course.lessonIds.length);
+  const indicator =
+    progress.fraction === 1 ? (
+      <SealCheckIcon size={46} weight="fill" color={colors.foreground.success} />
+    ) : (
+      <ProgressRing fraction={progress.fraction} />
+    );
   return (
     <PressableSurface onPress={onPress} style={styles.row}>
-      <Illustration asset={`patches/${course.id}`} size={64} />
-      <Stack gap="x0_5" isFlexible>
+      <MediaRow leading={<Illustration asset={`patches/${course.id}`} size={64} />} trailing={indicator}>
         <Text variant="heading">{course.title}</Text>
         <Text variant="caption" color="muted">
-          {status}
+          {messages.describeCourse(progress, course.lessonIds.length)}
         </Text>
-      </Stack>
-      {progress.fraction === 1 ? (
-        <SealCheckIcon size={46} weight="fill" color={colors.foreground.success} />
-      ) : (
-        <ProgressRing fraction={progress.fraction} />
-      )}
+      </MediaRow>
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.x3,
-    paddingVertical: spacing.x2,
-    paddingHorizontal: spacing.x3,
-    borderRadius: radii.card,
-  },
+  row: { paddingVertical: spacing.x2, paddingHorizontal: spacing.x3, borderRadius: radii.card },
 });

@@ -30,12 +30,13 @@ import { PageAside } from './PageAside';
 import { PagePicture } from './PagePicture';
 import { PageSwipe } from './PageSwipe';
 import { PageText } from './PageText';
+import { PictureLegend } from './PictureLegend';
 
 const TEXT_PART_INDEX = 1;
 
 export function LessonReader({ model }: { model: LessonModel }): ReactElement {
   const { lesson, page, pageIndex, isLastPage, onTurnPage } = model;
-  const { isShort } = useLayout();
+  const { isShort, isLargeText } = useLayout();
   const [openTerm, setOpenTerm] = useState<string | null>(null);
   const [isGoDeeperOpen, setIsGoDeeperOpen] = useState(false);
   const handsOn = useHandsOn(page.handsOnId);
@@ -95,6 +96,7 @@ export function LessonReader({ model }: { model: LessonModel }): ReactElement {
           }
         >
           {handsOn && <HandsOnControls model={handsOn} isPageSpeaking={readAloud.isSpeaking} />}
+          {!handsOn && isLargeText && page.labels && <PictureLegend labels={page.labels} />}
           <Entrance>
             <Stack gap={isShort ? 'x0_5' : 'x2'}>
               <Text variant={isShort ? 'heading' : 'title'} role="heading">

@@ -1,5 +1,5 @@
 import type { LessonSummary } from '@orbitling/content';
-import { colors, PressableSurface, radii, spacing, Stack, Text, useLayout } from '@orbitling/ui';
+import { colors, MediaRow, PressableSurface, radii, spacing, Text } from '@orbitling/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
@@ -10,32 +10,28 @@ import { learnMessages as messages } from '../learn.messages';
 type LessonRowProps = { lesson: LessonSummary; isRead: boolean; onPress: () => void };
 
 export function LessonRow({ lesson, isRead, onPress }: LessonRowProps): ReactElement {
-  const { isLargeText } = useLayout();
   const cover = <Illustration asset={lesson.coverAsset} size={80} fit="cover" style={styles.cover} />;
-  const status = messages.lessonStatus(lesson.order, isRead, lesson.pageCount);
+  const indicator = isRead ? (
+    <CheckCircleIcon size={28} weight="fill" color={colors.foreground.success} />
+  ) : (
+    <CaretRightIcon size={20} weight="bold" color={colors.foreground.muted} />
+  );
   return (
     <PressableSurface onPress={onPress} style={styles.row}>
-      {!isLargeText && cover}
-      <Stack gap="x0_5" isFlexible>
-        {isLargeText && cover}
+      <MediaRow leading={cover} trailing={indicator}>
         <Text variant="captionStrong" color={isRead ? 'success' : 'primary'}>
-          {status}
+          {messages.lessonStatus(lesson.order, isRead, lesson.pageCount)}
         </Text>
         <Text variant="heading">{lesson.title}</Text>
         <Text variant="caption" color="muted">
           {lesson.summary}
         </Text>
-      </Stack>
-      {isRead ? (
-        <CheckCircleIcon size={28} weight="fill" color={colors.foreground.success} />
-      ) : (
-        <CaretRightIcon size={20} weight="bold" color={colors.foreground.muted} />
-      )}
+      </MediaRow>
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.x3, padding: spacing.x3, borderRadius: radii.card },
+  row: { padding: spacing.x3, borderRadius: radii.card },
   cover: { borderRadius: radii.button },
 });

@@ -1,5 +1,5 @@
 import type { LessonPage } from '@orbitling/content';
-import { colors, radii, Row, spacing, Stack, Text } from '@orbitling/ui';
+import { colors, MediaRow, radii, spacing, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Mascot } from '../../../components/Mascot';
@@ -9,15 +9,12 @@ const POSES = { whoa: 'cheer', try: 'wave', think: 'think' } as const;
 
 export function PageAside({ kind, text }: NonNullable<LessonPage['aside']>): ReactElement {
   return (
-    <Row accessible style={styles.aside}>
-      <Mascot pose={POSES[kind]} size={72} />
-      <Stack gap="x0_5" isFlexible>
-        <Text variant="captionStrong" color="primary">
-          {messages.asides[kind]}
-        </Text>
-        <Text>{text}</Text>
-      </Stack>
-    </Row>
+    <MediaRow accessible style={styles.aside} leading={<Mascot pose={POSES[kind]} size={72} />}>
+      <Text variant="captionStrong" color="primary">
+        {messages.asides[kind]}
+      </Text>
+      <Text>{text}</Text>
+    </MediaRow>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { LessonPage } from '@orbitling/content';
 import { colors, fontFamilies, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { splitPageText } from '../page-text.rules';
 
 type PageTextProps = { page: LessonPage; spokenIndex: number | null; onOpenTerm: (term: string) => void };
 
+/** The spans inherit the paragraph's font size. As `Text`, each would be fitted to its own longest word. */
 export function PageText({ page, spokenIndex, onOpenTerm }: PageTextProps): ReactElement {
   const variant = useLayout().isShort ? 'body' : 'reading';
   return (
@@ -13,15 +14,14 @@ export function PageText({ page, spokenIndex, onOpenTerm }: PageTextProps): Reac
       {splitPageText(page.text, page.glossaryTerms ?? [], spokenIndex).map(({ text, term, isSpoken }, index) => {
         const linkProps = term === undefined ? {} : { role: 'link' as const, onPress: () => onOpenTerm(term) };
         return (
-          <Text
+          <NativeText
             key={index}
-            variant={variant}
-            color="reading"
+            allowFontScaling={false}
             {...linkProps}
             style={[term !== undefined && styles.term, isSpoken && styles.spoken]}
           >
             {text}
-          </Text>
+          </NativeText>
         );
       })}
     </Text>

@@ -1,0 +1,23 @@
+import type { LessonPage } from '@orbitling/content';
+import { Row, spacing, Text } from '@orbitling/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LabelMarker } from './LabelMarker';
+
+export function PictureLegend({ labels }: { labels: NonNullable<LessonPage['labels']> }): ReactElement {
+  return (
+    <Row gap="x2" isWrapping style={styles.legend}>
+      {labels.map(({ text }, index) => (
+        <Row key={index} gap="x2" align="flex-start" style={styles.entry}>
+          <LabelMarker labelIndex={index} />
+          <Text variant="captionStrong">{text}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: spacing.x5 },
+  entry: { maxWidth: '100%' },
+});
