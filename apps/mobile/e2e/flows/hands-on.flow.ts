@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { openApp, test } from '../support/app';
-import { dragInScene, getCaption, getLessonLaunch, getScene } from '../support/hands-on-steps';
+import { dragInScene, expectCaption, getLessonLaunch, getScene } from '../support/hands-on-steps';
 import { dragFinger, getBoundingBox } from '../support/touch-steps';
 
 // Shorter than the smallest phone, which fits an ordinary page without scrolling.
@@ -27,9 +27,9 @@ test('a drag moves an ordinary page, and only the scene of a hands-on page', asy
   await test.step('a drag in a scene moves the Moon, and neither scrolls nor turns the page', async () => {
     const startBox = await getBoundingBox(getScene(page));
     await dragInScene(page, [178, 398], [178, 198]);
-    await expect(getCaption(page)).toHaveValue('Last quarter');
+    await expectCaption(page, 'Last quarter');
     await dragInScene(page, [78, 298], [278, 298]);
-    await expect(getCaption(page)).toHaveValue('Full Moon');
+    await expectCaption(page, 'Full Moon');
     expect(await getBoundingBox(getScene(page))).toEqual(startBox);
   });
 });

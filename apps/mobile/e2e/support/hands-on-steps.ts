@@ -1,6 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { SCENE_UNITS } from '../../src/components/picture-layout.rules';
-import { pressButton, type Launch } from './app';
+import { getDeviceOptions, pressButton, type Launch } from './app';
 import { dragFinger, getBoundingBox, type Coordinates } from './touch-steps';
 
 export function getLessonLaunch(lessonId: string): Launch {
@@ -11,8 +11,10 @@ export function getScene(page: Page): Locator {
   return page.getByTestId('hands-on-scene');
 }
 
-export function getCaption(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'What is happening' });
+export async function expectCaption(page: Page, expected: string | RegExp): Promise<void> {
+  if (getDeviceOptions().textSize === 'standard')
+    await expect(page.getByRole('textbox', { name: 'What is happening' })).toHaveValue(expected);
+  else await expect(page.getByTestId('enlarged-caption')).toHaveText(expected);
 }
 
 export async function turnToHandsOnPage(page: Page): Promise<void> {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChoiceRow } from './components/ChoiceRow';
 import { SceneCaption } from './components/SceneCaption';
+import { SceneLabels } from './components/SceneLabels';
 import { SliderRow } from './components/SliderRow';
 import type { SceneState } from './hands-on.types';
 import { readSceneState, writeSceneState } from './scene-state.store';
@@ -19,8 +20,11 @@ type HandsOnControlsProps = {
 export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps): ReactElement {
   const { values } = model;
   const { sliders, button, choice } = model.scene;
-  const { isCompact, isShort, isLargeText } = useLayout();
+  const { fontScale, isCompact, isShort, isLargeText } = useLayout();
   const Container = isLargeText ? Stack : Row;
+  const isEnlarged = fontScale > 1;
+  const isDense = isShort && !isEnlarged;
+  const caption = <SceneCaption model={model} isPageSpeaking={isPageSpeaking} />;
 
   function applyChanges(changes: Partial<SceneState>): void {
     model.onInteractionStart();
@@ -29,8 +33,8 @@ export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps)
   }
 
   return (
-    <Stack gap={isShort ? 'x0_5' : 'x1_5'} style={[styles.panel, isShort && styles.shortPanel]}>
-      <SceneCaption model={model} isPageSpeaking={isPageSpeaking} />
+    <Stack gap={isDense ? 'x0_5' : 'x1_5'} style={[styles.panel, isDense && styles.densePanel]}>
+      {!isEnlarged && caption}
       {choice && <ChoiceRow choice={choice} values={values} onChange={applyChanges} />}
       {sliders && (
         <Container>
@@ -50,11 +54,14 @@ export function HandsOnControls({ model, isPageSpeaking }: HandsOnControlsProps)
           )}
         </Container>
       )}
+      {/* An enlarged caption varies in height. Above a slider, it would move the slider during a drag. */}
+      {isEnlarged && caption}
+      {isEnlarged && <SceneLabels model={model} />}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.x3, borderRadius: radii.card, backgroundColor: colors.background.card },
-  shortPanel: { paddingVertical: spacing.x1 },
+  densePanel: { paddingVertical: spacing.x1 },
 });

@@ -5,7 +5,7 @@ import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { handsOnMessages as messages } from '../hands-on.messages';
 import { readSceneState } from '../scene-state.store';
 import type { HandsOnModel } from '../useHandsOn';
-import { useSettledValue } from '../useSettledValue';
+import { useDelayedValue } from '../useDelayedValue';
 
 type SceneCaptionProps = { model: HandsOnModel; isPageSpeaking: boolean };
 
@@ -17,8 +17,8 @@ export function SceneCaption({ model, isPageSpeaking }: SceneCaptionProps): Reac
   const playFeedback = useFeedback();
   const caption = useDerivedValue(() => getCaption(readSceneState(values)));
   const isAtGoal = useDerivedValue(() => isGoalReached?.(readSceneState(values)) ?? false);
-  const settledCaption = useSettledValue(caption, getCaption(initialState));
-  const isSettledAtGoal = useSettledValue(isAtGoal, false);
+  const settledCaption = useDelayedValue(caption, getCaption(initialState), 'debounce');
+  const isSettledAtGoal = useDelayedValue(isAtGoal, false, 'debounce');
   const color = isSettledAtGoal ? 'success' : 'primary';
 
   useAnnouncement(isUsed ? settledCaption : null);
@@ -29,7 +29,7 @@ export function SceneCaption({ model, isPageSpeaking }: SceneCaptionProps): Reac
 
   // AnimatedText cannot wrap, and enlarged text needs more than one line.
   return fontScale > 1 ? (
-    <Text variant="heading" color={color} align="center">
+    <Text variant="heading" color={color} align="center" testID="enlarged-caption">
       {settledCaption}
     </Text>
   ) : (

@@ -1,23 +1,23 @@
 import { Row, Slider, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { usePreferences } from '../../settings/usePreferences';
 import type { SceneSlider } from '../hands-on.types';
 import type { HandsOnModel } from '../useHandsOn';
 
+const LABEL_WIDTH = 44;
+
 export function SliderRow({ model, slider }: { model: HandsOnModel; slider: SceneSlider }): ReactElement {
   const { field, formatValue, ...sliderProps } = slider;
   const { unitSystem } = usePreferences();
-  const { isLargeText } = useLayout();
+  const { fontScale } = useLayout();
   const value = model.values[field];
   if (!value) throw new Error(`Slider field "${field}" is not in the scene's initialState`);
-  const Container = isLargeText ? Stack : Row;
   return (
-    <Container gap="x2">
-      <Text aria-hidden variant="captionStrong" color="muted" style={styles.label}>
+    <Row gap="x2">
+      <Text aria-hidden variant="captionStrong" color="muted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
         {slider.label}
       </Text>
-      <Stack isFlexible={!isLargeText}>
+      <Stack isFlexible>
         <Slider
           {...sliderProps}
           value={value}
@@ -26,10 +26,6 @@ export function SliderRow({ model, slider }: { model: HandsOnModel; slider: Scen
           onSlideEnd={model.onInteractionEnd}
         />
       </Stack>
-    </Container>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { minWidth: 44 },
-});
