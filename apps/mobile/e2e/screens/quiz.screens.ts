@@ -7,7 +7,7 @@ const EXAM = { route: 'Exam', params: { courseId: 'home-in-space' } };
 captureScreen('quiz-topics', { scenario: 'week', route: 'QuizCategories' });
 captureScreen('quiz-practice-empty', { route: 'Quiz', params: { topic: 'practice' } });
 
-captureScreen('quiz-result', { route: 'Quiz', params: { topic: 'planets' } }, async (page) => {
+captureScreen('quiz-review', { route: 'Quiz', params: { topic: 'planets' } }, async (page) => {
   await saveScreenshot(page, 'quiz-question');
   await chooseAnswer(page, true);
   await saveScreenshot(page, 'quiz-correct');
@@ -19,6 +19,8 @@ captureScreen('quiz-result', { route: 'Quiz', params: { topic: 'planets' } }, as
   await pressButton(page, 'Keep playing');
   await pressButton(page, 'Next question');
   await answerQuiz(page, 8, 7);
+  await saveScreenshot(page, 'quiz-result');
+  await page.getByText('Read up on these').scrollIntoViewIfNeeded();
 });
 
 captureScreen('exam-picture-question', EXAM, async (page) => {
@@ -30,5 +32,10 @@ captureScreen('exam-picture-question', EXAM, async (page) => {
   await chooseAnswer(page, true);
 });
 
-captureScreen('exam-not-yet', EXAM, (page) => takeExam(page, 13));
+captureScreen('exam-review', EXAM, async (page) => {
+  await takeExam(page, 13);
+  await saveScreenshot(page, 'exam-not-yet');
+  await page.getByText('The answer:').last().scrollIntoViewIfNeeded();
+});
+
 captureScreen('exam-passed', EXAM, (page) => takeExam(page, 18));

@@ -9,6 +9,8 @@ import { ChoiceButton, type ChoiceState } from './components/ChoiceButton';
 import { quizMessages as messages } from './quiz.messages';
 import type { SessionItem } from './session.schema';
 
+const PROMPT_RESERVED_WIDTH = 2 * spacing.screenEdge + spacing.x3 + sizes.touchTarget;
+
 type QuestionViewProps = {
   item: SessionItem;
   imageAsset?: string;
@@ -45,10 +47,19 @@ export function QuestionView({
       <Stack isFlexible={isLandscape}>
         {banner}
         {imageAsset !== undefined && !isCompact && (
-          <Illustration asset={imageAsset} aspectRatio={isLandscape ? 1.6 : 2.2} style={styles.picture} />
+          <Illustration
+            asset={imageAsset}
+            aspectRatio={isLandscape && !isLargeText ? 1.6 : 2.2}
+            style={styles.picture}
+          />
         )}
-        <Row justify="space-between">
-          <Text variant={isCompact ? 'heading' : 'title'} role="heading" testID="question-prompt">
+        <Row justify="space-between" align={isLargeText ? 'flex-start' : 'center'}>
+          <Text
+            variant={isCompact ? 'heading' : 'title'}
+            role="heading"
+            testID="question-prompt"
+            reservedWidth={PROMPT_RESERVED_WIDTH}
+          >
             {prompt}
           </Text>
           <ReadAloudButton readAloud={readAloud} />

@@ -1,5 +1,5 @@
 import { CATEGORIES, CATEGORY_TITLES } from '@orbitling/content';
-import { Card, Grid, ListGroup, ListRow, Row, Screen, SectionTitle, Stack, Text } from '@orbitling/ui';
+import { Card, Grid, ListGroup, ListRow, Row, Screen, SectionTitle, Stack, Text, useLayout } from '@orbitling/ui';
 import { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 import type { ReactElement } from 'react';
 import { Mascot } from '../../components/Mascot';
@@ -16,6 +16,7 @@ import { quizMessages as messages } from './quiz.messages';
 export function QuizCategoriesScreen({ navigation }: ScreenProps<'QuizCategories'>): ReactElement {
   const progress = useProgress();
   const dueCount = getDueMistakeIds(progress, useToday()).length;
+  const { isStacked } = useLayout();
   const columnCount = useTileColumnCount();
   return (
     <Screen width="page" header={<ScreenHeader title={messages.pickerTitle} />}>
@@ -30,7 +31,7 @@ export function QuizCategoriesScreen({ navigation }: ScreenProps<'QuizCategories
               {messages.mixedDetail}
             </Text>
           </Stack>
-          <Mascot pose="wave" size={88} />
+          {!isStacked && <Mascot pose="wave" size={88} />}
         </Row>
       </Card>
       <ListGroup>

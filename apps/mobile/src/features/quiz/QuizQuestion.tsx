@@ -1,14 +1,24 @@
 import { getQuestion } from '@orbitling/content';
-import { DoubleTapGuard, Screen, useFeedback } from '@orbitling/ui';
+import {
+  Button,
+  Card,
+  DoubleTapGuard,
+  Screen,
+  spacing,
+  useFeedback,
+  useIsReducedMotion,
+  useLayout,
+} from '@orbitling/ui';
 import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReadAloud } from '../read-aloud/useReadAloud';
 import { AnswerFeedback } from './components/AnswerFeedback';
+import { FeedbackPanel } from './components/FeedbackPanel';
 import { getFeedbackScript, getQuestionScript } from './question-script.rules';
 import { QuestionHeader } from './QuestionHeader';
 import { QuestionView } from './QuestionView';
 import { quizMessages as messages } from './quiz.messages';
-import { getAnswers, getCurrentItem } from './session.rules';
+import { getAnswers, getCurrentItem, isItemCorrect } from './session.rules';
 import type { Session } from './session.schema';
 
 type QuizQuestionProps = {
@@ -19,7 +29,10 @@ type QuizQuestionProps = {
   onNext: () => void;
 };
 
-/** The screen for a session's current question, with feedback as soon as it is answered. */
+/**
+ * The screen for a session's current question, with feedback as soon as it is answered. The feedback is a panel under
+ * the screen. Large text does not fit in that panel, so the feedback then scrolls with the question.
+ */
 export function QuizQuestion({
   session,
   questionCount,
@@ -28,6 +41,8 @@ export function QuizQuestion({
   onNext,
 }: QuizQuestionProps): ReactElement {
   const playFeedback = useFeedback();
+  const { isLargeText } = useLayout();
+  const animated = !useIsReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const item = getCurrentItem(session);
   const question = getQuestion(item.questionId);
@@ -39,6 +54,15 @@ export function QuizQuestion({
     playFeedback(choiceIndex === question.correctIndex ? 'correct' : 'wrong');
     onAnswer(choiceIndex);
   }
+
+  function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.x2, animated });
+  }
+
+  const feedback = <AnswerFeedback item={item} xpIfCorrect={xpPerCorrectAnswer} readAloud={readAloud} />;
+  const nextButton = (
+    <Button label={questionNumber === questionCount ? messages.seeResult : messages.next} onPress={onNext} />
+  );
 
   return (
     <>
@@ -53,6 +77,7 @@ export function QuizQuestion({
             answerCount={getAnswers(session).length}
           />
         }
+        footer={isAnswered && isLargeText && nextButton}
       >
         <QuestionView
           item={item}
@@ -61,16 +86,20 @@ export function QuizQuestion({
           readAloud={readAloud}
           onSelect={onSelect}
         />
+        {isAnswered && isLargeText && (
+          <View onLayout={scrollToFeedback}>
+            <Card>{feedback}</Card>
+          </View>
+        )}
       </Screen>
-      {isAnswered && (
-        <AnswerFeedback
-          item={item}
-          xpIfCorrect={xpPerCorrectAnswer}
-          nextLabel={questionNumber === questionCount ? messages.seeResult : messages.next}
-          readAloud={readAloud}
-          onLayout={() => scrollRef.current?.scrollToEnd()}
-          onNext={onNext}
-        />
+      {isAnswered && !isLargeText && (
+        <FeedbackPanel
+          isCorrect={isItemCorrect(item)}
+          footer={nextButton}
+          onLayout={() => scrollRef.current?.scrollToEnd({ animated })}
+        >
+          {feedback}
+        </FeedbackPanel>
       )}
       <DoubleTapGuard key={`${questionNumber}/${isAnswered}`} />
     </>

@@ -1,5 +1,5 @@
 import type { Course } from '@orbitling/content';
-import { Button, Card, IconButton, Row, Screen, Stack, Text, useLayout } from '@orbitling/ui';
+import { Button, Card, IconButton, MediaRow, Row, Screen, Stack, Text, useLayout } from '@orbitling/ui';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import type { ReactElement } from 'react';
 import { Illustration } from '../../../components/Illustration';
@@ -13,7 +13,7 @@ import type { ExamModel } from '../useExam';
 
 export function ExamQuestion({ course, model }: { course: Course; model: ExamModel }): ReactElement {
   const { session } = model;
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isWide, isLargeText } = useLayout();
   const item = getCurrentItem(session);
   const readAloud = useReadAloud(getQuestionScript(item));
   const questionNumber = session.currentIndex + 1;
@@ -21,18 +21,15 @@ export function ExamQuestion({ course, model }: { course: Course; model: ExamMod
 
   const banner = (
     <Card surface="feature">
-      <Row>
-        <Illustration asset={`patches/${course.id}`} size={isWide ? 180 : 72} />
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="captionStrong" color="primary">
-            {messages.title}
-          </Text>
-          <Text variant="title">{course.title}</Text>
-          <Text variant="caption" color="reading">
-            {messages.savedNote}
-          </Text>
-        </Stack>
-      </Row>
+      <MediaRow leading={<Illustration asset={`patches/${course.id}`} size={isWide && !isLargeText ? 180 : 72} />}>
+        <Text variant="captionStrong" color="primary">
+          {messages.title}
+        </Text>
+        <Text variant="title">{course.title}</Text>
+        <Text variant="caption" color="reading">
+          {messages.savedNote}
+        </Text>
+      </MediaRow>
     </Card>
   );
   const footer = (
@@ -74,6 +71,7 @@ export function ExamQuestion({ course, model }: { course: Course; model: ExamMod
         readAloud={readAloud}
         onSelect={model.onSelect}
       />
+      {isCompact && banner}
     </Screen>
   );
 }

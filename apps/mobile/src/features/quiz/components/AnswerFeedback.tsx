@@ -1,24 +1,8 @@
 import { getQuestion } from '@orbitling/content';
-import {
-  Button,
-  colors,
-  Entrance,
-  Pill,
-  radii,
-  Row,
-  ScrollArea,
-  sizes,
-  spacing,
-  Text,
-  useAnnouncement,
-  useBottomPadding,
-  useIsOverlayOpen,
-  useLayout,
-} from '@orbitling/ui';
+import { Pill, Row, Stack, Text, useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatXpEarned } from '../../../components/common.messages';
-import { Mascot } from '../../../components/Mascot';
 import { createScript } from '../../read-aloud/read-aloud.rules';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import type { ReadAloud } from '../../read-aloud/useReadAloud';
@@ -27,70 +11,33 @@ import { quizMessages as messages } from '../quiz.messages';
 import { isItemCorrect } from '../session.rules';
 import type { SessionItem } from '../session.schema';
 
-type AnswerFeedbackProps = {
-  item: SessionItem;
-  xpIfCorrect: number | undefined;
-  nextLabel: string;
-  readAloud: ReadAloud;
-  onLayout: () => void;
-  onNext: () => void;
-};
+type AnswerFeedbackProps = { item: SessionItem; xpIfCorrect: number | undefined; readAloud: ReadAloud };
 
-export function AnswerFeedback({
-  item,
-  xpIfCorrect,
-  nextLabel,
-  readAloud,
-  onLayout,
-  onNext,
-}: AnswerFeedbackProps): ReactElement {
-  const paddingBottom = useBottomPadding();
-  const isOverlayOpen = useIsOverlayOpen();
-  const { isCompact } = useLayout();
+export function AnswerFeedback({ item, xpIfCorrect, readAloud }: AnswerFeedbackProps): ReactElement {
+  const { isCompact, isLargeText, isStacked } = useLayout();
+  // The prompt's button and the choice that is marked correct can have scrolled out of view.
+  const isQuestionHidden = isCompact || isLargeText;
   const isCorrect = isItemCorrect(item);
   useAnnouncement(createScript(getFeedbackScript(item)));
   return (
-    <View aria-hidden={isOverlayOpen} onLayout={onLayout} style={[styles.panel, { paddingBottom }]}>
-      {!isCompact && (
-        <Entrance style={styles.mascot}>
-          <Mascot pose={isCorrect ? 'cheer' : 'think'} size={104} />
-        </Entrance>
-      )}
-      <Row>
+    <Stack>
+      <Row align={isLargeText ? 'flex-start' : 'center'}>
         <Row isFlexible isWrapping>
-          <Text variant="title" color={isCorrect ? 'success' : 'streak'}>
+          <Text variant={isStacked ? 'heading' : 'title'} color={isCorrect ? 'success' : 'streak'}>
             {isCorrect ? messages.correct : messages.wrong}
           </Text>
           {isCorrect && xpIfCorrect !== undefined && (
             <Pill size="small" color="primary" text={formatXpEarned(xpIfCorrect)} />
           )}
         </Row>
-        {/* On a small screen the prompt's button has scrolled out of view. */}
-        {isCompact && <ReadAloudButton readAloud={readAloud} />}
+        {isQuestionHidden && <ReadAloudButton readAloud={readAloud} />}
       </Row>
-      <ScrollArea>
-        {/* On a small screen the panel can cover the choice that is marked correct. */}
-        {!isCorrect && isCompact && (
+      <View>
+        {!isCorrect && isQuestionHidden && (
           <Text variant="bodyStrong">{messages.answerIs(getCorrectChoice(item.questionId))}</Text>
         )}
         <Text color="reading">{getQuestion(item.questionId).explanation}</Text>
-      </ScrollArea>
-      <Button label={nextLabel} onPress={onNext} />
-    </View>
+      </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    alignSelf: 'center',
-    gap: spacing.x3,
-    width: '100%',
-    maxWidth: sizes.column,
-    maxHeight: '52%',
-    padding: spacing.screenEdge,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background.card,
-  },
-  mascot: { position: 'absolute', top: -48, right: spacing.x4, pointerEvents: 'none' },
-});

@@ -1,4 +1,4 @@
-import { colors, PressableSurface, radii, spacing, Text, useLayout, type Surface } from '@orbitling/ui';
+import { colors, PressableSurface, radii, spacing, Text, textStyles, useLayout, type Surface } from '@orbitling/ui';
 import type { Icon } from 'phosphor-react-native';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { quizMessages as messages } from '../quiz.messages';
+
+const MIN_MARKER_SIZE = 32;
 
 export type ChoiceState = 'idle' | 'spoken' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
@@ -42,9 +44,10 @@ export function ChoiceButton({
   isDisabled,
   onPress,
 }: ChoiceButtonProps): ReactElement {
-  const { isCompact } = useLayout();
+  const { fontScale, isCompact, isLargeText, isStacked } = useLayout();
   const { surface, accentColor, icon: StateIcon, hint } = APPEARANCES[state];
-  const hasPicture = imageAsset !== undefined;
+  const isTile = imageAsset !== undefined && !isLargeText;
+  const markerSize = Math.max(MIN_MARKER_SIZE, textStyles.bodyStrong.lineHeight * fontScale);
   return (
     <PressableSurface
       role="radio"
@@ -54,29 +57,30 @@ export function ChoiceButton({
       surface={surface}
       feedback={null}
       onPress={onPress}
-      style={[styles.choice, !hasPicture && styles.textChoice, { borderColor: accentColor ?? 'transparent' }]}
+      style={[
+        styles.choice,
+        !isTile && styles.row,
+        isStacked && styles.wrapping,
+        { borderColor: accentColor ?? 'transparent' },
+      ]}
     >
-      {hasPicture && <Illustration asset={imageAsset} size={isCompact ? 76 : 116} />}
       <View
         style={[
           styles.marker,
-          hasPicture && styles.cornerMarker,
-          { backgroundColor: accentColor ?? colors.background.raised },
+          isTile && styles.cornerMarker,
+          { width: markerSize, height: markerSize, backgroundColor: accentColor ?? colors.background.raised },
         ]}
       >
         {StateIcon ? (
           <StateIcon size={18} weight="bold" color={colors.foreground.onPrimary} />
         ) : (
-          <Text variant="bodyStrong" color={accentColor ? 'onPrimary' : 'muted'} isFixedSize>
+          <Text variant="bodyStrong" color={accentColor ? 'onPrimary' : 'muted'}>
             {letter}
           </Text>
         )}
       </View>
-      <Text
-        variant="bodyStrong"
-        color={state === 'dimmed' ? 'muted' : 'default'}
-        align={hasPicture ? 'center' : 'left'}
-      >
+      {imageAsset !== undefined && <Illustration asset={imageAsset} size={isTile && !isCompact ? 116 : 76} />}
+      <Text variant="bodyStrong" color={state === 'dimmed' ? 'muted' : 'default'} align={isTile ? 'center' : 'left'}>
         {text}
       </Text>
     </PressableSurface>
@@ -93,7 +97,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 2,
   },
-  textChoice: { flexDirection: 'row', gap: spacing.x3, paddingVertical: spacing.x2 },
-  marker: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
-  cornerMarker: { position: 'absolute', top: spacing.x2, left: spacing.x2 },
+  row: { flexDirection: 'row', gap: spacing.x3, paddingVertical: spacing.x2 },
+  // A text that does not fit on one line beside the marker takes the full width under it.
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.x1 },
+  marker: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
+  cornerMarker: { position: 'absolute', zIndex: 1, top: spacing.x2, left: spacing.x2 },
 });
