@@ -11,7 +11,8 @@ import { CertificatePreview } from './components/CertificatePreview';
 
 export function CertificateList({ profileId }: { profileId: string }): ReactElement {
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isLandscape, isLargeText } = useLayout();
+  const tabletColumnCount = isLandscape && !isLargeText ? 3 : 2;
   const isActiveProfile = useOptionalActiveProfile()?.id === profileId;
   const { passedExams, certificates } = useProfileProgress(profileId);
   const passedCourses = COURSES.filter(({ id }) => id in passedExams);
@@ -32,7 +33,7 @@ export function CertificateList({ profileId }: { profileId: string }): ReactElem
   }
 
   return (
-    <Grid columnCount={isWide ? 3 : 1}>
+    <Grid columnCount={isWide ? tabletColumnCount : 1}>
       {passedCourses.map(({ id: courseId, title }) => {
         const certificate = certificates[courseId];
         return (

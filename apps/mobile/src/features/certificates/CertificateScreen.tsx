@@ -1,5 +1,5 @@
 import { getCourse } from '@orbitling/content';
-import { Button, Callout, Dialog, Row, Screen } from '@orbitling/ui';
+import { Button, Callout, Dialog, Grid, Screen, Text, useLayout } from '@orbitling/ui';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
@@ -24,6 +24,7 @@ import { useCertificateActions } from './useCertificateActions';
 export function CertificateScreen({ route, navigation }: ScreenProps<'Certificate'>): ReactElement {
   const { profileId, courseId, pass } = route.params;
   const certificate = useProfileProgress(profileId).certificates[courseId];
+  const { fontScale, isStacked } = useLayout();
   const actions = useCertificateActions();
   const { openSettings } = useExternalLinks();
   const issueDetail = certificate ? messages.earnedOn(formatLocalDate(certificate.issuedOn)) : messages.pendingDetail;
@@ -64,8 +65,9 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
             </>
           )}
           <CertificatePreview courseId={courseId} certificate={certificate} />
+          {fontScale > 1 && <Text color="reading">{messages.describeCertificate(courseId, certificate)}</Text>}
           {certificate && (
-            <Row>
+            <Grid columnCount={isStacked ? 1 : 3}>
               <ActionTile
                 icon={DownloadSimpleIcon}
                 label={messages.actions.save}
@@ -84,7 +86,7 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
                 isLoading={actions.runningTask === 'share'}
                 onPress={() => actions.onShare(certificate)}
               />
-            </Row>
+            </Grid>
           )}
         </ResultLayout>
       </Screen>

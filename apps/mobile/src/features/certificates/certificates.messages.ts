@@ -1,9 +1,24 @@
-import { RANK_TITLES } from '@orbitling/content';
+import { getCourse, getRankTitle, RANK_TITLES } from '@orbitling/content';
 import { formatXpEarned } from '../../components/common.messages';
+import { formatLocalDate } from '../../platform/local-date.rules';
 import { EXAM_QUESTION_COUNT } from '../progress/progress.constants';
+import type { Certificate } from '../progress/progress.types';
 
 function formatScore(score: number): string {
   return `${score} of ${EXAM_QUESTION_COUNT} correct`;
+}
+
+function formatRank(rankIndex: number): string {
+  return `${rankIndex + 1} of ${RANK_TITLES.length}`;
+}
+
+/** The facts on the paper. Without `certificate`, it has no name and no date. */
+function describeCertificate(courseId: string, certificate?: Certificate): string {
+  const { title, rankAwarded } = getCourse(courseId);
+  const name = certificate?.nameOnCertificate ?? 'You';
+  const date = certificate ? ` on ${formatLocalDate(certificate.issuedOn)}` : '';
+  const rankTitle = certificate?.rankTitle ?? getRankTitle(rankAwarded);
+  return `${name} passed the course ${title}${date} and earned rank ${formatRank(rankAwarded)}: ${rankTitle}.`;
 }
 
 export const certificateMessages = {
@@ -17,7 +32,8 @@ export const certificateMessages = {
   heading: 'Certificate of Discovery',
   passedCourse: 'passed the course ',
   earnedRank: 'and earned the rank of ',
-  dateCaption: (rankIndex: number): string => `Rank ${rankIndex + 1} of ${RANK_TITLES.length}`,
+  dateCaption: (rankIndex: number): string => `Rank ${formatRank(rankIndex)}`,
+  describeCertificate,
   qrCaption: 'Get Orbitling',
   actions: { save: 'Save', print: 'Print', share: 'Share' },
   failures: {

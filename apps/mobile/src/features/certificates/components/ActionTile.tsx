@@ -22,6 +22,6 @@ export function ActionTile({ icon: ActionIcon, label, isLoading, onPress }: Acti
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: spacing.x1, paddingVertical: spacing.x3, borderRadius: radii.button },
+  tile: { alignItems: 'center', gap: spacing.x1, paddingVertical: spacing.x3, borderRadius: radii.button },
   spinner: { height: ICON_SIZE },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Certificate } from '../../progress/progress.types';
 import { PAPER } from '../certificate-layout.rules';
+import { certificateMessages as messages } from '../certificates.messages';
 import { CertificatePaper } from './CertificatePaper';
 
 /** Drawn until the first layout. Android rejects a font size of 0. */
@@ -12,7 +13,13 @@ const UNMEASURED_WIDTH = 320;
 export function CertificatePreview(props: { courseId: string; certificate?: Certificate }): ReactElement {
   const { width, onLayout } = useMeasuredSize();
   return (
-    <View onLayout={onLayout} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={messages.describeCertificate(props.courseId, props.certificate)}
+      onLayout={onLayout}
+      style={styles.frame}
+    >
       <View style={StyleSheet.absoluteFill}>
         <CertificatePaper {...props} width={width || UNMEASURED_WIDTH} />
       </View>
