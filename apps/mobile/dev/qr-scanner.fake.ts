@@ -31,7 +31,7 @@ export function createFakeQrScanner({ options }: FakeContext): FakeQrScanner {
         variant: 'caption',
         color: 'muted',
         align: 'center',
-        style: { margin: 'auto', padding: 2 * spacing.x8 },
+        style: { margin: 'auto', padding: spacing.x8 },
       },
       'Press F2 to show a code',
     );
