@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getControl, pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { expandPanel } from '../support/sky-steps';
+import { collapsePanel, expandPanel } from '../support/sky-steps';
 
 async function switchBody(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Show the whole Solar System');
@@ -9,8 +9,11 @@ async function switchBody(page: Page, name: string): Promise<void> {
 }
 
 captureScreen('solar-system-list', { route: 'SolarSystem' }, async (page) => {
-  await page.waitForLoadState('networkidle');
   await saveScreenshot(page, 'solar-system');
+  await expandPanel(page);
+  await getControl(page, 'checkbox', 'True scale').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'solar-system-controls');
+  await collapsePanel(page);
   await pressButton(page, 'Saturn');
   await saveScreenshot(page, 'solar-system-saturn');
   await switchBody(page, 'Jupiter');

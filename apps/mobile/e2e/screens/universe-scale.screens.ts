@@ -24,7 +24,6 @@ captureScreen('scale-tall-object', { route: 'UniverseScale' }, async (page) => {
 
 captureScreen('scale-list-region', { route: 'UniverseScale', hasMotion: true }, async (page) => {
   await page.getByRole('img', { name: /true sizes/ }).waitFor();
-  await page.waitForLoadState('networkidle');
   await saveScreenshot(page, 'scale-start');
   await pressButton(page, 'Next bigger thing');
   await pressButton(page, 'Show as a list');

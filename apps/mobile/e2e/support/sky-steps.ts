@@ -8,8 +8,16 @@ export async function chooseCity(page: Page, cityName: string): Promise<void> {
   await pressButton(page, cityName);
 }
 
-/** A tablet's panel has no handle, and stays as it is. */
-export async function expandPanel(page: Page): Promise<void> {
-  const handle = getButton(page, 'Show more details');
+/** A panel without a handle stays as it is. */
+async function pressPanelHandle(page: Page, name: string): Promise<void> {
+  const handle = getButton(page, name);
   if (await handle.isVisible()) await handle.click();
+}
+
+export function expandPanel(page: Page): Promise<void> {
+  return pressPanelHandle(page, 'Show more details');
+}
+
+export function collapsePanel(page: Page): Promise<void> {
+  return pressPanelHandle(page, 'Show the picture');
 }

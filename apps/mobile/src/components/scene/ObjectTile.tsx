@@ -5,10 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../Illustration';
 import { sceneMessages as messages } from './scene.messages';
 
-type ObjectTileProps = { name: string; imageAsset: string; isVisited: boolean; onPress: () => void };
+type ObjectTileProps = {
+  name: string;
+  imageAsset: string;
+  imageSize?: number;
+  isVisited: boolean;
+  onPress: () => void;
+};
 
 /** A button with the picture and the name of an object in the scene. */
-export function ObjectTile({ name, imageAsset, isVisited, onPress }: ObjectTileProps): ReactElement {
+export function ObjectTile({ name, imageAsset, imageSize = 48, isVisited, onPress }: ObjectTileProps): ReactElement {
   return (
     <PressableSurface
       aria-label={isVisited ? messages.visitedTile(name) : undefined}
@@ -16,8 +22,8 @@ export function ObjectTile({ name, imageAsset, isVisited, onPress }: ObjectTileP
       onPress={onPress}
       style={styles.tile}
     >
-      <Illustration asset={imageAsset} size={48} />
-      <Text variant="captionStrong" align="center">
+      <Illustration asset={imageAsset} size={imageSize} />
+      <Text variant="captionStrong" align="center" style={styles.name}>
         {name}
       </Text>
       {isVisited && (
@@ -35,10 +41,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.x1,
     minWidth: 74,
-    maxWidth: 240,
     padding: spacing.x2,
     borderRadius: radii.button,
   },
+  name: { maxWidth: 224 },
   visitedMark: {
     position: 'absolute',
     top: spacing.x1,

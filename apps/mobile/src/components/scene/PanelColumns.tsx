@@ -2,10 +2,9 @@ import { useLayout } from '@orbitling/ui';
 import type { ComponentProps, ReactElement } from 'react';
 import { Columns } from '../Columns';
 
-/** `Columns` for a `SceneScreen`'s panel, which is too narrow for two of them in landscape or with large text. */
+/** `Columns` for a `SceneScreen`'s panel, which is too narrow for two of them in landscape. */
 export function PanelColumns({ leading, children }: ComponentProps<typeof Columns>): ReactElement {
-  const { isLandscape, isLargeText } = useLayout();
-  if (!isLandscape && !isLargeText) return <Columns leading={leading}>{children}</Columns>;
+  if (!useLayout().isLandscape) return <Columns leading={leading}>{children}</Columns>;
   return (
     <>
       {leading}

@@ -1,9 +1,8 @@
-import { colors, radii, sizes, spacing, Stack, useBottomPadding, useLayout } from '@orbitling/ui';
+import { colors, PanelScrollArea, radii, sizes, spacing, Stack, useBottomPadding, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExpandablePanel } from './ExpandablePanel';
-import { PanelScrollArea } from './PanelScrollArea';
 
 const SIDE_PANEL_WIDTHS = { regular: 400, largeText: 520 };
 const MAX_FITTED_FRACTION = 0.46;

@@ -7,8 +7,7 @@ type StoryRowProps = Pick<ComponentProps<typeof Row>, 'align' | 'children'> & { 
 
 /** Text with a read-aloud button beside it, or under it where large text needs the whole width. */
 export function StoryRow({ readAloud, align, children }: StoryRowProps): ReactElement {
-  const { isCompact, isLargeText } = useLayout();
-  if (isCompact && isLargeText) {
+  if (useLayout().isStacked) {
     return (
       <Stack gap="x1">
         {children}

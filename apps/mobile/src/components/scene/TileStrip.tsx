@@ -1,9 +1,26 @@
-import { spacing } from '@orbitling/ui';
+import { Grid, spacing, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-/** A row of tiles that scrolls sideways, from edge to edge of a panel. */
-export function TileStrip({ children }: { children: ReactNode }): ReactElement {
+const SIDE_PANEL_COLUMN_COUNT = 3;
+
+type TileStripProps = {
+  /** On an upright tablet. Large text halves it. */
+  columnCount: number;
+  children: ReactNode;
+};
+
+/** A row of tiles that scrolls sideways, from edge to edge of a panel. A tablet shows them as a grid. */
+export function TileStrip({ columnCount, children }: TileStripProps): ReactElement {
+  const { isWide, isLandscape, isLargeText } = useLayout();
+  if (isWide) {
+    const uprightColumnCount = isLargeText ? Math.ceil(columnCount / 2) : columnCount;
+    return (
+      <Grid columnCount={isLandscape ? SIDE_PANEL_COLUMN_COUNT : uprightColumnCount} gap="x2">
+        {children}
+      </Grid>
+    );
+  }
   return (
     <ScrollView
       horizontal

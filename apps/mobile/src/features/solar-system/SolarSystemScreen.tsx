@@ -1,14 +1,16 @@
-import { Button, Chip, IconButton, useLayout } from '@orbitling/ui';
+import { Button, Chip, IconButton, Stack, Text, useAnnouncement, useLayout } from '@orbitling/ui';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { useState, type ReactElement } from 'react';
 import { commonMessages } from '../../components/common.messages';
 import { SceneScreen } from '../../components/scene/SceneScreen';
+import { useHasColumns } from '../../components/useHasColumns';
 import { useAppNavigation } from '../../platform/useAppNavigation';
 import { BodyDetails } from './components/BodyDetails';
 import { BodyListSheet } from './components/BodyListSheet';
 import { BodyPicker } from './components/BodyPicker';
+import { DateReadout } from './components/DateReadout';
 import { MapControls } from './components/MapControls';
 import { ScaleNote } from './components/ScaleNote';
 import { TimelineBar } from './components/TimelineBar';
@@ -16,7 +18,7 @@ import { SolarSystemScene } from './scene/SolarSystemScene';
 import { solarSystemMessages as messages } from './solar-system.messages';
 import { useSolarSystem } from './useSolarSystem';
 
-const DETAILS_HEIGHT_FRACTION = 0.47;
+const DETAILS_HEIGHT_FRACTIONS = { oneColumn: 0.47, twoColumns: 0.34 };
 
 export function SolarSystemScreen(): ReactElement {
   const {
@@ -31,14 +33,44 @@ export function SolarSystemScreen(): ReactElement {
     onToggleScale,
   } = useSolarSystem();
   const navigation = useAppNavigation();
-  const { isLargeText } = useLayout();
+  // Enlarged, the scale's chip and note would cover the map, and the date would leave the slider no room.
+  const isScaleInPanel = useLayout().isStacked;
+  const detailsHeightFraction = DETAILS_HEIGHT_FRACTIONS[useHasColumns() ? 'twoColumns' : 'oneColumn'];
   const [isListOpen, setIsListOpen] = useState(false);
-  const mapControls = <MapControls timeline={timeline} onZoom={camera.multiplyZoom} />;
+  const scaleNote = isTrueScale ? messages.trueScaleNote : messages.schematicNote;
+  useAnnouncement(scaleNote);
 
   function openList(): void {
     timeline.onPause();
     setIsListOpen(true);
   }
+
+  const listButton = <IconButton icon={ListBulletsIcon} label={commonMessages.showList} onPress={openList} />;
+  const dateReadout = <DateReadout day={timeline.day} />;
+  const scaleChip = (
+    <Chip icon={RulerIcon} label={messages.trueScale} isSelected={isTrueScale} onPress={onToggleScale} />
+  );
+  const actions = isScaleInPanel ? (
+    dateReadout
+  ) : (
+    <>
+      {scaleChip}
+      {listButton}
+    </>
+  );
+  const mapControls = (
+    <>
+      <MapControls timeline={timeline} onZoom={camera.multiplyZoom} />
+      {isScaleInPanel && (
+        <Stack gap="x1">
+          {scaleChip}
+          <Text variant="caption" color="muted">
+            {scaleNote}
+          </Text>
+        </Stack>
+      )}
+    </>
+  );
 
   return (
     <>
@@ -46,23 +78,13 @@ export function SolarSystemScreen(): ReactElement {
         renderScene={(size) => (
           <>
             <SolarSystemScene size={size} model={model} camera={camera} onSelectBody={onSelectBody} />
-            <ScaleNote isTrueScale={isTrueScale} />
+            {!isScaleInPanel && <ScaleNote note={scaleNote} />}
           </>
         )}
-        actions={
-          <>
-            <Chip
-              icon={isLargeText ? undefined : RulerIcon}
-              label={messages.trueScale}
-              isSelected={isTrueScale}
-              onPress={onToggleScale}
-            />
-            <IconButton icon={ListBulletsIcon} label={commonMessages.showList} onPress={openList} />
-          </>
-        }
-        controls={<TimelineBar timeline={timeline} />}
-        isPanelExpandable
-        panelHeightFraction={selectedBody && DETAILS_HEIGHT_FRACTION}
+        actions={actions}
+        controls={<TimelineBar timeline={timeline} trailing={isScaleInPanel ? listButton : dateReadout} />}
+        isPanelExpandable={Boolean(selectedBody)}
+        panelHeightFraction={selectedBody && detailsHeightFraction}
         panelKey={selectedBody?.id}
         panelFooter={
           selectedBody && (

@@ -14,18 +14,18 @@ import { UniverseScene } from './scene/UniverseScene';
 import { universeScaleMessages as messages } from './universe-scale.messages';
 import { useUniverseScale } from './useUniverseScale';
 
-const PREFERRED_PANEL_HEIGHT = 338;
+const PREFERRED_PANEL_HEIGHTS = { phone: 338, tablet: 390 };
 const MAXIMUM_PANEL_FRACTION = 0.44;
 
 export function UniverseScaleScreen(): ReactElement {
   const model = useUniverseScale();
   const { region, selectedObject, isTouring, onSelectObject, onToggleTour } = model;
-  const { height, isLandscape, isLargeText } = useLayout();
+  const { height, isWide, isLandscape, isLargeText } = useLayout();
   const isReducedMotion = useIsReducedMotion();
   const [isListOpen, setIsListOpen] = useState(false);
   const panelFraction = isLargeText
     ? MAXIMUM_PANEL_FRACTION
-    : Math.min(PREFERRED_PANEL_HEIGHT / height, MAXIMUM_PANEL_FRACTION);
+    : Math.min(PREFERRED_PANEL_HEIGHTS[isWide ? 'tablet' : 'phone'] / height, MAXIMUM_PANEL_FRACTION);
 
   const tourButton = (
     <PlayPauseButton
@@ -48,11 +48,14 @@ export function UniverseScaleScreen(): ReactElement {
         panelHeightFraction={panelFraction}
         panelKey={selectedObject?.id ?? region.title}
         panelFooter={<ZoomControls model={model} />}
+        isFooterAlwaysPinned
       >
         {selectedObject ? <ObjectDetails object={selectedObject} /> : <RegionDetails region={region} />}
         {isLandscape && selectedObject && <SectionTitle>{region.title}</SectionTitle>}
         {isLandscape && <RegionObjectList region={region} onSelectObject={onSelectObject} />}
-        {!isLandscape && !selectedObject && <RegionObjectStrip region={region} onSelectObject={onSelectObject} />}
+        {!isLandscape && (isWide || !selectedObject) && (
+          <RegionObjectStrip region={region} onSelectObject={onSelectObject} />
+        )}
       </SceneScreen>
       {isListOpen && <ObjectListSheet onSelectObject={onSelectObject} onClose={() => setIsListOpen(false)} />}
     </>

@@ -72,10 +72,10 @@ export function BodyDetails({ body, ephemeris, timeline, controls, onClose }: Bo
             />
           )}
           <Text color="reading">{body.story}</Text>
-          {controls}
         </>
       }
     >
+      {controls}
       {body.id !== 'asteroid-belt' && <LiveDistance bodyId={body.id} ephemeris={ephemeris} day={timeline.day} />}
       {moons.length > 0 && (
         <>

@@ -1,4 +1,4 @@
-import { Grid, useLayout } from '@orbitling/ui';
+import { useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { LessonLink } from '../../../components/LessonLink';
@@ -14,38 +14,36 @@ type BodyPickerProps = { visitedIds: readonly string[]; controls: ReactNode; onS
 
 /** The panel's content while no body is selected. */
 export function BodyPicker({ visitedIds, controls, onSelectBody }: BodyPickerProps): ReactElement {
-  const { isLandscape, isCompact } = useLayout();
+  const { isLandscape, isCompact, isLargeText } = useLayout();
   const readAloud = useReadAloud([messages.title, messages.hint], { isRequestOnly: visitedIds.length > 0 });
-  const tiles = BODIES.map(({ id, name, imageAsset }) => (
-    <ObjectTile
-      key={id}
-      name={name}
-      imageAsset={imageAsset}
-      isVisited={visitedIds.includes(id)}
-      onPress={() => onSelectBody(id)}
-    />
-  ));
+  // A small phone leaves the heading's room to the map. With large text its panel scrolls and expands instead.
+  const hasHeading = !isCompact || isLargeText;
   return (
     <>
-      {!isCompact && (
+      {hasHeading && (
         <PanelHeading
           title={messages.title}
           detail={messages.progress(visitedIds.length, BODIES.length)}
           readAloud={readAloud}
         />
       )}
-      {controls}
-      {isLandscape ? (
-        <>
-          <Grid columnCount={3} gap="x2">
-            {tiles}
-          </Grid>
-          <FlushListGroup>
-            <LessonLink lessonId="solar-system-tour" />
-          </FlushListGroup>
-        </>
-      ) : (
-        <TileStrip>{tiles}</TileStrip>
+      {!isLargeText && controls}
+      <TileStrip columnCount={7}>
+        {BODIES.map(({ id, name, imageAsset }) => (
+          <ObjectTile
+            key={id}
+            name={name}
+            imageAsset={imageAsset}
+            isVisited={visitedIds.includes(id)}
+            onPress={() => onSelectBody(id)}
+          />
+        ))}
+      </TileStrip>
+      {isLargeText && controls}
+      {isLandscape && (
+        <FlushListGroup>
+          <LessonLink lessonId="solar-system-tour" />
+        </FlushListGroup>
       )}
     </>
   );

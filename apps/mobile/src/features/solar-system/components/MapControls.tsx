@@ -13,7 +13,7 @@ type MapControlsProps = { timeline: Timeline; onZoom: (ratio: number) => void };
 export function MapControls({ timeline, onZoom }: MapControlsProps): ReactElement {
   const { speed, onChangeSpeed, onPlay, onShowToday } = timeline;
   const { isCompact, isLargeText } = useLayout();
-  const gap = isCompact ? 'x1' : 'x2';
+  const gap = isCompact && !isLargeText ? 'x1' : 'x2';
 
   function playNextSpeed(): void {
     onChangeSpeed(NEXT_SPEEDS[speed]);
@@ -22,7 +22,7 @@ export function MapControls({ timeline, onZoom }: MapControlsProps): ReactElemen
 
   return (
     <Row gap={gap} justify="space-between" isWrapping={isLargeText}>
-      <Row gap={gap} style={styles.chips}>
+      <Row gap={gap} isWrapping={isLargeText} style={styles.chips}>
         <Chip label={(isCompact ? messages.shortSpeeds : messages.speeds)[speed]} onPress={playNextSpeed} />
         <Chip label={messages.today} onPress={onShowToday} />
       </Row>

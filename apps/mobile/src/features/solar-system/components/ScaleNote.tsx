@@ -1,13 +1,10 @@
-import { colors, radii, spacing, Text, useAnnouncement } from '@orbitling/ui';
+import { colors, radii, spacing, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
-import { solarSystemMessages as messages } from '../solar-system.messages';
 
-export function ScaleNote({ isTrueScale }: { isTrueScale: boolean }): ReactElement {
+export function ScaleNote({ note }: { note: string }): ReactElement {
   const top = useSceneTopInset() + spacing.x1;
-  const note = isTrueScale ? messages.trueScaleNote : messages.schematicNote;
-  useAnnouncement(note);
   return (
     <View style={[styles.note, { top }]}>
       <Text variant="caption" color="muted" align="center">

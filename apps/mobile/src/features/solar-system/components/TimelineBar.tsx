@@ -1,27 +1,21 @@
-import { Row, sizes, Slider, Stack } from '@orbitling/ui';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { Row, Slider, Stack } from '@orbitling/ui';
+import type { ReactElement, ReactNode } from 'react';
 import { PlayPauseButton } from '../../../components/scene/PlayPauseButton';
-import { SliderReadout } from '../../../components/scene/SliderReadout';
 import { solarSystemMessages as messages } from '../solar-system.messages';
 import { FIRST_DAY, formatDay, LAST_DAY } from '../timeline.rules';
 import type { Timeline } from '../useTimeline';
 
-const DATE_TEXT_WIDTH = 86;
-
-export function TimelineBar({ timeline }: { timeline: Timeline }): ReactElement {
+export function TimelineBar({ timeline, trailing }: { timeline: Timeline; trailing: ReactNode }): ReactElement {
   const { day, settledDay, isPlaying, onPlay, onPause, onStopAt } = timeline;
-  const dateText = useDerivedValue(() => formatDay(day.get()));
   return (
-    <Row gap="x2" isWrapping>
+    <Row gap="x2">
       <PlayPauseButton
         isPlaying={isPlaying}
         playLabel={messages.play}
         pauseLabel={messages.pause}
         onPress={isPlaying ? onPause : onPlay}
       />
-      <Stack isFlexible style={styles.slider}>
+      <Stack isFlexible>
         <Slider
           label={messages.timeSlider}
           value={day}
@@ -32,11 +26,7 @@ export function TimelineBar({ timeline }: { timeline: Timeline }): ReactElement 
           onSlideEnd={onStopAt}
         />
       </Stack>
-      <SliderReadout text={dateText} label={messages.date} textWidth={DATE_TEXT_WIDTH} />
+      {trailing}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  slider: { minWidth: 2 * sizes.touchTarget },
-});

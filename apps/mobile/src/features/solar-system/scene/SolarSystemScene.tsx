@@ -19,6 +19,7 @@ import { recordPicture } from '../../../components/scene/picture-recording';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { createSkiaPainter, usePainterFont } from '../../../components/scene/skia-painter';
 import { StarBackdrop } from '../../../components/scene/StarBackdrop';
+import { useLabelScale } from '../../../components/scene/useLabelScale';
 import { useSceneImages } from '../../../components/scene/useSceneImages';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { MAJOR_MOONS } from '../major-moons.constants';
@@ -54,14 +55,15 @@ export function SolarSystemScene({ size, model, camera, onSelectBody }: SolarSys
   const { height } = useLayout();
   const playFeedback = useFeedback();
   const font = usePainterFont();
+  const labelScale = useLabelScale();
   const images = useSceneImages(IMAGE_ASSETS);
 
-  const top = useSceneTopInset() + spacing.x4;
+  const top = useSceneTopInset() + spacing.x4 * labelScale;
   const bottom = useEasedValue(size.height - TIMELINE_INSET, {
     durationMs: useIsReducedMotion() ? 0 : durationsMs.emphasis,
   });
   useAnimatedReaction(
-    () => createViewport(width, top, bottom.get()),
+    () => createViewport(width, top, bottom.get(), labelScale),
     (nextViewport) => viewport.set(nextViewport),
   );
 

@@ -6,11 +6,11 @@ const RADIUS_PER_WIDTH = 0.485;
 const RADIUS_PER_HEIGHT = 0.59;
 const TABLET = { minWidth: 600, labelScale: 1.25 };
 
-export function createViewport(width: number, top: number, bottom: number): Viewport {
+export function createViewport(width: number, top: number, bottom: number, minLabelScale: number = 1): Viewport {
   'worklet';
   const height = Math.max(1, bottom - top);
   const radius = Math.min(width * RADIUS_PER_WIDTH, height * RADIUS_PER_HEIGHT);
-  const labelScale = width >= TABLET.minWidth ? TABLET.labelScale : 1;
+  const labelScale = Math.max(minLabelScale, width >= TABLET.minWidth ? TABLET.labelScale : 1);
   return { width, top, bottom, center: { x: width / 2, y: top + height / 2 }, radius, labelScale };
 }
 

@@ -6,6 +6,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { GestureArea } from '../../../components/scene/GestureArea';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
 import { StatusBarScrim } from '../../../components/scene/StatusBarScrim';
+import { useLabelScale } from '../../../components/scene/useLabelScale';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { usePreferences } from '../../settings/usePreferences';
 import { OBJECTS } from '../catalog.rules';
@@ -39,20 +40,20 @@ export function UniverseScene({ width, height, model }: Size & { model: Universe
   const { unitSystem } = usePreferences();
   const topInset = useSceneTopInset();
   const font = useFont(fontSources.Lexend_600SemiBold, BASE_FONT_SIZE);
+  const labelScale = useLabelScale();
   const images = useNearbyImages(zoom);
   const viewport = useMemo(() => getViewport(width, height, topInset), [height, topInset, width]);
   const rulerLabels = useMemo(() => getRulerLabels(unitSystem), [unitSystem]);
-  const rulerY = topInset - sizes.touchTarget / 2;
   const selectedId = selectedObject?.id;
 
   const objectsPicture = useDerivedValue(() =>
-    recordFrame(font, camera.get(), viewport, (context) => {
+    recordFrame({ font, labelScale, viewport }, camera.get(), (context) => {
       drawRings(context);
       drawObjects(context, projectObjects(OBJECTS, context.camera, viewport), images.get(), selectedId);
     }),
   );
   const rulerPicture = useDerivedValue(() =>
-    recordFrame(font, camera.get(), viewport, (context) => drawRuler(context, rulerLabels, rulerY)),
+    recordFrame({ font, labelScale, viewport }, camera.get(), (context) => drawRuler(context, rulerLabels)),
   );
 
   const zoomGesture = useZoomGesture(zoom, onZoomStart);

@@ -3,13 +3,21 @@ import { recordPicture } from '../../../components/scene/picture-recording';
 import type { Camera, Viewport } from '../universe-scale.types';
 
 /** Each drawing function sets the properties of `paint` that it needs. */
-export type DrawingContext = { canvas: SkCanvas; paint: SkPaint; font: SkFont; camera: Camera; viewport: Viewport };
+export type DrawingContext = {
+  canvas: SkCanvas;
+  paint: SkPaint;
+  font: SkFont;
+  labelScale: number;
+  camera: Camera;
+  viewport: Viewport;
+};
+
+type FrameSetup = { font: SkFont | null; labelScale: number; viewport: Viewport };
 
 /** The picture is empty until `font` has loaded. */
 export function recordFrame(
-  font: SkFont | null,
+  { font, labelScale, viewport }: FrameSetup,
   camera: Camera,
-  viewport: Viewport,
   drawFrame: (context: DrawingContext) => void,
 ): SkPicture {
   'worklet';
@@ -17,7 +25,7 @@ export function recordFrame(
     if (!font) return;
     const paint = Skia.Paint();
     paint.setStrokeCap(StrokeCap.Round);
-    drawFrame({ canvas, paint, font, camera, viewport });
+    drawFrame({ canvas, paint, font, labelScale, camera, viewport });
     paint.dispose();
   }, viewport);
 }

@@ -16,6 +16,7 @@ import {
   toRect,
 } from './annotation-drawing';
 import type { DrawingContext } from './drawing-context';
+import { getRulerLineY } from './ruler-drawing';
 
 const UNSELECTED_OPACITY = 0.55;
 const LOADING_OPACITY = 0.12;
@@ -44,15 +45,15 @@ function drawPicture(context: DrawingContext, sprite: Sprite, image: SkImage | u
 
 function drawName(context: DrawingContext, { object, box, opacity }: Sprite): void {
   'worklet';
-  const fontSize = Math.min(getLongerSide(box) * LABEL_FONT_RATIO, MAXIMUM_LABEL_FONT_SIZE);
+  const fontSize = Math.min(getLongerSide(box) * LABEL_FONT_RATIO, MAXIMUM_LABEL_FONT_SIZE * context.labelScale);
   const labelOpacity = opacity * getRangeFraction(fontSize, LABEL_FADE_FONT_SIZES.start, LABEL_FADE_FONT_SIZES.end);
   if (labelOpacity === 0) return;
 
-  const { width, topInset } = context.viewport;
+  const { width } = context.viewport;
   const runs = [{ text: object.name, fontSize }];
   const y = box.y + box.height / 2 + fontSize * 1.25;
   const halfWidth = measureRuns(context.font, runs) / 2;
-  const edgeDistance = Math.min(box.x - halfWidth, width - box.x - halfWidth, y - topInset);
+  const edgeDistance = Math.min(box.x - halfWidth, width - box.x - halfWidth, y - fontSize - getRulerLineY(context));
   setColor(context, colors.foreground.default, labelOpacity * getRangeFraction(edgeDistance, 0, LABEL_EDGE_FADE));
   drawRuns(context, runs, { x: box.x, y });
 }
@@ -73,11 +74,15 @@ function drawMeasurement(context: DrawingContext, sprite: Sprite): void {
 
   const { fontSize, height, padding, baselineOffset } = SIZE_PILL;
   const runs = getPowerRuns(object.sizeMeters, fontSize);
-  const y = underY + height / 2 + (isVertical ? 0 : DIMENSION_LINE_GAP);
+  const { canvas, font, labelScale } = context;
+  canvas.save();
+  canvas.translate(box.x, underY + (isVertical ? 0 : DIMENSION_LINE_GAP));
+  canvas.scale(labelScale, labelScale);
   setColor(context, colors.background.page);
-  drawPill(context, { x: box.x, y, width: measureRuns(context.font, runs) + 2 * padding, height });
+  drawPill(context, { x: 0, y: height / 2, width: measureRuns(font, runs) + 2 * padding, height });
   setColor(context, colors.foreground.primary);
-  drawRuns(context, runs, { x: box.x, y: y + baselineOffset });
+  drawRuns(context, runs, { x: 0, y: height / 2 + baselineOffset });
+  canvas.restore();
 }
 
 export function drawObjects(

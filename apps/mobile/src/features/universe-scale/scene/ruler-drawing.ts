@@ -10,14 +10,10 @@ import type { DrawingContext } from './drawing-context';
 
 // In points.
 const RING_FADE_DIAMETERS = { start: 20, end: 200 };
-const READOUT = {
-  width: 164,
-  powerFontSize: 17,
-  powerBaseline: -1,
-  wordsFontSize: 12,
-  wordsBaseline: 15,
-  lineOffset: 36,
-};
+const READOUT = { width: 164, powerFontSize: 17, powerBaseline: 23, wordsFontSize: 12, wordsBaseline: 39 };
+/** The buttons on both sides of the readout, with their margins. */
+const READOUT_RESERVED_WIDTH = 156;
+const RULER_GAP = 12;
 
 const random = createSeededRandom('universe-scale-specks');
 
@@ -52,20 +48,34 @@ export function drawRings(context: DrawingContext): void {
   }
 }
 
-/** A readout centered on `y`, above a line of the length that it names. */
-export function drawRuler(context: DrawingContext, labelsByExponent: Partial<Record<number, string>>, y: number): void {
+function getReadoutScale({ labelScale, viewport }: DrawingContext): number {
   'worklet';
-  const { center, focusSize } = context.viewport;
-  const { x } = center;
+  return Math.min(labelScale, (viewport.width - READOUT_RESERVED_WIDTH) / READOUT.width);
+}
+
+export function getRulerLineY(context: DrawingContext): number {
+  'worklet';
+  return context.viewport.topInset + sizes.touchTarget * (getReadoutScale(context) - 1) + RULER_GAP;
+}
+
+/** A readout between the floating buttons, above a line of the length that it names. */
+export function drawRuler(context: DrawingContext, labelsByExponent: Partial<Record<number, string>>): void {
+  'worklet';
+  const { canvas } = context;
+  const { topInset, center, focusSize } = context.viewport;
   const { exponent, length } = getRuler(context.camera.zoom, focusSize);
+  const scale = getReadoutScale(context);
+  const wordRuns = [{ text: labelsByExponent[exponent] ?? '', fontSize: READOUT.wordsFontSize }];
+  canvas.save();
+  canvas.translate(center.x, topInset - sizes.touchTarget);
+  canvas.scale(scale, scale);
   setColor(context, colors.background.page);
-  drawPill(context, { x, y, width: READOUT.width, height: sizes.touchTarget });
+  drawPill(context, { x: 0, y: sizes.touchTarget / 2, width: READOUT.width, height: sizes.touchTarget });
   setColor(context, colors.foreground.default);
-  drawRuns(context, getPowerRuns(10 ** exponent, READOUT.powerFontSize), { x, y: y + READOUT.powerBaseline });
+  drawRuns(context, getPowerRuns(10 ** exponent, READOUT.powerFontSize), { x: 0, y: READOUT.powerBaseline });
   setColor(context, colors.foreground.cyan);
-  drawRuns(context, [{ text: labelsByExponent[exponent] ?? '', fontSize: READOUT.wordsFontSize }], {
-    x,
-    y: y + READOUT.wordsBaseline,
-  });
-  drawDimensionLine(context, { center: { x, y: y + READOUT.lineOffset }, length, color: colors.foreground.cyan });
+  drawRuns(context, wordRuns, { x: 0, y: READOUT.wordsBaseline });
+  canvas.restore();
+  const lineCenter = { x: center.x, y: getRulerLineY(context) };
+  drawDimensionLine(context, { center: lineCenter, length, color: colors.foreground.cyan });
 }
