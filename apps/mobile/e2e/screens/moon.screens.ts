@@ -6,7 +6,7 @@ captureScreen('moon-solar-eclipse', { route: 'Moon' }, async (page) => {
   await saveScreenshot(page, 'moon-thin');
   await pressButton(page, 'Moon calendar');
   await saveScreenshot(page, 'moon-calendar');
-  await pressButton(page, '18 January, Waxing gibbous');
+  await pressButton(page, 'Mon 18 January, Waxing gibbous');
   await saveScreenshot(page, 'moon-gibbous');
   await expandPanel(page);
   await pressButton(page, 'Full Moon');
@@ -35,7 +35,7 @@ captureScreen('moon-map-far-side', { route: 'MoonMap' }, async (page) => {
   await pressButton(page, 'Show as a list');
   await saveScreenshot(page, 'moon-map-list');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Far side');
+  await pressButton(page, /^Far( side)?$/);
 });
 
 captureScreen('city-no-match', { route: 'ObserverLocation' }, async (page) => {

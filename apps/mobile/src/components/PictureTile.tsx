@@ -9,13 +9,15 @@ type PictureTileProps = {
   detail?: string;
   /** Floats over the picture's bottom left corner. */
   badge?: ReactNode;
+  /** `raised` for a tile on a panel. */
+  surface?: 'card' | 'raised';
   onPress: () => void;
 };
 
 /** A cell of a `Grid`: a picture over a title. */
-export function PictureTile({ asset, title, detail, badge, onPress }: PictureTileProps): ReactElement {
+export function PictureTile({ asset, title, detail, badge, surface, onPress }: PictureTileProps): ReactElement {
   return (
-    <PressableSurface onPress={onPress} style={styles.tile}>
+    <PressableSurface surface={surface} onPress={onPress} style={styles.tile}>
       <View>
         <Illustration asset={asset} aspectRatio={1.5} />
         {badge && <View style={styles.badge}>{badge}</View>}

@@ -54,6 +54,10 @@ function formatPercent(fraction: number): string {
   return `${formatNumber(percent, percent < 1 ? 1 : 0)}%`;
 }
 
+function formatIllumination({ illuminatedFraction }: MoonDay): string {
+  return `${formatPercent(illuminatedFraction)} lit`;
+}
+
 function formatViewing(
   { kind, instant, azimuth }: Viewing,
   location: ObserverLocation,
@@ -94,13 +98,13 @@ export const moonMessages = {
   eyeSafetyText: 'It can hurt your eyes, even during an eclipse. Watch with a grown-up and wear eclipse glasses.',
   learnMore: 'Learn more',
   viewing: formatViewing,
+  illumination: formatIllumination,
   dayLabel: (date: LocalDate, today: LocalDate): string => (date === today ? 'Today' : formatLocalDate(date, 'd MMM')),
-  daySummary: ({ date, illuminatedFraction }: MoonDay): string =>
-    `${formatPercent(illuminatedFraction)} lit · ${formatLocalDate(date, 'EEEE d MMMM')}`,
+  daySummary: (day: MoonDay): string => `${formatIllumination(day)} · ${formatLocalDate(day.date, 'EEEE d MMMM')}`,
   calendarDay: (date: LocalDate, name: PhaseName): string =>
-    `${formatLocalDate(date, 'd MMMM')}, ${PHASE_MESSAGES[name].title}`,
-  scene: ({ name, illuminatedFraction }: MoonDay, cityName: string): string =>
-    `${PHASE_MESSAGES[name].title}, ${formatPercent(illuminatedFraction)} lit, as seen from ${cityName}`,
+    `${formatLocalDate(date, 'EEE d MMMM')}, ${PHASE_MESSAGES[name].title}`,
+  scene: (day: MoonDay, cityName: string): string =>
+    `${PHASE_MESSAGES[day.name].title}, ${formatIllumination(day)}, as seen from ${cityName}`,
   solarEclipseHint: (cityName: string): string => `Find out when one comes to ${cityName}`,
   eclipseTitle: ({ body, kind }: Eclipse): string =>
     `${ECLIPSE_KIND_NAMES[kind]} ${body === 'moon' ? 'lunar' : 'solar'} eclipse`,

@@ -1,9 +1,10 @@
-import { Button, Chip, IconButton, Row } from '@orbitling/ui';
+import { Button, Chip, IconButton, Row, useLayout } from '@orbitling/ui';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonMessages } from '../../../components/common.messages';
 import { SceneScreen } from '../../../components/scene/SceneScreen';
+import { useHasColumns } from '../../../components/useHasColumns';
 import { FeatureDetails } from './components/FeatureDetails';
 import { FeatureListSheet } from './components/FeatureListSheet';
 import { MapOverview } from './components/MapOverview';
@@ -12,9 +13,13 @@ import type { FeatureKind } from './moon-features.rules';
 import { moonMapMessages as messages } from './moon-map.messages';
 import { useMoonMap } from './useMoonMap';
 
+const PANEL_HEIGHT_FRACTIONS = { oneColumn: 0.4, twoColumns: 0.32 };
+
 export function MoonMapScreen(): ReactElement {
   const { camera, selectedFeature, visitedIds, onSelectFeature, onSelectNext, onShowSide } = useMoonMap();
   const [listedKind, setListedKind] = useState<FeatureKind | null>(null);
+  const hasColumns = useHasColumns();
+  const sideLabels = useLayout().isStacked ? messages.shortSides : messages.sides;
 
   return (
     <>
@@ -31,12 +36,12 @@ export function MoonMapScreen(): ReactElement {
         }
         controls={
           <Row gap="x2" justify="center" style={styles.sideChips}>
-            <Chip label={messages.nearSide} onPress={() => onShowSide('near')} />
-            <Chip label={messages.farSide} onPress={() => onShowSide('far')} />
+            <Chip label={sideLabels.near} onPress={() => onShowSide('near')} />
+            <Chip label={sideLabels.far} onPress={() => onShowSide('far')} />
           </Row>
         }
         isPanelExpandable
-        panelHeightFraction={0.4}
+        panelHeightFraction={PANEL_HEIGHT_FRACTIONS[hasColumns ? 'twoColumns' : 'oneColumn']}
         panelKey={selectedFeature?.id}
         panelFooter={selectedFeature && <Button label={messages.nextPlace} onPress={onSelectNext} />}
       >

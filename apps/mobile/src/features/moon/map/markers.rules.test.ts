@@ -3,7 +3,7 @@ import { layOutMarkers } from './markers.rules';
 const VIEW = { latitude: 0, longitude: 0, roll: 0, centerX: 0, centerY: 0, radius: 100 };
 
 function layOutEquatorMarkers(longitudes, selectedIndex = -1) {
-  const markers = longitudes.map((longitude) => ({ latitude: 0, longitude, labelWidth: 60 }));
+  const markers = longitudes.map((longitude) => ({ latitude: 0, longitude, labelSize: { width: 60, height: 20 } }));
   return layOutMarkers(markers, VIEW, selectedIndex);
 }
 

@@ -1,5 +1,4 @@
 import { areBoxesOverlapping, type Box } from '../../../components/scene/box.rules';
-import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
 import {
   createGlobeProjection,
   toGlobeVector,
@@ -13,12 +12,13 @@ export const LABEL_OFFSET = 11;
 const MARKER_SIZE = 12;
 const MAX_LABEL_COUNT = 18;
 
-type Marker = SurfacePoint & { labelWidth: number };
+type LabelSize = Pick<Box, 'width' | 'height'>;
+type Marker = SurfacePoint & { labelSize: LabelSize };
 export type MarkerLayout = Point & { isVisible: boolean; hasLabel: boolean };
 
-function getLabelBox({ x, y, labelWidth }: Point & { labelWidth: number }): Box {
+function getLabelBox({ x, y, labelSize: { width, height } }: Point & { labelSize: LabelSize }): Box {
   'worklet';
-  return { x, y: y + LABEL_OFFSET + LABEL_HEIGHT / 2, width: labelWidth, height: LABEL_HEIGHT };
+  return { x, y: y + LABEL_OFFSET + height / 2, width, height };
 }
 
 /** The marker at `selectedIndex` always has its label. Those nearest the center have one where it covers nothing. */
@@ -28,7 +28,7 @@ export function layOutMarkers(markers: readonly Marker[], view: GlobeView, selec
   const layouts = markers.map((marker, index) => {
     const { x, y, isVisible } = projectVector(toGlobeVector(marker));
     const labelOrder = index === selectedIndex ? -1 : Math.hypot(x - view.centerX, y - view.centerY);
-    return { x, y, isVisible, hasLabel: index === selectedIndex, labelWidth: marker.labelWidth, labelOrder };
+    return { x, y, isVisible, hasLabel: index === selectedIndex, labelSize: marker.labelSize, labelOrder };
   });
   const visibleLayouts = layouts
     .filter(({ isVisible }) => isVisible)

@@ -10,7 +10,7 @@ import { KIND_APPEARANCES } from '../moon-map.constants';
 import { moonMapMessages as messages } from '../moon-map.messages';
 import { FeatureList } from './FeatureList';
 
-const NEARBY_COUNT = 4;
+const NEARBY_COUNT = 3;
 
 type FeatureDetailsProps = {
   feature: MoonFeature;

@@ -1,7 +1,8 @@
-import { ListRow } from '@orbitling/ui';
+import { Grid, ListRow, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../../components/FlushListGroup';
 import { RowThumbnail } from '../../../../components/LessonLink';
+import { PictureTile } from '../../../../components/PictureTile';
 import { PanelHeading } from '../../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../../read-aloud/useReadAloud';
 import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind } from '../moon-features.rules';
@@ -11,25 +12,34 @@ import { moonMapMessages as messages } from '../moon-map.messages';
 type MapOverviewProps = { visitedIds: readonly string[]; onOpenKind: (kind: FeatureKind) => void };
 
 export function MapOverview({ visitedIds, onOpenKind }: MapOverviewProps): ReactElement {
+  const { isWide, isLandscape } = useLayout();
   const readAloud = useReadAloud([messages.title, messages.hint], { isRequestOnly: visitedIds.length > 0 });
+  const entries = FEATURE_KINDS.map((kind) => {
+    const features = getFeaturesOfKind(kind);
+    const visitedCount = features.filter(({ id }) => visitedIds.includes(id)).length;
+    return {
+      asset: KIND_APPEARANCES[kind].imageAsset,
+      title: messages.kinds[kind],
+      detail: messages.visitedCount(visitedCount, features.length),
+      onPress: () => onOpenKind(kind),
+    };
+  });
   return (
     <>
       <PanelHeading title={messages.title} detail={messages.hint} readAloud={readAloud} />
-      <FlushListGroup>
-        {FEATURE_KINDS.map((kind) => {
-          const features = getFeaturesOfKind(kind);
-          const visitedCount = features.filter(({ id }) => visitedIds.includes(id)).length;
-          return (
-            <ListRow
-              key={kind}
-              leading={<RowThumbnail asset={KIND_APPEARANCES[kind].imageAsset} />}
-              title={messages.kinds[kind]}
-              detail={messages.visitedCount(visitedCount, features.length)}
-              onPress={() => onOpenKind(kind)}
-            />
-          );
-        })}
-      </FlushListGroup>
+      {isWide ? (
+        <Grid columnCount={isLandscape ? 1 : entries.length}>
+          {entries.map((entry) => (
+            <PictureTile key={entry.title} {...entry} surface="raised" />
+          ))}
+        </Grid>
+      ) : (
+        <FlushListGroup>
+          {entries.map(({ asset, ...row }) => (
+            <ListRow key={row.title} {...row} leading={<RowThumbnail asset={asset} />} />
+          ))}
+        </FlushListGroup>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { LABEL_HEIGHT } from '../../../../components/scene/canvas-label.constants';
 import { measureLabelWidth, useLabelFont } from '../../../../components/scene/CanvasLabel';
 import { GestureArea } from '../../../../components/scene/GestureArea';
 import { findTappedMarkerIndex } from '../../../../components/scene/hit-test.rules';
@@ -11,6 +12,7 @@ import { StarBackdrop } from '../../../../components/scene/StarBackdrop';
 import { StatusBarScrim } from '../../../../components/scene/StatusBarScrim';
 import type { GlobeCamera } from '../../../../components/scene/useGlobeCamera';
 import { useGlobeView } from '../../../../components/scene/useGlobeView';
+import { useLabelScale } from '../../../../components/scene/useLabelScale';
 import { MoonGlobe } from '../../MoonGlobe';
 import { layOutMarkers } from '../markers.rules';
 import { MOON_FEATURES, type MoonFeature } from '../moon-features.rules';
@@ -30,11 +32,16 @@ type MapSceneProps = {
 export function MapScene({ size, camera, selectedFeature, onSelectFeature }: MapSceneProps): ReactElement {
   const { view, gesture } = useGlobeView(size, camera);
   const playFeedback = useFeedback();
-  const font = useLabelFont();
+  const labelScale = useLabelScale();
+  const font = useLabelFont(labelScale);
   const selectedIndex = MOON_FEATURES.findIndex((feature) => feature === selectedFeature);
   const markers = useMemo(
-    () => MOON_FEATURES.map((feature) => ({ ...feature, labelWidth: measureLabelWidth(feature.name, font) })),
-    [font],
+    () =>
+      MOON_FEATURES.map((feature) => ({
+        ...feature,
+        labelSize: { width: measureLabelWidth(feature.name, font), height: LABEL_HEIGHT * labelScale },
+      })),
+    [font, labelScale],
   );
 
   const subsolarPoint = useDerivedValue(() => ({
@@ -54,21 +61,24 @@ export function MapScene({ size, camera, selectedFeature, onSelectFeature }: Map
     scheduleOnRN(selectMarker, findTappedMarkerIndex(layouts.get(), { x, y })),
   );
 
+  const markerElements = MOON_FEATURES.map((feature, index) => (
+    <FeatureMarker
+      key={feature.id}
+      feature={feature}
+      layouts={layouts}
+      index={index}
+      font={font}
+      isSelected={index === selectedIndex}
+    />
+  ));
+
   return (
     <GestureArea gesture={Gesture.Race(gesture, tap)}>
       <SceneCanvas description={messages.scene}>
         <StarBackdrop {...size} />
         <MoonGlobe view={view} subsolarPoint={subsolarPoint} />
-        {MOON_FEATURES.map((feature, index) => (
-          <FeatureMarker
-            key={feature.id}
-            feature={feature}
-            layouts={layouts}
-            index={index}
-            font={font}
-            isSelected={index === selectedIndex}
-          />
-        ))}
+        {markerElements.filter((_, index) => index !== selectedIndex)}
+        {markerElements[selectedIndex]}
         <StatusBarScrim width={size.width} />
       </SceneCanvas>
     </GestureArea>
