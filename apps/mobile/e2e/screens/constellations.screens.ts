@@ -6,12 +6,6 @@ import { chooseCity } from '../support/sky-steps';
 const CHART = { route: 'Constellations' };
 const JUNE_CHART = { ...CHART, date: '2027-06-11T10:00' };
 
-/** The canvas loads its images itself, so the page's own images say nothing about them. */
-async function saveChartScreenshot(page: Page, name: string): Promise<void> {
-  await page.waitForLoadState('networkidle');
-  await saveScreenshot(page, name);
-}
-
 async function showTarget(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Search the sky');
   await page.getByRole('textbox', { name: /Search/ }).fill(name);
@@ -19,7 +13,7 @@ async function showTarget(page: Page, name: string): Promise<void> {
 }
 
 captureScreen('constellations-no-match', CHART, async (page) => {
-  await saveChartScreenshot(page, 'constellations-chart');
+  await saveScreenshot(page, 'constellations-chart');
   await pressButton(page, 'Turn on red night mode');
   await saveScreenshot(page, 'constellations-night-mode');
   await pressButton(page, 'Turn off red night mode');
@@ -36,7 +30,7 @@ captureScreen('constellations-no-match', CHART, async (page) => {
 captureScreen('constellations-milky-way', JUNE_CHART, async (page) => {
   await chooseCity(page, 'Sydney');
   await showTarget(page, 'Crux');
-  await saveChartScreenshot(page, 'constellations-crux');
+  await saveScreenshot(page, 'constellations-crux');
   await showTarget(page, 'Moon');
   await saveScreenshot(page, 'constellations-moon');
   await showTarget(page, 'Scorpius');
@@ -46,7 +40,7 @@ captureScreen('constellations-milky-way', JUNE_CHART, async (page) => {
 
 captureScreen('constellations-no-dark-sky-list', JUNE_CHART, async (page) => {
   await chooseCity(page, 'Tromsø');
-  await saveChartScreenshot(page, 'constellations-no-dark-sky');
+  await saveScreenshot(page, 'constellations-no-dark-sky');
   await pressButton(page, 'Up tonight');
 });
 
@@ -54,7 +48,7 @@ captureScreen('constellations-puzzles', { route: 'StarPuzzles' }, async (page) =
   await pressButton(page, 'Delphinus');
   await pressButton(page, 'Join the next star');
   await pressButton(page, 'Join the next star');
-  await saveChartScreenshot(page, 'constellations-puzzle');
+  await saveScreenshot(page, 'constellations-puzzle');
   for (let lineIndex = 2; lineIndex < 5; lineIndex += 1) await pressButton(page, 'Join the next star');
   await saveScreenshot(page, 'constellations-puzzle-solved');
   await pressButton(page, 'Back');

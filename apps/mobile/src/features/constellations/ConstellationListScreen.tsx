@@ -14,6 +14,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Mascot } from '../../components/Mascot';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHasColumns } from '../../components/useHasColumns';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { useAppNavigation } from '../../platform/useAppNavigation';
 import { observerLocationMessages } from '../observer-location/observer-location.messages';
@@ -40,7 +41,8 @@ export function ConstellationListScreen(): ReactElement {
     [filter, night, params.minute, query],
   );
   const contentStyle = useScreenContentStyle('page');
-  const columnCount = useLayout().isWide ? 2 : 1;
+  const { isHeaderPinned } = useLayout();
+  const columnCount = useHasColumns() ? 2 : 1;
   const hasQuery = query.trim() !== '';
   useAnnouncement(hasQuery && entries.length > 0 ? messages.resultCount(entries.length) : null);
 
@@ -73,7 +75,7 @@ export function ConstellationListScreen(): ReactElement {
 
   return (
     <NightModeFilter>
-      <Screen isScrollable={false} width="page" header={header}>
+      <Screen isScrollable={false} width="page" header={isHeaderPinned && header}>
         <FlatList
           key={columnCount}
           data={entries}
@@ -84,14 +86,17 @@ export function ConstellationListScreen(): ReactElement {
           contentContainerStyle={contentStyle}
           columnWrapperStyle={columnCount > 1 && styles.columns}
           ListHeaderComponent={
-            hasQuery ? null : (
-              <SegmentedControl
-                label={messages.filter}
-                options={FILTER_OPTIONS}
-                value={filter}
-                onChange={onChangeFilter}
-              />
-            )
+            <Stack>
+              {!isHeaderPinned && header}
+              {!hasQuery && (
+                <SegmentedControl
+                  label={messages.filter}
+                  options={FILTER_OPTIONS}
+                  value={filter}
+                  onChange={onChangeFilter}
+                />
+              )}
+            </Stack>
           }
           ListEmptyComponent={emptyState}
           renderItem={({ item }) => (

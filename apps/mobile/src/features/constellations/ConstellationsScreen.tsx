@@ -1,8 +1,9 @@
-import { Button, IconButton, useLayout } from '@orbitling/ui';
+import { Button, IconButton } from '@orbitling/ui';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useState, type ReactElement } from 'react';
 import { SceneScreen } from '../../components/scene/SceneScreen';
+import { useHasColumns } from '../../components/useHasColumns';
 import { useAppNavigation } from '../../platform/useAppNavigation';
 import { getCityKey } from '../observer-location/cities.rules';
 import { ObserverLocationChip } from '../observer-location/ObserverLocationChip';
@@ -15,14 +16,14 @@ import { constellationMessages as messages, puzzleMessages } from './constellati
 import { useConstellations } from './useConstellations';
 import { useTonight, type Tonight } from './useTonight';
 
-const PANEL_HEIGHT_FRACTIONS = { phone: 0.49, tablet: 0.34 };
+const PANEL_HEIGHT_FRACTIONS = { oneColumn: 0.49, twoColumns: 0.34 };
 
 function TonightSky({ night: initialNight, location, describeEntry }: Tonight): ReactElement {
   // `useTonight` recomputes the same night as the clock ticks, which must not move the camera.
   const [night] = useState(initialNight);
   const navigation = useAppNavigation();
   const { selection, onSelect, onSettleTime, onOpenList, onOpenPuzzles } = useConstellations(night);
-  const { isWide } = useLayout();
+  const hasColumns = useHasColumns();
   const camera = useChartCamera(night);
   const target = selection?.target;
 
@@ -72,7 +73,7 @@ function TonightSky({ night: initialNight, location, describeEntry }: Tonight): 
       isPanelExpandable
       panelKey={target?.id}
       panelFooter={puzzleButton}
-      panelHeightFraction={isWide ? PANEL_HEIGHT_FRACTIONS.tablet : PANEL_HEIGHT_FRACTIONS.phone}
+      panelHeightFraction={PANEL_HEIGHT_FRACTIONS[hasColumns ? 'twoColumns' : 'oneColumn']}
     >
       {selection && (
         <TargetDetails

@@ -7,7 +7,6 @@ export const constellationMessages = {
   title: 'Constellations',
   chartDescription: (cityName: string): string =>
     `A chart of tonight's sky over ${cityName}. Up tonight shows it as a list.`,
-  compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
   search: 'Search the sky',
   turnOnNightMode: 'Turn on red night mode',
   turnOffNightMode: 'Turn off red night mode',
@@ -16,6 +15,7 @@ export const constellationMessages = {
   upTonight: 'Up tonight',
   brightestStar: 'brightest star',
   bestMonth: 'best month',
+  namedStars: (names: string[]): string => `Stars to look for: ${names.join(', ')}`,
   figureNote: 'The stars are real. The figure is an illustration.',
   bodyNote: 'Its position is calculated. Its picture is not to scale.',
   searchField: 'Search for a constellation, star or planet',

@@ -1,6 +1,7 @@
-import { Button, IconButton, Row, Stack } from '@orbitling/ui';
+import { Button, IconButton, Row, Stack, useLayout } from '@orbitling/ui';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { useState, type ReactElement } from 'react';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { StepScrubber } from '../../components/scene/StepScrubber';
@@ -18,6 +19,8 @@ export function MeteorShowersScreen(): ReactElement {
   const { now, location, forecasts, selectedForecast, onSelectShower, onStep } = useMeteorShowers();
   const { scrubbedIndex, settledIndex, onScrubEnd } = useNightScrubber(selectedForecast);
   const [isListOpen, setIsListOpen] = useState(false);
+  const { isStacked } = useLayout();
+  const listAction = { label: messages.allShowers, onPress: () => setIsListOpen(true) };
 
   const scrubber = (
     <StepScrubber
@@ -29,11 +32,15 @@ export function MeteorShowersScreen(): ReactElement {
     />
   );
   const footer = (
-    <Row gap="x2">
+    <Row gap="x2" justify="space-between">
       <IconButton icon={CaretLeftIcon} shape="square" label={messages.previousShower} onPress={() => onStep(-1)} />
-      <Stack isFlexible>
-        <Button label={messages.allShowers} onPress={() => setIsListOpen(true)} />
-      </Stack>
+      {isStacked ? (
+        <IconButton {...listAction} icon={ListBulletsIcon} shape="square" isPrimary />
+      ) : (
+        <Stack isFlexible>
+          <Button {...listAction} />
+        </Stack>
+      )}
       <IconButton icon={CaretRightIcon} shape="square" label={messages.nextShower} onPress={() => onStep(1)} />
     </Row>
   );
@@ -50,6 +57,7 @@ export function MeteorShowersScreen(): ReactElement {
         panelHeightFraction={0.44}
         panelKey={selectedForecast.shower.id}
         panelFooter={footer}
+        isFooterAlwaysPinned
       >
         <ShowerDetails forecast={selectedForecast} now={now} location={location} />
         <WatchingTips />

@@ -1,7 +1,11 @@
 import { formatLocalDate } from '../../platform/local-date.rules';
 import { formatCount } from '../../platform/number-format.rules';
 import { DARK_SUN_ALTITUDE } from '../observer-location/dark-hours.rules';
-import { formatDirection, observerLocationMessages } from '../observer-location/observer-location.messages';
+import {
+  formatCompassPoint,
+  formatDirection,
+  observerLocationMessages,
+} from '../observer-location/observer-location.messages';
 import type { ObserverLocation } from '../observer-location/observer-location.types';
 import {
   formatObserverDate,
@@ -65,6 +69,7 @@ export const meteorShowersMessages = {
   peakingText: 'Earth is passing through the thickest part of the dust.',
   perfectRate: 'In a perfect sky',
   speed: 'Speed',
+  radiantDetail: 'Where the meteors seem to start',
   parentBody: 'Where the dust comes from',
   howToWatch: 'How to watch',
   howToWatchDetail: 'No telescope needed',
@@ -91,7 +96,8 @@ export const meteorShowersMessages = {
   scene: (showerName: string, cityName: string): string => `The sky over ${cityName} on the night of the ${showerName}`,
 };
 
-export function formatSceneReadout(rateText: string, azimuth: number): string {
+export function formatSceneReadout(rateText: string, azimuth: number, { isShort }: { isShort: boolean }): string {
   'worklet';
-  return `${rateText} · Facing ${formatDirection(azimuth)}`;
+  const direction = isShort ? formatCompassPoint(azimuth) : `Facing ${formatDirection(azimuth)}`;
+  return `${rateText} · ${direction}`;
 }

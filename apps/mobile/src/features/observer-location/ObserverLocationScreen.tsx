@@ -7,6 +7,7 @@ import {
   StateView,
   Text,
   TextField,
+  useLayout,
   useScreenContentStyle,
 } from '@orbitling/ui';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
@@ -23,6 +24,7 @@ import { useCityPicker } from './useCityPicker';
 export function ObserverLocationScreen(): ReactElement {
   const { query, setQuery, cities, defaultLocation, chosenLocation, chooseLocation } = useCityPicker();
   const contentStyle = useScreenContentStyle();
+  const { isHeaderPinned } = useLayout();
 
   const header = (
     <Stack gap="x1">
@@ -52,14 +54,19 @@ export function ObserverLocationScreen(): ReactElement {
   );
 
   return (
-    <Screen isScrollable={false} header={header}>
+    <Screen isScrollable={false} header={isHeaderPinned && header}>
       <FlatList
         data={cities}
         keyExtractor={getCityKey}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={query === '' ? currentChoice : null}
+        ListHeaderComponent={
+          <Stack>
+            {!isHeaderPinned && header}
+            {query === '' && currentChoice}
+          </Stack>
+        }
         ListEmptyComponent={
           <StateView
             artwork={<Mascot pose="puzzled" size={140} />}

@@ -6,6 +6,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { GestureArea } from '../../../components/scene/GestureArea';
 import { recordPicture } from '../../../components/scene/picture-recording';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { useLabelScale } from '../../../components/scene/useLabelScale';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { CONSTELLATIONS } from '../catalog.rules';
 import type { Night } from '../constellations.types';
@@ -38,12 +39,13 @@ export function SkyChart({
   onSelect,
 }: SkyChartProps): ReactElement {
   const { azimuth, altitude, scale, minute, gesture, moveTo } = camera;
-  const { assets, textWidths } = useChartAssets();
+  const labelScale = useLabelScale();
+  const { assets, textWidths } = useChartAssets(labelScale);
   const topInset = useSceneTopInset();
   const selectedId = selection?.target.id;
   const scene = useMemo(
-    () => ({ model: MODEL, night, width, height, topInset, textWidths, selectedId }),
-    [height, night, selectedId, textWidths, topInset, width],
+    () => ({ model: MODEL, night, width, height, topInset, labelScale, textWidths, selectedId }),
+    [height, labelScale, night, selectedId, textWidths, topInset, width],
   );
   const cameraState = useDerivedValue(() => ({
     azimuth: azimuth.get(),

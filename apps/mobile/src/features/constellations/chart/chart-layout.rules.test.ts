@@ -15,7 +15,7 @@ const MODEL = createChartModel(CONSTELLATIONS);
 
 function createScene(cityName) {
   const night = createNight(new Date('2027-01-15T08:00Z'), searchCities(cityName)[0]);
-  return { model: MODEL, night, width: SIZE, height: SIZE, topInset: 0, textWidths: {} };
+  return { model: MODEL, night, width: SIZE, height: SIZE, topInset: 0, labelScale: 1, textWidths: {} };
 }
 
 const LONDON = createScene('London');

@@ -8,7 +8,7 @@ import type { Direction, SkyProjection, SkyView } from '../../../components/scen
 import { RADIANS_PER_DEGREE } from '../../../platform/angle.rules';
 import type { Point } from '../../../platform/point.rules';
 import { getDotProduct } from '../../../platform/vector.rules';
-import { constellationMessages } from '../constellations.messages';
+import { COMPASS_POINTS } from '../../observer-location/observer-location.messages';
 import type { Night, SkyBody, SkyState } from '../constellations.types';
 import { getBodyDirection, getHorizonAxes } from '../night.rules';
 import { getAngleBetween, getCornerAngle, getViewCones, selectInView } from '../sky-culling.rules';
@@ -16,7 +16,6 @@ import type { ChartModel, Figure, LabelSource } from './chart-model.rules';
 import { layOutLabels, type ChartLabel, type TextWidths } from './label-layout.rules';
 import { layOutPatterns, type ChartPattern } from './line-layout.rules';
 
-const COMPASS_POINTS = constellationMessages.compassPoints;
 const COMPASS_LABEL_OFFSET = 32;
 const BODY_LABEL_OFFSET = 13;
 /** Sines of altitudes in the ground shader: of its mountains, and of the view that starts to see through them. */
@@ -38,6 +37,7 @@ export type ChartScene = {
   height: number;
   /** The height of the controls that cover the top of the chart. */
   topInset: number;
+  labelScale: number;
   textWidths: TextWidths;
   selectedId: string | undefined;
 };

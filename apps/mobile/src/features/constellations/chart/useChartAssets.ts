@@ -3,8 +3,8 @@ import { useFont, type SkFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { measureTextWidth } from '../../../components/scene/text-metrics';
 import { useSceneImages, type SceneImages } from '../../../components/scene/useSceneImages';
+import { COMPASS_POINTS } from '../../observer-location/observer-location.messages';
 import { CONSTELLATIONS, getFigureAsset, STAR_NAMES } from '../catalog.rules';
-import { constellationMessages as messages } from '../constellations.messages';
 import BODY_ROWS from '../data/bodies.json';
 import { createFigurePaint, type ChartAssets } from './chart-drawing';
 import type { TextWidths } from './label-layout.rules';
@@ -23,11 +23,11 @@ function measureTexts(texts: string[], font: SkFont | null): TextWidths {
   return Object.fromEntries(texts.map((text) => [text, measureTextWidth(text, font)]));
 }
 
-export function useChartAssets(): { assets: ChartAssets; textWidths: TextWidths } {
+export function useChartAssets(labelScale: number): { assets: ChartAssets; textWidths: TextWidths } {
   const milkyWay = useMilkyWayShader();
-  const nameFont = useFont(fontSources.Fredoka_600SemiBold, 14);
-  const compassFont = useFont(fontSources.Fredoka_600SemiBold, 18);
-  const starFont = useFont(fontSources.Lexend_400Regular, 11);
+  const nameFont = useFont(fontSources.Fredoka_600SemiBold, 14 * labelScale);
+  const compassFont = useFont(fontSources.Fredoka_600SemiBold, 18 * labelScale);
+  const starFont = useFont(fontSources.Lexend_400Regular, 11 * labelScale);
   const images = useSceneImages(IMAGE_ASSETS);
   const figurePaints = useMemo(() => createFigurePaints(images), [images]);
 
@@ -45,7 +45,7 @@ export function useChartAssets(): { assets: ChartAssets; textWidths: TextWidths 
           [...CONSTELLATIONS, ...BODIES].map(({ name }) => name),
           nameFont,
         ),
-        ...measureTexts(messages.compassPoints, compassFont),
+        ...measureTexts(COMPASS_POINTS, compassFont),
       },
     }),
     [compassFont, figurePaints, images, milkyWay, nameFont, starFont],

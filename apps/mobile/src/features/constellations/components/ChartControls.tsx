@@ -1,4 +1,5 @@
-import { Button, Callout, Row, sizes, Slider, Stack, useLayout } from '@orbitling/ui';
+import { Button, Callout, Chip, IconButton, Row, sizes, Slider, Stack, useLayout } from '@orbitling/ui';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useMemo, type ReactElement } from 'react';
@@ -29,7 +30,7 @@ type ChartControlsProps = {
 export function ChartControls(props: ChartControlsProps): ReactElement {
   const { night, location, camera, onSettleTime, onOpenList, onOpenPuzzles } = props;
   const { minute, zoomBy } = camera;
-  const { isCompact } = useLayout();
+  const { isCompact, isStacked } = useLayout();
   // The UI thread cannot format a time in a time zone.
   const stepTimes = useMemo(
     () => getStepMinutes(night).map((stepMinute) => formatNightTime(night, stepMinute, location)),
@@ -37,18 +38,41 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
   );
   const time = useDerivedValue(() => stepTimes[Math.round(minute.get() / TIME_STEP_MINUTES)] ?? '');
 
+  // The list repeats the whole notice.
+  const noDarkSkyNotice = isStacked ? (
+    <Chip label={observerLocationMessages.noDarkSkyTitle} icon={InfoIcon} onPress={onOpenList} />
+  ) : (
+    <Callout
+      title={observerLocationMessages.noDarkSkyTitle}
+      text={observerLocationMessages.noDarkSkyText(location.cityName)}
+    />
+  );
+  const puzzlesButton = isStacked ? (
+    <IconButton
+      icon={StarIcon}
+      weight="fill"
+      shape="square"
+      isPrimary
+      label={puzzleMessages.title}
+      onPress={onOpenPuzzles}
+    />
+  ) : (
+    <Button
+      size="medium"
+      icon={StarIcon}
+      label={isCompact ? puzzleMessages.shortTitle : puzzleMessages.title}
+      onPress={onOpenPuzzles}
+      style={styles.button}
+    />
+  );
+
   return (
     <Stack gap="x2" style={styles.controls}>
       <Row justify="space-between" style={styles.floatingRow}>
         <NightModeButton />
         <ZoomButtons stepRatio={ZOOM_STEP_RATIO} onZoom={zoomBy} />
       </Row>
-      {!night.isDark && (
-        <Callout
-          title={observerLocationMessages.noDarkSkyTitle}
-          text={observerLocationMessages.noDarkSkyText(location.cityName)}
-        />
-      )}
+      {!night.isDark && noDarkSkyNotice}
       <Row>
         <Stack isFlexible>
           <Slider
@@ -71,13 +95,7 @@ export function ChartControls(props: ChartControlsProps): ReactElement {
           onPress={onOpenList}
           style={styles.button}
         />
-        <Button
-          size="medium"
-          icon={StarIcon}
-          label={isCompact ? puzzleMessages.shortTitle : puzzleMessages.title}
-          onPress={onOpenPuzzles}
-          style={styles.button}
-        />
+        {puzzlesButton}
       </Row>
     </Stack>
   );

@@ -7,7 +7,7 @@ import { LessonLink } from '../../../components/LessonLink';
 import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
-import { getBestMonthIndex, getStarName } from '../catalog.rules';
+import { getBestMonthIndex, getStarName, STAR_NAMES } from '../catalog.rules';
 import { constellationMessages as messages, formatMonth } from '../constellations.messages';
 import type { SkyTarget } from '../constellations.types';
 
@@ -19,6 +19,7 @@ export function TargetDetails({ target, position, onClose }: TargetDetailsProps)
   const readAloud = useReadAloud([target.name, target.meaning, target.story, position]);
   const isBody = target.kind === 'body';
   const lessonIds = isBody ? [target.lessonId] : CONSTELLATION_LESSON_IDS;
+  const starNames = isBody ? [] : target.starIndexes.flatMap((starIndex) => STAR_NAMES.get(starIndex) ?? []);
   return (
     <PanelColumns
       leading={
@@ -32,6 +33,7 @@ export function TargetDetails({ target, position, onClose }: TargetDetailsProps)
             </Text>
             <Text color="reading">{target.story}</Text>
           </Stack>
+          {starNames.length > 1 && <Text color="reading">{messages.namedStars(starNames)}</Text>}
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { colors, PressableSurface, radii, spacing, Stack, Text } from '@orbitling/ui';
+import { colors, MediaRow, PressableSurface, radii, spacing, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -11,16 +11,18 @@ const BODY_SIZE = 60;
 type TargetRowProps = { target: SkyTarget; position: string; isUp: boolean; onPress: () => void };
 
 export function TargetRow({ target, position, isUp, onPress }: TargetRowProps): ReactElement {
+  const picture = (
+    <View style={styles.picture}>
+      {target.kind === 'body' ? (
+        <Illustration asset={target.imageAsset} size={BODY_SIZE} />
+      ) : (
+        <ConstellationPicture constellation={target} size={PICTURE_SIZE} isFigureShown={target.hasFigure} />
+      )}
+    </View>
+  );
   return (
     <PressableSurface onPress={onPress} style={styles.row}>
-      <View style={styles.picture}>
-        {target.kind === 'body' ? (
-          <Illustration asset={target.imageAsset} size={BODY_SIZE} />
-        ) : (
-          <ConstellationPicture constellation={target} size={PICTURE_SIZE} isFigureShown={target.hasFigure} />
-        )}
-      </View>
-      <Stack gap="x0_5" isFlexible>
+      <MediaRow leading={picture}>
         <Text variant="heading" align="left">
           {target.name}
         </Text>
@@ -30,20 +32,13 @@ export function TargetRow({ target, position, isUp, onPress }: TargetRowProps): 
         <Text variant="caption" color={isUp ? 'success' : 'muted'} align="left">
           {position}
         </Text>
-      </Stack>
+      </MediaRow>
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.x3,
-    padding: spacing.x2,
-    borderRadius: radii.card,
-  },
+  row: { flex: 1, justifyContent: 'center', padding: spacing.x2, borderRadius: radii.card },
   picture: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { Button, Chip, Text, useLayout } from '@orbitling/ui';
+import { Button, Chip, IconButton, Text, useLayout } from '@orbitling/ui';
 import { useRoute } from '@react-navigation/native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactElement } from 'react';
@@ -28,21 +28,27 @@ function NextPuzzleButton(): ReactElement {
   );
 }
 
-export function StarPuzzleScreen(): ReactElement {
+function FindInSkyButton({ targetId }: { targetId: string }): ReactElement {
   const navigation = useAppNavigation();
+  const Control = useLayout().isStacked ? IconButton : Chip;
+  return (
+    <Control
+      icon={MagnifyingGlassIcon}
+      label={messages.findInSky}
+      onPress={() => navigation.popTo('Constellations', { targetId })}
+    />
+  );
+}
+
+export function StarPuzzleScreen(): ReactElement {
   const constellation = getConstellation(useRoute<ScreenProps<'StarPuzzle'>['route']>().params.constellationId);
   const { id, name, meaning, story } = constellation;
   const { state, isSolved, progressText, areHintsOn, onToggleHints, onChooseStar } = useStarPuzzle(constellation);
-  const { isLargeText } = useLayout();
   const title = isSolved ? messages.solved(name) : name;
   const readAloud = useReadAloud([title, isSolved ? story : messages.instruction]);
 
   const action = isSolved ? (
-    <Chip
-      icon={isLargeText ? undefined : MagnifyingGlassIcon}
-      label={messages.findInSky}
-      onPress={() => navigation.popTo('Constellations', { targetId: id })}
-    />
+    <FindInSkyButton targetId={id} />
   ) : (
     <Chip label={messages.hints} isSelected={areHintsOn} onPress={onToggleHints} />
   );
@@ -61,6 +67,7 @@ export function StarPuzzleScreen(): ReactElement {
         )}
         actions={action}
         panelFooter={isSolved && <NextPuzzleButton />}
+        isFooterAlwaysPinned
       >
         <PanelHeading title={title} detail={isSolved ? meaning : progressText} readAloud={readAloud} />
         {isSolved ? (

@@ -24,9 +24,15 @@ import type { Constellation } from '../constellations.types';
 import { PUZZLES } from './puzzle.rules';
 import { useSolvedPuzzleIds } from './useSolvedPuzzleIds';
 
+function usePictureSize(): number {
+  const { isCompact, isLargeText } = useLayout();
+  if (isLargeText) return 180;
+  return isCompact ? 116 : 138;
+}
+
 function PuzzleTile({ constellation, isSolved }: { constellation: Constellation; isSolved: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const pictureSize = useLayout().isCompact ? 116 : 138;
+  const pictureSize = usePictureSize();
   return (
     <PressableSurface
       onPress={() => navigation.navigate('StarPuzzle', { constellationId: constellation.id })}
@@ -49,6 +55,7 @@ function PuzzleTile({ constellation, isSolved }: { constellation: Constellation;
 
 export function StarPuzzlesScreen(): ReactElement {
   const solvedIds = useSolvedPuzzleIds();
+  const { isStacked } = useLayout();
   const columnCount = useTileColumnCount();
   const solvedCount = PUZZLES.filter(({ id }) => solvedIds.includes(id)).length;
   const progressText = messages.foundCount(solvedCount, PUZZLES.length);
@@ -56,7 +63,7 @@ export function StarPuzzlesScreen(): ReactElement {
     <NightModeFilter>
       <Screen width="page" header={<ScreenHeader title={messages.title} />}>
         <Row style={styles.summary}>
-          <Mascot pose={solvedCount === PUZZLES.length ? 'cheer' : 'think'} size={84} />
+          {!isStacked && <Mascot pose={solvedCount === PUZZLES.length ? 'cheer' : 'think'} size={84} />}
           <Stack gap="x1_5" isFlexible>
             <Text variant="heading">{progressText}</Text>
             <ProgressBar fraction={solvedCount / PUZZLES.length} label={progressText} />

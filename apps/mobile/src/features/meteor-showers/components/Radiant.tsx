@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { useLabelFont } from '../../../components/scene/CanvasLabel';
 import { projectDirection } from '../../../components/scene/sky-projection.rules';
+import { measureTextWidth } from '../../../components/scene/text-metrics';
 import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
 import { ORIGIN } from '../../../platform/point.rules';
 import { getConstellation } from '../../constellations/catalog.rules';
@@ -13,6 +14,7 @@ import { getAnimatedStreak, getStreak, MAX_STREAK_COUNT } from '../meteor-streak
 import { toDirection, type ShowerView } from '../shower-sky.rules';
 
 const RING_RADIUS = 15;
+const LABEL_GAP = 8;
 const GLOW_RADIUS = 70;
 const GLOW_COLORS = ['#9B7BFF66', '#9B7BFF00'];
 
@@ -64,15 +66,11 @@ function MeteorStreaks(props: RadiantProps): ReactElement[] {
   ));
 }
 
-export function Radiant(props: RadiantProps): ReactElement {
+export function Radiant({ labelScale, ...props }: RadiantProps & { labelScale: number }): ReactElement {
   const { view, shower, streakCount } = props;
-  const font = useLabelFont();
-  const label = {
-    x: RING_RADIUS + 7,
-    y: 4,
-    font,
-    text: messages.radiant(getConstellation(shower.constellationId).name),
-  };
+  const font = useLabelFont(labelScale);
+  const text = messages.radiant(getConstellation(shower.constellationId).name);
+  const label = { text, font, x: font ? -measureTextWidth(text, font) / 2 : 0, y: -RING_RADIUS - LABEL_GAP };
   const direction = toDirection(shower);
   const point = useDerivedValue(() => projectDirection(direction, view.get()));
   const opacity = useDerivedValue(() => (streakCount.get() > 0 ? 1 : 0));

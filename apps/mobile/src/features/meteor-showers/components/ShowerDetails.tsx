@@ -8,6 +8,8 @@ import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { PanelColumns } from '../../../components/scene/PanelColumns';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { getConstellation } from '../../constellations/catalog.rules';
+import { ConstellationPicture } from '../../constellations/components/ConstellationPicture';
 import { PhaseIcon } from '../../moon/PhaseIcon';
 import type { ObserverLocation } from '../../observer-location/observer-location.types';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
@@ -32,6 +34,7 @@ type ShowerDetailsProps = { forecast: ShowerForecast; now: Date; location: Obser
 export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): ReactElement {
   const { shower, instant, visibility, moonPhase, moonlight } = forecast;
   const { unitSystem } = usePreferences();
+  const constellation = getConstellation(shower.constellationId);
   const peakNight = messages.peakNight(forecast);
   const verdict = messages.verdict(forecast, location);
   const bedtimeSample = findBedtimeSample(forecast);
@@ -72,6 +75,17 @@ export function ShowerDetails({ forecast, now, location }: ShowerDetailsProps): 
         ]}
       />
       <FlushListGroup>
+        <ListRow
+          leading={
+            <ConstellationPicture
+              constellation={constellation}
+              size={PICTURE_SIZE}
+              isFigureShown={constellation.hasFigure}
+            />
+          }
+          title={messages.radiant(constellation.name)}
+          detail={messages.radiantDetail}
+        />
         <ListRow
           leading={<PhaseIcon cycleAngle={moonPhase.cycleAngle} latitude={location.latitude} size={PICTURE_SIZE} />}
           title={messages.moonTitle(moonPhase.illuminatedFraction)}

@@ -1,11 +1,12 @@
 import { AnimatedText, radii, sizes, spacing, useIsReducedMotion, useLayout, type Size } from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Illustration } from '../../../components/Illustration';
 import { GestureArea } from '../../../components/scene/GestureArea';
 import { SceneCanvas } from '../../../components/scene/SceneCanvas';
+import { useLabelScale } from '../../../components/scene/useLabelScale';
 import { useSceneFrame } from '../../../components/scene/useSceneFrame';
 import { useSceneTopInset } from '../../../components/scene/useSceneTopInset';
 import { useSmoothedValue } from '../../../components/scene/useSmoothedValue';
@@ -20,8 +21,10 @@ import { NightSky } from './NightSky';
 import { Radiant } from './Radiant';
 import { SkyMoon } from './SkyMoon';
 
-/** The size of the campsite picture, and the height of its horizon. */
-const GROUND = { width: 1100, height: 200, horizonHeight: 136 };
+/** The size of the campsite picture, the height of its horizon and the color of its bottom edge. */
+const GROUND = { width: 1100, height: 200, horizonHeight: 136, color: '#0C1033' };
+/** At the default font scale. The ground rises by as much as the readout grows. */
+const READOUT_HEIGHT = 18;
 const MAX_AZIMUTH_OFFSET = 40;
 const DEGREES_PER_POINT = 0.25;
 
@@ -40,9 +43,11 @@ export function ShowerScene({
 }: ShowerSceneProps): ReactElement {
   const { shower, samples, moonPhase } = forecast;
   const isReducedMotion = useIsReducedMotion();
-  const { isLargeText } = useLayout();
+  const { fontScale, isStacked } = useLayout();
+  const labelScale = useLabelScale();
+  const groundOffset = READOUT_HEIGHT * (fontScale - 1);
   const skyTop = useSceneTopInset() - spacing.x2;
-  const horizonY = height - GROUND.horizonHeight;
+  const horizonY = height - GROUND.horizonHeight - groundOffset;
   const night = useMemo(
     () => createSkyNight(forecast, location.latitude, { width, skyTop, horizonY }),
     [forecast, horizonY, location.latitude, skyTop, width],
@@ -55,11 +60,9 @@ export function ShowerScene({
   const position = useSmoothedValue(sampleIndex);
   const view = useDerivedValue(() => getShowerView(night, position.get(), azimuthOffset.get()));
   const streakCount = useDerivedValue(() => streakCounts[sampleIndex.get()] ?? 0);
-  const readout = useDerivedValue(() => {
-    const rateText = rateTexts[sampleIndex.get()] ?? '';
-    // The readout cannot wrap, and large text leaves no room for the direction.
-    return isLargeText ? rateText : formatSceneReadout(rateText, view.get().azimuth);
-  });
+  const readout = useDerivedValue(() =>
+    formatSceneReadout(rateTexts[sampleIndex.get()] ?? '', view.get().azimuth, { isShort: isStacked }),
+  );
 
   useSceneFrame((elapsedSeconds) => {
     'worklet';
@@ -77,9 +80,19 @@ export function ShowerScene({
       <SceneCanvas description={messages.scene(shower.name, location.cityName)}>
         <NightSky view={view} horizonY={horizonY} constellationId={shower.constellationId} />
         <SkyMoon view={view} phase={moonPhase} latitude={location.latitude} />
-        <Radiant view={view} shower={shower} streakCount={streakCount} seconds={isReducedMotion ? null : seconds} />
+        <Radiant
+          labelScale={labelScale}
+          view={view}
+          shower={shower}
+          streakCount={streakCount}
+          seconds={isReducedMotion ? null : seconds}
+        />
       </SceneCanvas>
-      <Illustration asset="sky-events/campsite" style={[styles.ground, { left: (width - GROUND.width) / 2 }]} />
+      <View style={styles.groundFill} />
+      <Illustration
+        asset="sky-events/campsite"
+        style={[styles.ground, { left: (width - GROUND.width) / 2, bottom: groundOffset }]}
+      />
       <AnimatedText
         text={readout}
         label={messages.sceneReadout}
@@ -92,6 +105,7 @@ export function ShowerScene({
 }
 
 const styles = StyleSheet.create({
-  ground: { position: 'absolute', bottom: 0, width: GROUND.width, height: GROUND.height },
+  groundFill: { position: 'absolute', bottom: 0, width: '100%', height: radii.sheet, backgroundColor: GROUND.color },
+  ground: { position: 'absolute', width: GROUND.width, height: GROUND.height },
   readout: { position: 'absolute', bottom: radii.sheet + sizes.touchTarget + spacing.x4 },
 });
