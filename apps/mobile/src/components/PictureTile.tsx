@@ -5,6 +5,7 @@ import { Illustration } from './Illustration';
 
 type PictureTileProps = {
   asset: string;
+  aspectRatio?: number;
   title: string;
   detail?: string;
   /** Floats over the picture's bottom left corner. */
@@ -15,11 +16,19 @@ type PictureTileProps = {
 };
 
 /** A cell of a `Grid`: a picture over a title. */
-export function PictureTile({ asset, title, detail, badge, surface, onPress }: PictureTileProps): ReactElement {
+export function PictureTile({
+  asset,
+  aspectRatio = 1.5,
+  title,
+  detail,
+  badge,
+  surface,
+  onPress,
+}: PictureTileProps): ReactElement {
   return (
     <PressableSurface surface={surface} onPress={onPress} style={styles.tile}>
       <View>
-        <Illustration asset={asset} aspectRatio={1.5} />
+        <Illustration asset={asset} aspectRatio={aspectRatio} />
         {badge && <View style={styles.badge}>{badge}</View>}
       </View>
       <Stack gap="x0_5" style={styles.caption}>

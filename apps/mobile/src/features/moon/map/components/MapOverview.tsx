@@ -9,10 +9,13 @@ import { FEATURE_KINDS, getFeaturesOfKind, type FeatureKind } from '../moon-feat
 import { KIND_APPEARANCES } from '../moon-map.constants';
 import { moonMapMessages as messages } from '../moon-map.messages';
 
+/** With these, the three tiles fill a tablet's panel. */
+const TILE_ASPECT_RATIOS = { landscape: 2.4, upright: 1.3 };
+
 type MapOverviewProps = { visitedIds: readonly string[]; onOpenKind: (kind: FeatureKind) => void };
 
 export function MapOverview({ visitedIds, onOpenKind }: MapOverviewProps): ReactElement {
-  const { isWide, isLandscape } = useLayout();
+  const { isWide, isLandscape, isLargeText } = useLayout();
   const readAloud = useReadAloud([messages.title, messages.hint], { isRequestOnly: visitedIds.length > 0 });
   const entries = FEATURE_KINDS.map((kind) => {
     const features = getFeaturesOfKind(kind);
@@ -27,10 +30,15 @@ export function MapOverview({ visitedIds, onOpenKind }: MapOverviewProps): React
   return (
     <>
       <PanelHeading title={messages.title} detail={messages.hint} readAloud={readAloud} />
-      {isWide ? (
+      {isWide && !isLargeText ? (
         <Grid columnCount={isLandscape ? 1 : entries.length}>
           {entries.map((entry) => (
-            <PictureTile key={entry.title} {...entry} surface="raised" />
+            <PictureTile
+              key={entry.title}
+              {...entry}
+              surface="raised"
+              aspectRatio={TILE_ASPECT_RATIOS[isLandscape ? 'landscape' : 'upright']}
+            />
           ))}
         </Grid>
       ) : (
