@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { getControl, getDeviceOptions, passParentGate, pressButton, setFakeOption, test } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
 
@@ -8,6 +9,14 @@ captureScreen('settings-restored', { route: 'Settings' }, async (page) => {
     await saveScreenshot(page, `settings-${state}`);
   }
   await pressButton(page, 'Restore purchases');
+});
+
+captureScreen('settings-text-size', { route: 'Settings' }, async (page) => {
+  for (const name of ['Large', 'Standard', 'Largest']) {
+    const option = getControl(page, 'radio', name);
+    await option.check();
+    await expect(option).toBeInViewport({ ratio: 0.9 });
+  }
 });
 
 captureScreen('settings-offline-grace', { billing: 'subscribed' }, async (page) => {

@@ -1,5 +1,6 @@
-import { Dialog, Screen } from '@orbitling/ui';
+import { Dialog, Screen, spacing } from '@orbitling/ui';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Columns } from '../../components/Columns';
 import { Mascot } from '../../components/Mascot';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -12,25 +13,29 @@ import { PlanSection } from './components/PlanSection';
 import { PreferencesSection } from './components/PreferencesSection';
 import { settingsMessages as messages } from './settings.messages';
 import { useDataDeletion } from './useDataDeletion';
+import { useTextSizeAnchor } from './useTextSizeAnchor';
 
 export function SettingsScreen(): ReactElement {
   const storeRequest = useStoreRequest();
   const deletion = useDataDeletion();
+  const { scrollRef, contentRef, anchorRef } = useTextSizeAnchor();
   return (
     <>
-      <Screen width="page" header={<ScreenHeader title={messages.title} />}>
-        <Columns
-          leading={
-            <>
-              <PlanSection onRestore={storeRequest.onRestore} />
-              <PreferencesSection />
-            </>
-          }
-        >
-          <LearnersSection />
-          <DataSection onDelete={deletion.onRequest} />
-          <AboutSection />
-        </Columns>
+      <Screen width="page" scrollRef={scrollRef} header={<ScreenHeader title={messages.title} />}>
+        <View ref={contentRef} style={styles.content}>
+          <Columns
+            leading={
+              <>
+                <PlanSection onRestore={storeRequest.onRestore} />
+                <PreferencesSection textSizeRef={anchorRef} />
+              </>
+            }
+          >
+            <LearnersSection />
+            <DataSection onDelete={deletion.onRequest} />
+            <AboutSection />
+          </Columns>
+        </View>
       </Screen>
       <StoreRequestDialog request={storeRequest} />
       {deletion.isConfirming && (
@@ -45,3 +50,7 @@ export function SettingsScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.x3 },
+});

@@ -1,4 +1,4 @@
-import { Callout, colors, ListGroup, ListRow, Row, spacing, Stack, Text } from '@orbitling/ui';
+import { Callout, colors, ListGroup, ListRow, MediaRow, spacing, Text } from '@orbitling/ui';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { PlanetIcon } from 'phosphor-react-native/src/icons/Planet';
@@ -27,23 +27,18 @@ export function PlanSection({ onRestore }: { onRestore: () => void }): ReactElem
   const plan = findPlan(productId);
   // A lapsed subscription may be on hold for a failed payment, which the store's page can fix.
   const canManageSubscription = status === 'subscribed' || status === 'lapsed' || hasRenewingSubscription;
+  const mascot = <Mascot pose={status === 'trial' ? 'wave' : 'sleep'} size={ARTWORK_SIZE} />;
+  const artwork = plan ? <PlanArtwork plan={plan} size={ARTWORK_SIZE} /> : mascot;
 
   return (
     <>
       <ListGroup>
-        <Row accessible style={styles.summary}>
-          {plan ? (
-            <PlanArtwork plan={plan} size={ARTWORK_SIZE} />
-          ) : (
-            <Mascot pose={status === 'trial' ? 'wave' : 'sleep'} size={ARTWORK_SIZE} />
-          )}
-          <Stack gap="x0_5" isFlexible>
-            <Text variant="title">{title}</Text>
-            <Text variant="caption" color="reading">
-              {detail}
-            </Text>
-          </Stack>
-        </Row>
+        <MediaRow accessible leading={artwork} style={styles.summary}>
+          <Text variant="title">{title}</Text>
+          <Text variant="caption" color="reading">
+            {detail}
+          </Text>
+        </MediaRow>
         {status !== 'lifetime' && (
           <ListRow
             icon={PlanetIcon}

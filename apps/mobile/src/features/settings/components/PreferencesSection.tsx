@@ -3,14 +3,14 @@ import { FeatherIcon } from 'phosphor-react-native/src/icons/Feather';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../platform/records/useRecords';
 import { settingsMessages as messages, TEXT_SIZE_OPTIONS, UNIT_OPTIONS } from '../settings.messages';
 import { updateSettings } from '../settings.service';
 import { usePreferences } from '../usePreferences';
 
-export function PreferencesSection(): ReactElement {
+export function PreferencesSection({ textSizeRef }: { textSizeRef: Ref<View> }): ReactElement {
   const records = useRecords();
   const preferences = usePreferences();
   return (
@@ -32,7 +32,7 @@ export function PreferencesSection(): ReactElement {
         />
         <View>
           <ListRow {...messages.textSize} icon={MagnifyingGlassPlusIcon} iconColor="success" />
-          <View style={styles.options}>
+          <View ref={textSizeRef} style={styles.options}>
             <SegmentedControl
               label={messages.textSize.title}
               options={TEXT_SIZE_OPTIONS}
