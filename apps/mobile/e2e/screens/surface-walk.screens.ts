@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import { WORLD_MESSAGES } from '../../src/features/surface-walk/worlds.messages';
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
+import { untrackRequest } from '../support/pending-requests';
 import { dragFinger } from '../support/touch-steps';
 import { getWalkLaunch, waitForTerrain } from '../support/walk-steps';
 
@@ -42,7 +43,9 @@ captureScreen('walk-load-failed', { route: 'Worlds' }, async (page) => {
   const terrainRequest = new Promise<Route>((resolve) => void page.route(/terrain(\/|%2F)titan/, resolve));
   await pressButton(page, 'Titan');
   await page.getByText('Coming in to land').waitFor();
+  const terrainRoute = await terrainRequest;
+  untrackRequest(page, terrainRoute.request());
   await saveScreenshot(page, 'walk-loading');
-  await (await terrainRequest).fulfill({ body: 'not an image' });
+  await terrainRoute.fulfill({ body: 'not an image' });
   await page.getByText('We missed the landing').waitFor();
 });

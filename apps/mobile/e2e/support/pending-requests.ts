@@ -14,3 +14,8 @@ export function trackRequests(page: Page): void {
 export async function waitForRequests(page: Page): Promise<void> {
   await expect.poll(() => pendingRequestsByPage.get(page)?.size ?? 0).toBe(0);
 }
+
+/** Excludes a request that a test holds open on purpose from `waitForRequests`. */
+export function untrackRequest(page: Page, request: Request): void {
+  pendingRequestsByPage.get(page)?.delete(request);
+}
