@@ -28,6 +28,8 @@ captureScreen('paywall-success', { scenario: 'week', billing: 'expired' }, async
 
 captureScreen('paywall-pending', { billing: 'refusing', route: 'Paywall' }, async (page) => {
   await saveScreenshot(page, 'paywall-trial');
+  await getButton(page, 'Subscribe yearly').evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await saveScreenshot(page, 'paywall-terms');
   await buyPlan(page, 'Subscribe yearly');
   await saveScreenshot(page, 'paywall-refused');
   await pressButton(page, 'OK');

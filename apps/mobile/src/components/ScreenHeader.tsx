@@ -13,9 +13,8 @@ type ScreenHeaderProps = {
 
 /** With large text on a phone, the title takes its own row under the buttons. */
 export function ScreenHeader({ title, kind = 'back', children }: ScreenHeaderProps): ReactElement {
-  const { isLargeText, isWide } = useLayout();
   const hasControls = kind !== 'tab' || Boolean(children);
-  const isStacked = isLargeText && !isWide && hasControls;
+  const isStacked = useLayout().isStacked && hasControls;
   const heading = title !== undefined && (
     <Text variant={kind === 'tab' ? 'display' : 'title'} role="heading">
       {title}

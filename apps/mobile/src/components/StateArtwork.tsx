@@ -20,6 +20,13 @@ type StateArtworkName =
 
 /** The picture of a `StateView` or a `Dialog`. */
 export function StateArtwork({ name }: { name: StateArtworkName }): ReactElement {
-  const width = useLayout().isCompact ? 180 : 240;
-  return <Illustration asset={`states/${name}`} style={{ width, height: width / ASPECT_RATIO, alignSelf: 'center' }} />;
+  const { isCompact, isWide, isLandscape } = useLayout();
+  const defaultWidth = isCompact ? 180 : 240;
+  const width = isWide && !isLandscape ? 340 : defaultWidth;
+  return (
+    <Illustration
+      asset={`states/${name}`}
+      style={{ width, maxWidth: '100%', height: width / ASPECT_RATIO, alignSelf: 'center' }}
+    />
+  );
 }

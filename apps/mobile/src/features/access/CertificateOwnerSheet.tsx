@@ -1,6 +1,7 @@
-import { ListGroup, ListRow, Sheet } from '@orbitling/ui';
+import { ListRow, Sheet } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { commonMessages } from '../../components/common.messages';
+import { FlushListGroup } from '../../components/FlushListGroup';
 import { useRecords } from '../../platform/records/useRecords';
 import { Avatar } from '../profiles/Avatar';
 import { getDisplayName } from '../profiles/profiles.messages';
@@ -14,7 +15,7 @@ export function CertificateOwnerSheet({ profiles, onSelect, onClose }: Certifica
   const records = useRecords();
   return (
     <Sheet title={messages.certificateOwnerTitle} closeLabel={commonMessages.close} onClose={onClose}>
-      <ListGroup>
+      <FlushListGroup>
         {profiles.map(({ id, name, avatarId }) => (
           <ListRow
             key={id}
@@ -24,7 +25,7 @@ export function CertificateOwnerSheet({ profiles, onSelect, onClose }: Certifica
             onPress={() => onSelect(id)}
           />
         ))}
-      </ListGroup>
+      </FlushListGroup>
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { IconButton, Screen, useAnnouncement, useLayout } from '@orbitling/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../../components/common.messages';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
@@ -31,10 +32,16 @@ export function LockedScreen({ isTab }: { isTab: boolean }): ReactElement {
         </ScreenHeader>
       }
     >
-      <LockedNotice
-        mascotSize={isCompact ? 120 : 240}
-        onOpenCertificates={profileId ? () => navigation.navigate('Certificates', { profileId }) : undefined}
-      />
+      <View style={styles.notice}>
+        <LockedNotice
+          mascotSize={isCompact ? 120 : 240}
+          onOpenCertificates={profileId ? () => navigation.navigate('Certificates', { profileId }) : undefined}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,6 +1,6 @@
 import { Button, colors, Row, Skeleton, Stack, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PLANS } from '../../../../platform/billing/billing.constants';
 import { useAppNavigation } from '../../../../platform/useAppNavigation';
 import { accessMessages } from '../../access.messages';
@@ -14,13 +14,17 @@ export function LoadingPlans(): ReactElement {
       {PLANS.map((plan) => (
         <Skeleton key={plan} height={PLAN_OPTION_HEIGHT} />
       ))}
-      <Row>
-        <ActivityIndicator aria-hidden color={colors.foreground.primary} />
-        <Stack isFlexible>
+      <Row justify="space-between" isWrapping>
+        <Row style={styles.status}>
+          <ActivityIndicator aria-hidden color={colors.foreground.primary} />
           <Text color="reading">{messages.loadingPrices}</Text>
-        </Stack>
+        </Row>
         <Button variant="secondary" size="medium" label={accessMessages.cancel} onPress={navigation.goBack} />
       </Row>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexShrink: 1 },
+});

@@ -16,7 +16,7 @@ export function PaywallLinks({ onRestore }: { onRestore: () => void }): ReactEle
     <Row gap="x0_5" justify="center" isWrapping>
       {links.map(({ label, onPress }) => (
         <PressableSurface key={label} surface="clear" onPress={onPress} style={styles.link}>
-          <Text variant="captionStrong" color="information">
+          <Text variant="captionStrong" color="information" align="center">
             {label}
           </Text>
         </PressableSurface>
@@ -28,6 +28,7 @@ export function PaywallLinks({ onRestore }: { onRestore: () => void }): ReactEle
 const styles = StyleSheet.create({
   link: {
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.x2,
     borderRadius: radii.medium,
