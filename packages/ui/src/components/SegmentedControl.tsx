@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { colors } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
 import { PressableSurface } from './PressableSurface';
@@ -18,6 +19,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -29,7 +31,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             surface={isSelected ? 'selected' : 'clear'}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isLargeText && styles.largeSegment]}
           >
             <Text variant="captionStrong" color={isSelected ? 'default' : 'muted'} align="center">
               {option.label}
@@ -59,4 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.x1,
     borderRadius: radii.medium,
   },
+  largeSegment: { paddingHorizontal: spacing.x2 },
 });
