@@ -16,13 +16,14 @@ const MASCOT_SIZE = 146;
 /** `isPrimary` gives the card its screen's solid button. */
 export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const { isLargeText } = useLayout();
+  const { isStacked } = useLayout();
   const { status, answerCount } = useChallengeState();
   return (
     <Row gap="x1" justify="space-between" style={styles.card}>
-      {!isLargeText && <Illustration asset="rewards/challenge-sky" fit="cover" style={StyleSheet.absoluteFill} />}
+      {!isStacked && <Illustration asset="rewards/challenge-sky" fit="cover" style={StyleSheet.absoluteFill} />}
       <Stack align="flex-start" style={styles.content}>
         <Stack gap="x1" style={styles.summary}>
+          {isStacked && <Illustration asset={MASCOT_ASSETS[status]} size={MASCOT_SIZE / 2} />}
           <Text variant="captionStrong" color="primary" role="heading">
             {messages.title}
           </Text>
@@ -47,7 +48,7 @@ export function DailyChallengeCard({ isPrimary }: { isPrimary: boolean }): React
           />
         )}
       </Stack>
-      {!isLargeText && <Illustration asset={MASCOT_ASSETS[status]} size={MASCOT_SIZE} style={styles.mascot} />}
+      {!isStacked && <Illustration asset={MASCOT_ASSETS[status]} size={MASCOT_SIZE} style={styles.mascot} />}
     </Row>
   );
 }

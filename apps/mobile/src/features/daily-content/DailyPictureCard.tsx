@@ -7,13 +7,13 @@ import { useToday } from '../../platform/useNow';
 import { pictureMessages as messages } from './daily-content.messages';
 import { findDailyEntry } from './daily-entry.rules';
 
-export function DailyPictureCard(): ReactElement {
+export function DailyPictureCard({ aspectRatio }: { aspectRatio: number }): ReactElement {
   const navigation = useAppNavigation();
-  const { isLandscape } = useLayout();
+  const { isStacked } = useLayout();
   const { pictureAsset, pictureTitle } = findDailyEntry(useToday());
   return (
     <Card
-      media={<Illustration asset={pictureAsset} aspectRatio={isLandscape ? 1.35 : 1.5} />}
+      media={<Illustration asset={pictureAsset} aspectRatio={aspectRatio} />}
       onPress={() => navigation.navigate('DailyPicture')}
     >
       <Row>
@@ -23,7 +23,7 @@ export function DailyPictureCard(): ReactElement {
           </Text>
           <Text variant="heading">{pictureTitle}</Text>
         </Stack>
-        <MagnifyingGlassPlusIcon size={24} weight="bold" color={colors.foreground.muted} />
+        {!isStacked && <MagnifyingGlassPlusIcon size={24} weight="bold" color={colors.foreground.muted} />}
       </Row>
     </Card>
   );

@@ -1,11 +1,11 @@
-import { IconButton, Row, Stack, Text, useLayout } from '@orbitling/ui';
+import { IconButton, Text, useLayout } from '@orbitling/ui';
 import { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassMinus';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { useEffect, useState, type ReactElement } from 'react';
+import { PanelHeading } from '../../components/scene/PanelHeading';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import { useToday } from '../../platform/useNow';
 import { useRecordDiscovery } from '../progress/useRecordActivity';
-import { ReadAloudButton } from '../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../read-aloud/useReadAloud';
 import { ZoomablePicture } from './components/ZoomablePicture';
 import { pictureMessages as messages } from './daily-content.messages';
@@ -43,17 +43,7 @@ export function DailyPictureScreen(): ReactElement {
         />
       }
     >
-      <Row>
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="captionStrong" color="primary">
-            {messages.eyebrow(formatEntryDate(entry))}
-          </Text>
-          <Text variant="title" role="heading">
-            {pictureTitle}
-          </Text>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <PanelHeading title={pictureTitle} detail={messages.eyebrow(formatEntryDate(entry))} readAloud={readAloud} />
       <Text variant={isCompact ? 'body' : 'reading'} color="reading">
         {pictureCaption}
       </Text>

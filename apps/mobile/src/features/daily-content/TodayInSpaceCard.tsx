@@ -1,4 +1,4 @@
-import { Card, colors, radii, Row, spacing, Stack, Text } from '@orbitling/ui';
+import { Card, colors, MediaRow, radii, Row, spacing, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../platform/useNow';
@@ -15,28 +15,29 @@ export function TodayInSpaceCard(): ReactElement {
   });
   return (
     <Card>
-      <Row>
-        <View accessible role="img" aria-label={formatEntryDate(entry)} style={styles.date}>
-          <Text variant="captionStrong" color="onPrimary">
-            {formatEntryDate(entry, 'MMM').toUpperCase()}
-          </Text>
-          <Text variant="title" color="onPrimary">
-            {formatEntryDate(entry, 'd')}
-          </Text>
-        </View>
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="captionStrong" color="primary" role="heading">
-            {messages.title}
-          </Text>
-          <Row gap="x1_5" align="baseline" isWrapping>
-            <Text variant="heading">{entry.year}</Text>
-            <Text variant="caption" color="muted">
-              {messages.yearsAgo(countYearsSince(entry, today))}
+      <MediaRow
+        leading={
+          <View accessible role="img" aria-label={formatEntryDate(entry)} style={styles.date}>
+            <Text variant="captionStrong" color="onPrimary">
+              {formatEntryDate(entry, 'MMM').toUpperCase()}
             </Text>
-          </Row>
-        </Stack>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+            <Text variant="title" color="onPrimary">
+              {formatEntryDate(entry, 'd')}
+            </Text>
+          </View>
+        }
+        trailing={<ReadAloudButton readAloud={readAloud} />}
+      >
+        <Text variant="captionStrong" color="primary" role="heading">
+          {messages.title}
+        </Text>
+        <Row gap="x1_5" align="baseline" isWrapping>
+          <Text variant="heading">{entry.year}</Text>
+          <Text variant="caption" color="muted">
+            {messages.yearsAgo(countYearsSince(entry, today))}
+          </Text>
+        </Row>
+      </MediaRow>
       <Text color="reading">{entry.todayInSpace}</Text>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { Screen, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Columns } from '../../components/Columns';
+import { useHasColumns } from '../../components/useHasColumns';
 import { DailyChallengeCard } from '../daily-content/DailyChallengeCard';
 import { DailyPictureCard } from '../daily-content/DailyPictureCard';
 import { TodayInSpaceCard } from '../daily-content/TodayInSpaceCard';
@@ -13,41 +14,44 @@ import { HomeHeader } from './components/HomeHeader';
 import { Shortcuts } from './components/Shortcuts';
 
 export function HomeScreen(): ReactElement {
-  const { isWide, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
+  const hasUprightColumns = useHasColumns() && !isLandscape;
   const hasReadLesson = Object.keys(useProgress().readLessons).length > 0;
   const isChallengeFirst = useChallengeState().status !== 'done' && hasReadLesson;
   const challengeCard = <DailyChallengeCard isPrimary={isChallengeFirst} />;
-  const firstSections = (
-    <>
-      <RankCard />
-      {isChallengeFirst ? challengeCard : <NextStepCard />}
-      <Shortcuts />
-    </>
-  );
-  const secondSuggestion = isChallengeFirst ? <NextStepCard /> : challengeCard;
 
   return (
     <Screen width="page">
       <HomeHeader />
       <PendingRewardsBanner />
-      {isWide && !isLandscape ? (
+      {hasUprightColumns ? (
         <>
-          <Columns leading={firstSections}>
-            {secondSuggestion}
-            <TodayInSpaceCard />
+          <Columns
+            leading={
+              <>
+                <RankCard />
+                {challengeCard}
+                <Shortcuts />
+              </>
+            }
+          >
+            <NextStepCard aspectRatio={1.52} />
           </Columns>
-          <DailyPictureCard />
+          <DailyPictureCard aspectRatio={1.9} />
+          <TodayInSpaceCard />
         </>
       ) : (
         <Columns
           leading={
             <>
-              {firstSections}
-              {secondSuggestion}
+              <RankCard />
+              {isChallengeFirst ? challengeCard : <NextStepCard />}
+              <Shortcuts />
+              {isChallengeFirst ? <NextStepCard /> : challengeCard}
             </>
           }
         >
-          <DailyPictureCard />
+          <DailyPictureCard aspectRatio={isLandscape ? 1.35 : 1.5} />
           <TodayInSpaceCard />
         </Columns>
       )}
