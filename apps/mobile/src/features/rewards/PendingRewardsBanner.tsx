@@ -11,14 +11,14 @@ import { revealMessages as messages } from './rewards.messages';
 /** Offers the rewards that are earned and not yet seen. */
 export function PendingRewardsBanner(): ReactElement | null {
   const navigation = useAppNavigation();
-  const { isLargeText } = useLayout();
+  const { isStacked } = useLayout();
   const rewards = getRewardQueue(useProgress());
   const [firstReward] = rewards;
   if (!firstReward) return null;
   return (
     <Card surface="primary" onPress={() => navigation.navigate('RewardReveal')}>
       <Row>
-        {!isLargeText && <Illustration asset="rewards/gift" size={68} style={styles.gift} />}
+        {!isStacked && <Illustration asset="rewards/gift" size={68} style={styles.gift} />}
         <Stack gap="x0_5" isFlexible>
           <Text variant="captionStrong" color="onPrimary">
             {messages.waiting(rewards.length)}

@@ -1,5 +1,5 @@
 import { getRankTitle } from '@orbitling/content';
-import { Card, ProgressBar, Row, Stack, Text } from '@orbitling/ui';
+import { Card, MediaRow, ProgressBar, Row, Stack, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { RankBadge } from '../../components/RankBadge';
 import { useAppNavigation } from '../../platform/useAppNavigation';
@@ -12,9 +12,8 @@ export function RankCard(): ReactElement {
   const { rankIndex, xp } = useProgress();
   return (
     <Card onPress={() => navigation.navigate('Ranks')}>
-      <Row>
-        <RankBadge rankIndex={rankIndex} size={48} />
-        <Stack gap="x1_5" isFlexible>
+      <MediaRow leading={<RankBadge rankIndex={rankIndex} size={48} />}>
+        <Stack gap="x1_5">
           <Row gap="x0_5" justify="space-between" isWrapping>
             <Text variant="heading">{getRankTitle(rankIndex)}</Text>
             <Text variant="caption" color="muted">
@@ -23,7 +22,7 @@ export function RankCard(): ReactElement {
           </Row>
           <ProgressBar fraction={getXpBarFraction(xp)} label={messages.xpBar} />
         </Stack>
-      </Row>
+      </MediaRow>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { RANK_TITLES } from '@orbitling/content';
-import { Button, Screen } from '@orbitling/ui';
+import { Button, Screen, useLayout } from '@orbitling/ui';
 import { useRef, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -13,11 +13,14 @@ import { rankMessages as messages } from './rewards.messages';
 const LEADING_ROW_COUNT = 2;
 
 export function RanksScreen({ navigation }: ScreenProps<'Ranks'>): ReactElement {
+  const { isHeaderPinned } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   const currentRankIndex = useProgress().rankIndex;
   const [nextCourse] = getCoursesAwarding(currentRankIndex + 1);
 
   function scrollToRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // An unpinned header would take the back button out of view.
+    if (!isHeaderPinned) return;
     scrollRef.current?.scrollTo({ y: Math.max(0, layout.y - LEADING_ROW_COUNT * layout.height), animated: false });
   }
 

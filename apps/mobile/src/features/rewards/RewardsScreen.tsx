@@ -1,4 +1,4 @@
-import { Grid, Screen, spacing, useScreenContentStyle } from '@orbitling/ui';
+import { Grid, Screen, spacing, Stack, useLayout, useScreenContentStyle } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -6,6 +6,7 @@ import { CertificateList } from '../certificates/CertificateList';
 import { useActiveProfile } from '../profiles/useActiveProfile';
 import { splitIntoRows, type CollectionItem } from './collection.rules';
 import { AchievementTile } from './components/AchievementTile';
+import { CardRow } from './components/CardRow';
 import { CardTile } from './components/CardTile';
 import { ItemSheet } from './components/ItemSheet';
 import { RewardsOverview } from './components/RewardsOverview';
@@ -16,26 +17,31 @@ export function RewardsScreen(): ReactElement {
   const model = useRewards();
   const profileId = useActiveProfile().id;
   const contentStyle = useScreenContentStyle('page');
+  const { isHeaderPinned } = useLayout();
+  const header = <ScreenHeader kind="tab" title={messages.title} />;
 
   function renderTile(item: CollectionItem): ReactElement {
     const onPress = (): void => model.onOpenItem(item);
-    return item.kind === 'card' ? (
-      <CardTile key={item.id} item={item} onPress={onPress} />
-    ) : (
-      <AchievementTile key={item.id} item={item} onPress={onPress} />
-    );
+    if (item.kind === 'achievement') return <AchievementTile key={item.id} item={item} onPress={onPress} />;
+    if (model.columnCount === 1) return <CardRow key={item.id} item={item} onPress={onPress} />;
+    return <CardTile key={item.id} item={item} onPress={onPress} />;
   }
 
   return (
     <>
-      <Screen width="page" isScrollable={false} header={<ScreenHeader kind="tab" title={messages.title} />}>
+      <Screen width="page" isScrollable={false} header={isHeaderPinned && header}>
         {/* The items are rows, because a change of `numColumns` needs a remount, which loses the scroll position. */}
         <FlatList
           data={splitIntoRows(model.items, model.columnCount)}
           initialNumToRender={3}
           windowSize={5}
           contentContainerStyle={[contentStyle, styles.rows]}
-          ListHeaderComponent={<RewardsOverview model={model} />}
+          ListHeaderComponent={
+            <Stack>
+              {!isHeaderPinned && header}
+              <RewardsOverview model={model} />
+            </Stack>
+          }
           ListEmptyComponent={<CertificateList profileId={profileId} />}
           renderItem={({ item: rowItems }) => (
             <View style={styles.row}>

@@ -29,7 +29,7 @@ export function BadgeReveal({ model, eyebrow, title, detail, badge }: BadgeRevea
         </Animated.View>
         <Animated.View style={[StyleSheet.absoluteFill, styles.centered, badgeStyle]}>{badge}</Animated.View>
       </View>
-      <Entrance style={styles.centered}>
+      <Entrance style={styles.texts}>
         <Text variant="bodyStrong" color="primary" align="center">
           {eyebrow}
         </Text>
@@ -45,5 +45,6 @@ export function BadgeReveal({ model, eyebrow, title, detail, badge }: BadgeRevea
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center', justifyContent: 'center', gap: spacing.x1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  texts: { alignSelf: 'stretch', gap: spacing.x1 },
 });

@@ -10,14 +10,14 @@ import { RevealLayout } from './RevealLayout';
 type CardRevealProps = { model: RewardRevealModel; card: StarCard; isDuplicate: boolean };
 
 export function CardReveal({ model, card, isDuplicate }: CardRevealProps): ReactElement {
-  const { isCompact } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const { side, onFlip } = useCardSide();
   const isRevealed = model.phase === 'revealed';
   const revealedTitle = isDuplicate ? messages.duplicateTitle : messages.cardTitles[card.rarity];
   const title = isRevealed ? revealedTitle : messages.sealedTitle;
   return (
     <RevealLayout model={model} scriptParts={isRevealed ? [title, card.title, card.fact] : [title, messages.flip]}>
-      <Text variant={isCompact ? 'title' : 'display'} role="heading" align="center">
+      <Text variant={isCompact || isLargeText ? 'title' : 'display'} role="heading" align="center">
         {title}
       </Text>
       <FlipCard

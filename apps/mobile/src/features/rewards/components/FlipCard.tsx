@@ -20,9 +20,18 @@ import { CardPicture } from './CardPicture';
 import { CardShimmer } from './CardShimmer';
 
 const MIN_WIDTH = 210;
-const MAX_WIDTH = 340;
+const MIN_LARGE_TEXT_WIDTH = 330;
+const MAX_WIDTH = 440;
 /** What the screen needs beside the card, and above and below it. */
 const RESERVED_SIZE = { width: 88, height: 350 };
+
+/** The card fits the window. With large text it takes the width that its words need, and the screen scrolls. */
+function useCardWidth(): number {
+  const { width, height, isLargeText } = useLayout();
+  const minWidth = isLargeText ? Math.min(width - 2 * spacing.screenEdge, MIN_LARGE_TEXT_WIDTH) : MIN_WIDTH;
+  const fittedWidth = Math.min(width - RESERVED_SIZE.width, (height - RESERVED_SIZE.height) * CARD_ASPECT_RATIO);
+  return clamp(fittedWidth, minWidth, MAX_WIDTH);
+}
 
 type FaceProps = {
   side: CardSide;
@@ -59,14 +68,9 @@ type FlipCardProps = { card: StarCard; side: CardSide; onPress: () => void };
 
 /** A full-size card that turns to `side`, with a hint under it. Under reduced motion its sides cross-fade. */
 export function FlipCard({ card, side, onPress }: FlipCardProps): ReactElement {
-  const layout = useLayout();
+  const width = useCardWidth();
   const wasDragged = useSharedValue(false);
   const position = useEasedValue(CARD_SIDES.indexOf(side), { durationMs: REVEAL_DURATION_MS });
-  const width = clamp(
-    Math.min(layout.width - RESERVED_SIZE.width, (layout.height - RESERVED_SIZE.height) * CARD_ASPECT_RATIO),
-    MIN_WIDTH,
-    MAX_WIDTH,
-  );
   const isLegendary = card.rarity === 'legendary';
   const isShimmering = isLegendary && side === 'picture';
   const picture = <CardPicture card={card} size="large" />;

@@ -1,6 +1,6 @@
-import { Row, Sheet, Stack, Text } from '@orbitling/ui';
+import { Sheet, Stack, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { commonMessages } from '../../../components/common.messages';
 import { Illustration } from '../../../components/Illustration';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
@@ -17,22 +17,25 @@ type DetailSheetProps = { title: string; description: string; onClose: () => voi
 function DetailSheet({ title, description, onClose, children }: DetailSheetProps): ReactElement {
   const readAloud = useReadAloud([title, description]);
   return (
-    <Sheet title={title} closeLabel={commonMessages.close} onClose={onClose}>
+    <Sheet
+      title={title}
+      closeLabel={commonMessages.close}
+      onClose={onClose}
+      headerAction={<ReadAloudButton readAloud={readAloud} />}
+    >
       <Stack gap="x2" align="center">
         {children}
       </Stack>
-      <Row justify="space-between">
-        <Text variant="reading" color="reading">
-          {description}
-        </Text>
-        <ReadAloudButton readAloud={readAloud} />
-      </Row>
+      <Text variant="reading" color="reading" align="center">
+        {description}
+      </Text>
     </Sheet>
   );
 }
 
 /** Tells how an achievement or a missing card is earned. */
 export function ItemSheet({ item, onClose }: { item: CollectionItem; onClose: () => void }): ReactElement {
+  const { isStacked } = useLayout();
   if (item.kind === 'card') {
     return (
       <DetailSheet
@@ -40,7 +43,7 @@ export function ItemSheet({ item, onClose }: { item: CollectionItem; onClose: ()
         description={cardMessages.hint}
         onClose={onClose}
       >
-        <View style={styles.silhouette}>
+        <View style={{ width: isStacked ? 80 : 140 }}>
           <CardSilhouette card={item.card} />
         </View>
         <RarityStars rarity={item.card.rarity} size={20} />
@@ -50,7 +53,7 @@ export function ItemSheet({ item, onClose }: { item: CollectionItem; onClose: ()
   const { title, description, imageAsset } = item.achievement;
   return (
     <DetailSheet title={title} description={description} onClose={onClose}>
-      <Illustration asset={imageAsset} size={170} />
+      <Illustration asset={imageAsset} size={isStacked ? 96 : 170} />
       {item.earnedAt === null ? (
         <AchievementProgress item={item} />
       ) : (
@@ -59,7 +62,3 @@ export function ItemSheet({ item, onClose }: { item: CollectionItem; onClose: ()
     </DetailSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  silhouette: { width: 140 },
-});

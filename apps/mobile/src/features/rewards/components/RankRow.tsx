@@ -1,5 +1,5 @@
 import { getRankTitle } from '@orbitling/content';
-import { colors, radii, Row, spacing, Stack, Text, type ForegroundColor } from '@orbitling/ui';
+import { colors, MediaRow, radii, spacing, Text, type ForegroundColor } from '@orbitling/ui';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,23 +21,28 @@ export function RankRow({ rankIndex, status }: { rankIndex: number; status: Rank
   return (
     <>
       {rankIndex > 0 && <View style={[styles.connector, isReached && styles.reachedConnector]} />}
-      <Row accessible style={[styles.row, status === 'current' && styles.currentRow]}>
-        <View style={status === 'later' && styles.laterBadge}>
-          <RankBadge rankIndex={rankIndex} size={BADGE_SIZE} />
-        </View>
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="captionStrong" color={STATUS_COLORS[status]}>
-            {messages.status(rankIndex, messages.statuses[status])}
+      <MediaRow
+        accessible
+        leading={
+          <View style={status === 'later' && styles.laterBadge}>
+            <RankBadge rankIndex={rankIndex} size={BADGE_SIZE} />
+          </View>
+        }
+        trailing={
+          isReached && <SealCheckIcon size={28} weight="fill" color={colors.foreground[STATUS_COLORS[status]]} />
+        }
+        style={[styles.row, status === 'current' && styles.currentRow]}
+      >
+        <Text variant="captionStrong" color={STATUS_COLORS[status]}>
+          {messages.status(rankIndex, messages.statuses[status])}
+        </Text>
+        <Text variant="heading">{getRankTitle(rankIndex)}</Text>
+        {!isReached && (
+          <Text variant="caption" color="muted">
+            {messages.requirement(getCoursesAwarding(rankIndex))}
           </Text>
-          <Text variant="heading">{getRankTitle(rankIndex)}</Text>
-          {!isReached && (
-            <Text variant="caption" color="muted">
-              {messages.requirement(getCoursesAwarding(rankIndex))}
-            </Text>
-          )}
-        </Stack>
-        {isReached && <SealCheckIcon size={28} weight="fill" color={colors.foreground[STATUS_COLORS[status]]} />}
-      </Row>
+        )}
+      </MediaRow>
     </>
   );
 }

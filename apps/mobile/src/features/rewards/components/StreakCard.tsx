@@ -32,7 +32,7 @@ export function StreakCard(): ReactElement {
   return (
     <Card>
       <Row gap="x1" justify="space-between" isWrapping>
-        <Row gap="x1_5">
+        <Row gap="x1_5" style={styles.title}>
           <FireIcon size={24} weight="fill" color={colors.foreground[hasStreak ? 'streak' : 'muted']} />
           <Text variant="heading">{hasStreak ? messages.title(streakDays) : messages.start}</Text>
         </Row>
@@ -55,6 +55,7 @@ export function StreakCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   marker: {
     width: '100%',
     maxWidth: 38,
