@@ -1,22 +1,35 @@
-import { Button, Screen, StateView } from '@orbitling/ui';
+import { Button, Screen, StateView, useLayout } from '@orbitling/ui';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import type { ReactElement } from 'react';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StateArtwork } from '../../components/StateArtwork';
-import { ProfileList } from '../profiles/ProfileList';
+import { ProfileListLayout } from '../profiles/ProfileListLayout';
 import { LearnerRow } from './components/LearnerRow';
 import { reportMessages as messages } from './learner-reports.messages';
 import { useClassroom } from './useClassroom';
 
 export function ClassroomScreen(): ReactElement {
   const model = useClassroom();
+  const { isStacked } = useLayout();
   const artwork = <StateArtwork name="grown-ups" />;
-  const hasProfiles = model.profiles.length > 0;
+  const header = <ScreenHeader title={messages.title} />;
+
+  if (model.profiles.length === 0) {
+    return (
+      <Screen width="page" header={header}>
+        <StateView
+          artwork={artwork}
+          title={messages.emptyTitle}
+          description={messages.emptyText}
+          action={{ label: messages.addProfile, onPress: model.onAddProfile }}
+        />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen
-      width="page"
-      isScrollable={!hasProfiles}
-      header={<ScreenHeader title={messages.title} />}
+    <ProfileListLayout
+      header={header}
       footer={
         model.certificateCount > 0 && (
           <Button
@@ -27,21 +40,9 @@ export function ClassroomScreen(): ReactElement {
           />
         )
       }
-    >
-      {hasProfiles ? (
-        <ProfileList
-          profiles={model.profiles}
-          header={artwork}
-          renderProfile={(profile) => <LearnerRow profile={profile} onPress={() => model.onOpenReport(profile.id)} />}
-        />
-      ) : (
-        <StateView
-          artwork={artwork}
-          title={messages.emptyTitle}
-          description={messages.emptyText}
-          action={{ label: messages.addProfile, onPress: model.onAddProfile }}
-        />
-      )}
-    </Screen>
+      introduction={!isStacked && artwork}
+      profiles={model.profiles}
+      renderProfile={(profile) => <LearnerRow profile={profile} onPress={() => model.onOpenReport(profile.id)} />}
+    />
   );
 }

@@ -8,13 +8,15 @@ import { profileMessages as messages } from './profiles.messages';
 type AvatarPickerProps = { avatarId: number; onChange: (avatarId: number) => void };
 
 export function AvatarPicker({ avatarId, onChange }: AvatarPickerProps): ReactElement {
-  const { isWide, isCompact } = useLayout();
+  const { isWide, isLandscape, isCompact } = useLayout();
+  const defaultSize = isCompact ? 54 : 66;
+  const avatarSize = isWide && !isLandscape ? 116 : defaultSize;
   return (
     <Stack gap="x1_5" role="radiogroup" aria-label={messages.avatarLabel}>
       <Text variant="captionStrong" color="muted">
         {messages.avatarLabel}
       </Text>
-      <Grid columnCount={isWide ? 6 : 4} gap="x1">
+      <Grid columnCount={isLandscape ? 6 : 4} gap="x1">
         {AVATAR_NAMES.map((name, index) => (
           <PressableSurface
             key={name}
@@ -26,7 +28,7 @@ export function AvatarPicker({ avatarId, onChange }: AvatarPickerProps): ReactEl
             onPress={() => onChange(index)}
             style={[styles.option, index === avatarId && styles.selectedOption]}
           >
-            <Avatar avatarId={index} size={isCompact ? 54 : 66} />
+            <Avatar avatarId={index} size={avatarSize} />
           </PressableSurface>
         ))}
       </Grid>

@@ -3,7 +3,7 @@ import {
   Dialog,
   ListGroup,
   ListRow,
-  Row,
+  MediaRow,
   Screen,
   SegmentedControl,
   Stack,
@@ -15,7 +15,7 @@ import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { LeaveDialog } from '../../components/LeaveDialog';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../platform/navigation.types';
@@ -48,20 +48,23 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
         header={<ScreenHeader title={isNew ? messages.newTitle : messages.editTitle} />}
         footer={<Button label={isNew ? messages.create : messages.save} onPress={onSave} />}
       >
-        <Row align="flex-start">
-          <Avatar avatarId={draft.avatarId} size={80} />
-          <Stack isFlexible>
-            <TextField
-              label={messages.nameLabel}
-              placeholder={messages.namePlaceholder}
-              value={draft.name}
-              error={nameProblem && NAME_PROBLEM_MESSAGES[nameProblem]}
-              autoCapitalize="words"
-              returnKeyType="done"
-              onChangeText={(name) => onChange({ name })}
-            />
-          </Stack>
-        </Row>
+        <MediaRow
+          leading={
+            <View style={styles.avatar}>
+              <Avatar avatarId={draft.avatarId} size={80} />
+            </View>
+          }
+        >
+          <TextField
+            label={messages.nameLabel}
+            placeholder={messages.namePlaceholder}
+            value={draft.name}
+            error={nameProblem && NAME_PROBLEM_MESSAGES[nameProblem]}
+            autoCapitalize="words"
+            returnKeyType="done"
+            onChangeText={(name) => onChange({ name })}
+          />
+        </MediaRow>
         <AvatarPicker avatarId={draft.avatarId} onChange={(avatarId) => onChange({ avatarId })} />
         <Stack gap="x1_5">
           <Text variant="captionStrong" color="muted">
@@ -111,3 +114,7 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  avatar: { alignSelf: 'flex-start' },
+});

@@ -1,4 +1,4 @@
-import { Button, Screen, Stack, useLayout } from '@orbitling/ui';
+import { Button, useLayout } from '@orbitling/ui';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import type { ReactElement } from 'react';
 import { Mascot } from '../../components/Mascot';
@@ -8,49 +8,42 @@ import { LockedNotice } from '../access/LockedNotice';
 import { SettingsButton } from '../settings/SettingsButton';
 import { ProfileRow } from './components/ProfileRow';
 import { Welcome } from './components/Welcome';
-import { ProfileList } from './ProfileList';
+import { ProfileListLayout } from './ProfileListLayout';
 import { profileMessages as messages } from './profiles.messages';
 import { useProfiles } from './useProfiles';
 
 export function ProfilesScreen(): ReactElement {
   const model = useProfiles();
-  const { isCompact } = useLayout();
+  const { isCompact, isStacked, isWide } = useLayout();
   if (model.profiles.length === 0) return <Welcome onCreate={model.onAdd} />;
 
   return (
     <>
-      <Screen
-        width="page"
+      <ProfileListLayout
         glow="violet"
-        isScrollable={false}
         header={
           <ScreenHeader title={messages.listTitle}>
             <SettingsButton />
           </ScreenHeader>
         }
         footer={<Button icon={PlusCircleIcon} label={messages.add} onPress={model.onAdd} />}
-      >
-        <ProfileList
-          profiles={model.profiles}
-          header={
-            <Stack align="center">
-              {model.isLocked ? (
-                <LockedNotice mascotSize={isCompact ? 72 : 130} onOpenCertificates={model.onOpenCertificates} />
-              ) : (
-                <Mascot pose="wave" size={130} />
-              )}
-            </Stack>
-          }
-          renderProfile={(profile) => (
-            <ProfileRow
-              profile={profile}
-              isActive={profile.id === model.activeProfileId}
-              onSelect={() => model.onSelect(profile.id)}
-              onEdit={() => model.onEdit(profile.id)}
-            />
-          )}
-        />
-      </Screen>
+        introduction={
+          model.isLocked ? (
+            <LockedNotice mascotSize={isCompact ? 72 : 130} onOpenCertificates={model.onOpenCertificates} />
+          ) : (
+            !isStacked && <Mascot pose="wave" size={isWide ? 240 : 130} />
+          )
+        }
+        profiles={model.profiles}
+        renderProfile={(profile) => (
+          <ProfileRow
+            profile={profile}
+            isActive={profile.id === model.activeProfileId}
+            onSelect={() => model.onSelect(profile.id)}
+            onEdit={() => model.onEdit(profile.id)}
+          />
+        )}
+      />
       {model.isChoosingCertificateOwner && (
         <CertificateOwnerSheet
           profiles={model.profiles}

@@ -1,5 +1,5 @@
 import { getRankTitle } from '@orbitling/content';
-import { Card, Row, Stack, StatRow, Text } from '@orbitling/ui';
+import { Card, MediaRow, StatRow, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { formatLocalDate } from '../../../platform/local-date.rules';
 import { Avatar } from '../../profiles/Avatar';
@@ -20,20 +20,17 @@ export function LearnerSummary({ profile, progress }: { profile: Profile; progre
   ];
   return (
     <Card>
-      <Row>
-        <Avatar avatarId={profile.avatarId} size={72} />
-        <Stack gap="x0_5" isFlexible>
-          <Text variant="name" role="heading" align="left">
-            {getDisplayName(profile.name)}
-          </Text>
-          <Text variant="captionStrong" color="primary">
-            {profileMessages.summary(getRankTitle(progress.rankIndex), progress.xp)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {messages.lastActive(progress.lastActiveDate && formatLocalDate(progress.lastActiveDate))}
-          </Text>
-        </Stack>
-      </Row>
+      <MediaRow leading={<Avatar avatarId={profile.avatarId} size={72} />}>
+        <Text variant="name" role="heading" align="left">
+          {getDisplayName(profile.name)}
+        </Text>
+        <Text variant="captionStrong" color="primary">
+          {profileMessages.summary(getRankTitle(progress.rankIndex), progress.xp)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {messages.lastActive(progress.lastActiveDate && formatLocalDate(progress.lastActiveDate))}
+        </Text>
+      </MediaRow>
       <StatRow stats={stats} />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { Button, Callout, Row, Sheet, Stack, Text, TextField } from '@orbitling/ui';
+import { Button, Callout, Row, Sheet, Stack, Text, TextField, useLayout } from '@orbitling/ui';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { useState, type ReactElement } from 'react';
 import { commonMessages } from '../../../components/common.messages';
@@ -14,6 +14,7 @@ type ParentGateSheetProps = { state: GateState; onSubmit: (answer: number) => vo
 
 export function ParentGateSheet({ state, onSubmit, onClose }: ParentGateSheetProps): ReactElement {
   const { clock } = useServices();
+  const { isStacked } = useLayout();
   const [input, setInput] = useState('');
   const [error, setError] = useState<string | null>(null);
   useNow(COUNTDOWN_INTERVAL_MS);
@@ -47,13 +48,14 @@ export function ParentGateSheet({ state, onSubmit, onClose }: ParentGateSheetPro
                 {messages.problem(state.factors)}
               </Text>
             </Stack>
-            <Mascot pose="think" size={68} />
+            {!isStacked && <Mascot pose="think" size={68} />}
           </Row>
           <TextField
             label={messages.answerLabel}
             value={input}
             error={error}
-            autoFocus
+            // With large text on a phone, the keyboard would cover the problem before it is read.
+            autoFocus={!isStacked}
             inputMode="numeric"
             maxLength={8}
             submitBehavior="submit"

@@ -13,7 +13,8 @@ import { profileMessages as messages } from '../profiles.messages';
 
 export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
   const navigation = useAppNavigation();
-  const { isShort } = useLayout();
+  const { isShort, isStacked } = useLayout();
+  const isCondensed = isShort || isStacked;
   return (
     <PictureScreen
       header={
@@ -39,10 +40,10 @@ export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
         </>
       }
     >
-      <Text variant={isShort ? 'title' : 'display'} role="heading" align="center">
+      <Text variant={isCondensed ? 'title' : 'display'} role="heading" align="center">
         {messages.welcomeTitle}
       </Text>
-      <Text variant={isShort ? 'body' : 'reading'} color="reading" align="center">
+      <Text variant={isCondensed ? 'body' : 'reading'} color="reading" align="center">
         {messages.welcomeText}
       </Text>
       <Row gap="x1" justify="center" isWrapping style={styles.promises}>
