@@ -12,6 +12,7 @@ import {
   Slider,
   SwitchRow,
   TextField,
+  useLayout,
 } from '@orbitling/ui';
 import { RocketIcon } from 'phosphor-react-native/src/icons/Rocket';
 import { useState, type ReactElement } from 'react';
@@ -24,6 +25,7 @@ const SEGMENTS = [
 ];
 
 export function ControlSamples(): ReactElement {
+  const { isLargeText } = useLayout();
   const [isOn, setIsOn] = useState(true);
   const onPress = (): void => setIsOn(!isOn);
   const sliderValue = useSharedValue(40);
@@ -31,7 +33,7 @@ export function ControlSamples(): ReactElement {
   return (
     <>
       <SectionTitle>Controls</SectionTitle>
-      <Grid columnCount={2}>
+      <Grid columnCount={isLargeText ? 1 : 2}>
         {BUTTON_VARIANTS.map((variant) => (
           <Button key={variant} variant={variant} label={variant} onPress={onPress} />
         ))}

@@ -1,14 +1,15 @@
-import { colors, Grid, radii, SectionTitle, Stack, Text, textStyles } from '@orbitling/ui';
+import { colors, Grid, radii, SectionTitle, Stack, Text, textStyles, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export function TokenSamples(): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <>
       {Object.entries(colors).map(([group, roles]) => (
         <Stack key={group}>
           <SectionTitle>{`Colors: ${group}`}</SectionTitle>
-          <Grid columnCount={3}>
+          <Grid columnCount={isLargeText ? 1 : 3}>
             {Object.entries(roles).map(([role, backgroundColor]) => (
               <Stack key={role} gap="x1">
                 <View style={[styles.swatch, { backgroundColor }]} />

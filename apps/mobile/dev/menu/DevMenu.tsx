@@ -3,6 +3,7 @@ import {
   Chip,
   colors,
   Row,
+  ScrollArea,
   SectionTitle,
   spacing,
   Stack,
@@ -14,7 +15,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { setUrlParameter } from '../browser/launch-parameters';
 import { optionsSchema } from '../options';
@@ -43,7 +44,7 @@ export function DevMenu({ services, onOpenGallery, onClose }: DevMenuProps): Rea
   // Not a `Screen`, which hides from screen readers while the app has a sheet open.
   return (
     <View style={styles.menu}>
-      <ScrollView contentContainerStyle={contentStyle}>
+      <ScrollArea contentContainerStyle={contentStyle}>
         <Text variant="display" role="heading">
           Dev menu
         </Text>
@@ -89,7 +90,7 @@ export function DevMenu({ services, onOpenGallery, onClose }: DevMenuProps): Rea
             </Row>
           </Stack>
         ))}
-      </ScrollView>
+      </ScrollArea>
       <Button label="Back to the app" onPress={onClose} style={styles.closeButton} />
     </View>
   );

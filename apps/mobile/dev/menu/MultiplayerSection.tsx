@@ -54,7 +54,8 @@ export function MultiplayerSection({ qrScanner, onClose }: MultiplayerSectionPro
     <>
       <SectionTitle>Multiplayer</SectionTitle>
       <Text variant="caption" color="muted">
-        A tab with another ?device= name is another phone on the same Wi-Fi. Each hosted game is listed here.
+        A tab whose URL has another device parameter is another phone on the same Wi-Fi. Each hosted game is listed
+        here.
       </Text>
       {games.map((game) => (
         <Stack key={game.code} gap="x1">
