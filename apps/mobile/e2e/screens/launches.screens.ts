@@ -7,8 +7,7 @@ captureScreen('launches-overdue', { route: 'Launches', network: 'offline', date:
 
 captureScreen('launches-list', { route: 'Launches', network: 'offline' }, async (page) => {
   await saveScreenshot(page, 'launches-bundled');
-  await page.getByTestId('launch-list').hover();
-  await page.mouse.wheel(0, 620);
+  await page.getByRole('heading', { name: 'Today', exact: true }).evaluate((heading) => heading.scrollIntoView());
 });
 
 captureScreen('launches-no-match', { route: 'Launches' }, async (page) => {

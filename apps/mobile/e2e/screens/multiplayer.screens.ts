@@ -107,6 +107,8 @@ captureScreen('multiplayer-podium', HOST_GAME, async (page) => {
 captureScreen('multiplayer-unreachable', { ...JOIN_GAME, camera: 'denied' }, async (page) => {
   await waitForText(page, 'Nickname');
   await saveScreenshot(page, 'multiplayer-join');
+  await pressButton(page, 'Join');
+  await saveScreenshot(page, 'multiplayer-code-missing');
   await pressButton(page, 'Scan the QR code');
   await saveScreenshot(page, 'multiplayer-camera-denied');
   await pressButton(page, 'Type the code');
@@ -117,6 +119,7 @@ captureScreen('multiplayer-unreachable', { ...JOIN_GAME, camera: 'denied' }, asy
   await joinWithCode(page, '222-2223');
   await saveScreenshot(page, 'multiplayer-not-found');
   await pressButton(page, 'Check the code');
+  await saveScreenshot(page, 'multiplayer-code-typed');
 
   await page.keyboard.press('F2');
   await pressButton(page, 'Host with another version');

@@ -13,10 +13,10 @@ const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
 export function Countdown({ target }: { target: Date }): ReactElement {
   const now = useNow(useIsScreenActive() ? millisecondsInSecond : millisecondsInMinute);
   const remaining = getRemainingTime(target, now);
-  const { isLargeText } = useLayout();
+  const { isStacked } = useLayout();
   return (
     <View accessible role="timer" aria-label={messages.formatRemaining(remaining)}>
-      <Grid columnCount={isLargeText ? 2 : UNITS.length} gap="x2">
+      <Grid columnCount={isStacked ? 2 : UNITS.length} gap="x2">
         {UNITS.map((unit) => (
           <Stack key={unit} gap="x0_5" style={styles.tile}>
             <Text variant="title" color="primary" align="center">

@@ -34,13 +34,15 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
   const { size, skyAsset, groundAsset, gridLines, items, selectedId, getLabel, renderItem, onSelect } = props;
   const scrollRef = useRef<ScrollView>(null);
   const columnCentersRef = useRef(new Map<string, number>());
-  const { fontScale } = useLayout();
+  const { fontScale, isWide } = useLayout();
   const playFeedback = useFeedback();
   const isReducedMotion = useIsReducedMotion();
   const plotHeight = size.height - BASELINE_HEIGHT - useSceneTopInset() - spacing.x4;
-  const columnWidth = Math.max(props.minColumnWidth, (size.width - AXIS_WIDTH - spacing.screenEdge) / items.length);
+  const axisWidth = isWide ? AXIS_WIDTH * fontScale : AXIS_WIDTH;
+  const columnWidth = Math.max(props.minColumnWidth, (size.width - axisWidth - spacing.screenEdge) / items.length);
   // The ground has room for only one line of enlarged text, so a column is then at least as wide as its label.
-  const widthStyle = fontScale > 1 ? { minWidth: columnWidth } : { width: columnWidth };
+  const widthStyle =
+    fontScale > 1 ? { minWidth: columnWidth, paddingHorizontal: spacing.x0_5 } : { width: columnWidth };
 
   const scrollToSelected = useCallback(() => {
     const centerX = selectedId === null ? undefined : columnCentersRef.current.get(selectedId);
@@ -70,7 +72,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.columns}
+        contentContainerStyle={[styles.columns, { paddingLeft: axisWidth }]}
         onContentSizeChange={scrollToSelected}
       >
         {items.map((item) => (
@@ -91,7 +93,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
       {gridLines.map(({ fraction, label, imageAsset }) => (
         <View key={label} aria-hidden style={[styles.axisLabel, { bottom: BASELINE_HEIGHT + fraction * plotHeight }]}>
           {imageAsset !== undefined && <Illustration asset={imageAsset} size={AXIS_LABEL_HEIGHT} />}
-          <SceneLabel text={label} isFixedSize />
+          <SceneLabel text={label} isFixedSize={!isWide} />
         </View>
       ))}
     </>
@@ -101,7 +103,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
 type SceneLabelProps = {
   text: string;
   isSelected?: boolean;
-  /** For the axis, whose labels would cover each other. The screen's panel gives the measurements. */
+  /** For a phone's axis, whose labels would cover each other. The screen's panel gives the measurements. */
   isFixedSize?: boolean;
 };
 
@@ -139,7 +141,7 @@ const styles = StyleSheet.create({
     marginBottom: -AXIS_LABEL_HEIGHT / 2,
     pointerEvents: 'none',
   },
-  columns: { alignItems: 'flex-end', paddingLeft: AXIS_WIDTH, paddingRight: spacing.screenEdge },
+  columns: { alignItems: 'flex-end', paddingRight: spacing.screenEdge },
   column: { alignItems: 'center' },
   pressedColumn: { opacity: 0.7 },
   plot: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end' },

@@ -18,7 +18,8 @@ export const asteroidsMessages = {
   fartherThanMoon: (factor: string): string => `${factor} times as far as the Moon`,
   sizeRelations: { smaller: 'Smaller than', similar: 'About as big as', bigger: 'Bigger than' },
   unknownSize: 'Nobody knows its size yet',
-  approximately: (length: string): string => `About ${length}`,
+  /** The no-break space, U+00A0, keeps the unit on the line of its number. */
+  approximately: (length: string): string => `About ${length.replace(' ', '\u00A0')}`,
   distance: 'Closest distance',
   speed: 'Speed',
   estimateNote: 'Illustration. The size is calculated from how bright the asteroid looks.',

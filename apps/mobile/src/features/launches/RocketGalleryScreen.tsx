@@ -2,11 +2,11 @@ import { Button, Pill, StatRow, Text, useAnnouncement, useLayout } from '@orbitl
 import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../components/FlushListGroup';
 import { LessonLink } from '../../components/LessonLink';
+import { PanelColumns } from '../../components/scene/PanelColumns';
 import { PanelHeading } from '../../components/scene/PanelHeading';
 import { SceneScreen } from '../../components/scene/SceneScreen';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { SCHOOL_BUS } from '../asteroids/size-references.constants';
-import { ReadAloudButton } from '../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../read-aloud/useReadAloud';
 import { formatLength } from '../settings/units.rules';
 import { usePreferences } from '../settings/usePreferences';
@@ -26,27 +26,32 @@ export function RocketGalleryScreen({ navigation, route }: ScreenProps<'RocketGa
       renderScene={(size) => <RocketLineup size={size} selectedId={rocket.id} onSelect={onSelect} />}
       actions={!isLargeText && <Pill size="small" text={messages.scaleNote} />}
       panelKey={rocket.id}
-      panelHeightFraction={isWide ? 0.34 : 0.44}
+      panelHeightFraction={isWide && !isLargeText ? 0.26 : 0.44}
     >
-      <PanelHeading title={rocket.name} detail={rocket.origin}>
-        <ReadAloudButton readAloud={readAloud} />
-      </PanelHeading>
-      <StatRow
-        stats={[
-          { value: height, label: messages.height },
-          { value: messages.busCount(rocket.heightMeters / SCHOOL_BUS.sizeMeters), label: messages.busLabel },
-        ]}
-      />
-      <Text color="reading">{rocket.story}</Text>
-      {launchCount > 0 && (
-        <Button
-          label={messages.showLaunches(launchCount)}
-          onPress={() => navigation.popTo('Launches', { rocketId: rocket.id })}
-        />
-      )}
-      <FlushListGroup>
-        <LessonLink lessonId={rocket.lessonId} />
-      </FlushListGroup>
+      <PanelColumns
+        leading={
+          <>
+            <PanelHeading title={rocket.name} detail={rocket.origin} readAloud={readAloud} />
+            <StatRow
+              stats={[
+                { value: height, label: messages.height },
+                { value: messages.busCount(rocket.heightMeters / SCHOOL_BUS.sizeMeters), label: messages.busLabel },
+              ]}
+            />
+          </>
+        }
+      >
+        <Text color="reading">{rocket.story}</Text>
+        {launchCount > 0 && (
+          <Button
+            label={messages.showLaunches(launchCount)}
+            onPress={() => navigation.popTo('Launches', { rocketId: rocket.id })}
+          />
+        )}
+        <FlushListGroup>
+          <LessonLink lessonId={rocket.lessonId} />
+        </FlushListGroup>
+      </PanelColumns>
       {isLargeText && (
         <Text variant="caption" color="muted" align="center">
           {messages.scaleNote}

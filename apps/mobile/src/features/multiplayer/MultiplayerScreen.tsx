@@ -9,27 +9,25 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { ActionCard } from './components/ActionCard';
 import { multiplayerMessages as messages } from './multiplayer.messages';
-import { useIsStacked } from './useIsStacked';
 
 const PICTURE_SIZES = { compact: { width: 175, height: 125 }, regular: { width: 350, height: 250 } };
 
 export function MultiplayerScreen({ navigation }: ScreenProps<'Multiplayer'>): ReactElement {
-  const { isCompact } = useLayout();
-  const isStacked = useIsStacked();
+  const { isCompact, isStacked } = useLayout();
   return (
     <Screen width="page" glow="violet" header={<ScreenHeader title={messages.title} />}>
       <ResultLayout
         heading={
           <Stack align="center" gap="x1">
+            <Illustration
+              asset="states/play-together"
+              style={isCompact ? PICTURE_SIZES.compact : PICTURE_SIZES.regular}
+            />
             {!isStacked && (
-              <Illustration
-                asset="states/play-together"
-                style={isCompact ? PICTURE_SIZES.compact : PICTURE_SIZES.regular}
-              />
+              <Text variant={isCompact ? 'title' : 'display'} align="center">
+                {messages.tagline}
+              </Text>
             )}
-            <Text variant={isCompact ? 'title' : 'display'} align="center">
-              {messages.tagline}
-            </Text>
             <Text color="reading" align="center">
               {messages.rules}
             </Text>

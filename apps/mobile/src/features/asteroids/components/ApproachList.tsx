@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { RowThumbnail } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { useHasColumns } from '../../../components/useHasColumns';
 import { useNow } from '../../../platform/useNow';
 import { FeedStatus } from '../../feeds/FeedStatus';
 import type { FeedState } from '../../feeds/useFeed';
@@ -20,7 +21,8 @@ type ApproachListProps = {
 };
 
 export function ApproachList({ approaches, status, fetchedAt, onSelect }: ApproachListProps): ReactElement {
-  const { isWide, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
+  const hasColumns = useHasColumns() && !isLandscape;
   const now = useNow();
   const isEmpty = approaches.length === 0;
   const title = isEmpty ? messages.emptyTitle : formatVisitorCount(approaches.length, fetchedAt, now);
@@ -45,7 +47,7 @@ export function ApproachList({ approaches, status, fetchedAt, onSelect }: Approa
         <FeedStatus feed={{ status, fetchedAt }} />
       </Row>
       <PanelHeading title={title} detail={detail} readAloud={readAloud} />
-      <FlushListGroup>{isWide && !isLandscape ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
+      <FlushListGroup>{hasColumns ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
     </>
   );
 }

@@ -1,8 +1,7 @@
-import { colors, PressableSurface, radii, spacing, Text, useLayout } from '@orbitling/ui';
+import { colors, PressableSurface, radii, spacing, Text, useLayout, MediaRow } from '@orbitling/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MediaRow } from '../../../components/MediaRow';
 import { formatLaunchDate } from '../launch-date.rules';
 import type { Launch } from '../launches.types';
 import { RocketThumbnail } from './RocketThumbnail';

@@ -1,8 +1,7 @@
-import { Card, colors, Text, type ForegroundColor, type Surface } from '@orbitling/ui';
+import { Card, colors, Text, type ForegroundColor, type Surface, MediaRow } from '@orbitling/ui';
 import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
-import { MediaRow } from '../../../components/MediaRow';
 import { IconBadge } from './IconBadge';
 
 type ActionCardProps = {

@@ -1,7 +1,6 @@
-import { Card, Stack } from '@orbitling/ui';
+import { Card, Stack, MediaRow } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Illustration } from '../../../components/Illustration';
-import { MediaRow } from '../../../components/MediaRow';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';

@@ -1,4 +1,4 @@
-import { Row, spacing, Stack, TextField } from '@orbitling/ui';
+import { Row, spacing, Stack, TextField, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../profiles/Avatar';
@@ -6,7 +6,6 @@ import { AvatarPicker } from '../../profiles/AvatarPicker';
 import { findNameProblem, MAX_NAME_CODE_UNITS } from '../../profiles/name.rules';
 import { NAME_PROBLEM_MESSAGES } from '../../profiles/profiles.messages';
 import type { PlayerIdentity } from '../multiplayer.types';
-import { useIsStacked } from '../useIsStacked';
 
 type IdentityFieldsProps = {
   nameLabel: string;
@@ -17,7 +16,7 @@ type IdentityFieldsProps = {
 };
 
 export function IdentityFields({ nameLabel, identity, isSubmitted, onChange }: IdentityFieldsProps): ReactElement {
-  const isStacked = useIsStacked();
+  const { isStacked } = useLayout();
   const nameProblem = isSubmitted ? findNameProblem(identity.name) : null;
   return (
     <>

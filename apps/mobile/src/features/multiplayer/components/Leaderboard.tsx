@@ -67,7 +67,7 @@ function ScoreTrack({ standing, topScore }: { standing: Standing; topScore: numb
 }
 
 export function Leaderboard({ standings }: { standings: readonly Standing[] }): ReactElement {
-  const { isLandscape } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const topScore = Math.max(1, ...standings.map(({ score }) => score));
   const rowCount =
     isLandscape && standings.length > MAX_LANDSCAPE_ROW_COUNT ? Math.ceil(standings.length / 2) : standings.length;
@@ -75,7 +75,7 @@ export function Leaderboard({ standings }: { standings: readonly Standing[] }): 
   useFeedbackEffect('launch');
   useAnnouncement(messages.leaderboard);
   return (
-    <Stack style={isLandscape && styles.centered}>
+    <Stack style={isWide && styles.centered}>
       <StageText role="heading" size={28} align="center">
         {messages.leaderboard}
       </StageText>

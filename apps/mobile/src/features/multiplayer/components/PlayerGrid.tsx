@@ -19,7 +19,6 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_PLAYER_COUNT } from '../multiplayer.constants';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 import type { Player } from '../multiplayer.types';
-import { useIsStacked } from '../useIsStacked';
 import { useStageScale } from '../useStageScale';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerStatus } from './PlayerStatus';
@@ -32,9 +31,9 @@ type ListedPlayer = Omit<Player, 'points'>;
 type PlayerSlotProps = { player: ListedPlayer; size: number; isOwn: boolean; onRemove?: (playerId: string) => void };
 
 function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactElement {
-  const isList = useIsStacked();
+  const { isStacked } = useLayout();
   const content = (
-    <Entrance style={[styles.slot, isList && styles.listSlot]}>
+    <Entrance style={[styles.slot, isStacked && styles.listSlot]}>
       <View>
         <PlayerAvatar player={player} size={size} />
         {onRemove && (
@@ -43,8 +42,8 @@ function PlayerSlot({ player, size, isOwn, onRemove }: PlayerSlotProps): ReactEl
           </View>
         )}
       </View>
-      <Stack gap="x0_5" align={isList ? 'flex-start' : 'center'} style={styles.caption}>
-        <StageText variant="captionStrong" size={13} align={isList ? 'left' : 'center'}>
+      <Stack gap="x0_5" align={isStacked ? 'flex-start' : 'center'} style={styles.caption}>
+        <StageText variant="captionStrong" size={13} align={isStacked ? 'left' : 'center'}>
           {player.name}
         </StageText>
         <PlayerStatus isAway={player.isAway} isOwn={isOwn} />
@@ -75,11 +74,10 @@ type PlayerGridProps = {
 /** The players and the empty slots. A phone shows empty slots only in the row of the next player. */
 export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGridProps): ReactElement {
   const size = AVATAR_SIZE * useStageScale();
-  const { isWide, isLargeText } = useLayout();
-  const isList = useIsStacked();
-  const slotStyle = [styles.slot, isList && styles.listSlot];
+  const { isWide, isLargeText, isStacked } = useLayout();
+  const slotStyle = [styles.slot, isStacked && styles.listSlot];
   const gridColumnCount = isLargeText ? 3 : 4;
-  const columnCount = isList ? 1 : gridColumnCount;
+  const columnCount = isStacked ? 1 : gridColumnCount;
   const rowCount = Math.ceil((players.length + 1) / columnCount);
   const slotCount = isWide ? MAX_PLAYER_COUNT : Math.min(MAX_PLAYER_COUNT, rowCount * columnCount);
   return (

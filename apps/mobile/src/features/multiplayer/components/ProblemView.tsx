@@ -1,10 +1,11 @@
-import { Button, Screen, StateView, useLayout, type ButtonProps } from '@orbitling/ui';
+import { Button, Screen, StateView, type ButtonProps } from '@orbitling/ui';
 import type { ComponentProps, ReactElement } from 'react';
 import { Mascot, type MascotPose } from '../../../components/Mascot';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { StateArtwork } from '../../../components/StateArtwork';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
 import { multiplayerMessages as messages, PROBLEM_MESSAGES, type GameProblem } from '../multiplayer.messages';
+import { useStageScale } from '../useStageScale';
 
 const ARTWORK: Record<GameProblem, ComponentProps<typeof StateArtwork> | { pose: MascotPose }> = {
   'not-found': { pose: 'puzzled' },
@@ -34,14 +35,12 @@ type ProblemViewProps = { problem: GameProblem; action: ButtonProps; secondaryAc
 
 export function ProblemView({ problem, ...actions }: ProblemViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isCompact } = useLayout();
+  const scale = useStageScale();
   const artwork = ARTWORK[problem];
   return (
-    <Screen header={<ScreenHeader kind="close" />}>
+    <Screen key={problem} header={<ScreenHeader kind="close" />}>
       <StateView
-        artwork={
-          'pose' in artwork ? <Mascot {...artwork} size={isCompact ? 130 : 170} /> : <StateArtwork {...artwork} />
-        }
+        artwork={'pose' in artwork ? <Mascot {...artwork} size={170 * scale} /> : <StateArtwork {...artwork} />}
         {...PROBLEM_MESSAGES[problem]}
         {...actions}
       />

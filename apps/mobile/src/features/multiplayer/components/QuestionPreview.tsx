@@ -1,10 +1,9 @@
-import { useAnnouncement } from '@orbitling/ui';
+import { useAnnouncement, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Mascot } from '../../../components/Mascot';
 import { quizMessages } from '../../quiz/quiz.messages';
 import { PREVIEW_DURATION_MS } from '../multiplayer.constants';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
-import { useIsStacked } from '../useIsStacked';
 import { useStageScale, useTimedBaseSize } from '../useStageScale';
 import { CenteredStage } from './CenteredStage';
 import { CountdownRing } from './CountdownRing';
@@ -27,13 +26,13 @@ export function QuestionPreview({
 }: QuestionPreviewProps): ReactElement {
   const scale = useStageScale();
   const baseSize = useTimedBaseSize();
-  const isStacked = useIsStacked();
+  const { isLargeText } = useLayout();
   const label =
     questionNumber === questionCount ? messages.lastQuestion : quizMessages.progress(questionNumber, questionCount);
   useAnnouncement(`${label}. ${prompt}`);
   return (
     <CenteredStage>
-      {!isStacked && <Mascot pose="read" size={130 * scale} />}
+      {!isLargeText && <Mascot pose="read" size={130 * scale} />}
       <StageText size={18} color="primary" align="center">
         {label}
       </StageText>

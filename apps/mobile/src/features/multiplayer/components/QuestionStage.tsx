@@ -1,4 +1,13 @@
-import { radii, Row, Screen, ScrollArea, useAnnouncement, useLayout, useScreenContentStyle } from '@orbitling/ui';
+import {
+  EdgeFade,
+  radii,
+  Row,
+  Screen,
+  ScrollArea,
+  useAnnouncement,
+  useLayout,
+  useScreenContentStyle,
+} from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -10,7 +19,6 @@ import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { ANSWER_WINDOW_MS } from '../multiplayer.constants';
 import type { PublicQuestion } from '../protocol/game-message.schema';
-import { useIsStacked } from '../useIsStacked';
 import { useStageScale, useTimedBaseSize } from '../useStageScale';
 import { AnswerGrid } from './AnswerGrid';
 import { CountdownRing } from './CountdownRing';
@@ -50,7 +58,7 @@ export function QuestionStage(props: QuestionStageProps): ReactElement {
   const { prompt, choices, imageAsset } = question;
   const scale = useStageScale();
   const baseSize = useTimedBaseSize();
-  const isStacked = useIsStacked();
+  const { isStacked } = useLayout();
   const contentStyle = useScreenContentStyle();
   const readAloud = useReadAloud([prompt, ...choices]);
   useAnnouncement(prompt);
@@ -81,7 +89,7 @@ export function QuestionStage(props: QuestionStageProps): ReactElement {
     );
     return (
       <Screen isScrollable={false} header={header} footer={footer}>
-        <ScrollArea contentContainerStyle={contentStyle}>
+        <ScrollArea persistentScrollbar contentContainerStyle={contentStyle}>
           {heading}
           {answers}
           <Row justify="space-between">
@@ -91,6 +99,7 @@ export function QuestionStage(props: QuestionStageProps): ReactElement {
             {status}
           </Row>
         </ScrollArea>
+        <EdgeFade background="page" />
       </Screen>
     );
   }

@@ -1,9 +1,8 @@
-import { colors, radii, Row, spacing, Stack } from '@orbitling/ui';
+import { colors, radii, Row, spacing, Stack, useLayout } from '@orbitling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../../platform/number-format.rules';
 import type { Standing } from '../protocol/game-message.schema';
-import { useIsStacked } from '../useIsStacked';
 import { useStageFontSize, useStageScale } from '../useStageScale';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerStatus } from './PlayerStatus';
@@ -19,7 +18,7 @@ type StandingRowProps = { standing: Standing; isOwn?: boolean; children?: ReactN
 export function StandingRow({ standing, isOwn = false, children }: StandingRowProps): ReactElement {
   const { position, name, score, isAway } = standing;
   const scale = useStageScale();
-  const isStacked = useIsStacked();
+  const { isStacked } = useLayout();
   const positionWidth = useStageFontSize(POSITION_FONT) * DIGIT_WIDTH_RATIO;
   const leading = (
     <>

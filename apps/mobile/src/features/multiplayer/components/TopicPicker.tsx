@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { multiplayerMessages as messages } from '../multiplayer.messages';
 import type { MatchSettings } from '../multiplayer.types';
-import { useIsStacked } from '../useIsStacked';
 
 const TOPICS = ['mixed', ...CATEGORIES] as const;
 const PICTURE_INSET = 3;
@@ -15,13 +14,12 @@ type Topic = MatchSettings['topic'];
 type TopicPickerProps = { selectedTopic: Topic; onSelect: (topic: Topic) => void };
 
 export function TopicPicker({ selectedTopic, onSelect }: TopicPickerProps): ReactElement {
-  const { isWide, isLargeText } = useLayout();
-  const isList = useIsStacked();
+  const { isWide, isLargeText, isStacked } = useLayout();
   const gridColumnCount = isWide && !isLargeText ? 4 : 3;
   return (
     <Stack role="radiogroup" aria-label={messages.topic}>
       <SectionTitle>{messages.topic}</SectionTitle>
-      <Grid columnCount={isList ? 1 : gridColumnCount} gap="x1_5">
+      <Grid columnCount={isStacked ? 1 : gridColumnCount} gap="x1_5">
         {TOPICS.map((topic) => {
           const isSelected = topic === selectedTopic;
           return (
@@ -32,9 +30,9 @@ export function TopicPicker({ selectedTopic, onSelect }: TopicPickerProps): Reac
               surface={isSelected ? 'primary' : 'raised'}
               feedback="select"
               onPress={() => onSelect(topic)}
-              style={[styles.topic, isList && styles.listTopic]}
+              style={[styles.topic, isStacked && styles.listTopic]}
             >
-              <View style={isList && styles.listPicture}>
+              <View style={isStacked && styles.listPicture}>
                 <Illustration
                   asset={topic === 'mixed' ? 'explore/solar-system' : `categories/${topic}`}
                   aspectRatio={1.5}
@@ -45,7 +43,7 @@ export function TopicPicker({ selectedTopic, onSelect }: TopicPickerProps): Reac
                 <Text
                   variant="captionStrong"
                   color={isSelected ? 'onPrimary' : 'default'}
-                  align={isList ? 'left' : 'center'}
+                  align={isStacked ? 'left' : 'center'}
                 >
                   {CATEGORY_TITLES[topic]}
                 </Text>

@@ -1,9 +1,18 @@
-import { colors, durationsMs, radii, Row, spacing, Stack, useEasedValue, useIsReducedMotion } from '@orbitling/ui';
+import {
+  colors,
+  durationsMs,
+  radii,
+  Row,
+  spacing,
+  Stack,
+  useEasedValue,
+  useIsReducedMotion,
+  MediaRow,
+} from '@orbitling/ui';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { MediaRow } from '../../../components/MediaRow';
 import { getChoiceSymbol } from '../components/choice-symbols';
 import { IconBadge } from '../components/IconBadge';
 import { StageText } from '../components/StageText';
@@ -76,6 +85,7 @@ export function AnswerDistribution(props: AnswerDistributionProps): ReactElement
 const styles = StyleSheet.create({
   row: {
     padding: spacing.x2,
+    paddingRight: spacing.x3,
     borderRadius: radii.button,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -42,7 +42,7 @@ function AnswerCounter({ state }: { state: HostState }): ReactElement {
 
 function HostReveal({ state }: { state: HostState }): ReactElement {
   const question = getMatchQuestion(state.match, state.questionIndex);
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
   useFeedbackEffect('complete');
   useAnnouncement(quizMessages.answerIs(question.choices[question.correctIndex] ?? ''));
   return (
@@ -55,8 +55,8 @@ function HostReveal({ state }: { state: HostState }): ReactElement {
         leading={<AnswerDistribution question={question} answerCounts={countAnswersByChoice(state)} />}
       >
         <ExplanationCard question={question} />
-        {isWide && question.imageAsset !== undefined && (
-          <Illustration asset={question.imageAsset} aspectRatio={2} style={styles.picture} />
+        {isWide && !isLargeText && question.imageAsset !== undefined && (
+          <Illustration asset={question.imageAsset} fit="cover" style={styles.picture} />
         )}
       </Columns>
     </>
@@ -95,5 +95,5 @@ export function HostRound({ state, onAdvance }: { state: HostState; onAdvance: (
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: radii.card },
+  picture: { flexGrow: 1, minHeight: 240, borderRadius: radii.card },
 });

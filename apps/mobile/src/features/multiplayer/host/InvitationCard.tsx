@@ -5,7 +5,6 @@ import QRCode from 'react-native-qrcode-svg';
 import { StageText } from '../components/StageText';
 import { formatQrText, type Invitation } from '../protocol/invitation.rules';
 import { formatJoinCode } from '../protocol/join-code.rules';
-import { useIsStacked } from '../useIsStacked';
 import { useStageScale } from '../useStageScale';
 import { hostMessages as messages } from './host.messages';
 
@@ -14,11 +13,10 @@ const QUIET_ZONE_FRACTION = 0.1;
 const STEP_NUMBER_SIZE = 24;
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
-  const { isWide, isLandscape, isLargeText, fontScale } = useLayout();
+  const { isWide, isLandscape, isLargeText, fontScale, isStacked } = useLayout();
   const hasStepsBelow = isLandscape || isLargeText;
   const qrSize = (isWide || hasStepsBelow ? 160 : 118) * useStageScale();
   const stepNumberSize = STEP_NUMBER_SIZE * fontScale;
-  const hasTwoCodeLines = useIsStacked();
   const code = formatJoinCode(invitation.code);
   return (
     <Card surface="feature">
@@ -30,16 +28,16 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
           variant="name"
           size={42}
           baseSize={36}
-          numberOfLines={hasTwoCodeLines ? 2 : 1}
+          numberOfLines={isStacked ? 2 : 1}
           adjustsFontSizeToFit
           align="center"
           testID="join-code"
           style={styles.code}
         >
-          {hasTwoCodeLines ? code.replace('-', '-\n') : code}
+          {isStacked ? code.replace('-', '-\n') : code}
         </StageText>
       </Stack>
-      <Row gap="x4" style={hasStepsBelow && styles.stacked}>
+      <Row gap={isWide && !hasStepsBelow ? 'x8' : 'x4'} justify="center" style={hasStepsBelow && styles.stacked}>
         <View
           accessible
           role="img"
@@ -48,7 +46,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         >
           <QRCode value={formatQrText(invitation)} size={qrSize} color={colors.background.page} />
         </View>
-        <Stack gap="x2" isFlexible={!hasStepsBelow} style={styles.steps}>
+        <Stack gap="x2" style={styles.steps}>
           {messages.joinSteps.map((step, index) => (
             <Row key={step} accessible gap="x2">
               <View style={[styles.stepNumber, { width: stepNumberSize, height: stepNumberSize }]}>
@@ -69,7 +67,7 @@ const styles = StyleSheet.create({
   code: { letterSpacing: 2 },
   qrCode: { borderRadius: radii.medium, backgroundColor: colors.foreground.default },
   stacked: { flexDirection: 'column' },
-  steps: { maxWidth: '100%' },
+  steps: { flexShrink: 1, maxWidth: '100%' },
   stepNumber: {
     alignItems: 'center',
     justifyContent: 'center',

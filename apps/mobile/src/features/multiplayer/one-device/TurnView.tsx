@@ -1,4 +1,4 @@
-import { Button, DoubleTapGuard, Screen, useAnnouncement } from '@orbitling/ui';
+import { Button, DoubleTapGuard, Screen, useAnnouncement, useLayout } from '@orbitling/ui';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,6 @@ import { ANSWER_WINDOW_MS } from '../multiplayer.constants';
 import { multiplayerMessages } from '../multiplayer.messages';
 import type { Standing } from '../protocol/game-message.schema';
 import { getStandings } from '../scoring.rules';
-import { useIsStacked } from '../useIsStacked';
 import { useStageScale } from '../useStageScale';
 import { oneDeviceMessages as messages } from './one-device.messages';
 import { getCurrentStanding, getPhaseAfterReveal, getRoundNumber, type OneDeviceState } from './one-device.rules';
@@ -37,7 +36,7 @@ function getAdvanceLabel(state: OneDeviceState): string | null {
 type HandoverProps = { standing: Standing; roundLabel: string; onReady: () => void };
 
 function Handover({ standing: { name, avatarId }, roundLabel, onReady }: HandoverProps): ReactElement {
-  const avatarSize = (useIsStacked() ? 110 : 170) * useStageScale();
+  const avatarSize = (useLayout().isStacked ? 110 : 170) * useStageScale();
   useAnnouncement(`${messages.handover} ${name}`);
   return (
     <CenteredStage>

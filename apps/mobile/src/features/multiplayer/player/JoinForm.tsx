@@ -1,8 +1,8 @@
 import { Button, fontFamilies, Screen, TextField, useLayout } from '@orbitling/ui';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ActionCard } from '../components/ActionCard';
 import { IdentityFields } from '../components/IdentityFields';
@@ -20,7 +20,9 @@ const MAX_CODE_FONT_FRACTION = 0.11;
 
 export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
   const [isScanning, setIsScanning] = useState(false);
-  const { width, fontScale } = useLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const [codeFieldY, setCodeFieldY] = useState(0);
+  const { width, fontScale, isStacked } = useLayout();
   const codeFontSize = Math.min(CODE_FONT_SIZE, (width * MAX_CODE_FONT_FRACTION) / fontScale);
 
   function openScanner(): void {
@@ -28,11 +30,18 @@ export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
     setIsScanning(true);
   }
 
+  function submitForm(): void {
+    form.onSubmit();
+    // The fields and their errors may be far above the button.
+    if (isStacked) scrollRef.current?.scrollTo({ y: codeFieldY, animated: false });
+  }
+
   return (
     <>
       <Screen
+        scrollRef={scrollRef}
         header={<ScreenHeader title={multiplayerMessages.modes.join.title} />}
-        footer={<Button label={messages.join} onPress={form.onSubmit} />}
+        footer={<Button label={messages.join} onPress={submitForm} />}
       >
         {form.savedTicket && (
           <ActionCard
@@ -51,19 +60,21 @@ export function JoinForm({ form }: { form: JoinFormModel }): ReactElement {
           detail={messages.scanDetail}
           onPress={openScanner}
         />
-        <TextField
-          label={messages.codeLabel}
-          placeholder={messages.codePlaceholder}
-          value={form.codeText}
-          error={form.isSubmitted && form.isCodeMissing ? messages.codeMissing : null}
-          maxLength={MAX_CODE_TEXT_LENGTH}
-          autoCapitalize="characters"
-          keyboardType="ascii-capable"
-          returnKeyType="go"
-          onChangeText={form.onChangeCode}
-          onSubmitEditing={form.onSubmit}
-          style={[styles.code, { fontSize: codeFontSize }]}
-        />
+        <View onLayout={({ nativeEvent }) => setCodeFieldY(nativeEvent.layout.y)}>
+          <TextField
+            label={messages.codeLabel}
+            placeholder={messages.codePlaceholder}
+            value={form.codeText}
+            error={form.isSubmitted && form.isCodeMissing ? messages.codeMissing : null}
+            maxLength={MAX_CODE_TEXT_LENGTH}
+            autoCapitalize="characters"
+            keyboardType="ascii-capable"
+            returnKeyType="go"
+            onChangeText={form.onChangeCode}
+            onSubmitEditing={submitForm}
+            style={[styles.code, { fontSize: codeFontSize }]}
+          />
+        </View>
         <IdentityFields
           nameLabel={messages.nicknameLabel}
           identity={form.identity}

@@ -1,4 +1,4 @@
-import { Card, Row, Screen, Stack } from '@orbitling/ui';
+import { Card, Screen, MediaRow } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { formatNumber } from '../../../platform/number-format.rules';
 import { Avatar } from '../../profiles/Avatar';
@@ -34,20 +34,20 @@ export function PlayerReveal({ snapshot, ownStanding, footer }: PlayerViewProps<
         standing={ownStanding}
       >
         <Card>
-          <Row accessible>
-            <Avatar avatarId={avatarId} size={48 * scale} />
-            <Stack gap="x0_5" isFlexible>
-              <Row justify="space-between" gap="x1" isWrapping>
-                <StageText size={22}>{multiplayerMessages.position(position)}</StageText>
-                <StageText size={22} color="primary">
-                  {formatNumber(score)}
-                </StageText>
-              </Row>
-              <StageText variant="caption" size={14} color="muted">
-                {playerAhead ? messages.gap(playerAhead.score - score, playerAhead.name) : messages.leading}
+          <MediaRow
+            accessible
+            leading={<Avatar avatarId={avatarId} size={48 * scale} />}
+            trailing={
+              <StageText size={22} color="primary">
+                {formatNumber(score)}
               </StageText>
-            </Stack>
-          </Row>
+            }
+          >
+            <StageText size={22}>{multiplayerMessages.position(position)}</StageText>
+            <StageText variant="caption" size={14} color="muted">
+              {playerAhead ? messages.gap(playerAhead.score - score, playerAhead.name) : messages.leading}
+            </StageText>
+          </MediaRow>
         </Card>
       </AnswerOutcome>
     </Screen>

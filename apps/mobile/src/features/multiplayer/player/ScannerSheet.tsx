@@ -1,4 +1,4 @@
-import { colors, radii, Sheet, spacing, StateView, Text, useAnnouncement, useFeedback } from '@orbitling/ui';
+import { colors, radii, Sheet, spacing, StateView, Text, useAnnouncement, useFeedback, useLayout } from '@orbitling/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -7,7 +7,6 @@ import { StateArtwork } from '../../../components/StateArtwork';
 import { useServices } from '../../../platform/useServices';
 import { useExternalLinks } from '../../parent-gate/useExternalLinks';
 import { parseQrText, type Invitation } from '../protocol/invitation.rules';
-import { useIsStacked } from '../useIsStacked';
 import { playerMessages as messages } from './player.messages';
 
 const CORNER_MARKS_PATH = 'M12 28V18q0-6 6-6h10M72 12h10q6 0 6 6v10M88 72v10q0 6-6 6H72M28 88H18q-6 0-6-6V72';
@@ -38,7 +37,7 @@ function CameraProblem({ problem, onClose }: { problem: 'denied' | 'failed'; onC
 export function ScannerSheet({ onInvitation, onClose }: ScannerSheetProps): ReactElement {
   const { requestPermission, Viewfinder } = useServices().qrScanner;
   const playFeedback = useFeedback();
-  const viewfinderSize = useIsStacked() ? 200 : 280;
+  const viewfinderSize = useLayout().isStacked ? 200 : 280;
   const [camera, setCamera] = useState<'asking' | 'granted' | 'denied' | 'failed'>('asking');
   const [hasSeenOtherCode, setHasSeenOtherCode] = useState(false);
   useAnnouncement(hasSeenOtherCode ? messages.otherQrCode : null);
