@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { chooseCity } from '../support/sky-steps';
+import { chooseCity, waitForCanvas } from '../support/sky-steps';
 
 const CHART = { route: 'Constellations' };
 const JUNE_CHART = { ...CHART, date: '2027-06-11T10:00' };
@@ -13,6 +13,7 @@ async function showTarget(page: Page, name: string): Promise<void> {
 }
 
 captureScreen('constellations-no-match', CHART, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'constellations-chart');
   await pressButton(page, 'Turn on red night mode');
   await saveScreenshot(page, 'constellations-night-mode');
@@ -21,6 +22,8 @@ captureScreen('constellations-no-match', CHART, async (page) => {
   await saveScreenshot(page, 'constellations-tonight');
   await pressButton(page, 'Orion');
   await saveScreenshot(page, 'constellations-orion');
+  await showTarget(page, 'Camelopardalis');
+  await saveScreenshot(page, 'constellations-long-name');
   await showTarget(page, 'Octans');
   await saveScreenshot(page, 'constellations-below-horizon');
   await pressButton(page, 'Search the sky');

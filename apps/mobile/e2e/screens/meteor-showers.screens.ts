@@ -1,8 +1,9 @@
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { chooseCity } from '../support/sky-steps';
+import { chooseCity, waitForCanvas } from '../support/sky-steps';
 
 captureScreen('showers-details', { route: 'MeteorShowers' }, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'showers-next');
   await pressButton(page, 'All showers');
   await saveScreenshot(page, 'showers-list');
@@ -11,6 +12,7 @@ captureScreen('showers-details', { route: 'MeteorShowers' }, async (page) => {
 });
 
 captureScreen('showers-hidden', { route: 'MeteorShowers', date: '2027-08-13T12:00' }, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'showers-peaking');
   await chooseCity(page, 'Sydney');
 });

@@ -1,8 +1,9 @@
 import { pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { chooseCity, expandPanel } from '../support/sky-steps';
+import { chooseCity, expandPanel, waitForCanvas } from '../support/sky-steps';
 
 captureScreen('moon-solar-eclipse', { route: 'Moon' }, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'moon-thin');
   await pressButton(page, 'Moon calendar');
   await saveScreenshot(page, 'moon-calendar');
@@ -18,8 +19,16 @@ captureScreen('moon-solar-eclipse', { route: 'Moon' }, async (page) => {
 });
 
 captureScreen('moon-sydney', { route: 'Moon', date: '2027-01-15T20:35' }, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'moon-london');
   await chooseCity(page, 'Sydney');
+});
+
+captureScreen('moon-scrubbing', { route: 'Moon' }, async (page) => {
+  await chooseCity(page, 'Johannesburg');
+  await page.getByRole('slider', { name: 'Day' }).hover({ position: { x: 20, y: 24 } });
+  await page.mouse.down();
+  await page.getByLabel('Phase shown').waitFor();
 });
 
 captureScreen('moon-no-dark-sky', { route: 'Moon', date: '2027-06-19T20:00' }, async (page) => {
@@ -28,6 +37,7 @@ captureScreen('moon-no-dark-sky', { route: 'Moon', date: '2027-06-19T20:00' }, a
 });
 
 captureScreen('moon-map-far-side', { route: 'MoonMap' }, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'moon-map');
   await pressButton(page, 'Landing sites');
   await pressButton(page, 'Apollo 11');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getControl, pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
-import { collapsePanel, expandPanel } from '../support/sky-steps';
+import { collapsePanel, expandPanel, waitForCanvas } from '../support/sky-steps';
 
 async function switchBody(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Show the whole Solar System');
@@ -9,6 +9,7 @@ async function switchBody(page: Page, name: string): Promise<void> {
 }
 
 captureScreen('solar-system-list', { route: 'SolarSystem' }, async (page) => {
+  await waitForCanvas(page);
   await saveScreenshot(page, 'solar-system');
   await expandPanel(page);
   await getControl(page, 'checkbox', 'True scale').scrollIntoViewIfNeeded();

@@ -21,3 +21,8 @@ export function expandPanel(page: Page): Promise<void> {
 export function collapsePanel(page: Page): Promise<void> {
   return pressPanelHandle(page, 'Show the picture');
 }
+
+/** A scene requests its images and fonts only after its canvas has mounted. */
+export function waitForCanvas(page: Page): Promise<void> {
+  return page.locator('canvas').waitFor();
+}

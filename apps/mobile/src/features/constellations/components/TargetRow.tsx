@@ -1,4 +1,4 @@
-import { colors, MediaRow, PressableSurface, radii, spacing, Text } from '@orbitling/ui';
+import { colors, MediaRow, PressableSurface, radii, spacing, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
@@ -11,6 +11,7 @@ const BODY_SIZE = 60;
 type TargetRowProps = { target: SkyTarget; position: string; isUp: boolean; onPress: () => void };
 
 export function TargetRow({ target, position, isUp, onPress }: TargetRowProps): ReactElement {
+  const padding = useLayout().isStacked ? spacing.x4 : spacing.x2;
   const picture = (
     <View style={styles.picture}>
       {target.kind === 'body' ? (
@@ -21,7 +22,7 @@ export function TargetRow({ target, position, isUp, onPress }: TargetRowProps): 
     </View>
   );
   return (
-    <PressableSurface onPress={onPress} style={styles.row}>
+    <PressableSurface onPress={onPress} style={[styles.row, { padding }]}>
       <MediaRow leading={picture}>
         <Text variant="heading" align="left">
           {target.name}
@@ -38,7 +39,7 @@ export function TargetRow({ target, position, isUp, onPress }: TargetRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, justifyContent: 'center', padding: spacing.x2, borderRadius: radii.card },
+  row: { flex: 1, justifyContent: 'center', borderRadius: radii.card },
   picture: {
     alignItems: 'center',
     justifyContent: 'center',

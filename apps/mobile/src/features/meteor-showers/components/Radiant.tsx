@@ -6,7 +6,7 @@ import { useLabelFont } from '../../../components/scene/CanvasLabel';
 import { projectDirection } from '../../../components/scene/sky-projection.rules';
 import { measureTextWidth } from '../../../components/scene/text-metrics';
 import { TranslatedGroup } from '../../../components/scene/TranslatedGroup';
-import { ORIGIN } from '../../../platform/point.rules';
+import { ORIGIN, type Point } from '../../../platform/point.rules';
 import { getConstellation } from '../../constellations/catalog.rules';
 import { meteorShowersMessages as messages } from '../meteor-showers.messages';
 import type { Shower } from '../meteor-showers.types';
@@ -14,7 +14,7 @@ import { getAnimatedStreak, getStreak, MAX_STREAK_COUNT } from '../meteor-streak
 import { toDirection, type ShowerView } from '../shower-sky.rules';
 
 const RING_RADIUS = 15;
-const LABEL_GAP = 8;
+const LABEL_DISTANCE = RING_RADIUS + 7;
 const GLOW_RADIUS = 70;
 const GLOW_COLORS = ['#9B7BFF66', '#9B7BFF00'];
 
@@ -66,11 +66,31 @@ function MeteorStreaks(props: RadiantProps): ReactElement[] {
   ));
 }
 
-export function Radiant({ labelScale, ...props }: RadiantProps & { labelScale: number }): ReactElement {
-  const { view, shower, streakCount } = props;
+/** `topInset` is the height of the controls that cover the top of the scene. */
+type LabelProps = { labelScale: number; topInset: number };
+
+/** Above the ring, or under it where the floating controls would cover it. */
+function RadiantLabel({
+  shower,
+  point,
+  labelScale,
+  topInset,
+}: LabelProps & { shower: Shower; point: DerivedValue<Point> }): ReactElement {
   const font = useLabelFont(labelScale);
   const text = messages.radiant(getConstellation(shower.constellationId).name);
-  const label = { text, font, x: font ? -measureTextWidth(text, font) / 2 : 0, y: -RING_RADIUS - LABEL_GAP };
+  const farEdgeDistance = LABEL_DISTANCE + (font?.getSize() ?? 0);
+  const y = useDerivedValue(() => (point.get().y - farEdgeDistance < topInset ? farEdgeDistance : -LABEL_DISTANCE));
+  const label = { text, font, x: font ? -measureTextWidth(text, font) / 2 : 0, y };
+  return (
+    <>
+      <Text {...label} style="stroke" strokeWidth={4} strokeJoin="round" color={colors.background.card} />
+      <Text {...label} color={colors.foreground.primary} />
+    </>
+  );
+}
+
+export function Radiant({ labelScale, topInset, ...props }: RadiantProps & LabelProps): ReactElement {
+  const { view, shower, streakCount } = props;
   const direction = toDirection(shower);
   const point = useDerivedValue(() => projectDirection(direction, view.get()));
   const opacity = useDerivedValue(() => (streakCount.get() > 0 ? 1 : 0));
@@ -91,8 +111,7 @@ export function Radiant({ labelScale, ...props }: RadiantProps & { labelScale: n
         >
           <DashPathEffect intervals={[3, 4.85]} />
         </Circle>
-        <Text {...label} style="stroke" strokeWidth={4} strokeJoin="round" color={colors.background.card} />
-        <Text {...label} color={colors.foreground.primary} />
+        <RadiantLabel shower={shower} point={point} labelScale={labelScale} topInset={topInset} />
       </TranslatedGroup>
     </Group>
   );

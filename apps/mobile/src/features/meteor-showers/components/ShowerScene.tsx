@@ -46,7 +46,8 @@ export function ShowerScene({
   const { fontScale, isStacked } = useLayout();
   const labelScale = useLabelScale();
   const groundOffset = READOUT_HEIGHT * (fontScale - 1);
-  const skyTop = useSceneTopInset() - spacing.x2;
+  const topInset = useSceneTopInset();
+  const skyTop = topInset - spacing.x2;
   const horizonY = height - GROUND.horizonHeight - groundOffset;
   const night = useMemo(
     () => createSkyNight(forecast, location.latitude, { width, skyTop, horizonY }),
@@ -82,6 +83,7 @@ export function ShowerScene({
         <SkyMoon view={view} phase={moonPhase} latitude={location.latitude} />
         <Radiant
           labelScale={labelScale}
+          topInset={topInset}
           view={view}
           shower={shower}
           streakCount={streakCount}

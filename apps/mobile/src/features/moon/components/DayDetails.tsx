@@ -1,7 +1,7 @@
-import { Callout, Stack, StatRow, Text, useAnnouncement } from '@orbitling/ui';
+import { Callout, Skeleton, Stack, StatRow, Text, useAnnouncement } from '@orbitling/ui';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
 import { getNearestDarkHours } from '../../observer-location/dark-hours.rules';
 import { observerLocationMessages } from '../../observer-location/observer-location.messages';
@@ -14,10 +14,12 @@ import { moonMessages as messages, PHASE_MESSAGES } from '../moon.messages';
 import { getRiseAndSet, type RiseAndSet } from '../moon.rules';
 import type { MoonDay } from '../moon.types';
 
+const SKELETON_BLOCK_HEIGHT = 68;
+
 type DayDetailsProps = {
   day: MoonDay;
   location: ObserverLocation;
-  /** Replaces the heading during a drag, while the details are out of date and dimmed. */
+  /** Replaces the heading during a drag, while a skeleton covers the outdated details. */
   scrubbedHeading: ReactElement | null;
 };
 
@@ -49,28 +51,36 @@ export function DayDetails({ day, location, scrubbedHeading }: DayDetailsProps):
   return (
     <>
       {scrubbedHeading ?? <PanelHeading title={title} detail={summary} readAloud={readAloud} />}
-      <Stack style={scrubbedHeading && styles.outdated}>
-        <StatRow
-          stats={[
-            { value: formatEvent(riseAndSet.rise), label: messages.moonrise },
-            { value: formatEvent(riseAndSet.set), label: messages.moonset },
-            { value: formatDistance(day.distanceKm, unitSystem), label: messages.distance },
-          ]}
-        />
-        <Callout icon={EyeIcon} color="primary" {...advice} />
-        {!darkHours && (
-          <Callout
-            title={observerLocationMessages.noDarkSkyTitle}
-            text={observerLocationMessages.noDarkSkyText(location.cityName)}
+      <View>
+        <Stack style={scrubbedHeading && styles.outdated}>
+          <StatRow
+            stats={[
+              { value: formatEvent(riseAndSet.rise), label: messages.moonrise },
+              { value: formatEvent(riseAndSet.set), label: messages.moonset },
+              { value: formatDistance(day.distanceKm, unitSystem), label: messages.distance },
+            ]}
           />
+          <Callout icon={EyeIcon} color="primary" {...advice} />
+          {!darkHours && (
+            <Callout
+              title={observerLocationMessages.noDarkSkyTitle}
+              text={observerLocationMessages.noDarkSkyText(location.cityName)}
+            />
+          )}
+          {missingEventNote !== null && <Callout text={missingEventNote} />}
+          <Text color="reading">{story}</Text>
+        </Stack>
+        {scrubbedHeading && (
+          <Stack style={StyleSheet.absoluteFill}>
+            <Skeleton height={SKELETON_BLOCK_HEIGHT} />
+            <Skeleton height={SKELETON_BLOCK_HEIGHT} />
+          </Stack>
         )}
-        {missingEventNote !== null && <Callout text={missingEventNote} />}
-        <Text color="reading">{story}</Text>
-      </Stack>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  outdated: { opacity: 0.4 },
+  outdated: { opacity: 0 },
 });

@@ -14,10 +14,10 @@ type BodyPickerProps = { visitedIds: readonly string[]; controls: ReactNode; onS
 
 /** The panel's content while no body is selected. */
 export function BodyPicker({ visitedIds, controls, onSelectBody }: BodyPickerProps): ReactElement {
-  const { isLandscape, isCompact, isLargeText } = useLayout();
+  const { isLandscape, isCompact, isStacked } = useLayout();
   const readAloud = useReadAloud([messages.title, messages.hint], { isRequestOnly: visitedIds.length > 0 });
   // A small phone leaves the heading's room to the map. With large text its panel scrolls and expands instead.
-  const hasHeading = !isCompact || isLargeText;
+  const hasHeading = !isCompact || isStacked;
   return (
     <>
       {hasHeading && (
@@ -27,7 +27,7 @@ export function BodyPicker({ visitedIds, controls, onSelectBody }: BodyPickerPro
           readAloud={readAloud}
         />
       )}
-      {!isLargeText && controls}
+      {!isStacked && controls}
       <TileStrip columnCount={7}>
         {BODIES.map(({ id, name, imageAsset }) => (
           <ObjectTile
@@ -39,7 +39,7 @@ export function BodyPicker({ visitedIds, controls, onSelectBody }: BodyPickerPro
           />
         ))}
       </TileStrip>
-      {isLargeText && controls}
+      {isStacked && controls}
       {isLandscape && (
         <FlushListGroup>
           <LessonLink lessonId="solar-system-tour" />
