@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getControl, pressButton, setFakeOption } from '../support/app';
+import { getButton, getControl, pressButton, setFakeOption } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
 
 /** The track is calculated from two fixes. */
@@ -14,7 +14,9 @@ async function switchProbe(page: Page, name: string): Promise<void> {
 }
 
 captureScreen('station-loading', { route: 'Spacecraft', feed: 'timing-out' });
-captureScreen('station-no-data', { route: 'Spacecraft', network: 'offline' });
+captureScreen('station-no-data', { route: 'Spacecraft', network: 'offline' }, (page) =>
+  getButton(page, 'Try again').scrollIntoViewIfNeeded(),
+);
 
 captureScreen('station-cached', { route: 'Spacecraft' }, async (page) => {
   await waitForNextFix(page);

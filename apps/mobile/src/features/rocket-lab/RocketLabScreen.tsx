@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Columns } from '../../components/Columns';
 import { Illustration } from '../../components/Illustration';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHasColumns } from '../../components/useHasColumns';
 import { useTileColumnCount } from '../../components/useTileColumnCount';
 import { formatNumber } from '../../platform/number-format.rules';
 import { useAppNavigation } from '../../platform/useAppNavigation';
@@ -22,9 +23,13 @@ const MAX_STAR_COUNT = MISSIONS.flatMap(({ starPayloadsKg }) => starPayloadsKg).
 export function RocketLabScreen(): ReactElement {
   const navigation = useAppNavigation();
   const columnCount = useTileColumnCount();
-  const { isWide, isCompact } = useLayout();
+  const hasColumns = useHasColumns();
+  const { isCompact, isLargeText } = useLayout();
   const { unitSystem } = usePreferences();
   const { lab } = useRocketLab();
+  const hasRecords = lab.flightCount > 0;
+  // With large text, the records alone fill the column beside free flight.
+  const hasLessonsInColumn = hasColumns && !(hasRecords && isLargeText);
   const tiles = MISSIONS.map((mission) => ({
     mission,
     starCount: countStars(mission, getBestPayloadKg(lab, mission.id)),
@@ -67,8 +72,8 @@ export function RocketLabScreen(): ReactElement {
   return (
     <Screen width="page" header={header}>
       <Columns leading={freeFlightCard}>
-        {lab.flightCount > 0 && <StatRow stats={records} />}
-        {isWide && <RocketLessons />}
+        {hasRecords && <StatRow stats={records} />}
+        {hasLessonsInColumn && <RocketLessons />}
       </Columns>
       <SectionTitle>{messages.missions}</SectionTitle>
       <Grid columnCount={columnCount}>
@@ -76,7 +81,7 @@ export function RocketLabScreen(): ReactElement {
           <MissionTile key={tile.mission.id} {...tile} onPress={() => openBuilder(tile.mission)} />
         ))}
       </Grid>
-      {!isWide && <RocketLessons />}
+      {!hasLessonsInColumn && <RocketLessons />}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ const HEMISPHERE_OPTIONS = [
 ] as const;
 
 export function SpaceWeatherScreen(): ReactElement {
-  const { isWide, isLargeText } = useLayout();
+  const { isWide, isStacked } = useLayout();
   const { feed, camera, hemisphere, isPreviewingStorm, ovalKp, onChangeHemisphere, onToggleStormPreview } =
     useSpaceWeather();
 
@@ -42,7 +42,7 @@ export function SpaceWeatherScreen(): ReactElement {
       controls={
         <Row gap="x2" justify="space-between" style={styles.controls}>
           <Chip
-            icon={isLargeText ? undefined : LightningIcon}
+            icon={isStacked ? undefined : LightningIcon}
             label={messages.previewStorm}
             isSelected={isPreviewingStorm}
             onPress={onToggleStormPreview}

@@ -1,4 +1,4 @@
-import { Grid, ListGroup, Screen, Text } from '@orbitling/ui';
+import { Grid, ListGroup, Screen, Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Columns } from '../../components/Columns';
 import { LessonLink } from '../../components/LessonLink';
@@ -12,7 +12,9 @@ import { WORLDS } from './worlds.constants';
 
 export function WorldsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const columnCount = useTileColumnCount();
+  // Two rows of small tiles would leave half of an upright tablet empty.
+  const maxColumnCount = useLayout().isLandscape ? 4 : 2;
+  const columnCount = Math.min(useTileColumnCount(), maxColumnCount);
   return (
     <Screen width="page" header={<ScreenHeader title={messages.title} />}>
       <Text color="reading">{messages.introduction}</Text>

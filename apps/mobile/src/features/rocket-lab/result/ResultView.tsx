@@ -1,4 +1,4 @@
-import { Button, IconButton, Row, Screen, useAnnouncement, useFeedback } from '@orbitling/ui';
+import { Button, IconButton, Row, Screen, useAnnouncement, useFeedback, useLayout } from '@orbitling/ui';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -29,6 +29,7 @@ export function ResultView({ result, isStagingManual, onLaunch, onEdit }: Result
   const { mission, design, flight, verdict } = result;
   const navigation = useAppNavigation();
   const playFeedback = useFeedback();
+  const { isLandscape } = useLayout();
   const isWon = verdict === 'won';
   const onTryDesign = isWon ? onEdit : onLaunch;
   const title = formatTitle(result);
@@ -59,7 +60,7 @@ export function ResultView({ result, isStagingManual, onLaunch, onEdit }: Result
 
   return (
     <Screen
-      width="page"
+      width={isLandscape ? 'page' : 'column'}
       glow="violet"
       hasConfetti={isWon}
       header={

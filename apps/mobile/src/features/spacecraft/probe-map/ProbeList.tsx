@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
+import { useHasColumns } from '../../../components/useHasColumns';
 import { useProgress } from '../../progress/useProgress';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance } from '../../settings/units.rules';
@@ -13,7 +14,8 @@ import type { Probe } from '../spacecraft.types';
 import { formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
 
 export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Probe) => void }): ReactElement {
-  const { isWide, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
+  const hasColumns = useHasColumns() && !isLandscape;
   const { unitSystem } = usePreferences();
   const visitedIds = useProgress().discoveries.probes ?? [];
   const title = messages.title(PROBES.length);
@@ -39,7 +41,7 @@ export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Prob
   return (
     <>
       <PanelHeading title={title} detail={messages.introduction} readAloud={readAloud} />
-      <FlushListGroup>{isWide && !isLandscape ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
+      <FlushListGroup>{hasColumns ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
       <Text variant="caption" color="muted">
         {messages.note}
       </Text>

@@ -1,4 +1,4 @@
-import { Callout, Stack, StatRow, Text } from '@orbitling/ui';
+import { Callout, Stack, StatRow, Text, useLayout } from '@orbitling/ui';
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { formatExactDuration } from '../../../components/scene/duration.messages';
@@ -22,6 +22,7 @@ function LastReading({ probeId }: { probeId: ProbeId }): ReactElement | null {
 /** Ticks once a second while the screen is active. */
 export function ProbeReadings({ probeId }: { probeId: ProbeId }): ReactElement {
   const { unitSystem } = usePreferences();
+  const { isStacked } = useLayout();
   const now = useNow(useIsScreenActive() ? millisecondsInSecond : millisecondsInHour);
   const reading = getProbeReading(probeId, now);
   if (!reading) return <LastReading probeId={probeId} />;
@@ -32,7 +33,7 @@ export function ProbeReadings({ probeId }: { probeId: ProbeId }): ReactElement {
   return (
     <>
       <Stack accessible gap="x0_5">
-        <Text variant="name" color="primary">
+        <Text variant={isStacked ? 'bodyStrong' : 'name'} color="primary">
           {formatExactDistance(earthDistanceKm, unitSystem)}
         </Text>
         <Text variant="caption" color="muted">

@@ -17,11 +17,11 @@ import { useStation } from './useStation';
 
 export function StationTracker({ actions }: { actions: ReactNode }): ReactElement {
   const { feed, camera, onFindStation } = useStation();
-  const { isLargeText } = useLayout();
+  const { isStacked } = useLayout();
   const isLive = feed.status === 'live';
   const controls = feed.payload && (
     <Row gap="x2" justify="space-between" style={styles.controls}>
-      <Chip icon={isLargeText ? undefined : MapPinIcon} label={messages.findStation} onPress={onFindStation} />
+      <Chip icon={isStacked ? undefined : MapPinIcon} label={messages.findStation} onPress={onFindStation} />
       <FeedRefreshButton feed={feed} />
     </Row>
   );

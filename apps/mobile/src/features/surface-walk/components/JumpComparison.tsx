@@ -65,7 +65,7 @@ export function JumpComparison({ world }: { world: World }): ReactElement {
   const pointsPerMeter = TALLEST_BAR[useLayout().isCompact ? 'compact' : 'regular'] / getJumpHeight(world.gravity);
   useAnnouncement(summary);
   return (
-    <Row accessible role="img" aria-label={summary} align="flex-end" style={styles.card}>
+    <Row accessible role="img" aria-label={summary} gap="x4" align="flex-end" style={styles.card}>
       <JumpColumn name={messages.earth} gravity={EARTH_GRAVITY} color="information" pointsPerMeter={pointsPerMeter} />
       <JumpColumn name={world.name} gravity={world.gravity} color="primary" pointsPerMeter={pointsPerMeter} />
     </Row>

@@ -1,7 +1,6 @@
-import { Card, Text } from '@orbitling/ui';
+import { Card, MediaRow, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { Illustration } from '../../../components/Illustration';
-import { MediaRow } from '../../../components/MediaRow';
 import { ReadAloudButton } from '../../read-aloud/ReadAloudButton';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { surfaceWalkMessages as messages } from '../surface-walk.messages';

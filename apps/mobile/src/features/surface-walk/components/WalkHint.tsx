@@ -1,4 +1,4 @@
-import { Text } from '@orbitling/ui';
+import { Text, useLayout } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -15,12 +15,13 @@ const FADE_METERS = 5;
 /** Explains the controls to a learner who has found nothing yet, and fades over the first steps. */
 export function WalkHint({ walker }: { walker: SharedValue<Walker> }): ReactElement | null {
   const { isFound } = useWalkProgress();
+  const alignItems = useLayout().isWide ? 'flex-start' : 'center';
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - getGroundDistance(START_WALKER, walker.get()) / FADE_METERS),
   }));
   if (WORLDS.some(({ objects }) => objects.some(isFound))) return null;
   return (
-    <Animated.View style={[styles.hint, fadeStyle]}>
+    <Animated.View style={[styles.hint, { alignItems }, fadeStyle]}>
       <FloatingLabel>
         <Text variant="caption" align="center">
           {messages.hint}
@@ -31,5 +32,5 @@ export function WalkHint({ walker }: { walker: SharedValue<Walker> }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  hint: { alignItems: 'center', pointerEvents: 'none' },
+  hint: { pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { AnimatedText, colors, radii, Row, Stack, StatRow, Text, useLayout } from '@orbitling/ui';
+import { AnimatedText, colors, radii, Row, sizes, spacing, Stack, StatRow, Text, useLayout } from '@orbitling/ui';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export function Telemetry({ frame }: FrameProps): ReactElement {
   ];
 
   return (
-    <Stack gap="x2">
+    <Stack gap="x2" style={styles.telemetry}>
       <Row gap="x2">
         <FireIcon size={20} weight="fill" color={colors.foreground.primary} />
         <View style={styles.tank}>
@@ -71,6 +71,7 @@ export function Telemetry({ frame }: FrameProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  telemetry: { alignSelf: 'center', width: '100%', maxWidth: sizes.column - 2 * spacing.screenEdge },
   tank: {
     flex: 1,
     height: 10,

@@ -1,8 +1,7 @@
-import { Button, Card, Text } from '@orbitling/ui';
+import { Button, Card, MediaRow, Text } from '@orbitling/ui';
 import { RocketLaunchIcon } from 'phosphor-react-native/src/icons/RocketLaunch';
 import type { ReactElement } from 'react';
 import { Mascot } from '../../../../components/Mascot';
-import { MediaRow } from '../../../../components/MediaRow';
 import { HINT_TEXTS, resultMessages as messages } from '../result.messages';
 import type { HintKind } from '../result.types';
 

@@ -1,7 +1,6 @@
-import { Card, colors, Text } from '@orbitling/ui';
+import { Card, colors, MediaRow, Text, useLayout } from '@orbitling/ui';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactElement } from 'react';
-import { MediaRow } from '../../../../components/MediaRow';
 import { ScoreStars } from '../../../../components/ScoreStars';
 import { usePreferences } from '../../../settings/usePreferences';
 import { countStars } from '../../mission.rules';
@@ -15,6 +14,7 @@ const VERDICT_COLORS = { won: 'success', undershot: 'streak', overshot: 'streak'
 export function VerdictCard({ result }: { result: FlightResult }): ReactElement {
   const { mission, design, verdict } = result;
   const { unitSystem } = usePreferences();
+  const { isStacked } = useLayout();
   const verdictIcon = (
     <>
       {verdict === 'won' && <ScoreStars starCount={countStars(mission, design.payloadKg)} size={22} />}
@@ -25,7 +25,7 @@ export function VerdictCard({ result }: { result: FlightResult }): ReactElement 
   );
   return (
     <Card media={<PathPicture result={result} />}>
-      <MediaRow leading={null} trailing={verdictIcon}>
+      <MediaRow leading={isStacked && verdictIcon} trailing={!isStacked && verdictIcon}>
         <Text variant="title" color={VERDICT_COLORS[verdict]}>
           {messages.verdicts[verdict]}
         </Text>
