@@ -22,6 +22,8 @@ import { fitScene, getTopCrop } from './picture-layout.rules';
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.x2;
 const LANDSCAPE_CHROME_HEIGHT = 220;
 const PORTRAIT_PICTURE_FRACTION = 0.52;
+/** The width of the footer's buttons. */
+const TABLET_TEXT_WIDTH = sizes.column - 2 * spacing.screenEdge;
 const HEADER_SHADE = [`${colors.background.page}B3`, `${colors.background.page}00`] as const;
 
 type PictureScreenProps = {
@@ -79,16 +81,21 @@ function PhoneLayout({ renderPicture, header, footer, contentKey, children }: Pi
 }
 
 function TabletLayout({ renderPicture, header, footer, contentKey, children }: PictureScreenProps): ReactElement {
-  const { width, height, isLandscape } = useLayout();
+  const { width, height, fontScale, isLandscape } = useLayout();
   const bounds = isLandscape
     ? { width: Math.min(width, sizes.page) / 2, height: height - LANDSCAPE_CHROME_HEIGHT }
-    : { width: sizes.column, height: height * PORTRAIT_PICTURE_FRACTION };
+    : { width: TABLET_TEXT_WIDTH, height: height * PORTRAIT_PICTURE_FRACTION };
   const picture = <View style={styles.tabletPicture}>{renderPicture(fitScene(bounds))}</View>;
+  // Enlarged text can change its height during a drag, which would move centered controls.
+  const isCentered = fontScale === 1;
   return (
     <Screen width="page" header={header} footer={footer} isScrollable={false}>
       <Row key={contentKey} gap="x10" align="stretch" isFlexible style={styles.tabletColumns}>
-        {isLandscape && picture}
-        <ScrollArea style={styles.tabletScroll} contentContainerStyle={styles.tabletText}>
+        {isLandscape && <View style={isCentered && styles.centered}>{picture}</View>}
+        <ScrollArea
+          style={styles.tabletScroll}
+          contentContainerStyle={[styles.tabletText, isCentered && styles.centered]}
+        >
           {!isLandscape && picture}
           {children}
         </ScrollArea>
@@ -112,10 +119,10 @@ const styles = StyleSheet.create({
   tabletText: {
     flexGrow: 1,
     alignSelf: 'center',
-    justifyContent: 'center',
     gap: spacing.x4,
     width: '100%',
-    maxWidth: sizes.column,
+    maxWidth: TABLET_TEXT_WIDTH,
     paddingBottom: spacing.x4,
   },
+  centered: { justifyContent: 'center' },
 });

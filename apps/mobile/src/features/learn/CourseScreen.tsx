@@ -1,5 +1,5 @@
 import { getRankTitle } from '@orbitling/content';
-import { Button, Card, MediaRow, ProgressRing, Screen, SectionTitle, Text, useLayout } from '@orbitling/ui';
+import { Button, Card, Grid, MediaRow, ProgressRing, Screen, SectionTitle, Text, useLayout } from '@orbitling/ui';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
@@ -13,10 +13,13 @@ import { LessonRow } from './components/LessonRow';
 import { learnMessages as messages } from './learn.messages';
 import { getCourseCover } from './next-step.rules';
 import { useCourse } from './useCourse';
+import { useListColumnCount } from './useListColumnCount';
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   const model = useCourse(route.params.courseId);
   const { isLandscape, isCompact } = useLayout();
+  const columnCount = useListColumnCount();
+  const portraitAspectRatio = columnCount > 1 ? 1.7 : 2.1;
   const { course, bestScore } = model;
   const nextLesson = model.lessons.find(({ isRead }) => !isRead);
   const examButton = (
@@ -33,7 +36,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
     </Text>
   );
   const overview = (
-    <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isLandscape ? 1.1 : 2.1} />}>
+    <Card media={<Illustration asset={getCourseCover(course)} aspectRatio={isLandscape ? 1.1 : portraitAspectRatio} />}>
       <MediaRow
         leading={<Illustration asset={`patches/${course.id}`} size={56} />}
         trailing={<ProgressRing fraction={model.fraction} />}
@@ -65,33 +68,35 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
     >
       <Columns isLandscapeOnly leading={overview}>
         <SectionTitle>{messages.lessons}</SectionTitle>
-        {model.lessons.map((lesson) => (
-          <LessonRow
-            key={lesson.id}
-            lesson={lesson}
-            isRead={lesson.isRead}
-            onPress={() => model.onOpenLesson(lesson.id)}
-          />
-        ))}
-        <Card>
-          <MediaRow leading={<RankBadge rankIndex={course.rankAwarded} size={64} />}>
-            <Text variant="heading">{messages.finalExam}</Text>
-            <Text variant="caption" color="muted">
-              {bestScore === undefined
-                ? messages.examRules(getRankTitle(course.rankAwarded))
-                : messages.examPassed(bestScore)}
-            </Text>
-          </MediaRow>
-          {nextLesson && examButton}
-          {bestScore !== undefined && (
-            <Button
-              variant="secondary"
-              icon={CertificateIcon}
-              label={messages.viewCertificate}
-              onPress={model.onOpenCertificate}
+        <Grid columnCount={columnCount}>
+          {model.lessons.map((lesson) => (
+            <LessonRow
+              key={lesson.id}
+              lesson={lesson}
+              isRead={lesson.isRead}
+              onPress={() => model.onOpenLesson(lesson.id)}
             />
-          )}
-        </Card>
+          ))}
+          <Card>
+            <MediaRow leading={<RankBadge rankIndex={course.rankAwarded} size={64} />}>
+              <Text variant="heading">{messages.finalExam}</Text>
+              <Text variant="caption" color="muted">
+                {bestScore === undefined
+                  ? messages.examRules(getRankTitle(course.rankAwarded))
+                  : messages.examPassed(bestScore)}
+              </Text>
+            </MediaRow>
+            {nextLesson && examButton}
+            {bestScore !== undefined && (
+              <Button
+                variant="secondary"
+                icon={CertificateIcon}
+                label={messages.viewCertificate}
+                onPress={model.onOpenCertificate}
+              />
+            )}
+          </Card>
+        </Grid>
       </Columns>
     </Screen>
   );

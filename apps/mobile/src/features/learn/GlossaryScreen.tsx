@@ -3,6 +3,7 @@ import {
   ListGroup,
   ListRow,
   Screen,
+  spacing,
   Stack,
   StateView,
   TextField,
@@ -10,10 +11,11 @@ import {
   useScreenContentStyle,
 } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
-import { FlatList, Keyboard } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { RowThumbnail } from '../../components/LessonLink';
 import { Mascot } from '../../components/Mascot';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHasColumns } from '../../components/useHasColumns';
 import { GlossarySheet } from './components/GlossarySheet';
 import { capitalizeTerm, searchGlossary } from './glossary.rules';
 import { learnMessages as messages } from './learn.messages';
@@ -22,7 +24,8 @@ export function GlossaryScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [openTerm, setOpenTerm] = useState<string | null>(null);
   const { isHeaderPinned } = useLayout();
-  const contentStyle = useScreenContentStyle();
+  const columnCount = useHasColumns() ? 2 : 1;
+  const contentStyle = useScreenContentStyle('page');
 
   function onOpenTerm(term: string): void {
     Keyboard.dismiss();
@@ -44,8 +47,11 @@ export function GlossaryScreen(): ReactElement {
 
   return (
     <>
-      <Screen isScrollable={false} header={isHeaderPinned && header}>
+      <Screen width="page" isScrollable={false} header={isHeaderPinned && header}>
         <FlatList
+          key={columnCount}
+          numColumns={columnCount}
+          columnWrapperStyle={columnCount > 1 && styles.columns}
           data={searchGlossary(getGlossary(), query)}
           keyExtractor={({ term }) => term}
           keyboardShouldPersistTaps="handled"
@@ -60,13 +66,15 @@ export function GlossaryScreen(): ReactElement {
             />
           }
           renderItem={({ item }) => (
-            <ListGroup>
-              <ListRow
-                leading={<RowThumbnail asset={item.imageAsset} />}
-                title={capitalizeTerm(item.term)}
-                onPress={() => onOpenTerm(item.term)}
-              />
-            </ListGroup>
+            <View style={columnCount > 1 && styles.cell}>
+              <ListGroup>
+                <ListRow
+                  leading={<RowThumbnail asset={item.imageAsset} />}
+                  title={capitalizeTerm(item.term)}
+                  onPress={() => onOpenTerm(item.term)}
+                />
+              </ListGroup>
+            </View>
           )}
         />
       </Screen>
@@ -74,3 +82,8 @@ export function GlossaryScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { marginHorizontal: -spacing.x1_5 },
+  cell: { width: '50%', paddingHorizontal: spacing.x1_5 },
+});

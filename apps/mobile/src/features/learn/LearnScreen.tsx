@@ -9,10 +9,12 @@ import { CourseRow } from './components/CourseRow';
 import { learnMessages as messages } from './learn.messages';
 import { NextStepCard } from './NextStepCard';
 import { useLearn } from './useLearn';
+import { useListColumnCount } from './useListColumnCount';
 
 export function LearnScreen(): ReactElement {
   const model = useLearn();
-  const { isWide, isLandscape, isLargeText } = useLayout();
+  const { isLandscape, isLargeText } = useLayout();
+  const columnCount = useListColumnCount();
   return (
     <Screen
       width="page"
@@ -27,9 +29,9 @@ export function LearnScreen(): ReactElement {
         </ScreenHeader>
       }
     >
-      <Columns isLandscapeOnly leading={<NextStepCard aspectRatio={isLandscape ? 1 : undefined} />}>
+      <Columns isLandscapeOnly leading={<NextStepCard aspectRatio={isLandscape && !isLargeText ? 1 : undefined} />}>
         <SectionTitle>{messages.courses}</SectionTitle>
-        <Grid columnCount={isWide && !isLandscape && !isLargeText ? 2 : 1}>
+        <Grid columnCount={columnCount}>
           {model.courses.map(({ course, progress }) => (
             <CourseRow
               key={course.id}

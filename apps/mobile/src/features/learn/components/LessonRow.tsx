@@ -32,6 +32,6 @@ export function LessonRow({ lesson, isRead, onPress }: LessonRowProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.x3, borderRadius: radii.card },
+  row: { flexGrow: 1, justifyContent: 'center', padding: spacing.x3, borderRadius: radii.card },
   cover: { borderRadius: radii.button },
 });

@@ -1,23 +1,23 @@
 import type { LessonPage } from '@orbitling/content';
 import { Row, spacing, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LabelMarker } from './LabelMarker';
 
 export function PictureLegend({ labels }: { labels: NonNullable<LessonPage['labels']> }): ReactElement {
   return (
-    <Row gap="x2" isWrapping style={styles.legend}>
+    <View style={styles.legend}>
       {labels.map(({ text }, index) => (
         <Row key={index} gap="x2" align="flex-start" style={styles.entry}>
           <LabelMarker labelIndex={index} />
           <Text variant="captionStrong">{text}</Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.x5 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.x2, columnGap: spacing.x5 },
   entry: { maxWidth: '100%' },
 });
