@@ -47,11 +47,7 @@ export function QuestionView({
       <Stack isFlexible={isLandscape}>
         {banner}
         {imageAsset !== undefined && !isCompact && (
-          <Illustration
-            asset={imageAsset}
-            aspectRatio={isLandscape && !isLargeText ? 1.6 : 2.2}
-            style={styles.picture}
-          />
+          <Illustration asset={imageAsset} aspectRatio={isWide && !isLargeText ? 1.6 : 2.2} style={styles.picture} />
         )}
         <Row justify="space-between" align={isLargeText ? 'flex-start' : 'center'}>
           <Text

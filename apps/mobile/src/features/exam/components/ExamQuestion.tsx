@@ -71,7 +71,7 @@ export function ExamQuestion({ course, model }: { course: Course; model: ExamMod
         readAloud={readAloud}
         onSelect={model.onSelect}
       />
-      {isCompact && banner}
+      {isCompact && isLargeText && questionNumber === 1 && banner}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Illustration } from '../../../components/Illustration';
 import { quizMessages as messages } from '../quiz.messages';
 
 const MIN_MARKER_SIZE = 32;
+const MARKER_ICON_RATIO = 0.6;
 
 export type ChoiceState = 'idle' | 'spoken' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
@@ -72,7 +73,7 @@ export function ChoiceButton({
         ]}
       >
         {StateIcon ? (
-          <StateIcon size={18} weight="bold" color={colors.foreground.onPrimary} />
+          <StateIcon size={MARKER_ICON_RATIO * markerSize} weight="bold" color={colors.foreground.onPrimary} />
         ) : (
           <Text variant="bodyStrong" color={accentColor ? 'onPrimary' : 'muted'}>
             {letter}
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: spacing.x3, paddingVertical: spacing.x2 },
   // A text that does not fit on one line beside the marker takes the full width under it.
-  wrapping: { flexWrap: 'wrap', rowGap: spacing.x1 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.x1 },
   marker: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
   cornerMarker: { position: 'absolute', zIndex: 1, top: spacing.x2, left: spacing.x2 },
 });
