@@ -36,8 +36,9 @@ export async function openNextQuestion(hostPage: Page): Promise<void> {
   await hostPage.clock.fastForward(PREVIEW_DURATION_MS);
 }
 
-export function getJoinCode(hostPage: Page): Promise<string> {
-  return hostPage.getByTestId('join-code').innerText();
+/** With large text the code has two lines. */
+export async function getJoinCode(hostPage: Page): Promise<string> {
+  return (await hostPage.getByTestId('join-code').innerText()).replace('\n', '');
 }
 
 export async function joinWithCode(page: Page, code: string): Promise<void> {

@@ -74,9 +74,9 @@ type PlayerGridProps = {
 /** The players and the empty slots. A phone shows empty slots only in the row of the next player. */
 export function PlayerGrid({ players, ownPlayerId, onRemove, onAdd }: PlayerGridProps): ReactElement {
   const size = AVATAR_SIZE * useStageScale();
-  const { isWide, isLargeText, isStacked } = useLayout();
+  const { isWide, isCompact, isLargeText, isStacked } = useLayout();
   const slotStyle = [styles.slot, isStacked && styles.listSlot];
-  const gridColumnCount = isLargeText ? 3 : 4;
+  const gridColumnCount = isCompact || isLargeText ? 3 : 4;
   const columnCount = isStacked ? 1 : gridColumnCount;
   const rowCount = Math.ceil((players.length + 1) / columnCount);
   const slotCount = isWide ? MAX_PLAYER_COUNT : Math.min(MAX_PLAYER_COUNT, rowCount * columnCount);

@@ -33,7 +33,7 @@ export function QuestionPreview({
   return (
     <CenteredStage>
       {!isLargeText && <Mascot pose="read" size={130 * scale} />}
-      <StageText size={18} color="primary" align="center">
+      <StageText size={18} baseSize={baseSize} color="primary" align="center">
         {label}
       </StageText>
       <StageText role="heading" size={32} baseSize={baseSize} align="center">

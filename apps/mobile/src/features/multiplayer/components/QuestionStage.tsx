@@ -58,7 +58,7 @@ export function QuestionStage(props: QuestionStageProps): ReactElement {
   const { prompt, choices, imageAsset } = question;
   const scale = useStageScale();
   const baseSize = useTimedBaseSize();
-  const { isStacked } = useLayout();
+  const { isStacked, isHeaderPinned: hasRoomForPicture } = useLayout();
   const contentStyle = useScreenContentStyle();
   const readAloud = useReadAloud([prompt, ...choices]);
   useAnnouncement(prompt);
@@ -90,6 +90,11 @@ export function QuestionStage(props: QuestionStageProps): ReactElement {
     return (
       <Screen isScrollable={false} header={header} footer={footer}>
         <ScrollArea persistentScrollbar contentContainerStyle={contentStyle}>
+          {hasRoomForPicture && (
+            <Row justify="center">
+              <QuestionPicture asset={imageAsset} />
+            </Row>
+          )}
           {heading}
           {answers}
           <Row justify="space-between">

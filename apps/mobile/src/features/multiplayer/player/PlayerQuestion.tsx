@@ -27,7 +27,13 @@ function LockedAnswer({ question, choiceIndex, deadlineMs }: LockedAnswerProps):
       <StageText role="heading" size={32} align="center">
         {messages.answerLocked}
       </StageText>
-      <View style={{ width: '100%', maxWidth: 280 * Math.max(scale, fontScale), minHeight: 190 * Math.min(1, scale) }}>
+      <View
+        style={{
+          width: '100%',
+          maxWidth: 280 * Math.max(scale, fontScale),
+          minHeight: (190 * Math.min(1, scale)) / fontScale,
+        }}
+      >
         <AnswerTile question={question} choiceIndex={choiceIndex} />
       </View>
       <CountdownRing deadlineMs={deadlineMs} durationMs={ANSWER_WINDOW_MS} size={72} hasSound={false} />
