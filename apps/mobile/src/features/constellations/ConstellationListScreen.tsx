@@ -3,7 +3,6 @@ import {
   SegmentedControl,
   Stack,
   StateView,
-  TextField,
   useAnnouncement,
   useLayout,
   useScreenContentStyle,
@@ -13,7 +12,7 @@ import { useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Mascot } from '../../components/Mascot';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchHeader } from '../../components/SearchHeader';
 import { useHasColumns } from '../../components/useHasColumns';
 import type { ScreenProps } from '../../platform/navigation.types';
 import { useAppNavigation } from '../../platform/useAppNavigation';
@@ -52,17 +51,13 @@ export function ConstellationListScreen(): ReactElement {
   }
 
   const header = (
-    <Stack gap="x1">
-      <ScreenHeader title={messages.title} />
-      <TextField
-        label={messages.searchField}
-        value={query}
-        maxLength={60}
-        returnKeyType="search"
-        autoFocus={params.isSearching}
-        onChangeText={setQuery}
-      />
-    </Stack>
+    <SearchHeader
+      title={messages.title}
+      label={messages.searchField}
+      value={query}
+      autoFocus={params.isSearching}
+      onChangeText={setQuery}
+    />
   );
   const emptyState = (
     <StateView

@@ -6,7 +6,6 @@ import {
   Stack,
   StateView,
   Text,
-  TextField,
   useLayout,
   useScreenContentStyle,
 } from '@orbitling/ui';
@@ -16,7 +15,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Mascot } from '../../components/Mascot';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchHeader } from '../../components/SearchHeader';
 import { getCityKey } from './cities.rules';
 import { observerLocationMessages as messages } from './observer-location.messages';
 import { useCityPicker } from './useCityPicker';
@@ -26,12 +25,7 @@ export function ObserverLocationScreen(): ReactElement {
   const contentStyle = useScreenContentStyle();
   const { isHeaderPinned } = useLayout();
 
-  const header = (
-    <Stack gap="x1">
-      <ScreenHeader title={messages.title} />
-      <TextField label={messages.search} value={query} maxLength={60} returnKeyType="search" onChangeText={setQuery} />
-    </Stack>
-  );
+  const header = <SearchHeader title={messages.title} label={messages.search} value={query} onChangeText={setQuery} />;
   const selectedMark = (
     <View role="img" aria-label={messages.selected}>
       <CheckCircleIcon size={28} weight="fill" color={colors.foreground.success} />
