@@ -4,13 +4,14 @@ import {
   Card,
   DoubleTapGuard,
   Screen,
+  sizes,
   spacing,
   useFeedback,
   useIsReducedMotion,
   useLayout,
 } from '@orbitling/ui';
 import { useRef, type ReactElement } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReadAloud } from '../read-aloud/useReadAloud';
 import { AnswerFeedback } from './components/AnswerFeedback';
 import { FeedbackPanel } from './components/FeedbackPanel';
@@ -41,7 +42,7 @@ export function QuizQuestion({
   onNext,
 }: QuizQuestionProps): ReactElement {
   const playFeedback = useFeedback();
-  const { isLargeText } = useLayout();
+  const { isLandscape, isLargeText } = useLayout();
   const animated = !useIsReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const item = getCurrentItem(session);
@@ -87,7 +88,7 @@ export function QuizQuestion({
           onSelect={onSelect}
         />
         {isAnswered && isLargeText && (
-          <View onLayout={scrollToFeedback}>
+          <View onLayout={scrollToFeedback} style={!isLandscape && styles.column}>
             <Card>{feedback}</Card>
           </View>
         )}
@@ -105,3 +106,7 @@ export function QuizQuestion({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'center', width: '100%', maxWidth: sizes.column },
+});
