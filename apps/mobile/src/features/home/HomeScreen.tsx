@@ -13,48 +13,58 @@ import { RankCard } from '../rewards/RankCard';
 import { HomeHeader } from './components/HomeHeader';
 import { Shortcuts } from './components/Shortcuts';
 
+type SectionsProps = { isChallengeFirst: boolean };
+
+function DefaultSections({ isChallengeFirst }: SectionsProps): ReactElement {
+  const { isLandscape } = useLayout();
+  const challengeCard = <DailyChallengeCard isPrimary={isChallengeFirst} />;
+  const suggestions = (
+    <>
+      <RankCard />
+      {isChallengeFirst ? challengeCard : <NextStepCard />}
+      <Shortcuts />
+      {isChallengeFirst ? <NextStepCard /> : challengeCard}
+    </>
+  );
+  return (
+    <Columns leading={suggestions}>
+      <DailyPictureCard aspectRatio={isLandscape ? 1.35 : 1.5} />
+      <TodayInSpaceCard />
+    </Columns>
+  );
+}
+
+/** Two columns of about equal height, above the daily cards at full width. */
+function UprightTabletSections({ isChallengeFirst }: SectionsProps): ReactElement {
+  const challengeColumn = (
+    <>
+      <RankCard />
+      <DailyChallengeCard isPrimary={isChallengeFirst} />
+      <Shortcuts />
+    </>
+  );
+  const nextStepColumn = <NextStepCard aspectRatio={1.52} />;
+  return (
+    <>
+      <Columns leading={isChallengeFirst ? challengeColumn : nextStepColumn}>
+        {isChallengeFirst ? nextStepColumn : challengeColumn}
+      </Columns>
+      <DailyPictureCard aspectRatio={1.9} />
+      <TodayInSpaceCard />
+    </>
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const { isLandscape } = useLayout();
-  const hasUprightColumns = useHasColumns() && !isLandscape;
+  const Sections = useHasColumns() && !isLandscape ? UprightTabletSections : DefaultSections;
   const hasReadLesson = Object.keys(useProgress().readLessons).length > 0;
   const isChallengeFirst = useChallengeState().status !== 'done' && hasReadLesson;
-  const challengeCard = <DailyChallengeCard isPrimary={isChallengeFirst} />;
-
   return (
     <Screen width="page">
       <HomeHeader />
       <PendingRewardsBanner />
-      {hasUprightColumns ? (
-        <>
-          <Columns
-            leading={
-              <>
-                <RankCard />
-                {challengeCard}
-                <Shortcuts />
-              </>
-            }
-          >
-            <NextStepCard aspectRatio={1.52} />
-          </Columns>
-          <DailyPictureCard aspectRatio={1.9} />
-          <TodayInSpaceCard />
-        </>
-      ) : (
-        <Columns
-          leading={
-            <>
-              <RankCard />
-              {isChallengeFirst ? challengeCard : <NextStepCard />}
-              <Shortcuts />
-              {isChallengeFirst ? <NextStepCard /> : challengeCard}
-            </>
-          }
-        >
-          <DailyPictureCard aspectRatio={isLandscape ? 1.35 : 1.5} />
-          <TodayInSpaceCard />
-        </Columns>
-      )}
+      <Sections isChallengeFirst={isChallengeFirst} />
     </Screen>
   );
 }
