@@ -113,7 +113,13 @@ const styles = StyleSheet.create({
   phoneText: { paddingHorizontal: spacing.screenEdge, paddingVertical: spacing.x4 },
   shortText: { paddingTop: spacing.x2 },
   phoneFooter: { paddingHorizontal: spacing.screenEdge, paddingTop: spacing.x1 },
-  tabletColumns: { alignSelf: 'center', width: '100%', maxWidth: sizes.page, paddingHorizontal: spacing.screenEdge },
+  tabletColumns: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    width: '100%',
+    maxWidth: sizes.page,
+    paddingHorizontal: spacing.screenEdge,
+  },
   tabletPicture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.sheet },
   tabletScroll: { flex: 1 },
   tabletText: {
