@@ -1,15 +1,16 @@
-import { colors, Grid, radii, SectionTitle, Stack, Text, textStyles, useLayout } from '@orbitling/ui';
+import { colors, Grid, radii, SectionTitle, Stack, Text, textStyles } from '@orbitling/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTileColumnCount } from '../../src/components/useTileColumnCount';
 
 export function TokenSamples(): ReactElement {
-  const { isLargeText } = useLayout();
+  const columnCount = useTileColumnCount();
   return (
     <>
       {Object.entries(colors).map(([group, roles]) => (
         <Stack key={group}>
           <SectionTitle>{`Colors: ${group}`}</SectionTitle>
-          <Grid columnCount={isLargeText ? 1 : 3}>
+          <Grid columnCount={columnCount}>
             {Object.entries(roles).map(([role, backgroundColor]) => (
               <Stack key={role} gap="x1">
                 <View style={[styles.swatch, { backgroundColor }]} />

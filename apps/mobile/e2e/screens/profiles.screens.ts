@@ -1,5 +1,11 @@
+import type { Page } from '@playwright/test';
 import { passParentGate, pressButton } from '../support/app';
 import { captureScreen, saveScreenshot } from '../support/capture-screen';
+
+async function submitAnswer(page: Page, answer: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Answer' }).fill(answer);
+  await pressButton(page, 'Continue');
+}
 
 captureScreen('profile-discard', { scenario: 'empty' }, async (page) => {
   await saveScreenshot(page, 'profile-welcome');
@@ -22,10 +28,10 @@ captureScreen('profile-delete', { scenario: 'week', route: 'Profiles' }, async (
 
 captureScreen('parent-gate-delay', { route: 'ProfileEditor', params: { profileId: 'mia' } }, async (page) => {
   await pressButton(page, 'Delete profile');
-  for (const answer of ['1', '2', '3']) {
-    await page.getByRole('textbox', { name: 'Answer' }).fill(answer);
-    await pressButton(page, 'Continue');
-  }
+  await submitAnswer(page, '1');
+  await saveScreenshot(page, 'parent-gate-wrong-answer');
+  await submitAnswer(page, '2');
+  await submitAnswer(page, '3');
 });
 
 captureScreen('profile-list-names', { scenario: 'names', route: 'Profiles' });

@@ -27,6 +27,8 @@ captureScreen('rewards-new-certificates', REWARDS, async (page) => {
 
 captureScreen('rewards-ranks', { ...REWARDS, scenario: 'week' }, async (page) => {
   await saveScreenshot(page, 'rewards-week');
+  await openSection(page, 'Star cards');
+  await saveScreenshot(page, 'rewards-week-cards');
   await openSection(page, 'Achievements');
   await saveScreenshot(page, 'rewards-achievements');
   await pressButton(page, 'Week in Orbit');
@@ -45,6 +47,16 @@ captureScreen('rewards-complete-certificates', { ...REWARDS, scenario: 'complete
   await saveScreenshot(page, 'rewards-card-fact');
   await pressButton(page, 'Back');
   await openSection(page, 'Certificates');
+});
+
+captureScreen('rewards-long-title-card', { ...REWARDS, scenario: 'complete' }, async (page) => {
+  const tile = getButton(page, 'Perseverance');
+  await getButton(page, 'The Sun').hover();
+  // The list mounts a row only when it is near the viewport.
+  while ((await tile.count()) === 0) await page.mouse.wheel(0, 300);
+  await tile.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await saveScreenshot(page, 'rewards-long-title');
+  await tile.click();
 });
 
 captureScreen('reveal-achievement', { ...REWARDS, scenario: 'rewards-waiting' }, async (page) => {

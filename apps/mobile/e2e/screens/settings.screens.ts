@@ -14,7 +14,7 @@ captureScreen('settings-restored', { route: 'Settings' }, async (page) => {
 captureScreen('settings-text-size', { route: 'Settings' }, async (page) => {
   for (const name of ['Large', 'Standard', 'Largest']) {
     const option = getControl(page, 'radio', name);
-    await option.check();
+    await option.click();
     await expect(option).toBeInViewport({ ratio: 0.9 });
   }
 });
