@@ -1,4 +1,4 @@
-import { SegmentedControl } from '@orbitling/ui';
+import { SegmentedControl, spacing } from '@orbitling/ui';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,5 +12,6 @@ export function SceneSwitch<Value>(props: ComponentProps<typeof SegmentedControl
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 1, minWidth: 190 },
+  // With large text on a small phone, one row of options needs part of the gap beside the back button.
+  frame: { flexShrink: 1, minWidth: 190, marginLeft: -spacing.x2 },
 });

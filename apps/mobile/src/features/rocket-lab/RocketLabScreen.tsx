@@ -68,11 +68,13 @@ export function RocketLabScreen(): ReactElement {
     { value: formatFlightSpeed(lab.bestSpeed, unitSystem), label: messages.fastest },
     { value: formatNumber(lab.flightCount), label: messages.flights(lab.flightCount) },
   ];
+  // A small phone fits two tiles in a row. With large text each tile has its own row.
+  const visibleRecords = isCompact && !isLargeText ? records.slice(0, 2) : records;
 
   return (
     <Screen width="page" header={header}>
       <Columns leading={freeFlightCard}>
-        {hasRecords && <StatRow stats={records} />}
+        {hasRecords && <StatRow stats={visibleRecords} />}
         {hasLessonsInColumn && <RocketLessons />}
       </Columns>
       <SectionTitle>{messages.missions}</SectionTitle>

@@ -67,5 +67,5 @@ export const resultMessages = {
   yourRocket: 'Your rocket',
   path: (apogee: string) => `The calculated flight path. Highest point: ${apogee}.`,
   topSpeed: (speed: string) => `Top speed: ${speed}`,
-  pathNote: 'The path is calculated, and not to scale.',
+  pathNote: 'Calculated path, not to scale',
 };

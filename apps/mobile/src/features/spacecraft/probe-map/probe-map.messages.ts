@@ -18,7 +18,7 @@ export const probeMapMessages = {
   nextProbe: 'Next probe',
   distance: 'From Earth right now, calculated',
   speed: 'Speed vs. the Sun',
-  signalTime: 'Signal time to Earth',
+  signalTime: 'Signal to Earth',
   journey: 'Journey',
   year: 'Year of the journey',
   play: 'Replay the journey',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 const DISC_SIZE = 92;
 
+/** The digit has a fixed size, because it is already larger than any text at 200%. */
 export function CountdownDigit({ digit }: { digit: string }): ReactElement {
   return (
     <View style={styles.disc}>
