@@ -37,8 +37,9 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
   const { fontScale, isWide } = useLayout();
   const playFeedback = useFeedback();
   const isReducedMotion = useIsReducedMotion();
-  const plotHeight = size.height - BASELINE_HEIGHT - useSceneTopInset() - spacing.x4;
-  const axisWidth = isWide ? AXIS_WIDTH * fontScale : AXIS_WIDTH;
+  const axisScale = isWide ? fontScale : 1;
+  const plotHeight = size.height - BASELINE_HEIGHT - useSceneTopInset() - spacing.x4 * axisScale;
+  const axisWidth = AXIS_WIDTH * axisScale;
   const columnWidth = Math.max(props.minColumnWidth, (size.width - axisWidth - spacing.screenEdge) / items.length);
   // The ground has room for only one line of enlarged text, so a column is then at least as wide as its label.
   const widthStyle =

@@ -96,7 +96,7 @@ export function LaunchesScreen({ navigation, route }: ScreenProps<'Launches'>): 
 
   return (
     <>
-      <Screen isScrollable={false} width="page" header={isHeaderPinned && header}>
+      <Screen isScrollable={false} width={hasColumns ? 'page' : 'column'} header={isHeaderPinned && header}>
         <View style={styles.columns}>
           {hasColumns && (
             <Stack isFlexible style={styles.sideColumn}>
