@@ -85,7 +85,11 @@ function TabletLayout({ renderPicture, header, footer, contentKey, children }: P
   const bounds = isLandscape
     ? { width: Math.min(width, sizes.page) / 2, height: height - LANDSCAPE_CHROME_HEIGHT }
     : { width: TABLET_TEXT_WIDTH, height: height * PORTRAIT_PICTURE_FRACTION };
-  const picture = <View style={styles.tabletPicture}>{renderPicture(fitScene(bounds))}</View>;
+  const picture = (
+    <View style={[styles.tabletPicture, isLandscape && styles.landscapePicture]}>
+      {renderPicture(fitScene(bounds))}
+    </View>
+  );
   // Enlarged text can change its height during a drag, which would move centered controls.
   const isCentered = fontScale === 1;
   return (
@@ -121,6 +125,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenEdge,
   },
   tabletPicture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.sheet },
+  // A tall footer crops the top of the picture, which holds no subject.
+  landscapePicture: { flexShrink: 1, justifyContent: 'flex-end', marginBottom: spacing.x4 },
   tabletScroll: { flex: 1 },
   tabletText: {
     flexGrow: 1,
