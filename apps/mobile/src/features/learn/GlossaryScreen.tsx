@@ -1,20 +1,10 @@
 import { getGlossary } from '@orbitling/content';
-import {
-  ListGroup,
-  ListRow,
-  Screen,
-  spacing,
-  Stack,
-  StateView,
-  TextField,
-  useLayout,
-  useScreenContentStyle,
-} from '@orbitling/ui';
+import { ListGroup, ListRow, Screen, spacing, StateView, useLayout, useScreenContentStyle } from '@orbitling/ui';
 import { useState, type ReactElement } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { RowThumbnail } from '../../components/LessonLink';
 import { Mascot } from '../../components/Mascot';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchHeader } from '../../components/SearchHeader';
 import { useHasColumns } from '../../components/useHasColumns';
 import { GlossarySheet } from './components/GlossarySheet';
 import { capitalizeTerm, searchGlossary } from './glossary.rules';
@@ -33,16 +23,7 @@ export function GlossaryScreen(): ReactElement {
   }
 
   const header = (
-    <Stack gap="x1">
-      <ScreenHeader title={messages.glossary} />
-      <TextField
-        label={messages.glossarySearch}
-        value={query}
-        maxLength={60}
-        returnKeyType="search"
-        onChangeText={setQuery}
-      />
-    </Stack>
+    <SearchHeader title={messages.glossary} label={messages.glossarySearch} value={query} onChangeText={setQuery} />
   );
 
   return (
