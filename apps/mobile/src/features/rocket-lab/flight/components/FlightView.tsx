@@ -12,9 +12,18 @@ import { FlightScene } from './FlightScene';
 import { SpeedToggle } from './SpeedToggle';
 import { Telemetry } from './Telemetry';
 
+/** With large text the panel has a fixed height, whose default suits only a tall phone. */
+function usePanelHeightFraction(): number | undefined {
+  const { isLargeText, isShort, isWide } = useLayout();
+  if (isLargeText && isShort) return 0.54;
+  if (isLargeText && isWide) return 0.25;
+  return undefined;
+}
+
 export function FlightView(setup: FlightSetup): ReactElement {
   const { mission, design, options } = setup;
-  const { isLandscape, isShort, isStacked } = useLayout();
+  const { isLandscape, isStacked } = useLayout();
+  const panelHeightFraction = usePanelHeightFraction();
   const isCaptionFloating = !isStacked;
   const model = useFlight(setup);
   const { playback, cueKind } = model;
@@ -52,7 +61,7 @@ export function FlightView(setup: FlightSetup): ReactElement {
       actions={actions}
       controls={isCaptionFloating && caption}
       panelFooter={footer}
-      panelHeightFraction={isStacked && isShort ? 0.54 : undefined}
+      panelHeightFraction={panelHeightFraction}
       isFooterAlwaysPinned
     >
       {!isCaptionFloating && caption}
