@@ -65,7 +65,12 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
             </>
           )}
           <CertificatePreview courseId={courseId} certificate={certificate} />
-          {fontScale > 1 && <Text color="reading">{messages.describeCertificate(courseId, certificate)}</Text>}
+          {/* The paper's text does not scale. Screen readers get this sentence as the preview's label. */}
+          {fontScale > 1 && (
+            <Text aria-hidden color="reading">
+              {messages.describeCertificate(courseId, certificate)}
+            </Text>
+          )}
           {certificate && (
             <Grid columnCount={isStacked ? 1 : 3}>
               <ActionTile
