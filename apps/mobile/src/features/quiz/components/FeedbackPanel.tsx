@@ -21,7 +21,7 @@ export function FeedbackPanel({ isCorrect, footer, onLayout, children }: Feedbac
   const isOverlayOpen = useIsOverlayOpen();
   const { isCompact } = useLayout();
   return (
-    <View aria-hidden={isOverlayOpen} onLayout={onLayout} style={[styles.panel, { paddingBottom }]}>
+    <View aria-hidden={isOverlayOpen} collapsable={false} onLayout={onLayout} style={[styles.panel, { paddingBottom }]}>
       {!isCompact && (
         <Entrance style={styles.mascot}>
           <Mascot pose={isCorrect ? 'cheer' : 'think'} size={104} />
