@@ -10,8 +10,7 @@ type TabBarLayout = { columnCount: number; hasTwoRows: boolean; tabHeight: numbe
 
 /** Four enlarged labels do not fit across a phone, so the tabs then stand in two rows. */
 export function useTabBarLayout(): TabBarLayout {
-  const { fontScale, isLargeText, isWide } = useLayout();
-  const hasTwoRows = isLargeText && !isWide;
+  const { fontScale, isStacked: hasTwoRows } = useLayout();
   const rowCount = hasTwoRows ? 2 : 1;
   const tabHeight = hasTwoRows ? sizes.touchTarget : TAB_FRAME_HEIGHT + textStyles.captionStrong.lineHeight * fontScale;
   return {

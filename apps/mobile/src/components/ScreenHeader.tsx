@@ -14,7 +14,7 @@ type ScreenHeaderProps = {
 /** With large text on a phone, the title takes its own row under the buttons. */
 export function ScreenHeader({ title, kind = 'back', children }: ScreenHeaderProps): ReactElement {
   const hasControls = kind !== 'tab' || Boolean(children);
-  const isStacked = useLayout().isStacked && hasControls;
+  const hasTitleRow = useLayout().isStacked && hasControls;
   const heading = title !== undefined && (
     <Text variant={kind === 'tab' ? 'display' : 'title'} role="heading">
       {title}
@@ -24,10 +24,10 @@ export function ScreenHeader({ title, kind = 'back', children }: ScreenHeaderPro
     <Stack gap="x1">
       <Row style={styles.bar}>
         {kind !== 'tab' && <BackButton kind={kind} />}
-        <Stack isFlexible>{!isStacked && heading}</Stack>
+        <Stack isFlexible>{!hasTitleRow && heading}</Stack>
         {children}
       </Row>
-      {isStacked && heading}
+      {hasTitleRow && heading}
     </Stack>
   );
 }

@@ -20,9 +20,9 @@ type StateArtworkName =
 
 /** The picture of a `StateView` or a `Dialog`. */
 export function StateArtwork({ name }: { name: StateArtworkName }): ReactElement {
-  const { isCompact, isWide, isLandscape } = useLayout();
+  const { isCompact, isUprightTablet } = useLayout();
   const defaultWidth = isCompact ? 180 : 240;
-  const width = isWide && !isLandscape ? 340 : defaultWidth;
+  const width = isUprightTablet ? 340 : defaultWidth;
   return (
     <Illustration
       asset={`states/${name}`}

@@ -9,6 +9,7 @@ type Layout = {
   isWide: boolean;
   /** A tablet on its side. */
   isLandscape: boolean;
+  isUprightTablet: boolean;
   /** A small phone or large text: rows stack and decoration gives way. */
   isCompact: boolean;
   /** A phone with little height: pictures give way to text. */
@@ -33,6 +34,7 @@ export function useLayout(): Layout {
     fontScale,
     isWide,
     isLandscape: isWide && width > height,
+    isUprightTablet: isWide && width <= height,
     isCompact: width / fontScale < 350,
     isShort: !isWide && height < 640,
     isLargeText,

@@ -8,9 +8,9 @@ import { profileMessages as messages } from './profiles.messages';
 type AvatarPickerProps = { avatarId: number; onChange: (avatarId: number) => void };
 
 export function AvatarPicker({ avatarId, onChange }: AvatarPickerProps): ReactElement {
-  const { isWide, isLandscape, isCompact } = useLayout();
+  const { isUprightTablet, isLandscape, isCompact } = useLayout();
   const defaultSize = isCompact ? 54 : 66;
-  const avatarSize = isWide && !isLandscape ? 116 : defaultSize;
+  const avatarSize = isUprightTablet ? 116 : defaultSize;
   return (
     <Stack gap="x1_5" role="radiogroup" aria-label={messages.avatarLabel}>
       <Text variant="captionStrong" color="muted">

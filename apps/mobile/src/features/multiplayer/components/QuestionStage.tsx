@@ -31,9 +31,9 @@ const MAX_SHORT_PROMPT_LENGTH = 70;
 
 function QuestionPicture({ asset }: { asset: string | undefined }): ReactElement {
   const scale = useStageScale();
-  const { isWide, isLandscape, isLargeText } = useLayout();
+  const { isUprightTablet, isLargeText } = useLayout();
   if (asset === undefined) return <Mascot pose="think" size={RING_SIZE * scale} />;
-  const standardHeight = isWide && !isLandscape ? PICTURE_HEIGHTS.uprightTablet : PICTURE_HEIGHTS.regular;
+  const standardHeight = isUprightTablet ? PICTURE_HEIGHTS.uprightTablet : PICTURE_HEIGHTS.regular;
   // Squared, because the picture gives up more height than the text on a small screen.
   const height = (isLargeText ? PICTURE_HEIGHTS.largeText : standardHeight) * Math.min(scale, scale ** 2);
   return <Illustration asset={asset} fit="cover" style={[styles.picture, { height, maxWidth: 1.7 * height }]} />;

@@ -1,13 +1,13 @@
 import {
   colors,
   durationsMs,
+  MediaRow,
   radii,
   Row,
   spacing,
   Stack,
   useEasedValue,
   useIsReducedMotion,
-  MediaRow,
 } from '@orbitling/ui';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactElement } from 'react';

@@ -10,8 +10,7 @@ import type { MatchSettings } from '../multiplayer.types';
 import { hostMessages as messages } from './host.messages';
 
 export function HostSetupScreen({ navigation }: ScreenProps<'HostSetup'>): ReactElement {
-  const { isWide, isLandscape } = useLayout();
-  const isUprightTablet = isWide && !isLandscape;
+  const { isUprightTablet } = useLayout();
   const [settings, setSettings] = useState<MatchSettings>({
     topic: 'mixed',
     questionCount: HOSTED_QUESTION_COUNTS.initial,
