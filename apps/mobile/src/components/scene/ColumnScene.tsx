@@ -40,6 +40,7 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
   const axisScale = isWide ? fontScale : 1;
   const plotHeight = size.height - BASELINE_HEIGHT - useSceneTopInset() - spacing.x4 * axisScale;
   const axisWidth = AXIS_WIDTH * axisScale;
+  const axisLabelHeight = AXIS_LABEL_HEIGHT * axisScale;
   const columnWidth = Math.max(props.minColumnWidth, (size.width - axisWidth - spacing.screenEdge) / items.length);
   // The ground has room for only one line of enlarged text, so a column is then at least as wide as its label.
   const widthStyle =
@@ -92,7 +93,14 @@ export function ColumnScene<Item extends { id: string }>(props: ColumnSceneProps
         ))}
       </ScrollView>
       {gridLines.map(({ fraction, label, imageAsset }) => (
-        <View key={label} aria-hidden style={[styles.axisLabel, { bottom: BASELINE_HEIGHT + fraction * plotHeight }]}>
+        <View
+          key={label}
+          aria-hidden
+          style={[
+            styles.axisLabel,
+            { height: axisLabelHeight, bottom: BASELINE_HEIGHT + fraction * plotHeight - axisLabelHeight / 2 },
+          ]}
+        >
           {imageAsset !== undefined && <Illustration asset={imageAsset} size={AXIS_LABEL_HEIGHT} />}
           <SceneLabel text={label} isFixedSize={!isWide} />
         </View>
@@ -138,8 +146,6 @@ const styles = StyleSheet.create({
     left: spacing.x2,
     flexDirection: 'row',
     alignItems: 'center',
-    height: AXIS_LABEL_HEIGHT,
-    marginBottom: -AXIS_LABEL_HEIGHT / 2,
     pointerEvents: 'none',
   },
   columns: { alignItems: 'flex-end', paddingRight: spacing.screenEdge },
