@@ -13,12 +13,12 @@ export function useLabelFont(scale = 1): SkFont | null {
   return useFont(fontSources.Lexend_600SemiBold, FONT_SIZE * scale);
 }
 
-function getFontScale(font: SkFont): number {
+function getLabelScale(font: SkFont): number {
   return font.getSize() / FONT_SIZE;
 }
 
 export function measureLabelWidth(text: string, font: SkFont | null): number {
-  return font ? measureTextWidth(text, font) + 2 * PADDING * getFontScale(font) : 0;
+  return font ? measureTextWidth(text, font) + 2 * PADDING * getLabelScale(font) : 0;
 }
 
 type CanvasLabelProps = { text: string; font: SkFont | null; top: number; isSelected?: boolean };
@@ -26,7 +26,7 @@ type CanvasLabelProps = { text: string; font: SkFont | null; top: number; isSele
 /** A name in a pill, centered on x = 0, for a `SceneCanvas`. */
 export function CanvasLabel({ text, font, top, isSelected }: CanvasLabelProps): ReactElement | null {
   if (!font) return null;
-  const scale = getFontScale(font);
+  const scale = getLabelScale(font);
   const width = measureLabelWidth(text, font);
   const height = LABEL_HEIGHT * scale;
   return (

@@ -1,8 +1,7 @@
 import { colors, type Size } from '@orbitling/ui';
-import { LinearGradient, Rect } from '@shopify/react-native-skia';
+import { LinearGradient, Points, Rect } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { createSeededRandom } from '../../platform/random.rules';
-import { StarPoints } from './StarPoints';
 
 const SKY_COLORS = ['#17296F', colors.background.page, '#2A1670'];
 const STAR_LAYERS = [
@@ -20,13 +19,16 @@ export const StarBackdrop = memo(function StarBackdrop({ width, height }: Size):
         <LinearGradient start={{ x: 0, y: 0 }} end={{ x: width, y: height }} colors={SKY_COLORS} />
       </Rect>
       {STAR_LAYERS.map(({ diameter, opacity, areaPerStar }) => (
-        <StarPoints
+        <Points
           key={diameter}
           points={Array.from({ length: (width * height) / areaPerStar }, () => ({
             x: random() * width,
             y: random() * height,
           }))}
-          diameter={diameter}
+          mode="points"
+          style="stroke"
+          strokeCap="round"
+          strokeWidth={diameter}
           color={colors.foreground.reading}
           opacity={opacity}
         />

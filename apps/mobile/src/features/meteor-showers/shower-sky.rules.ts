@@ -1,10 +1,10 @@
 import { getViewAxes, toGlobeVector } from '../../components/scene/globe-projection.rules';
 import { getKeyframeSpan } from '../../components/scene/keyframes.rules';
+import { getViewCones, selectInView } from '../../components/scene/sky-culling.rules';
 import { blendDirections, createSkyProjection } from '../../components/scene/sky-projection.rules';
 import type { Direction, SkyView } from '../../components/scene/sky-projection.types';
 import { interpolateDegrees, RADIANS_PER_DEGREE } from '../../platform/angle.rules';
 import type { Point } from '../../platform/point.rules';
-import { getViewCones, selectInView } from '../constellations/sky-culling.rules';
 import type { NightSample } from '../observer-location/night-samples.rules';
 import { toSkyPosition, type EquatorialPoint } from '../observer-location/sky-rotation.rules';
 import type { ShowerForecast } from './meteor-showers.types';

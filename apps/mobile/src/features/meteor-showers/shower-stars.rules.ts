@@ -1,7 +1,7 @@
+import { getBoundingCone, type Cone } from '../../components/scene/sky-culling.rules';
 import type { Direction } from '../../components/scene/sky-projection.types';
 import { getConstellation, getStar } from '../constellations/catalog.rules';
 import type { Star } from '../constellations/constellations.types';
-import { getBoundingCone, type Cone } from '../constellations/sky-culling.rules';
 
 /** The side of the cubes that group unit vectors into tiles. A tile is about 30° wide. */
 const TILE_SIZE = 0.6;

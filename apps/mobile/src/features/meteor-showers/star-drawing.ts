@@ -1,6 +1,6 @@
 import { colors } from '@orbitling/ui';
 import { PointMode, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
-import { createFillPaint, createStrokePaint, drawPoints } from '../constellations/paint-drawing';
+import { createFillPaint, createStrokePaint, drawPoints } from '../../components/scene/paint-drawing';
 import type { StarLayout } from './shower-sky.rules';
 
 const LINE_OPACITY = 0.7;

@@ -1,9 +1,8 @@
-import { Grid, ListRow, Row, Text, useLayout } from '@orbitling/ui';
+import { ListRow, Row, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { FlushListGroup } from '../../../components/FlushListGroup';
 import { RowThumbnail } from '../../../components/LessonLink';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { useHasColumns } from '../../../components/useHasColumns';
+import { PanelList } from '../../../components/scene/PanelList';
 import { useNow } from '../../../platform/useNow';
 import { FeedStatus } from '../../feeds/FeedStatus';
 import type { FeedState } from '../../feeds/useFeed';
@@ -21,8 +20,6 @@ type ApproachListProps = {
 };
 
 export function ApproachList({ approaches, status, fetchedAt, onSelect }: ApproachListProps): ReactElement {
-  const { isLandscape } = useLayout();
-  const hasColumns = useHasColumns() && !isLandscape;
   const now = useNow();
   const isEmpty = approaches.length === 0;
   const title = isEmpty ? messages.emptyTitle : formatVisitorCount(approaches.length, fetchedAt, now);
@@ -47,7 +44,7 @@ export function ApproachList({ approaches, status, fetchedAt, onSelect }: Approa
         <FeedStatus feed={{ status, fetchedAt }} />
       </Row>
       <PanelHeading title={title} detail={detail} readAloud={readAloud} />
-      <FlushListGroup>{hasColumns ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
+      <PanelList>{rows}</PanelList>
     </>
   );
 }

@@ -13,9 +13,9 @@ import {
   type SkPaint,
   type SkShader,
 } from '@shopify/react-native-skia';
+import { createFillPaint, createStrokePaint, drawPoints } from '../../../components/scene/paint-drawing';
 import type { SceneImages } from '../../../components/scene/useSceneImages';
 import type { Point } from '../../../platform/point.rules';
-import { createFillPaint, createStrokePaint, drawPoints } from '../paint-drawing';
 import type { ChartBody, ChartFigure, ChartLayout } from './chart-layout.rules';
 import { MESH_IMAGE_POINTS, MESH_TRIANGLES, type LabelKind } from './chart-model.rules';
 import type { ChartLabel } from './label-layout.rules';

@@ -1,4 +1,10 @@
 import {
+  getAngleBetween,
+  getCornerAngle,
+  getViewCones,
+  selectInView,
+} from '../../../components/scene/sky-culling.rules';
+import {
   blendDirections,
   createHorizonView,
   createSkyProjection,
@@ -11,7 +17,6 @@ import { getDotProduct } from '../../../platform/vector.rules';
 import { COMPASS_POINTS } from '../../observer-location/observer-location.messages';
 import type { Night, SkyBody, SkyState } from '../constellations.types';
 import { getBodyDirection, getHorizonAxes } from '../night.rules';
-import { getAngleBetween, getCornerAngle, getViewCones, selectInView } from '../sky-culling.rules';
 import type { ChartModel, Figure, LabelSource } from './chart-model.rules';
 import { layOutLabels, type ChartLabel, type TextWidths } from './label-layout.rules';
 import { layOutPatterns, type ChartPattern } from './line-layout.rules';

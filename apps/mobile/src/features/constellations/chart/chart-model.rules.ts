@@ -1,9 +1,9 @@
+import { getBoundingCone, type Cone } from '../../../components/scene/sky-culling.rules';
 import { createFrameView, unprojectPoint } from '../../../components/scene/sky-projection.rules';
 import type { Direction } from '../../../components/scene/sky-projection.types';
 import type { Point } from '../../../platform/point.rules';
 import { getFigureAsset, getStar, STAR_NAMES } from '../catalog.rules';
 import type { Constellation } from '../constellations.types';
-import { getBoundingCone, type Cone } from '../sky-culling.rules';
 import { FIGURE_IMAGE_SIZE } from './chart.constants';
 
 const MESH_CELL_COUNT = 4;

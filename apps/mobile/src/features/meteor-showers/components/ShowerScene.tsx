@@ -1,4 +1,13 @@
-import { AnimatedText, radii, sizes, spacing, useIsReducedMotion, useLayout, type Size } from '@orbitling/ui';
+import {
+  AnimatedText,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+  useIsReducedMotion,
+  useLayout,
+  type Size,
+} from '@orbitling/ui';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -24,7 +33,7 @@ import { SkyMoon } from './SkyMoon';
 /** The size of the campsite picture, the height of its horizon and the color of its bottom edge. */
 const GROUND = { width: 1100, height: 200, horizonHeight: 136, color: '#0C1033' };
 /** At the default font scale. The ground rises by as much as the readout grows. */
-const READOUT_HEIGHT = 18;
+const READOUT_HEIGHT = textStyles.captionStrong.lineHeight;
 const MAX_AZIMUTH_OFFSET = 40;
 const DEGREES_PER_POINT = 0.25;
 

@@ -78,6 +78,7 @@ export function MapScene({ size, camera, selectedFeature, onSelectFeature }: Map
         <StarBackdrop {...size} />
         <MoonGlobe view={view} subsolarPoint={subsolarPoint} />
         {markerElements.filter((_, index) => index !== selectedIndex)}
+        {/* The selected marker is drawn last, so that no other covers its label. */}
         {markerElements[selectedIndex]}
         <StatusBarScrim width={size.width} />
       </SceneCanvas>

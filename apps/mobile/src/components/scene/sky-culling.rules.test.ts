@@ -1,9 +1,13 @@
-import { createFrameView, projectDirection, unprojectPoint } from '../../components/scene/sky-projection.rules';
-import { STARS } from './catalog.rules';
+import { toGlobeVector } from './globe-projection.rules';
 import { getBoundingCone, getViewCones, selectInView } from './sky-culling.rules';
+import { createFrameView, projectDirection, unprojectPoint } from './sky-projection.rules';
 
 const WIDTH = 400;
 const HEIGHT = 800;
+/** A grid of 10° over the whole sky. */
+const DIRECTIONS = Array.from({ length: 36 * 17 }, (_, index) =>
+  toGlobeVector({ longitude: 10 * (index % 36), latitude: 10 * Math.floor(index / 36) - 80 }),
+);
 
 function createView(fieldDegrees) {
   const frame = { rightAscension: 80, declination: 20, width: fieldDegrees, rotation: 30 };
@@ -20,9 +24,8 @@ function isOnScreen({ x, y }) {
 
 test.each([20, 70, 200])('a view %d° wide selects exactly the stars on screen', (fieldDegrees) => {
   const view = createView(fieldDegrees);
-  const directions = STARS.slice(0, 500).map(({ direction }) => direction);
-  expect(directions.filter((axis) => isSelected({ axis, radius: 0 }, view))).toEqual(
-    directions.filter((direction) => isOnScreen(projectDirection(direction, view))),
+  expect(DIRECTIONS.filter((axis) => isSelected({ axis, radius: 0 }, view))).toEqual(
+    DIRECTIONS.filter((direction) => isOnScreen(projectDirection(direction, view))),
   );
 });
 

@@ -1,5 +1,5 @@
-import { blendDirections } from '../../components/scene/sky-projection.rules';
-import type { Direction, SkyView } from '../../components/scene/sky-projection.types';
+import { blendDirections } from './sky-projection.rules';
+import type { Direction, SkyView } from './sky-projection.types';
 import { getDotProduct } from '../../platform/vector.rules';
 
 /** The directions within `radius` radians of `axis`. */
