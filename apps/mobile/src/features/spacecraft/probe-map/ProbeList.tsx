@@ -1,9 +1,8 @@
-import { Grid, ListRow, Pill, Text, useLayout } from '@orbitling/ui';
+import { ListRow, Pill, Text } from '@orbitling/ui';
 import type { ReactElement } from 'react';
-import { FlushListGroup } from '../../../components/FlushListGroup';
 import { Illustration } from '../../../components/Illustration';
 import { PanelHeading } from '../../../components/scene/PanelHeading';
-import { useHasColumns } from '../../../components/useHasColumns';
+import { PanelList } from '../../../components/scene/PanelList';
 import { useProgress } from '../../progress/useProgress';
 import { useReadAloud } from '../../read-aloud/useReadAloud';
 import { formatDistance } from '../../settings/units.rules';
@@ -14,8 +13,6 @@ import type { Probe } from '../spacecraft.types';
 import { formatUtcDate, probeMapMessages as messages } from './probe-map.messages';
 
 export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Probe) => void }): ReactElement {
-  const { isLandscape } = useLayout();
-  const hasColumns = useHasColumns() && !isLandscape;
   const { unitSystem } = usePreferences();
   const visitedIds = useProgress().discoveries.probes ?? [];
   const title = messages.title(PROBES.length);
@@ -41,7 +38,7 @@ export function ProbeList({ now, onSelect }: { now: Date; onSelect: (probe: Prob
   return (
     <>
       <PanelHeading title={title} detail={messages.introduction} readAloud={readAloud} />
-      <FlushListGroup>{hasColumns ? <Grid columnCount={2}>{rows}</Grid> : rows}</FlushListGroup>
+      <PanelList>{rows}</PanelList>
       <Text variant="caption" color="muted">
         {messages.note}
       </Text>

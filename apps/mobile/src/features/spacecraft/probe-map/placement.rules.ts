@@ -1,5 +1,6 @@
 import { areBoxesOverlapping, type Box } from '../../../components/scene/box.rules';
 import { LABEL_HEIGHT } from '../../../components/scene/canvas-label.constants';
+import { FULL_TURN } from '../../../platform/angle.rules';
 import { clampValue } from '../../../platform/interpolation.rules';
 import { getPolarPoint, ORIGIN, type Point } from '../../../platform/point.rules';
 
@@ -30,7 +31,7 @@ const RING_DIRECTION_COUNT = 16;
 /** Badge offsets from the selected probe, nearest first. */
 const RING_OFFSETS = RING_RADII.flatMap((radius) =>
   Array.from({ length: RING_DIRECTION_COUNT }, (_, index) =>
-    getPolarPoint(ORIGIN, radius, (2 * Math.PI * index) / RING_DIRECTION_COUNT),
+    getPolarPoint(ORIGIN, radius, (FULL_TURN * index) / RING_DIRECTION_COUNT),
   ),
 );
 
