@@ -8,12 +8,14 @@ import { RecordStore } from '../src/platform/records/record.store';
 import { createLocalStorage } from './browser/local-storage';
 import { loadCanvasKit } from './browser/load-canvaskit';
 import { consumeLaunchParameters } from './browser/launch-parameters';
+import { applyNativeIconLayout } from './browser/native-layout';
 import { DevRoot } from './DevRoot';
 import { seedScenario } from './scenarios/scenarios';
 import { createFakeServices } from './services.fake';
 
 // As on a phone, a tab that is not selected leaves the view hierarchy.
 enableScreens();
+applyNativeIconLayout();
 
 const launch = consumeLaunchParameters();
 const storage = createLocalStorage(launch.device);

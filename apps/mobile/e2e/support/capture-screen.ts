@@ -6,14 +6,25 @@ import { trackRequests, waitForRequests } from './pending-requests';
 import { findTextLayoutProblems } from './text-layout';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../screenshots');
-const SETTLE_MS = 250;
+const SETTLE_MS = 400;
+
+/** A discarded screenshot waits for a frame, also while the page's clock is paused. */
+async function waitForFrame(page: Page): Promise<void> {
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+}
+
+/** A scene requests its images after its first frame. */
+async function waitForScene(page: Page): Promise<void> {
+  await waitForFrame(page);
+  await waitForRequests(page);
+  await waitForFrame(page);
+}
 
 /** Writes `screenshots/<size>/<name>.png`. It also checks accessibility and the layout of text. */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const sizeName = test.info().project.name;
   await page.waitForTimeout(SETTLE_MS);
-  await waitForRequests(page);
-  await page.waitForTimeout(SETTLE_MS);
+  if ((await page.locator('canvas').count()) > 0) await waitForScene(page);
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
       const { left, top, right, bottom } = image.getBoundingClientRect();

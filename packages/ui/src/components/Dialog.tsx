@@ -45,7 +45,7 @@ export function Dialog({ title, description, artwork, confirmAction, cancelActio
             {description}
           </Text>
         </PanelScrollArea>
-        <Stack gap="x2" style={styles.footer}>
+        <Stack gap="x2" style={[styles.footer, isLargeText && styles.dividedFooter]}>
           {confirmAction && <Button {...confirmAction} />}
           <Button variant="secondary" {...cancelAction} />
         </Stack>
@@ -66,4 +66,11 @@ const styles = StyleSheet.create({
   content: { gap: spacing.x2, padding: spacing.x5, paddingBottom: spacing.x4 },
   artwork: { alignItems: 'center' },
   footer: { padding: spacing.x5, paddingTop: 0 },
+  // The line shows that large text scrolls under the buttons.
+  dividedFooter: {
+    padding: spacing.x3,
+    paddingTop: spacing.x3,
+    borderTopWidth: 1,
+    borderTopColor: colors.stroke.control,
+  },
 });

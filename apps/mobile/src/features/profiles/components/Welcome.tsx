@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { PictureScreen } from '../../../components/PictureScreen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAppNavigation } from '../../../platform/useAppNavigation';
 import { SettingsButton } from '../../settings/SettingsButton';
 import { profileMessages as messages } from '../profiles.messages';
@@ -15,21 +14,25 @@ export function Welcome({ onCreate }: { onCreate: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { isShort, isStacked } = useLayout();
   const isCondensed = isShort || isStacked;
+  const emptyListNote = (
+    <Text variant="caption" color="muted" align="center">
+      {messages.noProfiles}
+    </Text>
+  );
   return (
     <PictureScreen
       header={
-        <ScreenHeader>
+        <Row justify={isCondensed ? 'space-between' : 'flex-end'}>
+          {isCondensed && emptyListNote}
           <SettingsButton />
-        </ScreenHeader>
+        </Row>
       }
       renderPicture={(size) => (
         <Illustration asset="backdrops/welcome" description={messages.welcomeImage} style={size} />
       )}
       footer={
         <>
-          <Text variant="caption" color="muted" align="center">
-            {messages.noProfiles}
-          </Text>
+          {!isCondensed && emptyListNote}
           <Button label={messages.createFirst} onPress={onCreate} />
           <Button
             variant="secondary"
