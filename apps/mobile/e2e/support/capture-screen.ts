@@ -10,7 +10,7 @@ const SETTLE_MS = 400;
 
 /** A discarded screenshot waits for a frame, also while the page's clock is paused. */
 async function waitForFrame(page: Page): Promise<void> {
-  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+  await page.screenshot({ type: 'jpeg', quality: 0 });
 }
 
 /** A scene requests its images after its first frame. */

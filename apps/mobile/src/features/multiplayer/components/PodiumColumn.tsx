@@ -1,4 +1,4 @@
-import { colors, durationsMs, radii, spacing, Stack, useIsReducedMotion } from '@orbitling/ui';
+import { colors, durationsMs, radii, spacing, Stack, useIsReducedMotion, useLayout } from '@orbitling/ui';
 import { LinearGradient } from 'expo-linear-gradient';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
 import { useEffect, type ReactElement } from 'react';
@@ -27,6 +27,8 @@ export function PodiumColumn({ standing, isOwn, hasCaption }: PodiumColumnProps)
   const { name, score, position, isAway } = standing;
   const { color, height, avatarSize, delayMs } = STEPS[position - 1] ?? THIRD_STEP;
   const scale = useStageScale();
+  // In landscape the podium shares its width with the list.
+  const nameSize = useLayout().isLandscape ? 14 : 16;
   const progress = useSharedValue(useIsReducedMotion() ? 1 : 0);
   const riseStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get()),
@@ -50,7 +52,7 @@ export function PodiumColumn({ standing, isOwn, hasCaption }: PodiumColumnProps)
         <PlayerAvatar player={standing} size={avatarSize * scale} />
         {hasCaption && (
           <>
-            <StageText variant="bodyStrong" size={16} align="center">
+            <StageText variant="bodyStrong" size={nameSize} align="center">
               {name}
             </StageText>
             <PlayerStatus isAway={isAway} isOwn={isOwn} />
