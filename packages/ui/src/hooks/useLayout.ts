@@ -1,6 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useFontScale } from './useUiPreferences';
 
+const MAX_REGULAR_FONT_SCALE = 1.2;
+/** The width that regular layouts need, in points per unit of font scale. */
+const MIN_REGULAR_WIDTH = 310;
+
 type Layout = {
   width: number;
   height: number;
@@ -26,7 +30,7 @@ type Layout = {
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const isLargeText = fontScale > 1.2;
+  const isLargeText = fontScale > MAX_REGULAR_FONT_SCALE || (fontScale > 1 && width / fontScale < MIN_REGULAR_WIDTH);
   const isWide = width >= 700;
   return {
     width,

@@ -1,4 +1,4 @@
-import { colors, durationsMs, radii, spacing, Stack, useIsReducedMotion, useLayout } from '@orbitling/ui';
+import { colors, durationsMs, radii, spacing, Stack, useIsReducedMotion } from '@orbitling/ui';
 import { LinearGradient } from 'expo-linear-gradient';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
 import { useEffect, type ReactElement } from 'react';
@@ -14,6 +14,8 @@ import { PlayerStatus } from './PlayerStatus';
 import { StageText } from './StageText';
 
 const RISE_DISTANCE = 80;
+/** A longer name takes a smaller font size, so that its words fit a step. */
+const MAX_SHORT_NAME_LENGTH = 9;
 const THIRD_STEP = { color: colors.foreground.streak, height: 96, avatarSize: 70, delayMs: 0 };
 const STEPS = [
   { color: colors.foreground.primary, height: 168, avatarSize: 88, delayMs: 1000 },
@@ -27,8 +29,7 @@ export function PodiumColumn({ standing, isOwn, hasCaption }: PodiumColumnProps)
   const { name, score, position, isAway } = standing;
   const { color, height, avatarSize, delayMs } = STEPS[position - 1] ?? THIRD_STEP;
   const scale = useStageScale();
-  // In landscape the podium shares its width with the list.
-  const nameSize = useLayout().isLandscape ? 14 : 16;
+  const nameSize = name.length <= MAX_SHORT_NAME_LENGTH ? 16 : 13;
   const progress = useSharedValue(useIsReducedMotion() ? 1 : 0);
   const riseStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get()),
