@@ -35,3 +35,14 @@ captureScreen('backup-restored', { scenario: 'week', route: 'Backup' }, async (p
   await saveScreenshot(page, 'backup-preview');
   await pressButton(page, 'Add 2 profiles');
 });
+
+captureScreen('backup-saving', { scenario: 'classroom', route: 'Backup' }, async (page) => {
+  // A batch waits for a timer, so a minimum delay makes this small backup take as long as a large one.
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, { setTimeout: (run: () => void, delayMs = 0) => startTimer(run, Math.max(delayMs, 100)) });
+  });
+  await pressButton(page, 'Save a backup');
+  await passParentGate(page);
+  await page.getByText(/of \d+ profiles ready/).waitFor();
+});
